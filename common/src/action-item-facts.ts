@@ -1,0 +1,66 @@
+/** What a message says about an invitation, a bill or a parcel. What is not known is left out. */
+import type { Day, Instant } from './api';
+
+export interface InvitationFacts {
+    kind: 'invitation';
+    title?: string;
+    /** A Day when the event is all-day. For a series, its next occurrence. */
+    eventStart: Instant | Day;
+    eventEnd?: Instant | Day;
+    location?: string;
+    uid: string;
+    sequence: number;
+    recurrenceId?: string;
+    organiser: string;
+    organiserName?: string;
+    /** The organiser's IANA zone. */
+    timeZone?: string;
+    isAllDay: boolean;
+    recurrenceRule?: string;
+}
+
+export interface BillFacts {
+    kind: 'bill';
+    payee?: string;
+    /** An exact decimal with the currency's usual places: `42.50`, `4200`. */
+    amount?: string;
+    /** ISO 4217. */
+    currency?: string;
+    dueDate?: Day;
+    /** The money will be taken by direct debit or card, so the user need not pay by hand. */
+    isCollected?: boolean;
+    /** The number of this one invoice. */
+    reference?: string;
+    /** The customer's account or contract number, which many bills share. */
+    accountNumber?: string;
+}
+
+export interface ParcelFacts {
+    kind: 'parcel';
+    shop?: string;
+    carrier?: string;
+    trackingNumber?: string;
+    orderNumber?: string;
+    /** The first day of a range. */
+    arrivalFrom?: Day;
+    /** The day, or the last day of a range. */
+    arrivalDate?: Day;
+    /** A time slot on the recipient's wall clock, `HH:mm`. "By 20:00" has only slotEnd. */
+    slotStart?: string;
+    slotEnd?: string;
+    progress?: 'shipped' | 'delayed' | 'out-for-delivery';
+}
+
+export type ActionItemFacts = InvitationFacts | BillFacts | ParcelFacts;
+
+/** News that only ends an earlier card. It carries whatever identifies that card. */
+export type ActionItemUpdate =
+    | ({ kind: 'invitation'; status: 'cancelled' } & Pick<
+          InvitationFacts,
+          'uid' | 'sequence' | 'recurrenceId' | 'organiser'
+      >)
+    | ({ kind: 'bill'; status: 'paid' } & Pick<
+          BillFacts,
+          'payee' | 'amount' | 'currency' | 'reference' | 'accountNumber'
+      >)
+    | ({ kind: 'parcel'; status: 'delivered' } & Pick<ParcelFacts, 'carrier' | 'trackingNumber' | 'orderNumber'>);
