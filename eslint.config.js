@@ -34,6 +34,7 @@ export default tseslint.config(
         plugins: { 'import-x': importX },
         settings: {
             ...resolveWith('tsconfig.json'),
+            'import-x/internal-regex': '^(@/|@pfmail/)',
             'import-x/extensions': ['.ts', '.tsx'],
             'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
         },
@@ -42,7 +43,10 @@ export default tseslint.config(
             'no-console': 'error',
             'no-undef': 'off',
             '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
-            'import-x/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+            'import-x/order': [
+                'error',
+                { groups: ['builtin', 'external', 'internal', 'parent', 'sibling'], alphabetize: { order: 'asc' } },
+            ],
         },
     },
     {
