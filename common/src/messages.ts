@@ -1,6 +1,6 @@
 import { array, boolean, object, string, type InferType } from 'yup';
 import type { ActionItem } from './action-items';
-import type { Instant } from './api';
+import { idSchema, type Instant } from './api';
 import type { Booking } from './bookings';
 
 export const MESSAGE_STATES = ['inbox', 'archived', 'junk', 'trash', 'snoozed', 'sent', 'scheduled', 'draft'] as const;
@@ -77,8 +77,8 @@ export const messageChangeSchema = object({
     isStarred: boolean(),
     state: string().oneOf(['inbox', 'archived', 'junk', 'trash', 'snoozed', 'sent'] as const),
     snoozedUntil: string().datetime({ allowOffset: true }),
-    folderId: string().uuid().nullable(),
-    labelIds: array(string().uuid().required()).max(100),
+    folderId: idSchema.nullable(),
+    labelIds: array(idSchema.required()).max(100),
 });
 export type MessageChange = InferType<typeof messageChangeSchema>;
 
