@@ -1,7 +1,37 @@
 import type { ParsedMail } from '../parse';
+import type { Letter } from './documents/letter';
+import { type FailureListener, lettersOf } from './documents/letters';
 import type { Findings } from './findings';
 
-/** Finds the cards in a message. `receivedAt` stands in for a missing Date header. */
-export async function extractFindings(_mail: ParsedMail, _receivedAt: Date): Promise<Findings> {
-    return { actionItems: [], bookings: [], updates: [] };
+type Extractor = (letter: Letter) => Partial<Findings>;
+
+const EXTRACTORS: Extractor[] = [];
+
+function rethrow(error: unknown): never {
+    throw error;
+}
+
+/**
+ * Finds the cards in a message. `receivedAt` stands in for a missing Date header. When a file or an extractor
+ * fails, `onFailure` hears of it and the other findings are kept; without a listener the failure is thrown.
+ */
+export async function extractFindings(
+    mail: ParsedMail,
+    receivedAt: Date,
+    onFailure: FailureListener = rethrow,
+): Promise<Findings> {
+    const findings: Findings = { actionItems: [], bookings: [], updates: [] };
+    for (const letter of await lettersOf(mail, receivedAt, onFailure)) {
+        for (const extractor of EXTRACTORS) {
+            try {
+                const { actionItems = [], bookings = [], updates = [] } = extractor(letter);
+                findings.actionItems.push(...actionItems);
+                findings.bookings.push(...bookings);
+                findings.updates.push(...updates);
+            } catch (error) {
+                onFailure(error);
+            }
+        }
+    }
+    return findings;
 }

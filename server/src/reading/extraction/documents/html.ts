@@ -1,0 +1,153 @@
+/** Lays HTML out as the rows and cells that a reader sees. */
+import { type ChildNode, type Document, type Element, isTag, isText } from 'domhandler';
+import type { Cell } from './letter';
+import { type DraftRow, MAX_CELLS_IN_ROW, MAX_ROWS, rowOf, tidy } from './rows';
+
+const MAX_DEPTH = 200;
+const MAX_LINKS = 300;
+/** A lone cell of more lines than this frames the page; it is not a value in a column. */
+const MAX_VALUE_LINES = 4;
+
+const UNSEEN = new Set(['script', 'style', 'title', 'template', 'svg', 'select', 'xml']);
+const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+const STRONG = new Set(['b', 'strong', 'th', ...HEADINGS]);
+const PARAGRAPHS = new Set(['p', 'table', 'blockquote', 'ul', 'ol', 'dl', 'hr', 'pre', 'section', ...HEADINGS]);
+const LINES = new Set(['div', 'li', 'dt', 'dd', 'td', 'th', 'center', 'address', 'caption', 'header', 'footer']);
+
+const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|(?:^|[;\s])opacity\s*:\s*0\s*(?:[;!]|$)/i;
+const BOLD_STYLE = /font-weight\s*:\s*(?:bold|[6-9]00)/i;
+const BLOCK_STYLE = /display\s*:\s*block/i;
+const STRUCK_STYLE = /line-through/i;
+
+interface Page {
+    rows: DraftRow[];
+    links: string[];
+    block: number;
+    /** The line being written, and whether any of it is not bold. */
+    line: string;
+    hasLightText: boolean;
+}
+
+interface Setting {
+    depth: number;
+    isStrong: boolean;
+    isQuoted: boolean;
+    keepsLineBreaks: boolean;
+}
+
+export function layOutHtml(document: Document): { rows: DraftRow[]; links: string[] } {
+    const page: Page = { rows: [], links: [], block: 0, line: '', hasLightText: false };
+    const setting = { depth: 0, isStrong: false, isQuoted: false, keepsLineBreaks: false };
+    writeNodes(document.children, page, setting);
+    endLine(page, setting);
+    return { rows: page.rows, links: page.links };
+}
+
+/** Says whether there was anything on the line. */
+function endLine(page: Page, setting: Setting): boolean {
+    const text = page.line && tidy(page.line);
+    if (text) page.rows.push(rowOf([{ text, column: 0, isStrong: !page.hasLightText }], page.block, setting.isQuoted));
+    page.line = '';
+    page.hasLightText = false;
+    return text !== '';
+}
+
+function breakLine(page: Page, setting: Setting): void {
+    if (!endLine(page, setting)) page.block++;
+}
+
+function writeText(text: string, page: Page, setting: Setting): void {
+    const isBlank = text.trim() === '';
+    if (isBlank && !page.line) return;
+    page.line += isBlank ? ' ' : text;
+    page.hasLightText ||= !isBlank && !setting.isStrong;
+}
+
+function writeNodes(nodes: ChildNode[], page: Page, setting: Setting): void {
+    for (const node of nodes) {
+        if (page.rows.length >= MAX_ROWS) return;
+        if (isTag(node)) writeElement(node, page, setting);
+        else if (isText(node) && !setting.keepsLineBreaks) writeText(node.data, page, setting);
+        else if (isText(node)) {
+            node.data.split('\n', MAX_ROWS).forEach((line, index) => {
+                if (index > 0) breakLine(page, setting);
+                writeText(line, page, setting);
+            });
+        }
+    }
+}
+
+/** A struck-out price or day has been replaced, so it counts as unseen. */
+function isUnseen({ name, attribs }: Element): boolean {
+    if (UNSEEN.has(name) || name === 's' || name === 'del' || name === 'strike' || 'hidden' in attribs) return true;
+    return attribs.style !== undefined && (HIDDEN_STYLE.test(attribs.style) || STRUCK_STYLE.test(attribs.style));
+}
+
+function isQuote({ name, attribs }: Element): boolean {
+    return name === 'blockquote' && (attribs.type === 'cite' || (attribs.class?.includes('quote') ?? false));
+}
+
+function writeElement(element: Element, page: Page, outer: Setting): void {
+    if (outer.depth > MAX_DEPTH || isUnseen(element)) return;
+    const { name, attribs } = element;
+    if (name === 'br') return breakLine(page, outer);
+    if (name === 'a' && attribs.href && page.links.length < MAX_LINKS) page.links.push(attribs.href);
+
+    const style = attribs.style ?? '';
+    const setting = {
+        depth: outer.depth + 1,
+        isStrong: outer.isStrong || STRONG.has(name) || BOLD_STYLE.test(style),
+        isQuoted: outer.isQuoted || isQuote(element),
+        keepsLineBreaks: outer.keepsLineBreaks || name === 'pre',
+    };
+    const isParagraph = PARAGRAPHS.has(name);
+    if (!isParagraph && name !== 'tr' && !LINES.has(name) && !BLOCK_STYLE.test(style)) {
+        return writeNodes(element.children, page, setting);
+    }
+    endLine(page, outer);
+    if (isParagraph) page.block++;
+    if (name === 'tr') writeTableRow(element, page, setting);
+    else writeNodes(element.children, page, setting);
+    endLine(page, setting);
+    if (isParagraph) page.block++;
+}
+
+interface Column {
+    index: number;
+    firstRow: number;
+    rowCount: number;
+}
+
+/** Writes the cells one after another, then sets them side by side. */
+function writeTableRow(tableRow: Element, page: Page, setting: Setting): void {
+    const { block } = page;
+    const columns: Column[] = [];
+    let index = 0;
+    for (const child of tableRow.children) {
+        if (!isTag(child)) continue;
+        const firstRow = page.rows.length;
+        writeNodes([child], page, setting);
+        endLine(page, setting);
+        if (page.rows.length > firstRow) columns.push({ index, firstRow, rowCount: page.rows.length - firstRow });
+        index += Number(child.attribs.colspan) || 1;
+    }
+    const [first] = columns;
+    if (!first || columns.length > MAX_CELLS_IN_ROW) return;
+    if (columns.length === 1 && first.rowCount > MAX_VALUE_LINES) return;
+
+    const written = page.rows.splice(first.firstRow);
+    const lines: Cell[][] = [];
+    for (const column of columns) {
+        for (let line = 0; line < column.rowCount; line++) {
+            const cells = written[column.firstRow - first.firstRow + line]?.cells ?? [];
+            // Columns of a table inside this cell keep their order, as fractions of its own column.
+            const placed = cells.map((cell) => ({ ...cell, column: column.index + cell.column / MAX_CELLS_IN_ROW }));
+            (lines[line] ??= []).push(...placed);
+        }
+    }
+    lines.forEach((cells, line) => {
+        const rowBlock = columns.length === 1 ? (written[line]?.block ?? block) : block;
+        page.rows.push(rowOf(cells.slice(0, MAX_CELLS_IN_ROW), rowBlock, written[line]?.isQuoted ?? false));
+    });
+    if (columns.length > 1) page.block = block;
+}
