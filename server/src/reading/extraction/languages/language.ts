@@ -1,0 +1,46 @@
+import type { Letter } from '../documents/letter';
+import { fold } from './words';
+
+export const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'pl'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Frequent words that the other seven languages seldom use, folded. */
+const TELLING_WORDS: Record<Language, string> = {
+    en: 'the and your you for with from this please have will is of our at thank dear booking departure due',
+    de: 'der die und ihre ihr sie fur mit von ist wir nach uhr bitte zum wird vom ihnen dank buchung rechnung deine',
+    fr: 'votre vous vos les et pour est nous du au avec sur merci bonjour une depart arrivee facture sera',
+    es: 'el los las y su tu gracias hola usted sus fecha salida llegada vuelo hasta puedes factura tus',
+    it: 'il di che tuo tua della grazie gentile alle ore sono dei nel partenza prenotazione fattura volo gli',
+    nl: 'het een van uw voor met naar wij zijn bij op wordt bedankt beste uur jouw vertrek factuur niet',
+    pt: 'seu sua voce nao com obrigado ola em uma ao dos pelo voo chegada fatura foi sao os',
+    pl: 'sie nie jest dla oraz twoja twoje twoj dziekujemy w z przez od dzien godz rezerwacji faktura prosimy',
+};
+
+const languagesByWord = new Map<string, Language[]>();
+for (const language of LANGUAGES) {
+    for (const word of TELLING_WORDS[language].split(' ')) {
+        languagesByWord.set(word, [...(languagesByWord.get(word) ?? []), language]);
+    }
+}
+
+const SAMPLE_LENGTH = 3000;
+const LINK_OR_ADDRESS = /[/@]|\.[a-z]/;
+
+function sampleOf(letter: Letter): string {
+    let sample = letter.subject;
+    for (const row of letter.sheets.flatMap((sheet) => sheet.rows)) {
+        if (sample.length > SAMPLE_LENGTH) break;
+        sample += ` ${row.text}`;
+    }
+    return sample.slice(0, SAMPLE_LENGTH);
+}
+
+/** The language that most of a letter's opening is in; English when nothing tells. */
+export function languageOf(letter: Letter): Language {
+    const counts = new Map<Language, number>();
+    for (const word of fold(sampleOf(letter)).split(/[\s,:;!?()']+/)) {
+        if (LINK_OR_ADDRESS.test(word)) continue;
+        for (const language of languagesByWord.get(word) ?? []) counts.set(language, (counts.get(language) ?? 0) + 1);
+    }
+    return LANGUAGES.reduce((best, next) => ((counts.get(next) ?? 0) > (counts.get(best) ?? 0) ? next : best));
+}

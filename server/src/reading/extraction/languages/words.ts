@@ -1,0 +1,76 @@
+/** Finds the words of a list in text, without regard to case or accents. */
+
+export interface Span {
+    start: number;
+    end: number;
+}
+
+export interface WordMatcher {
+    /** One of the words stands somewhere in the text. */
+    test(text: string): boolean;
+    /** The first place where one stands; the longest word wins. */
+    find(text: string): Span | undefined;
+    findAll(text: string): Span[];
+    /** The text is one of the words and nothing else, but for punctuation around it. */
+    isExactly(text: string): boolean;
+}
+
+const NOT_ASCII = /[\u0080-\uffff]/g;
+const PLAIN_FORMS: Record<string, string> = { ł: 'l', ø: 'o', '’': "'", '–': '-', '—': '-', '‑': '-', '−': '-' };
+const foldedCharacters = new Map(Object.entries(PLAIN_FORMS));
+
+function foldCharacter(character: string): string {
+    let folded = foldedCharacters.get(character);
+    if (folded === undefined) {
+        const lower = character.toLowerCase();
+        folded = PLAIN_FORMS[lower] ?? lower.normalize('NFD').charAt(0);
+        foldedCharacters.set(character, folded);
+    }
+    return folded;
+}
+
+let lastFold = { text: '', folded: '' };
+
+/** Lower case, with no accents and plain dashes. The length is kept, so positions carry over to the original. */
+export function fold(text: string): string {
+    // One line is usually put to several matchers in a row.
+    if (text !== lastFold.text) lastFold = { text, folded: text.replace(NOT_ASCII, foldCharacter).toLowerCase() };
+    return lastFold.folded;
+}
+
+function patternOf(word: string): string {
+    const escaped = word.replace(/[.+?^${}()|[\]\\]/g, '\\$&').replaceAll('*', '[a-zß]{0,20}');
+    return /[a-z*]$/.test(word) ? `${escaped}(?![a-zß])` : escaped;
+}
+
+/** The words as one alternation, for a larger expression that runs on folded text. A `*` stands for any letters. */
+export function wordsPattern(words: readonly string[]): string {
+    const longestFirst = [...new Set(words.map(fold))].sort((a, b) => b.length - a.length);
+    return longestFirst.length > 0 ? `(?:${longestFirst.map(patternOf).join('|')})` : '(?!)';
+}
+
+/** Matches whole words and phrases. A `*` stands for any letters, so `rechnung*` also finds "Rechnungsbetrag". */
+export function wordMatcher(words: readonly string[]): WordMatcher {
+    const pattern = `(?<![a-z])${wordsPattern(words)}`;
+    const first = new RegExp(pattern);
+    const every = new RegExp(pattern, 'g');
+    const whole = new RegExp(`^[^a-z0-9]{0,4}${pattern}[^a-z0-9]{0,4}$`);
+    return {
+        test: (text) => first.test(fold(text)),
+        find(text) {
+            const match = first.exec(fold(text));
+            return match ? spanOf(match) : undefined;
+        },
+        findAll: (text) => [...fold(text).matchAll(every)].map(spanOf),
+        isExactly: (text) => whole.test(fold(text)),
+    };
+}
+
+export function spanOf(match: RegExpExecArray): Span {
+    return { start: match.index, end: match.index + match[0].length };
+}
+
+/** Turns `'due date, pay by'` into its phrases, so that a long list reads as a paragraph. */
+export function phrases(list: string): string[] {
+    return list.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' '));
+}
