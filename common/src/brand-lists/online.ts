@@ -1,0 +1,72 @@
+import type { BrandRow } from './row';
+
+export const ONLINE_SERVICES: BrandRow[] = [
+    {
+        name: 'Apple',
+        ordinary: true,
+        aliases: ['Apple ID', 'Apple Pay', 'iCloud', 'iTunes'],
+        domains: 'apple.com itunes.com',
+        openDomains: 'icloud.com me.com mac.com',
+    },
+    {
+        name: 'Google',
+        aliases: ['Gmail', 'Google Drive'],
+        domains: 'google.com youtube.com',
+        openDomains: 'gmail.com googlemail.com googlegroups.com',
+    },
+    {
+        name: 'Microsoft',
+        aliases: ['Microsoft 365', 'Office 365', 'OneDrive', 'SharePoint', 'Hotmail'],
+        domains: `microsoft.com microsoftonline.com office.com office365.com onedrive.com sharepointonline.com
+            azure.com xbox.com`,
+        openDomains: `outlook.com hotmail.com hotmail.co.uk hotmail.fr hotmail.de hotmail.it hotmail.es live.com
+            msn.com onmicrosoft.com`,
+    },
+    {
+        name: 'Yahoo',
+        domains: 'yahooinc.com yahoo-inc.com',
+        openDomains: `yahoo.com yahoo.co.uk yahoo.fr yahoo.de yahoo.es yahoo.it yahoo.ca yahoo.co.jp yahoo.co.in
+            yahoo.com.au yahoo.com.br ymail.com`,
+    },
+    { name: 'Proton Mail', domains: 'proton.ch', openDomains: 'proton.me protonmail.com protonmail.ch pm.me' },
+    { name: 'Facebook', domains: 'facebook.com facebookmail.com fb.com meta.com metamail.com' },
+    { name: 'Instagram', domains: 'instagram.com facebookmail.com' },
+    { name: 'WhatsApp', domains: 'whatsapp.com' },
+    { name: 'LinkedIn', domains: 'linkedin.com' },
+    { name: 'Twitter', domains: 'twitter.com x.com' },
+    { name: 'TikTok', domains: 'tiktok.com' },
+    { name: 'Snapchat', domains: 'snapchat.com snap.com' },
+    { name: 'Telegram', ordinary: true, domains: 'telegram.org' },
+    { name: 'Discord', ordinary: true, domains: 'discord.com discordapp.com' },
+    { name: 'YouTube', domains: 'youtube.com google.com' },
+    { name: 'Netflix', domains: 'netflix.com' },
+    { name: 'Spotify', domains: 'spotify.com spotifymail.com' },
+    { name: 'Disney Plus', domains: 'disneyplus.com disney.com' },
+    { name: 'Steam', ordinary: true, domains: 'steampowered.com valvesoftware.com steamcommunity.com' },
+    { name: 'PlayStation', domains: 'playstation.com sony.com' },
+    {
+        name: 'Nintendo',
+        domains: 'nintendo.com nintendo.net nintendo.co.jp nintendo.co.uk nintendo.de nintendo-europe.com',
+    },
+    { name: 'Roblox', domains: 'roblox.com' },
+    { name: 'Epic Games', domains: 'epicgames.com' },
+    { name: 'Adobe', ordinary: true, domains: 'adobe.com adobesign.com' },
+    { name: 'Dropbox', domains: 'dropbox.com dropboxmail.com' },
+    { name: 'DocuSign', domains: 'docusign.com docusign.net' },
+    { name: 'WeTransfer', domains: 'wetransfer.com' },
+    { name: 'Zoom', ordinary: true, domains: 'zoom.us zoom.com' },
+    { name: 'GitHub', domains: 'github.com' },
+    { name: 'OpenAI', aliases: ['ChatGPT'], domains: 'openai.com chatgpt.com' },
+    { name: 'GoDaddy', domains: 'godaddy.com' },
+    { name: 'Cloudflare', domains: 'cloudflare.com' },
+    { name: 'Intuit', aliases: ['QuickBooks', 'TurboTax'], domains: 'intuit.com quickbooks.com turbotax.com' },
+    {
+        name: 'Norton',
+        ordinary: true,
+        aliases: ['Norton LifeLock'],
+        domains: 'norton.com nortonlifelock.com lifelock.com gendigital.com',
+    },
+    { name: 'McAfee', ordinary: true, domains: 'mcafee.com' },
+    { name: 'Geek Squad', domains: 'geeksquad.com bestbuy.com' },
+    { name: 'LastPass', domains: 'lastpass.com' },
+];
