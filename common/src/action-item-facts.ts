@@ -1,22 +1,31 @@
 /** What a message says about an invitation, a bill or a parcel. What is not known is left out. */
 import type { Day, Instant } from './api';
 
-export interface InvitationFacts {
+export interface Occurrence {
+    /** A Day when the event is all-day. */
+    eventStart: Instant | Day;
+    /** When all-day, the day after the last, as in iCalendar. */
+    eventEnd?: Instant | Day;
+}
+
+/** For a series, the start and end are those of its next occurrence. */
+export interface InvitationFacts extends Occurrence {
     kind: 'invitation';
     title?: string;
-    /** A Day when the event is all-day. For a series, its next occurrence. */
-    eventStart: Instant | Day;
-    eventEnd?: Instant | Day;
     location?: string;
     uid: string;
     sequence: number;
     recurrenceId?: string;
     organiser: string;
     organiserName?: string;
+    attendees?: string[];
     /** The organiser's IANA zone. */
     timeZone?: string;
     isAllDay: boolean;
+    /** The times name no zone. They are given as UTC, and mean that wall clock wherever the user is. */
+    isFloating?: boolean;
     recurrenceRule?: string;
+    laterOccurrences?: Occurrence[];
 }
 
 export interface BillFacts {
