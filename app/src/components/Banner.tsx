@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FeedbackAction } from '@/stores/useFeedbackStore';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TINTS, type Tint } from './tints';
+
+const ICONS: Record<Tint, IconName> = {
+    accent: 'information-circle',
+    warning: 'warning',
+    success: 'checkmark-circle',
+    error: 'alert-circle',
+    quiet: 'information-circle',
+};
+
+interface BannerProps {
+    title?: string;
+    text: string;
+    tone?: Tint;
+    icon?: IconName;
+    action?: FeedbackAction;
+    onDismiss?: () => void;
+}
+
+export function Banner({
+    title,
+    text,
+    tone = 'accent',
+    icon = ICONS[tone],
+    action,
+    onDismiss,
+}: BannerProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <View
+            role={tone === 'error' ? 'alert' : 'status'}
+            aria-live="polite"
+            className={`min-h-11 flex-row items-center rounded-xl pl-3 pr-1 ${TINTS[tone]}`}
+        >
+            <Icon name={icon} tone={tone} />
+            <View className="flex-1 px-2.5 py-2.5">
+                {title && (
+                    <Text size="detail" weight="semibold">
+                        {title}
+                    </Text>
+                )}
+                <Text size="detail">{text}</Text>
+            </View>
+            {action && <Button variant="text" {...action} />}
+            {onDismiss && <IconButton icon="close" size={20} label={t('common.dismiss')} onPress={onDismiss} />}
+        </View>
+    );
+}

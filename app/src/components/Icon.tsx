@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import { useTheme, type ColorRole } from '@/hooks/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+    name: IconName;
+    size?: number;
+    tone?: ColorRole;
+}
+
+/** Hidden from screen readers: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
+    const { colors } = useTheme();
+    return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
+}

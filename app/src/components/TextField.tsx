@@ -1,0 +1,94 @@
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface FieldProps {
+    label: string;
+    /** The label is still read out. */
+    isLabelHidden?: boolean;
+    isOptional?: boolean;
+    hint?: string;
+    error?: string | null;
+}
+
+export function FieldError({ text }: { text: string }): ReactNode {
+    return (
+        <View role="alert" aria-live="polite" className="flex-row items-center gap-2">
+            <Icon name="close-circle" size={18} tone="error" />
+            <Text size="detail" tone="error" className="flex-1">
+                {text}
+            </Text>
+        </View>
+    );
+}
+
+/** A label above any control, and its hint or error below. */
+export function Field(props: PropsWithChildren<FieldProps>): ReactNode {
+    const { label, isLabelHidden, isOptional, hint, error, children } = props;
+    const { t } = useTranslation();
+    return (
+        <View className="gap-2">
+            {!isLabelHidden && (
+                <View className="flex-row items-baseline gap-1.5">
+                    <Text weight="medium">{label}</Text>
+                    {isOptional && (
+                        <Text size="small" tone="quiet">
+                            {t('common.optional')}
+                        </Text>
+                    )}
+                </View>
+            )}
+            {children}
+            {!!error && <FieldError text={error} />}
+            {!error && !!hint && (
+                <Text size="small" tone="quiet">
+                    {hint}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+interface TextFieldProps extends FieldProps, TextInputProps {
+    icon?: IconName;
+    /** Shown inside the box, after the text. */
+    end?: ReactNode;
+    ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+    const { label, isLabelHidden, isOptional, hint, error, icon, end, className = '', ...input } = props;
+    const { colors, scheme } = useTheme();
+    const [isFocused, setFocused] = useState(false);
+    const calmBorder = isFocused ? 'border-accent' : 'border-outline';
+    return (
+        <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
+            <View
+                className={`flex-row items-center gap-2 rounded-lg border bg-surface px-3 ${error ? 'border-error' : calmBorder}`}
+            >
+                {icon && <Icon name={icon} tone="quiet" />}
+                <TextInput
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    placeholderTextColor={colors.quiet}
+                    keyboardAppearance={scheme}
+                    textAlignVertical={input.multiline ? 'top' : 'center'}
+                    {...input}
+                    onFocus={(event) => {
+                        setFocused(true);
+                        input.onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setFocused(false);
+                        input.onBlur?.(event);
+                    }}
+                    className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
+                />
+                {end}
+            </View>
+        </Field>
+    );
+}

@@ -1,0 +1,18 @@
+import { vars } from 'nativewind';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+
+/** Gives the colour roles their values. On the web a modal is outside the app's root, and needs its own. */
+export function ThemeScope({ children }: PropsWithChildren): ReactNode {
+    const { colors } = useTheme();
+    const style = useMemo(
+        () => vars(Object.fromEntries(Object.entries(colors).map(([role, color]) => [`--${role}`, color]))),
+        [colors],
+    );
+    return (
+        <View className="flex-1" style={style}>
+            {children}
+        </View>
+    );
+}

@@ -1,0 +1,29 @@
+/** The route names and their parameters. It imports no screen, so any screen may import it. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = {
+    Inbox: undefined;
+    Search: undefined;
+    Folders: undefined;
+    Settings: undefined;
+};
+
+export type Routes = {
+    SignIn: undefined;
+    AddressSetup: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Message: { id: string };
+    /** `list` is a state or a folder's id. A state has a title of its own. */
+    MessageList: { list: string; title?: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+    // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation()
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends Routes {}
+    }
+}

@@ -1,0 +1,40 @@
+/** Large things, such as bodies and attachments. A name may hold folders: `bodies/<id>`. Sign-out wipes it. */
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const root = (): Directory => new Directory(Paths.document, 'mailbox');
+const fileNamed = (name: string): File => new File(root(), name);
+
+export async function writeFile(name: string, content: string | Uint8Array): Promise<void> {
+    const file = fileNamed(name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+}
+
+export async function hasFile(name: string): Promise<boolean> {
+    return fileNamed(name).exists;
+}
+
+export async function readText(name: string): Promise<string | null> {
+    const file = fileNamed(name);
+    return file.exists ? file.text() : null;
+}
+
+export async function readBytes(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    const file = fileNamed(name);
+    return file.exists ? file.bytes() : null;
+}
+
+export async function removeFile(name: string): Promise<void> {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+}
+
+export async function removeAllFiles(): Promise<void> {
+    if (root().exists) root().delete();
+}
+
+/** Hands a stored file to the system, which offers to show, save or share it under the last part of its name. */
+export function openFile(name: string, mime: string): Promise<void> {
+    return shareAsync(fileNamed(name).uri, { mimeType: mime });
+}

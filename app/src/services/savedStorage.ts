@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { StateStorage } from 'zustand/middleware';
+
+/** Where stores are saved. Android allows 6 MB in all, so anything large belongs in the file store. */
+export const savedStorage: StateStorage = AsyncStorage;

@@ -1,0 +1,47 @@
+/** Starts the stores, and keeps them in step with the server for as long as there is a session. */
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { configureApi } from '@/services/api';
+import { openLiveConnection } from '@/services/socket';
+import { refreshStores, refreshTopic } from './registry';
+import { restoreStores } from './savedStore';
+import { useConnectionStore } from './useConnectionStore';
+import { serverUrl } from './useDeviceStore';
+import { useSessionStore } from './useSessionStore';
+
+const setOnline = (isOnline: boolean): void => useConnectionStore.setState({ isOnline });
+
+configureApi({
+    serverUrl,
+    token: () => useSessionStore.getState().token,
+    onUnauthorised: () => useSessionStore.getState().expire(),
+    onContact: setOnline,
+});
+
+export async function restoreDevice(): Promise<void> {
+    await restoreStores();
+    await useSessionStore.getState().restore();
+}
+
+/** Returns the function that stops it. */
+export function keepInSync(token: string): () => void {
+    const connection = openLiveConnection(serverUrl(), token, {
+        onConnect: refreshStores,
+        onChange: refreshTopic,
+        // If the session is over, this call meets the 401.
+        onDropped: () => refreshTopic({ topic: 'account' }),
+    });
+    const catchUp = (): void => {
+        connection.reopen();
+        void refreshStores();
+    };
+    const subscriptions = [
+        addNetworkStateListener(({ isConnected }) => (isConnected ? catchUp() : setOnline(false))),
+        AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
+    ];
+    void refreshStores();
+    return () => {
+        connection.close();
+        for (const subscription of subscriptions) subscription.remove();
+    };
+}

@@ -1,0 +1,3 @@
+/** English: one file and one line a feature. */
+export { common } from './common';
+export { mail } from './mail';
