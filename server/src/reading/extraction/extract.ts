@@ -1,11 +1,12 @@
 import type { ParsedMail } from '../parse';
+import { readInvitations } from './calendar/invitations';
 import type { Letter } from './documents/letter';
 import { type FailureListener, lettersOf } from './documents/letters';
 import type { Findings } from './findings';
 
 type Extractor = (letter: Letter) => Partial<Findings>;
 
-const EXTRACTORS: Extractor[] = [];
+const EXTRACTORS: Extractor[] = [readInvitations];
 
 function rethrow(error: unknown): never {
     throw error;

@@ -77,7 +77,7 @@ function invitationOf(
         organiserName: oneLine(event.organiser ? event.organiser.name : letter.from.name) || undefined,
         attendees: event.attendees.slice(0, MAX_ATTENDEES).map(({ address }) => address),
         // A time written in UTC says nothing about where the organiser is.
-        timeZone: start.timeZone === 'UTC' ? undefined : start.timeZone,
+        timeZone: start.timeZone?.endsWith('UTC') ? undefined : start.timeZone,
         isAllDay: event.isAllDay,
         isFloating: start.isFloating || undefined,
         recurrenceRule: oneLine(event.recurrenceRule),

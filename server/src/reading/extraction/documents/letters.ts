@@ -78,7 +78,8 @@ function addXml(letter: Letter, bytes: Uint8Array): void {
 /** Adds what a file holds to the letter. An attached message gives letters of its own. */
 async function openFile(file: Attachment, letter: Letter, opening: Opening): Promise<Letter[]> {
     if (isOfType(file, 'calendar', '.ics') || file.mimeType === 'application/ics') {
-        const text = decoder.decode(bytesOf(file));
+        // Some senders name the method only in the part's Content-Type. One in the text comes first, and so wins.
+        const text = decoder.decode(bytesOf(file)) + (file.method ? `\nEND:VCALENDAR\nMETHOD:${file.method}` : '');
         if (!letter.calendars.includes(text)) letter.calendars.push(text);
     } else if (isOfType(file, 'xml', '.xml')) {
         addXml(letter, bytesOf(file));
