@@ -1,0 +1,110 @@
+import { authenticate as runChecks, type AuthenticateResult, type DKIMResult, type DNSResolver } from 'mailauth';
+import { getDomain } from 'tldts';
+import type { Authentication, CheckResult } from '@pfmail/common/messages';
+
+/** Answers as `dns.promises.resolve` does: a name with no record rejects with the code ENOTFOUND or ENODATA. */
+export type DnsResolver = DNSResolver;
+
+interface Envelope {
+    ip: string;
+    helo: string;
+    mailFrom: string;
+}
+
+export interface AuthenticationReport extends Authentication {
+    /** Every address in every From header, in lower case. */
+    authors: string[];
+    /** The From headers name several domains, or there are several of them, so no check can vouch for the author. */
+    hasAmbiguousAuthor: boolean;
+    /** The From domain asks that mail which fails DMARC be rejected or quarantined. */
+    isPolicyEnforced: boolean;
+    /** The From domain's own SPF record says that this client may not send for it. */
+    isDisowned: boolean;
+    /** The organisational domains that SPF or DKIM passed for, whether or not they are the author's. */
+    verifiedDomains: string[];
+    /** A valid signature covers both unsubscribe headers (RFC 8058 §4). */
+    isUnsubscribeSigned: boolean;
+    /** A DNS error may have hidden a pass, so the checks are worth running again later. */
+    isInconclusive: boolean;
+}
+
+const MAX_SIGNATURES = 5;
+const UNSUBSCRIBE_HEADERS = ['list-unsubscribe', 'list-unsubscribe-post'];
+
+/** Runs SPF, DKIM and DMARC. Results that the message itself carries are ignored: anyone can write them. */
+export async function authenticate(
+    raw: Buffer,
+    { ip, helo, mailFrom }: Envelope,
+    resolve: DnsResolver,
+): Promise<AuthenticationReport> {
+    const { spf, dkim, dmarc, dmarcSkipReason } = await runChecks(raw, {
+        ip,
+        helo,
+        sender: mailFrom,
+        mta: 'localhost',
+        resolver: resolve,
+        maxSignatures: MAX_SIGNATURES,
+        rejectRsaSha1: true,
+        disableArc: true,
+        disableBimi: true,
+    });
+    const authors = dkim.headerFrom.map((address) => address.toLowerCase());
+    const authorDomain = dmarc ? organisationOf(authors[0] ?? '') : undefined;
+    const spfDomain = spf ? organisationOf(spf.domain) : '';
+    const spfResult = spf ? resultOf(spf.status.result) : 'none';
+    // A signature that leaves the end of the body out lets anyone add to it (RFC 6376 §8.2).
+    const signatures = dkim.results.filter(({ status }) => status.result === 'pass' && !status.underSized);
+    const verifiedDomains = new Set(signatures.map(signerOf));
+    if (spfResult === 'pass') verifiedDomains.add(spfDomain);
+
+    const dmarcResult = dmarc ? resultOf(dmarc.status.result) : 'none';
+    const isAligned = dmarcResult !== 'fail' && authorDomain !== undefined && verifiedDomains.has(authorDomain);
+    const hasDnsError =
+        dmarcResult === 'temperror' ||
+        (spfResult === 'temperror' && spfDomain === authorDomain) ||
+        dkim.results.some((result) => result.status.result === 'temperror' && signerOf(result) === authorDomain);
+    return {
+        spf: spfResult,
+        dkim: overallResultOf(dkim.results),
+        // A failure that a DNS error may have caused is not a failure (RFC 7489 §6.6.2).
+        dmarc: dmarcResult === 'fail' && hasDnsError ? 'temperror' : dmarcResult,
+        isAligned,
+        authors,
+        hasAmbiguousAuthor: dmarcSkipReason === 'multiple-author-domains' || dkim.fromFields > 1,
+        isPolicyEnforced: dmarc !== false && (dmarc.policy === 'reject' || dmarc.policy === 'quarantine'),
+        isDisowned: spfResult === 'fail' && spfDomain === authorDomain,
+        verifiedDomains: [...verifiedDomains],
+        isUnsubscribeSigned: signatures.some((signature) => coversUnsubscribe(signature, dkim)),
+        isInconclusive: hasDnsError && !isAligned,
+    };
+}
+
+/** The domain that someone registered: `shop.example` for `ann@mail.shop.example`. */
+export function organisationOf(addressOrHost: string): string {
+    const host = addressOrHost.slice(addressOrHost.lastIndexOf('@') + 1).toLowerCase();
+    return getDomain(host, { allowPrivateDomains: true }) ?? host;
+}
+
+function signerOf({ signingDomain }: DKIMResult): string {
+    return organisationOf(signingDomain ?? '');
+}
+
+/** Soft failures, neutral results and broken records say nothing definite. */
+function resultOf(result: string): CheckResult {
+    return result === 'pass' || result === 'fail' || result === 'temperror' ? result : 'none';
+}
+
+function overallResultOf(signatures: DKIMResult[]): CheckResult {
+    const results = signatures.map(({ status }) => status.result);
+    if (results.includes('pass')) return 'pass';
+    if (results.includes('temperror')) return 'temperror';
+    return results.every((result) => result === 'none') ? 'none' : 'fail';
+}
+
+/** A second copy of a header, added above the signed one, would be the one that is read. */
+function coversUnsubscribe({ signingHeaders }: DKIMResult, { headers }: AuthenticateResult['dkim']): boolean {
+    const signed = signingHeaders?.keys.toLowerCase().split(/\s*:\s*/) ?? [];
+    return UNSUBSCRIBE_HEADERS.every(
+        (name) => signed.includes(name) && headers?.parsed.filter(({ key }) => key === name).length === 1,
+    );
+}

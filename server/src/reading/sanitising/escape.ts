@@ -1,0 +1,7 @@
+const SPECIAL = /[&<>"]/g;
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+/** Makes text safe between tags and inside a double-quoted attribute. */
+export function escapeHtml(text: string): string {
+    return text.replace(SPECIAL, (character) => ENTITIES[character]!);
+}
