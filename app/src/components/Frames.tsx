@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTask } from '@/hooks/useTask';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { confirm } from './dialogs';
 import { Header, type HeaderProps } from './Header';
 import { StatusBanners } from './StatusBanners';
+import { confirm } from './dialogs';
 
 const COLUMN = 'w-full max-w-[760px] self-center';
 

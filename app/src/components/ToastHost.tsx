@@ -2,8 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SECOND_MS } from '@pfmail/common/time';
 import { hideToast, useFeedbackStore, type Toast } from '@/stores/useFeedbackStore';
+import { SECOND_MS } from '@pfmail/common/time';
 import { Text } from './Text';
 
 /** Clears the tab bar, or a screen's bottom bar. */

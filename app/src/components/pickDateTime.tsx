@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { formatMoment } from '@/services/formatting';
 import { Button } from './Button';
 import { DateTimeInput } from './DateTimeInput';
-import { ask } from './dialogs';
 import { LinkRow } from './Rows';
 import { Field } from './TextField';
+import { ask } from './dialogs';
 
 interface DateTimeQuestion {
     title: string;

@@ -1,6 +1,6 @@
-import { DEFAULT_SETTINGS, type Settings, type User } from '@pfmail/common/accounts';
 import { api } from '@/services/api';
 import { deviceTimeZone } from '@/services/formatting';
+import { DEFAULT_SETTINGS, type Settings, type User } from '@pfmail/common/accounts';
 import { registerStore } from './registry';
 import { createSavedStore } from './savedStore';
 import { defineQueuedAction, loadInto } from './useOutboxStore';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import type { Page } from '@pfmail/common/api';
-import { placementAfter, type Message, type MessageChange, type MessageRow } from '@pfmail/common/messages';
 import { api, deleteOnce, statusOf } from '@/services/api';
 import { readText, removeFile, writeFile } from '@/services/fileStore';
+import type { Page } from '@pfmail/common/api';
+import { placementAfter, type Message, type MessageChange, type MessageRow } from '@pfmail/common/messages';
 import { byId, extentOf, newestFirst, rowOf, rowsOfList, withPage, type ListExtent, type Rows } from './messageLists';
 import { registerStore, watchMailbox } from './registry';
 import { createSavedStore } from './savedStore';

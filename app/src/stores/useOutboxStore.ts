@@ -4,10 +4,10 @@
  */
 import type { AxiosRequestConfig } from 'axios';
 import { t } from 'i18next';
-import type { Topic } from '@pfmail/common/api';
-import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
 import { api, describeError, isUnreachable, statusOf } from '@/services/api';
 import { newId } from '@/services/ids';
+import type { Topic } from '@pfmail/common/api';
+import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
 import { refreshTopic, registerStore, watchMailbox } from './registry';
 import { createSavedStore } from './savedStore';
 import { showNotice } from './useFeedbackStore';

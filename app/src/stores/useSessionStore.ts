@@ -1,9 +1,9 @@
-import type { Session, SignInRequest } from '@pfmail/common/accounts';
-import type { Health } from '@pfmail/common/api';
 import { api } from '@/services/api';
 import { removeAllFiles } from '@/services/fileStore';
 import { deviceTimeZone } from '@/services/formatting';
 import { readToken, writeToken } from '@/services/tokenStorage';
+import type { Session, SignInRequest } from '@pfmail/common/accounts';
+import type { Health } from '@pfmail/common/api';
 import { wipeStores } from './registry';
 import { createSavedStore } from './savedStore';
 import { useAccountStore } from './useAccountStore';
