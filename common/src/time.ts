@@ -69,3 +69,8 @@ export function momentAt(wallClock: WallClock, timeZone: string): Date {
     const [before, after] = [byOffsetAt(wall - DAY_MS), byOffsetAt(wall + DAY_MS)];
     return new Date(before === after || shownAt(before) === wall || shownAt(after) !== wall ? before : after);
 }
+
+/** Whether the text is a Day that exists. */
+export function isCalendarDay(text: string): boolean {
+    return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+}
