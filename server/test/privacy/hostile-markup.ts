@@ -1,0 +1,33 @@
+/** The ways that mail has been known to make a reader's device call `url`, or run code. */
+export function hostileMarkup(url: string): string[] {
+    return [
+        `<link rel="stylesheet" href="${url}">`,
+        `<link rel="dns-prefetch" href="${url}"><link rel="preconnect" href="${url}">`,
+        `<style>@import "${url}"; @import url(${url});</style>`,
+        `<style>@\\69mport "${url}";</style>`,
+        `<style>@font-face{font-family:a;src:url(${url})} p{font-family:a}</style>`,
+        `<style>p{background:image-set("${url}" 1x)}</style>`,
+        `<style>p{--a:url(${url});background:var(--a)}</style>`,
+        `<style>p{color:red;&:not(a){background:u\\72l(${url})}}</style>`,
+        `<style>p::after{content:url(${url})} p{cursor:url(${url}),auto}</style>`,
+        `<style>p{font-family:"</style><img src=${url} width=1 height=1>"}</style>`,
+        `<p style="background:u\\72l(${url})">a</p>`,
+        `<p style="background:&#117;\\rl(${url})">a</p>`,
+        `<p style="background:-webkit-image-set(url(${url}) 1x)">a</p>`,
+        `<ul style="list-style:url(${url});border-image:url(${url})"><li>a</li></ul>`,
+        `<img width="1" height="1" srcset="${url} 2x">`,
+        `<picture><source srcset="${url}"><img alt="a"></picture>`,
+        `<table hidden background="${url}"><tr><td>a</td></tr></table>`,
+        `<video poster="${url}" src="${url}" autoplay></video><audio src="${url}" autoplay></audio>`,
+        `<svg><image href="${url}"/><style>@import "${url}";</style></svg>`,
+        `<math><mtext><table><mglyph><style><img src="${url}" hidden></style></mglyph></table></mtext></math>`,
+        `<noscript><p title="</noscript><img src=${url}>">a</p></noscript>`,
+        `<base href="${url}"><img src="relative.png">`,
+        `<meta http-equiv="refresh" content="0;url=${url}">`,
+        `<iframe src="${url}"></iframe><object data="${url}"></object><embed src="${url}">`,
+        `<form action="${url}"><input type="image" src="${url}"><button formaction="${url}">a</button></form>`,
+        `<a href="java\tscript:fetch('${url}')" ping="${url}">a</a>`,
+        `<img src="data:image/svg+xml,<svg/>" onerror="fetch('${url}')">`,
+        `<script src="${url}"></script>`,
+    ];
+}
