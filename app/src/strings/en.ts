@@ -1,3 +1,7 @@
 /** English: one file and one line a feature. */
 export { common } from './common';
 export { mail } from './mail';
+export { addresses } from './addresses';
+export { search } from './search';
+export { settings } from './settings';
+export { signIn } from './signIn';

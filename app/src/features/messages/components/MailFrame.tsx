@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { WebView, type WebViewMessageEvent } from 'react-native-webview';
+import { SHEET_ID, type MailFrameProps } from '../mailDocument';
+
+/** The only script that runs in a body. It fits the mail, and reports its height and the links that are tapped. */
+const REPORTER = `
+    const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+    const sheet = document.getElementById('${SHEET_ID}');
+    let width = 0;
+    function fit() {
+        width = document.documentElement.clientWidth;
+        const scale = Math.min(1, width / sheet.scrollWidth);
+        sheet.style.transform = 'scale(' + scale + ')';
+        report({ height: Math.ceil(sheet.scrollHeight * scale) });
+    }
+    document.addEventListener('load', fit, true);
+    window.addEventListener('resize', () => width !== document.documentElement.clientWidth && fit());
+    document.addEventListener('click', (event) => {
+        const link = event.target.closest('a[href]');
+        if (!link) return;
+        event.preventDefault();
+        report({ link: link.href });
+    });
+    fit();
+    true;`;
+
+export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
+    const { t } = useTranslation();
+    const [height, setHeight] = useState(120);
+    const receive = ({ nativeEvent }: WebViewMessageEvent): void => {
+        const report = JSON.parse(nativeEvent.data) as { height?: number; link?: string };
+        if (report.height) setHeight(report.height);
+        if (report.link) onLink(report.link);
+    };
+    return (
+        <View style={{ height }}>
+            <WebView
+                accessibilityLabel={t('mail.body')}
+                source={{ html: page }}
+                style={{ backgroundColor: 'transparent' }}
+                injectedJavaScript={REPORTER}
+                onMessage={receive}
+                // A narrower list would hand other URLs to the system's browser, without asking.
+                originWhitelist={['*']}
+                onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+                setSupportMultipleWindows={false}
+                allowsLinkPreview={false}
+                scrollEnabled={false}
+                incognito
+            />
+        </View>
+    );
+}

@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from '@/components/Card';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { useTask } from '@/hooks/useTask';
+import { refreshStores } from '@/stores/registry';
+import type { MessageRow } from '@pfmail/common/messages';
+import { MessageListRow } from './MessageListRow';
+
+interface MessageListProps {
+    rows: MessageRow[];
+    /** Scrolls with the rows, inside their margins. */
+    header?: ReactNode;
+    footer?: ReactNode;
+    empty: ReactElement;
+    onEndReached?: () => void;
+}
+
+/** Any rows, drawn as one card. */
+export function MessageList({ rows, header, footer, empty, onEndReached }: MessageListProps): ReactNode {
+    const refresh = useTask();
+    return (
+        <FlashList
+            data={rows}
+            keyExtractor={(row) => row.id}
+            renderItem={({ item, index }) => (
+                <View
+                    className={`mx-4 overflow-hidden bg-surface ${index === 0 ? 'rounded-t-xl' : ''} ${index === rows.length - 1 ? 'rounded-b-xl' : ''}`}
+                >
+                    {index > 0 && <Divider />}
+                    <MessageListRow row={item} />
+                </View>
+            )}
+            ListHeaderComponent={<View className="px-4 pt-3">{header}</View>}
+            ListFooterComponent={<View className="px-4 pb-8 pt-3">{footer}</View>}
+            ListEmptyComponent={empty}
+            onEndReached={onEndReached}
+            onEndReachedThreshold={1}
+            // New mail should come into view at the top, which holding the first row in place would prevent.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            refreshControl={<PullToRefresh refreshing={refresh.isBusy} onRefresh={() => refresh.run(refreshStores)} />}
+        />
+    );
+}

@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverlayHost } from '@/components/OverlayHost';
+import { ToastHost } from '@/components/ToastHost';
+import { AddressSetupScreen } from '@/features/addresses/screens/AddressSetupScreen';
+import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
+import { useTheme } from '@/hooks/useTheme';
+import type { Routes } from '@/routes';
+import { useAccountStore } from '@/stores/useAccountStore';
+import { useSessionStore } from '@/stores/useSessionStore';
+import { Tabs } from './Tabs';
+import { linking } from './linking';
+import { SCREENS } from './screens';
+
+const Stack = createStackNavigator<Routes>();
+
+function useNavigatorTheme(): Theme {
+    const { scheme, colors } = useTheme();
+    return {
+        fonts: DefaultTheme.fonts,
+        dark: scheme === 'dark',
+        colors: {
+            primary: colors.accent,
+            background: colors.page,
+            card: colors.surface,
+            text: colors.ink,
+            border: colors.divider,
+            notification: colors['accent-fill'],
+        },
+    };
+}
+
+export function Navigation(): ReactNode {
+    const { t } = useTranslation();
+    const isSignedIn = useSessionStore((store) => store.token !== null);
+    const hasMailbox = useAccountStore((store) => store.user?.hasMailbox === true);
+    return (
+        <NavigationContainer
+            theme={useNavigatorTheme()}
+            linking={linking}
+            documentTitle={{ formatter: () => t('common.appName') }}
+        >
+            <Stack.Navigator
+                // A link that was opened while signed out is followed after sign-in.
+                UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+                // On the web, detaching a screen freezes its FlashList, and a card scrolls only when it flexes.
+                screenOptions={{ headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } }}
+            >
+                {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+                {isSignedIn && !hasMailbox && <Stack.Screen name="AddressSetup" component={AddressSetupScreen} />}
+                {isSignedIn && hasMailbox && (
+                    <>
+                        <Stack.Screen name="Tabs" component={Tabs} />
+                        {Object.entries(SCREENS).map(([name, { component }]) => (
+                            <Stack.Screen
+                                key={name}
+                                name={name as keyof Routes}
+                                component={component as ComponentType}
+                            />
+                        ))}
+                    </>
+                )}
+            </Stack.Navigator>
+            <ToastHost />
+            <OverlayHost />
+        </NavigationContainer>
+    );
+}
