@@ -1,8 +1,10 @@
 /** Opens a message into letters: its own, and one for each message forwarded in it or attached to it. */
 import type { Attachment } from 'postal-mime';
-import { MINUTE_MS } from '@pfmail/common/time';
+import { addDays, DAY_MS, daysBetween, MINUTE_MS } from '@pfmail/common/time';
 import { headerOf, type ParsedMail, parseMail } from '../../parse';
 import { readMarkup } from '../markup/items';
+import { dateContextOf } from '../text/date-context';
+import { findDays } from '../text/dates';
 import { type Forward, isReply, splitOffForward } from './forwards';
 import { layOutHtml } from './html';
 import type { Letter, Sheet } from './letter';
@@ -11,6 +13,7 @@ import { layOutPlainText } from './plain-text';
 import { type DraftRow, tidy } from './rows';
 
 const MAX_FORWARD_DEPTH = 3;
+const MAX_FORWARD_AGE_DAYS = 360;
 /** Attached messages and PDFs that are opened, in a message and all that is inside it. */
 const MAX_OPENED_FILES = 6;
 const MAX_PDF_BYTES = 10_000_000;
@@ -54,9 +57,19 @@ function headingOf(mail: ParsedMail, receivedAt: Date, isForwarded: boolean): He
     };
 }
 
-function forwardedHeading({ from, subject, date }: Forward, outer: Heading): Heading {
-    const writtenAt = new Date(Date.parse(`${date.replace(' at ', ' ')} UTC`) || outer.writtenAt);
-    const writtenOn = writtenAt.toISOString().slice(0, 10);
+/** The copied date is in the forwarder's language and has no zone, so only its day is taken. */
+function forwardedHeading({ from, subject, date }: Forward, outer: Letter): Heading {
+    const context = { ...dateContextOf({ ...outer }), lookBackDays: MAX_FORWARD_AGE_DAYS };
+    const days = (['day-first', 'month-first'] as const)
+        .flatMap((order) => findDays(date, { ...context, order }).filter((found) => found.form !== 'relative'))
+        .map((found) => found.day);
+    // Of the two readings of 03/04, a message is the latest that is not after its own forwarding.
+    const writtenOn =
+        days
+            .filter((day) => day <= addDays(outer.writtenOn, 1))
+            .sort()
+            .at(-1) ?? outer.writtenOn;
+    const writtenAt = new Date(outer.writtenAt.getTime() - daysBetween(writtenOn, outer.writtenOn) * DAY_MS);
     return { from, subject, writtenAt, writtenOn, isForwarded: true, isBulk: false };
 }
 
@@ -68,7 +81,7 @@ function lettersOfBodies(heading: Heading, bodies: Body[], depth: number): Lette
     const forward = parts.find((part) => part.forward)?.forward;
     if (!forward || depth >= MAX_FORWARD_DEPTH) return [letter];
     const inner = parts.flatMap((part) => (part.forward ? [{ ...part.body, rows: part.forward.rows }] : []));
-    return [letter, ...lettersOfBodies(forwardedHeading(forward, heading), inner, depth + 1)];
+    return [letter, ...lettersOfBodies(forwardedHeading(forward, letter), inner, depth + 1)];
 }
 
 function addXml(letter: Letter, bytes: Uint8Array): void {

@@ -70,7 +70,18 @@ export function spanOf(match: RegExpExecArray): Span {
     return { start: match.index, end: match.index + match[0].length };
 }
 
-/** Turns `'due date, pay by'` into its phrases, so that a long list reads as a paragraph. */
+function withEachChoice(phrase: string): string[] {
+    const [choices, inside = ''] = /\{([^{}]*)\}/.exec(phrase) ?? [];
+    return choices ? inside.split('|').flatMap((choice) => withEachChoice(phrase.replace(choices, choice))) : [phrase];
+}
+
+/**
+ * Turns `'due date, pay by'` into its phrases, so that a long list reads as a paragraph.
+ * Braces hold choices: `pay {by|before}` is two phrases, and so is `{total|} due`.
+ */
 export function phrases(list: string): string[] {
-    return list.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' '));
+    return list
+        .split(',')
+        .flatMap(withEachChoice)
+        .map((phrase) => phrase.trim().replace(/\s+/g, ' '));
 }
