@@ -13,6 +13,9 @@ export type Routes = {
     SignIn: undefined;
     AddressSetup: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Addresses: undefined;
+    AddAddress: undefined;
+    Address: { id: string };
     Message: { id: string };
     /** `list` is a state or a folder's id. A state has a title of its own. */
     MessageList: { list: string; title?: string };

@@ -1,21 +1,25 @@
 /** What a new address may be. These rules are for our own addresses only, never for a correspondent's. */
 import { string, ValidationError } from 'yup';
 import { isReserved } from './address-reserved';
+import type { AddressProblem, Unavailability } from './addresses';
 import { plainLetters } from './look-alike';
 
-export const MIN_LOCAL_LENGTH = 3;
-export const MAX_LOCAL_LENGTH = 30;
+const MIN_LOCAL_LENGTH = 3;
+const MAX_LOCAL_LENGTH = 30;
 
-/** The broken rule, named so that the app can put it in the user's language. */
-export type AddressProblem =
-    | 'other-domain'
-    | 'bad-character'
-    | 'too-long'
-    | 'bad-start'
-    | 'double-separator'
-    | 'too-short'
-    | 'bad-end'
-    | 'reserved';
+/** Why an address cannot be had. The server's refusals and the app's English both use these words. */
+export const UNAVAILABLE_TEXTS: Record<Unavailability, string> = {
+    'other-domain': 'Type only the part before the @.',
+    'bad-character': 'Use only a–z, 0–9, dots and hyphens.',
+    'too-long': `Use at most ${MAX_LOCAL_LENGTH} characters.`,
+    'bad-start': 'Start with a letter or digit.',
+    'double-separator': 'Use one dot or hyphen at a time.',
+    'too-short': `Use at least ${MIN_LOCAL_LENGTH} characters.`,
+    'bad-end': 'End with a letter or digit.',
+    reserved: 'That name is reserved.',
+    taken: 'That address is taken.',
+    yours: 'That address is already yours.',
+};
 
 /**
  * The first broken rule is the one reported, so those that more typing would mend come late.

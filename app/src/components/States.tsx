@@ -13,9 +13,10 @@ interface EmptyStateProps {
     title: string;
     detail?: string;
     action?: FeedbackAction;
+    children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, detail, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, detail, action, children }: EmptyStateProps): ReactNode {
     return (
         <View className="grow items-center justify-center gap-2 px-8 py-16">
             <Icon name={icon} size={48} tone="outline" />
@@ -28,6 +29,7 @@ export function EmptyState({ icon, title, detail, action }: EmptyStateProps): Re
                 </Text>
             )}
             {action && <Button className="mt-3" {...action} />}
+            {children}
         </View>
     );
 }

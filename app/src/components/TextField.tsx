@@ -54,25 +54,38 @@ export function Field(props: PropsWithChildren<FieldProps>): ReactNode {
 
 interface TextFieldProps extends FieldProps, TextInputProps {
     icon?: IconName;
+    /** Marks the box as wrong, for a field that words its own errors. */
+    isInvalid?: boolean;
     /** Shown inside the box, after the text. */
     end?: ReactNode;
     ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-    const { label, isLabelHidden, isOptional, hint, error, icon, end, className = '', ...input } = props;
+    const {
+        label,
+        isLabelHidden,
+        isOptional,
+        hint,
+        error,
+        icon,
+        isInvalid = Boolean(error),
+        end,
+        className = '',
+        ...input
+    } = props;
     const { colors, scheme } = useTheme();
     const [isFocused, setFocused] = useState(false);
     const calmBorder = isFocused ? 'border-accent' : 'border-outline';
     return (
         <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
             <View
-                className={`flex-row items-center gap-2 rounded-lg border bg-surface px-3 ${error ? 'border-error' : calmBorder}`}
+                className={`flex-row items-center gap-2 rounded-lg border bg-surface px-3 ${isInvalid ? 'border-error' : calmBorder}`}
             >
                 {icon && <Icon name={icon} tone="quiet" />}
                 <TextInput
                     aria-label={label}
-                    aria-invalid={Boolean(error)}
+                    aria-invalid={isInvalid}
                     placeholderTextColor={colors.quiet}
                     keyboardAppearance={scheme}
                     textAlignVertical={input.multiline ? 'top' : 'center'}

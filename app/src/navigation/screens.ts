@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { AddAddressScreen } from '@/features/addresses/screens/AddAddressScreen';
+import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
+import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import type { Routes, ScreenProps } from '@/routes';
@@ -13,6 +16,9 @@ type Screens = {
 
 /** The screens that open over the tabs. */
 export const SCREENS: Screens = {
+    Addresses: { component: AddressesScreen, path: 'addresses' },
+    AddAddress: { component: AddAddressScreen, path: 'new-address' },
+    Address: { component: AddressScreen, path: 'address/:id' },
     Message: { component: MessageScreen, path: 'message/:id' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },
 };

@@ -1,7 +1,51 @@
+import { UNAVAILABLE_TEXTS } from '@pfmail/common/address-rules';
+
 export const addresses = {
     setupTitle: 'Choose your address',
-    setupTagline: 'It is free, and yours for good.',
+    setupDetail: 'It is free, and yours for good.',
+    otherAccount: 'Use another account',
     address: 'Address',
+
+    unavailable: UNAVAILABLE_TEXTS,
+    untouched: 'Type your own, or start from an idea.',
+    checking: 'Checking…',
+    free: '{{email}} is free.',
+    unknown: 'Could not check.',
+    freeIdeas: 'These are free:',
+    nearest: 'The nearest spelling:',
+    use: 'Use {{email}}',
+
+    name: 'Your name',
     signature: 'Signature',
+    preview: 'How your mail will look',
+
     claim: 'Claim',
+    confirmTitle: 'Is this spelled right?',
+    confirmDetail: 'An address cannot be renamed. It stays yours, and is never given to anyone else.',
+    confirmClaim: 'Claim it',
+    confirmBack: 'Go back',
+    lostRace: 'Someone claimed that address just before you.',
+
+    noMail: 'No mail yet',
+    noMailDetail: 'Mail sent to your address appears here.',
+    copy: 'Copy your address',
+    share: 'Share',
+    shareLabel: 'Share your address',
+    deliveredTo: 'Came to {{email}}',
+
+    title: 'Addresses',
+    settingsRow: 'Addresses and signatures',
+    tally: '{{used}} of {{max}} addresses. Mail to all of them arrives in your Inbox.',
+    full: 'You have {{max}} addresses, the most a mailbox can hold.',
+    add: 'Add an address',
+    default: 'Default',
+    off: 'Off',
+    makeDefault: 'Make this the default',
+    makeDefaultDetail: 'New messages are sent from the default.',
+    receive: 'Receive mail',
+    receiveDetail: 'While it is off, mail to it is refused. It stays yours.',
+    isDefault: 'This is your default address',
+    isDefaultDetail: 'New messages are sent from it. To turn it off, first make another the default.',
+    spellings: 'Mail also arrives when dots or hyphens differ, or with a tag, as in {{tagged}}.',
+    missing: 'This address is not in your mailbox',
 } as const;

@@ -10,9 +10,6 @@ export const mail = {
         junk: 'Junk',
         trash: 'Trash',
     },
-    noMail: 'No mail yet',
-    noMailDetail: 'Mail sent to {{address}} appears here.',
-    copyAddress: 'Copy my address',
     emptyList: 'Nothing here',
     chooseMessage: 'Choose a message to read',
 

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { DeliveredTo } from '@/features/addresses/components/DeliveredTo';
 import { formatListDay, formatMoment } from '@/services/formatting';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { correspondentOf, subjectOf } from '../wording';
@@ -76,6 +77,7 @@ export function MessageHeading({ row, message }: HeadingProps): ReactNode {
                     {formatListDay(row.receivedAt)}
                 </Text>
             </Pressable>
+            {message && <DeliveredTo message={message} />}
             {showsDetails && <Details row={row} message={message} />}
         </View>
     );

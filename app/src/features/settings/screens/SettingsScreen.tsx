@@ -5,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { LinkRow, SwitchRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { showMenu } from '@/components/dialogs';
+import { AddressesRow } from '@/features/addresses/components/AddressesRow';
 import { useTask } from '@/hooks/useTask';
 import { useAccountStore, useSettings } from '@/stores/useAccountStore';
 import { THEME_CHOICES, useDeviceStore } from '@/stores/useDeviceStore';
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactNode {
     return (
         <DetailFrame exit="none" title={t('mail.tabs.settings')}>
             <Section title={t('settings.mail')}>
+                <AddressesRow />
                 <SettingSwitch name="groupCategories" icon="albums-outline" />
                 <SettingSwitch name="assistantEnabled" icon="sparkles-outline" />
             </Section>
