@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Image, Platform, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,6 +12,7 @@ import { useTask } from '@/hooks/useTask';
 import { useAccountStore } from '@/stores/useAccountStore';
 import { serverUrl, useDeviceStore } from '@/stores/useDeviceStore';
 import { useSessionStore } from '@/stores/useSessionStore';
+import logo from '../../../../assets/logo.png';
 import { authorise } from '../authorise';
 
 const PROMISES = [
@@ -25,9 +26,7 @@ function Welcome(): ReactNode {
     const { t } = useTranslation();
     return (
         <View className="gap-3">
-            <View className="mb-2 h-[72px] w-[72px] items-center justify-center self-center rounded-[20px] bg-accent-fill">
-                <Icon name="mail" size={40} tone="on-fill" />
-            </View>
+            <Image aria-hidden source={logo} className="mb-2 self-center" style={{ width: 72, height: 72 }} />
             <Text role="heading" size="display" weight="bold" className="text-center">
                 {t('common.appName')}
             </Text>
