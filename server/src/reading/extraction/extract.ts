@@ -1,12 +1,14 @@
 import type { ParsedMail } from '../parse';
+import { readBills } from './bills';
 import { readInvitations } from './calendar/invitations';
 import type { Letter } from './documents/letter';
 import { type FailureListener, lettersOf } from './documents/letters';
 import type { Findings } from './findings';
+import { readParcels } from './parcels';
 
 type Extractor = (letter: Letter) => Partial<Findings>;
 
-const EXTRACTORS: Extractor[] = [readInvitations];
+const EXTRACTORS: Extractor[] = [readInvitations, readBills, readParcels];
 
 function rethrow(error: unknown): never {
     throw error;

@@ -1,0 +1,60 @@
+import * as de from './de/bills';
+import * as en from './en/bills';
+import * as es from './es/bills';
+import * as fr from './fr/bills';
+import * as it from './it/bills';
+import type { Language } from './language';
+import * as nl from './nl/bills';
+import * as pl from './pl/bills';
+import * as pt from './pt/bills';
+
+export interface BillWords {
+    /** In a subject or heading, these say that it is a bill. */
+    titles: string[];
+    /** In a subject or heading, these say that it is not, whatever else it says. */
+    otherTitles: string[];
+    /** An order or a booking has totals too, so it is a bill only with both an amount and a day due. */
+    purchases: string[];
+    /** A payment arrived, though perhaps for an earlier bill. */
+    receipts: string[];
+    /** Nothing is left to pay on this bill. */
+    settled: string[];
+    /** Standing alone, these are a stamp. */
+    paidStamps: string[];
+
+    /** Labels of the amount, surest first: what is left after payments, what is due, the bill's total, any total. */
+    balanceLabels: string[];
+    amountDueLabels: string[];
+    billTotalLabels: string[];
+    totalLabels: string[];
+    amountPaidLabels: string[];
+    /** Beside a label or in a sentence, these make an amount something else than the total. */
+    otherAmounts: string[];
+    /** In a sentence, the word before the amount. */
+    amountLeads: string[];
+
+    dueDateLabels: string[];
+    collectionDateLabels: string[];
+    issueDateLabels: string[];
+    /** Just before a label or a day, these make it another day than the one due. */
+    otherDays: string[];
+    /** In a sentence, the word before the day. */
+    dayLeads: string[];
+    /** Stand before and after the number in "within 14 days". */
+    termLeads: string[];
+    termUnits: string[];
+    atOnce: string[];
+    /** An early payment's day and amount are not the bill's. */
+    discounts: string[];
+
+    /** A sentence with these asks for payment, or announces that it will be taken. */
+    demands: string[];
+    collections: string[];
+
+    referenceLabels: string[];
+    accountLabels: string[];
+    /** In a subject, the payee's name follows these. */
+    payeeLeads: string[];
+}
+
+export const BILL_WORDS: Record<Language, BillWords> = { en, de, fr, es, it, nl, pt, pl };

@@ -1,0 +1,70 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    *rechnung, *rechnungen, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*,
+    vorabankündigung, vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag,
+    offene {forderung|posten|zahlung}, {zahlung|beitrag|rate|miete} {ist|wird|} fällig,
+    {anstehende|bevorstehende|ausstehende|nächste} zahlung, verlängert sich`);
+export const otherTitles = phrases(`
+    *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
+    lieferschein, {gehalts|lohn}abrechnung`);
+export const purchases = phrases(`
+    *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
+    fahrkarte, reise, newsletter, versandbestätigung`);
+export const receipts = phrases(`
+    quittung, zahlungsbestätigung, zahlungsbeleg, zahlungseingang,
+    zahlung {ist|war|} {erhalten|eingegangen|erfolgreich}, zahlung ist bei uns eingegangen,
+    {dank|danke} für {ihre|deine|die} zahlung, {wurde|haben wir} {erfolgreich|} {abgebucht|eingezogen|belastet}`);
+export const settled = phrases(`
+    dankend erhalten, {bereits|vollständig|wurde|ist} {bezahlt|beglichen|gezahlt}, bezahlt {per|mit|am|via|über},
+    {status|status:} bezahlt, keine zahlung {erforderlich|nötig|notwendig},
+    {ihr|dein} guthaben {beträgt|von|in höhe}`);
+export const paidStamps = phrases(`bezahlt`);
+export const balanceLabels = phrases(`
+    restbetrag, {offener|ausstehender|verbleibender} {betrag|rechnungsbetrag|gesamtbetrag|saldo},
+    noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe}`);
+export const amountDueLabels = phrases(`
+    zahlbetrag, zahlungsbetrag, {zu zahlender|fälliger|zu überweisender} {betrag|gesamtbetrag|rechnungsbetrag},
+    zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag, neuer saldo`);
+export const billTotalLabels = phrases(`
+    {rechnungs|rechnungsend|rechnungsgesamt}betrag, rechnungssumme, rechnungstotal`);
+export const totalLabels = phrases(`
+    {gesamt|end|brutto}{betrag|summe|preis}, gesamt, summe, betrag, {jahres|monats|}beitrag, abschlag`);
+export const amountPaidLabels = phrases(`
+    {bereits|} {gezahlt|bezahlt}, {gezahlter|bezahlter} betrag, anzahlung*, erhaltene zahlungen`);
+export const otherAmounts = phrases(`
+    netto, nettobetrag, ohne {mwst|ust}, exkl, zzgl, mindest*, zwischensumme, *gebühr, *gebühren, *zinsen, rabatt,
+    skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen,
+    ursprüngliche*`);
+export const amountLeads = phrases(`
+    von, über, beträgt, betrag, *betrag, sie, wir, werden, für, auf, die, offenen, bitte, sind`);
+export const dueDateLabels = phrases(`
+    fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist,
+    zahlungstermin, zu zahlen bis, zahlung bis`);
+export const collectionDateLabels = phrases(`
+    abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum`);
+export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungsdatum, datum, vom`);
+export const otherDays = phrases(`
+    vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
+    zahlungseingänge, kündigen, nächste rechnung`);
+export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
+export const termLeads = phrases(`
+    innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
+    zahlungsbedingungen:, zahlbar`);
+export const termUnits = phrases(`tagen, tage, kalendertagen`);
+export const atOnce = phrases(`sofort {fällig|zahlbar|ohne abzug}, {zahlbar|fällig|fällig:} sofort`);
+export const discounts = phrases(`skonto`);
+export const demands = phrases(`
+    fällig, überfällig, zahlbar, überweisen, überweise, begleichen, begleiche, {zahlen|bezahlen} sie,
+    bitte {zahle|bezahle}, zu {zahlen|bezahlen}, {noch|ist|steht} {offen|aus}, offene*, ausstehend*, zahlungsziel,
+    zahlungsbedingung*, um {zahlung|überweisung|ausgleich}`);
+export const collections = phrases(`
+    buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
+    wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug},
+    abbuchung erfolgt, verlängert sich`);
+export const referenceLabels = phrases(`
+    rechnungs{nummer|nr|-nr|-nummer}, rechnung {nr|nummer}, beleg{nummer|nr}, rechnung`);
+export const accountLabels = phrases(`
+    {kunden|vertrags|vertragskonto|kundenkonto|mitglieds|versicherungs|buchungskonto}{nummer|nr|-nr}, vertragskonto,
+    kundenkonto`);
+export const payeeLeads = phrases(`von`);

@@ -1,0 +1,9 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    ist, war, beträgt, lautet, von, in höhe von, über, am, bis, zum, zur, spätestens, der, den, dem, die, das, ab,
+    zwischen, vom, voraussichtlich, für, ihre, ihrer, ihr, deine, dein, sendung, paket, bestellung, rechnung, jetzt,
+    nun, ca, nr, nummer, {inkl|inklusive|mit} {mwst|ust}, inkl. {mwst|ust}, brutto, in, ohne abzug, netto, erfolgt,
+    diese, dieser, datum`);
+export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
+export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);

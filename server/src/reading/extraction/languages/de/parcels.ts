@@ -1,0 +1,41 @@
+import { phrases } from '../words';
+
+export const things = phrases(`
+    *paket, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel, zustellung, ware, versand*`);
+export const yours = phrases(`
+    {ihr|dein} {paket|päckchen|artikel}, {ihre|deine} {sendung|lieferung|bestellung|pakete|ware},
+    versand{bestätigung|benachrichtigung|mitteilung}, bestellbestätigung, paketankündigung`);
+export const otherTitles = phrases(`
+    storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten,
+    bewertung, warenkorb`);
+export const offers = phrases(`
+    {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
+    versandkostenfrei`);
+export const personal = phrases(`ich`);
+export const arrivalLabels = phrases(`
+    {voraussichtliche|geplante|erwartete|neue} {lieferung|zustellung|ankunft},
+    {liefer|zustell|ankunfts}{termin|datum|tag},
+    {zustellung|lieferung|ankunft} {am|voraussichtlich|bis|erfolgt|zwischen}, kommt`);
+export const vagueArrivalLabels = phrases(`zustellung, lieferung, ankunft, voraussichtlich, lieferzeitraum`);
+export const arrivals = phrases(`
+    kommt, kommen, zugestellt, geliefert, ausgeliefert, zustellen, liefern, stellen wir, wir stellen, eintreffen,
+    trifft, ankommen, bei {ihnen|dir}, erreicht, {erhalten sie|erhältst du}, zustellung, zustellversuch`);
+export const otherDays = phrases(`
+    ursprünglich*, bisher*, zuvor, vorher*, statt, anstatt, bestellung vom, bestellt, versandt, versendet,
+    verschickt, wurde, haben, konnte*, übergeben, seit`);
+export const undated = phrases(`in kürze, demnächst`);
+export const noParcels = phrases(`keine {pakete|sendungen}`);
+export const slotLabels = phrases(`{zustell|liefer|}zeitfenster, {zustell|liefer}zeit`);
+export const slotEndLeads = phrases(`bis, vor`);
+export const shipped = phrases(`versandt, versendet, verschickt, unterwegs, auf dem weg, versandbestätigung`);
+export const delayed = phrases(`verspätet, verspätung, verzögert, verzögerung, verschoben, verschiebt`);
+export const outForDelivery = phrases(`in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug`);
+export const delivered = phrases(`
+    {wurde|wurden|ist} {soeben|heute|erfolgreich|gerade|} {zugestellt|geliefert|abgegeben|angekommen},
+    erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt am ablageort`);
+export const deliveredLabels = phrases(`zugestellt, geliefert`);
+export const trackingLabels = phrases(`
+    {sendungs|paket|tracking|sendungsverfolgungs|paketschein|verfolgungs|frachtbrief}{nummer|nr|-nummer|-nr|-id|code},
+    sendungsverfolgung`);
+export const orderLabels = phrases(`{bestell|auftrags}{nummer|nr|-nr}, bestellung {nr|}`);
+export const shopLabels = phrases(`{paket|sendung|bestellung|lieferung} von, absender, versender`);

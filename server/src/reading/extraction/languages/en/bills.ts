@@ -1,0 +1,121 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    invoice, invoices,
+    {your|new|latest|monthly|quarterly|annual|final|first|next|tax|energy|gas|water|electric|electricity|utility|phone|mobile|wireless|broadband|internet|card|medical}
+    bill,
+    bill
+    {is|for|from|due|ready|available|reminder|notification|notice|alert|summary|payment|statement|amount|overdue|has
+    arrived},
+    e-bill, ebill, billing {statement|notice|notification|reminder|summary|alert},
+    {your|new|monthly|card|account|loan|mortgage|latest|annual} statement,
+    statement {is|ready|available|of account}, e-statement, estatement,
+    payment {due|is due|reminder|request|notice|overdue|is overdue|required|is scheduled|scheduled|is coming up|coming
+    up|schedule},
+    {upcoming|scheduled|automatic|overdue|outstanding|missed|late|next|requested a|request for} {payment|charge},
+    {amount|balance|rent|premium|fees|fee|tuition|dues|instalment|installment} {is|are|} due, past due, past-due,
+    overdue, outstanding balance, direct debit, autopay, auto pay, auto-pay,
+    {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
+    {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
+    due for renewal`);
+export const otherTitles = phrases(`
+    credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
+    pay slip, payout,
+    {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
+    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money`);
+export const purchases = phrases(`
+    order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
+    dispatched, sale, offer, deal, deals, newsletter, webinar`);
+export const receipts = phrases(`
+    receipt,
+    payment
+    {confirmation|received|successful|succeeded|complete|completed|processed|posted|confirmed|accepted|receipt|acknowledgement},
+    payment {was|has been|is} {successfully|}
+    {received|processed|successful|posted|confirmed|made|completed|applied|collected|taken},
+    payment has posted, {thank you|thanks} for {your|the|making a|making your} {recent|} payment,
+    {thank you|thanks} for paying, {received|got|processed} {your|a} payment, confirmation of {your|} payment,
+    {has been|was|have been|were} {successfully|} {charged|debited|renewed},
+    {we|we've|we have|successfully} {charged|collected}, you paid, you've paid, you sent a payment`);
+export const settled = phrases(`
+    {has been|was|is now|is already|has already been|has now been|is} {fully|successfully|} {paid|settled},
+    {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
+    paid by {card|credit card|debit card|visa|mastercard|paypal|amex},
+    no {further|} payment {is|} {due|required|needed|necessary}, nothing {more|further|} to pay, do not pay,
+    {status|status:} paid, is in credit`);
+export const paidStamps = phrases(`paid`);
+export const balanceLabels = phrases(`
+    {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable},
+    {remaining|outstanding|open|unpaid} {balance|amount}, amount {outstanding|remaining}, residual, left to pay,
+    still to pay, total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe`);
+export const amountDueLabels = phrases(`
+    {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
+    {new|statement|closing} balance, please pay, pay this amount, you owe, to pay, due now,
+    {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
+    amount to be {debited|collected|charged|withdrawn|drafted}, {overdue|past due|past-due} {amount|balance},
+    amount {overdue|past due}, net payable`);
+export const billTotalLabels = phrases(`
+    {invoice|bill|statement|billing} {total|amount|value|balance},
+    total {invoice|bill|billed|charges|invoiced} {amount|value|}, total for this {invoice|bill},
+    amount {billed|invoiced}, {billed|invoiced} amount, {your|this month's} {latest|new|monthly|} bill,
+    {account|current|total} balance, renewal {price|premium}`);
+export const totalLabels = phrases(`
+    {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, balance,
+    monthly {payment|premium|rent|charge}`);
+export const amountPaidLabels = phrases(`
+    {amount|total} {paid|received|charged}, paid amount, paid to date, paid,
+    {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments`);
+export const otherAmounts = phrases(`
+    minimum, min, previous, prior, last, opening, original, late, penalty, interest, after, sub, subtotal, net,
+    excl, excluding, ex, before {tax|vat}, tax amount, {total|of} {tax|vat|gst}, discount, save, saving, savings,
+    saved, credit limit, available, reward*, cashback, bonus, refund*, brought forward, average, estimated annual,
+    per year, a year, up to, at least, as low as, over, more than, or more,
+    {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, deposit,
+    next month, million, billion`);
+export const amountLeads = phrases(`
+    of, for, is, be, was, at, to, pay, owe, owes, totals, totalling, totaling, total, amount, balance, collect,
+    take, debit, debited, charge, charged, billed, bill, you, card, account, withdraw, deduct, transfer, remit,
+    outstanding, remaining, the, payment, your`);
+export const dueDateLabels = phrases(`
+    {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
+    pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment}`);
+export const collectionDateLabels = phrases(`
+    {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
+    {scheduled|automatic|next} payment date, {auto pay|autopay|payment} {is|} scheduled`);
+export const issueDateLabels = phrases(`
+    {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
+    date`);
+export const otherDays = phrases(`
+    previous, last, prior, original, originally, following, next {bill|invoice|statement}, dated, issued, generated,
+    created, sent, raised, invoiced, billed, placed, posted, received, made, period, ending, ended, since, as of,
+    as at, expires, expire, expiry, valid, {suspended|disconnected|cancelled|canceled|terminated}, cancel, read,
+    reading`);
+export const dayLeads = phrases(`on, by, before, until, for, around, about, after, than, due, is, from, renews, renew`);
+export const termLeads = phrases(`within, within the next, net, in, terms, terms:, due`);
+export const termUnits = phrases(`{calendar|} days, day`);
+export const atOnce = phrases(`
+    {due|payable|payment|terms|terms:} {on|upon} receipt, {due|payable} immediately, immediate payment`);
+export const discounts = phrases(`discount, early payment, prompt payment`);
+export const demands = phrases(`
+    {is|are|was|were|be|now|falls|fall|becomes|became|payment|balance|amount|invoice|bill} {now|still|} due,
+    due {on|by|date|in|today|tomorrow|upon}, overdue, past due, past-due, unpaid, outstanding, payable,
+    please {pay|remit|settle|transfer}, {make|arrange|send|submit|complete} {a|the|your|} payment,
+    pay {by|before|within|it by|online|now|invoice|bill|the|your|this}, {need|needs|have|has} to {pay|be paid},
+    {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
+    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
+    kindly {pay|remit|settle|transfer}`);
+export const collections = phrases(`
+    {will|shall|to|'ll} {automatically|then|} be {automatically|}
+    {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},
+    {will|'ll|going to} {automatically|attempt to|} {collect|debit|charge|withdraw|deduct|draft|bill},
+    {we will|we'll} take, will {leave|come out of} your, {will|to} {automatically|} {renew|auto-renew},
+    {automatically|} renews, will be {automatically|} renewed, payment {is|has been} scheduled,
+    scheduled {payment|for payment|to be paid|to be processed}, automatic payment {of|is|will|for},
+    {autopay|auto pay|auto-pay} {payment|is scheduled|is on|will}, you're {enrolled in|on} {autopay|auto pay},
+    you are enrolled in {autopay|auto pay}, {your|method|method:} direct debit,
+    {you pay|paying|collected} by direct debit, will be paid automatically`);
+export const referenceLabels = phrases(`
+    {invoice|bill|statement|document} {number|no|nr|num|id|ref|reference|#}, invoice#, invoice`);
+export const accountLabels = phrases(`
+    {account|acct|customer|client|policy|contract|member|membership|loan} {number|no|id|ref|reference|#},
+    {account|card} ending {in|with|}, account`);
+export const payeeLeads = phrases(`from`);

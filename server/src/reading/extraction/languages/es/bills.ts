@@ -1,0 +1,55 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    factura, facturas, {recordatorio|aviso|solicitud} de {pago|cobro|vencimiento|cargo}, pago {pendiente|vencido},
+    próximo {pago|cobro|cargo|recibo}, estado de cuenta, recibo {pendiente|domiciliado|de luz|de agua|de gas},
+    {tu|su} recibo {ya|está}, renovación, se renovará`);
+export const otherTitles = phrases(`
+    nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización,
+    albarán, nómina`);
+export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín`);
+export const receipts = phrases(`
+    {recibo|comprobante|confirmación|justificante} {de|del} pago,
+    pago {recibido|confirmado|realizado|exitoso|completado|aprobado}, {recibido|recibimos} {su|tu|el} pago,
+    gracias por {su|tu} pago, {se ha|hemos} {cobrado|cargado}`);
+export const settled = phrases(`
+    {ha sido|ya está|está|fue} {pagada|abonada}, factura pagada, {pagado|pagada} {con|el|mediante},
+    {estado|estado:} {pagado|pagada}`);
+export const paidStamps = phrases(`pagado, pagada`);
+export const balanceLabels = phrases(`{saldo|importe|total|monto} {pendiente|adeudado}, pendiente de pago`);
+export const amountDueLabels = phrases(`
+    {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar,
+    pago para no generar intereses`);
+export const billTotalLabels = phrases(`
+    {total|importe|monto} {total|} {de la|de tu|de su|} factura, importe {facturado|del recibo}`);
+export const totalLabels = phrases(`{importe|monto|} total, importe, monto, cuota`);
+export const amountPaidLabels = phrases(`{importe|total|monto} {pagado|abonado}, anticipo`);
+export const otherAmounts = phrases(`
+    mínimo, anterior, base, sin iva, {total|importe|cuota} iva, neto, subtotal, recargo, comisión, intereses,
+    descuento, ahorr*, último`);
+export const amountLeads = phrases(`
+    de, por, a, es, importe, pagar, abonar, cobraremos, cargaremos, cobrarán, cargarán, son`);
+export const dueDateLabels = phrases(`
+    {fecha de|} vencimiento, vence, venció, fecha {límite|máxima} {de pago|}, {pagar|pague|paga} {antes|hasta},
+    límite de pago`);
+export const collectionDateLabels = phrases(`fecha {de|del|prevista de} {cargo|cobro|adeudo|domiciliación|renovación}`);
+export const issueDateLabels = phrases(`fecha {de emisión|de factura|de la factura|factura|de expedición|}`);
+export const otherDays = phrases(`
+    emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido`);
+export const dayLeads = phrases(`el, del, día, hasta, próximo, al, vence`);
+export const termLeads = phrases(`en, a, plazo de, dentro de, en los próximos`);
+export const termUnits = phrases(`días`);
+export const atOnce = phrases(`pago {inmediato|al contado}`);
+export const discounts = phrases(`descuento, pronto pago`);
+export const demands = phrases(`
+    vence, vencerá, venció, vencida, vencido, vencimiento, a pagar, pendiente, pague,
+    {debe|debes|puede|puedes} {pagar*|abonar*}, {realice|realiza|realizar|efectúe|efectuar} {el|su|tu} pago,
+    fecha límite, condiciones de pago, abone`);
+export const collections = phrases(`
+    se {le|te|} {cargará*|cobrará*|debitará*|adeudará*|renovará}, será {cargad*|cobrad*|debitad*}, cargaremos,
+    cobraremos, pasaremos {al cobro|el recibo|el cobro}, domiciliación, domiciliado, débito automático,
+    cargo en {su|tu|} cuenta`);
+export const referenceLabels = phrases(`
+    {número|n°|nº|no|núm|núm.|n.º} {de|} factura, factura {n°|nº|no|número|n.º|}, folio`);
+export const accountLabels = phrases(`{número|n°|nº|n.º|código|referencia} {de|del|} {cliente|contrato|cuenta|póliza}`);
+export const payeeLeads = phrases(`de parte de`);

@@ -1,0 +1,8 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    es, era, de, del, el, la, al, a, asciende a, antes, hasta, para, entre, día, próximo, será, su, tu, pedido,
+    paquete, envío, factura, a partir, n°, nº, número, iva incluido, con iva, en, prevista, estimada, está,
+    siguiente`);
+export const conditions = phrases(`si, cuando, en cuanto, una vez, en caso, tan pronto`);
+export const negations = phrases(`no, ningún, ninguna, sin, rechazado, fallido`);

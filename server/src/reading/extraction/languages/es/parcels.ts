@@ -1,0 +1,36 @@
+import { phrases } from '../words';
+
+export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
+export const yours = phrases(`
+    {tu|su|tus|sus} {paquete|paquetes|pedido|envío|entrega|compra}, confirmación {de|del} {envío|pedido}`);
+export const otherTitles = phrases(`
+    cancelado, cancelación, devolución, reembolso, {listo|disponible} para {recoger|su recogida|retirar}, valora,
+    opinión, carrito, cesta`);
+export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
+export const personal = phrases(`yo, te he, te mandé`);
+export const arrivalLabels = phrases(`
+    {entrega|llegada} {prevista|estimada|programada|garantizada},
+    fecha {prevista|estimada|aproximada|} de {entrega|llegada} {prevista|estimada|}, llega, llegará,
+    {será entregado|se entregará}, entrega {el|entre}`);
+export const vagueArrivalLabels = phrases(`entrega, llegada`);
+export const arrivals = phrases(`
+    llega, llegará, llegarán, llegar, {será|ser} entregad*, entregará, entregaremos, entregarte, entregar,
+    recibirás, recibirá, entrega {está|se realizará|será|prevista}`);
+export const otherDays = phrases(`
+    anteriormente, anterior, inicialmente, original*, en lugar del, pedido del, enviado, realizado, salido, salió,
+    desde, estaba`);
+export const undated = phrases(`próximamente`);
+export const noParcels = phrases(`no hay paquetes`);
+export const slotLabels = phrases(`{franja|horario|hora|ventana} {horaria|de entrega|}`);
+export const slotEndLeads = phrases(`antes de las, hasta las`);
+export const shipped = phrases(`enviado, en camino, ha salido, en tránsito, despachado`);
+export const delayed = phrases(`retraso, retrasado, retrasa, demora, demorado, reprogramad*`);
+export const outForDelivery = phrases(`en reparto, en ruta de entrega, salió a reparto`);
+export const delivered = phrases(`
+    {ha sido|fue|se ha|hemos|han sido} entregad*, {paquete|pedido|envío} entregado, ha llegado, se entregó`);
+export const deliveredLabels = phrases(`entregado`);
+export const trackingLabels = phrases(`
+    {número|n°|nº|n.º|código|no} de {seguimiento|envío|guía|rastreo|expedición}, seguimiento, guía,
+    localizador del envío`);
+export const orderLabels = phrases(`{número|n°|nº|n.º} {de|del|} pedido, pedido {n°|nº|n.º|número|}`);
+export const shopLabels = phrases(`remitente, {paquete|pedido|envío} de, enviado por`);

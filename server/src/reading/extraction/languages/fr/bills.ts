@@ -1,0 +1,53 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    facture, factures, avis {d'échéance|de prélèvement|de paiement|d'impôt}, échéance, rappel de paiement, relance,
+    mise en demeure, prélèvement, appel de {cotisation|fonds|charges|loyer}, impayé*,
+    paiement {à venir|en attente|en retard}, prochain paiement, renouvellement, relevé`);
+export const otherTitles = phrases(`
+    avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire}`);
+export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter`);
+export const receipts = phrases(`
+    reçu de paiement, votre reçu, quittance, confirmation de {votre|} {paiement|règlement},
+    {paiement|règlement} {bien|} {reçu|accepté|confirmé|effectué|réussi}, reçu votre {paiement|règlement},
+    merci {pour|de} votre {paiement|règlement}, a {bien|} été {prélevé*|débité*}`);
+export const settled = phrases(`
+    acquittée, {a été|a bien été|déjà|est} {payée|réglée},
+    {payée|payé|réglée|réglé} {le|par carte|par cb|par paypal}, facture {payée|réglée}, rien à {payer|régler}`);
+export const paidStamps = phrases(`payé, payée, réglée`);
+export const balanceLabels = phrases(`{solde|reste|restant} {à payer|à régler|dû}, montant restant {dû|à payer|}`);
+export const amountDueLabels = phrases(`
+    {montant|total|net|somme} {total|ttc|} {à payer|à régler|dû|due|à prélever}, à payer, à régler,
+    montant {du prélèvement|prélevé|de l'échéance}`);
+export const billTotalLabels = phrases(`{montant|total} {total|} {de la|de votre|} facture, montant facturé`);
+export const totalLabels = phrases(`{montant|} total, montant, total général, {total|montant} ttc`);
+export const amountPaidLabels = phrases(`{déjà|montant|total} {payé|réglé|versé}, acompte*`);
+export const otherAmounts = phrases(`
+    ht, h.t, hors {taxe|taxes|tva}, {total|montant} {tva|taxes}, dont, sous, minimum, précédent*, ancien, dernière,
+    frais, pénalité*, indemnité, remise, escompte, capital, économi*, acompte`);
+export const amountLeads = phrases(`de, à, soit, pour, montant, somme, régler, payer, prélèverons, est`);
+export const dueDateLabels = phrases(`
+    {date d'|}échéance, date limite {de paiement|de règlement|},
+    {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité,
+    due le`);
+export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, {prélevé|prélevée} le`);
+export const issueDateLabels = phrases(`date {de la facture|de facture|de facturation|d'émission|}, émise le`);
+export const otherDays = phrases(`
+    facture du, émise, datée, éditée, établie, période, depuis, précédent*, prochaine facture, dernière, valable,
+    en date`);
+export const dayLeads = phrases(`le, au, du, avant, d'ici, tard`);
+export const termLeads = phrases(`sous, à, dans les, dans un délai de, dans`);
+export const termUnits = phrases(`jours`);
+export const atOnce = phrases(`{payable|paiement|règlement|échéance} {à|dès} réception, paiement {immédiat|comptant}`);
+export const discounts = phrases(`escompte`);
+export const demands = phrases(`
+    à {payer|régler}, payable, {de|veuillez|vouloir} {la|le|} {payer|régler},
+    {procéder au|effectuer le|effectuer votre} {paiement|règlement}, échéance, échue, impayé*, {est|reste} {due|dû},
+    régulariser, conditions de {paiement|règlement}, date limite`);
+export const collections = phrases(`
+    {sera|seront|va être} {automatiquement|} {prélevé*|débité*|renouvelé*}, prélèverons,
+    prélèvement {automatique|sepa|aura lieu|sera|de|interviendra}, par prélèvement, prochain prélèvement`);
+export const referenceLabels = phrases(`{numéro|n°|no|référence} {de|de la|} facture, facture {n°|no|numéro|}`);
+export const accountLabels = phrases(`
+    {numéro|n°|référence|code|identifiant} {de|} {client|contrat|compte|abonné}, {compte|contrat|client} n°`);
+export const payeeLeads = phrases(`de la part de`);

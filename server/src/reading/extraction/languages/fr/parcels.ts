@@ -1,0 +1,35 @@
+import { phrases } from '../words';
+
+export const things = phrases(`colis, commande, envoi, livraison, article, articles, expédition, paquet`);
+export const yours = phrases(`
+    {votre|ton|ta|vos} {colis|commande|envoi|livraison|article|articles|paquet},
+    confirmation {d'expédition|de commande}, avis d'expédition`);
+export const otherTitles = phrases(`
+    annulé*, annulation, retour, remboursement, disponible, à retirer, votre avis, panier`);
+export const offers = phrases(`commandez, livraison {gratuite|offerte}, toute commande`);
+export const personal = phrases(`je, j'ai`);
+export const arrivalLabels = phrases(`
+    {livraison|arrivée} {prévue|estimée|programmée}, date {de livraison|d'arrivée} {prévue|estimée|},
+    date {prévue|estimée} de livraison, {sera|seront} livré*, arrivera, arrive, livraison {le|entre}`);
+export const vagueArrivalLabels = phrases(`livraison, arrivée, prévu`);
+export const arrivals = phrases(`
+    {sera|seront|être} {livré*|remis|distribué*|présenté*}, arrive, arrivera, arriveront, arriver, livrerons,
+    livrera, recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous`);
+export const otherDays = phrases(`
+    initialement, initiale, précédemment, au lieu du, commande du, expédié*, passée, envoyé*, depuis, jusqu'au,
+    était`);
+export const undated = phrases(`prochainement`);
+export const noParcels = phrases(`aucun colis`);
+export const slotLabels = phrases(`créneau {horaire|de livraison|}, {heure|plage horaire} {de livraison|}`);
+export const slotEndLeads = phrases(`avant, d'ici`);
+export const shipped = phrases(`expédié*, en route, en chemin, envoyé*, expédition, acheminement`);
+export const delayed = phrases(`retard, retardé*, reporté*`);
+export const outForDelivery = phrases(`en cours de livraison`);
+export const delivered = phrases(`
+    {a|ont} {bien|} été {livré*|distribué*}, est {arrivé|arrivée|livré|livrée}, {colis|commande} livré*,
+    avons livré`);
+export const deliveredLabels = phrases(`livré, livrée`);
+export const trackingLabels = phrases(`
+    {numéro|n°|no|code|référence} {de|du|} {suivi|colis}, {numéro|n°} {d'envoi|d'expédition}, colis n°, suivi`);
+export const orderLabels = phrases(`{numéro|n°|référence} {de|} commande, commande {n°|no|numéro|}`);
+export const shopLabels = phrases(`expéditeur, {expédié|envoyé|confié} par, colis de`);

@@ -1,0 +1,19 @@
+import * as de from './de/grammar';
+import * as en from './en/grammar';
+import * as es from './es/grammar';
+import * as fr from './fr/grammar';
+import * as it from './it/grammar';
+import type { Language } from './language';
+import * as nl from './nl/grammar';
+import * as pl from './pl/grammar';
+import * as pt from './pt/grammar';
+
+export interface GrammarWords {
+    /** May stand between a label and its value. */
+    links: string[];
+    /** What follows these in a sentence has not happened, and may not. */
+    conditions: string[];
+    negations: string[];
+}
+
+export const GRAMMAR_WORDS: Record<Language, GrammarWords> = { en, de, fr, es, it, nl, pt, pl };

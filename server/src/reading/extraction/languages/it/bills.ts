@@ -1,0 +1,49 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    fattura, fatture, bolletta, {avviso|promemoria|sollecito|richiesta} {di|} {pagamento|scadenza|addebito},
+    sollecito, estratto conto, {pagamento|rata|premio} in {scadenza|sospeso}, prossimo {addebito|pagamento},
+    rinnovo, conto telefonico`);
+export const otherTitles = phrases(`
+    nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
+export const purchases = phrases(`ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter`);
+export const receipts = phrases(`
+    ricevuta, conferma {di|del|} pagamento, pagamento {ricevuto|confermato|effettuato|riuscito|completato|avvenuto},
+    ricevuto il {tuo|suo|} pagamento, grazie per il {tuo|suo|} pagamento, {è stato|abbiamo} addebitato`);
+export const settled = phrases(`
+    {è stata|già|risulta} {pagata|saldata}, {fattura|bolletta} {pagata|saldata|quietanzata},
+    {pagato|pagata} {con|il|tramite}, {stato|stato:} {pagato|pagata}`);
+export const paidStamps = phrases(`pagato, pagata`);
+export const balanceLabels = phrases(`{importo|saldo} residuo, residuo {da pagare|}, saldo {da pagare|dovuto}`);
+export const amountDueLabels = phrases(`
+    {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare`);
+export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
+export const totalLabels = phrases(`{importo|} totale, importo, totale complessivo`);
+export const amountPaidLabels = phrases(`{importo|totale|già} {pagato|versato}, acconto`);
+export const otherAmounts = phrases(`
+    minimo, precedent*, imponibile, iva esclusa, {totale|importo} {iva|imposta}, parziale, subtotale, mora,
+    interessi, commission*, sconto, risparmi*, capitale, ultima`);
+export const amountLeads = phrases(`di, a, da, per, è, importo, pagare, versare, addebiteremo, addebitati`);
+export const dueDateLabels = phrases(`
+    {data di|data|} scadenza {pagamento|del pagamento|}, scade, scadrà, scaduta,
+    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento`);
+export const collectionDateLabels = phrases(`data {di|dell'|} addebito, data di rinnovo, addebito {il|previsto}`);
+export const issueDateLabels = phrases(`data {di emissione|emissione|fattura|documento|}, emessa il`);
+export const otherDays = phrases(`
+    emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta`);
+export const dayLeads = phrases(`il, entro, al, giorno, data, l', scade`);
+export const termLeads = phrases(`entro, a, tra, fra`);
+export const termUnits = phrases(`giorni, gg`);
+export const atOnce = phrases(`rimessa diretta, vista fattura, pagamento immediato`);
+export const discounts = phrases(`sconto`);
+export const demands = phrases(`
+    scade, scadrà, scadenza, scadut*, da {pagare|saldare|versare},
+    {pagare|pagarla|saldare|versare|paga} {entro|la|il}, {effettuare|effettua|provvedere al} {il|} pagamento,
+    insolut*, dovuto, {termini|condizioni} di pagamento`);
+export const collections = phrases(`
+    {sarà|verrà|saranno|verranno} {automaticamente|} {addebitat*|prelevat*|rinnovat*}, addebiteremo,
+    addebito {diretto|automatico|avverrà|sul|su}, domiciliazione, si rinnoverà`);
+export const referenceLabels = phrases(`
+    {numero|n|n.|nr|nr.|n°} {della|di|} {fattura|bolletta|documento}, {fattura|bolletta} {n|nr|n°|numero|}`);
+export const accountLabels = phrases(`{codice|numero|n.|n°} {cliente|contratto|utenza|polizza}`);
+export const payeeLeads = phrases(`da parte di`);

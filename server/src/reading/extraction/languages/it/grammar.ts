@@ -1,0 +1,8 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    è, era, di, del, della, il, la, al, a, pari a, ammonta a, entro, per, tra, fra, giorno, in data, sarà, tuo, tua,
+    suo, sua, ordine, pacco, spedizione, fattura, bolletta, n, nr, n°, numero, iva {inclusa|compresa}, prevista,
+    stimata, e non oltre, l', seguente, fissata`);
+export const conditions = phrases(`se, qualora, quando, appena, nel caso, in caso, una volta`);
+export const negations = phrases(`non, nessun*, mancato, rifiutato, fallito`);

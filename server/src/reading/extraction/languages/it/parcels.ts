@@ -1,0 +1,37 @@
+import { phrases } from '../words';
+
+export const things = phrases(`pacco, pacchi, ordine, spedizione, consegna, articolo, articoli, acquisto`);
+export const yours = phrases(`
+    {tuo|suo|vostro} {pacco|ordine|articolo|acquisto}, {tua|sua|vostra} {spedizione|consegna},
+    conferma {di|della|dell'|} {spedizione|ordine}`);
+export const otherTitles = phrases(`
+    annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello`);
+export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
+export const personal = phrases(`io, ti ho`);
+export const arrivalLabels = phrases(`
+    {consegna|arrivo} {prevista|previsto|stimata|stimato|programmata},
+    data {prevista|stimata|} {di|} {consegna|arrivo} {prevista|stimata|}, arriverà, arriva, in arrivo,
+    {sarà|verrà} consegnat*, consegna {il|entro|tra}`);
+export const vagueArrivalLabels = phrases(`consegna, arrivo`);
+export const arrivals = phrases(`
+    arriva, arriverà, arriveranno, arrivare, in arrivo, {sarà|verrà|essere|saranno|verranno} consegnat*,
+    consegneremo, consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna`);
+export const otherDays = phrases(`
+    precedentemente, in precedenza, inizialmente, anziché, invece {di|del}, ordine del, spedit*, effettuato,
+    partit*, era, fino al`);
+export const undated = phrases(`prossimamente`);
+export const noParcels = phrases(`nessun pacco`);
+export const slotLabels = phrases(`fascia oraria, orario {di consegna|previsto|}`);
+export const slotEndLeads = phrases(`entro le, prima delle`);
+export const shipped = phrases(`spedito, spedita, in viaggio, in transito, partito, partita, affidato`);
+export const delayed = phrases(`ritardo, ritardat*, posticipat*, riprogrammat*`);
+export const outForDelivery = phrases(`in consegna`);
+export const delivered = phrases(`
+    {è stato|è stata|sono stati|abbiamo} consegnat*, {pacco|ordine|spedizione} consegnat*, è {arrivato|arrivata},
+    consegna {effettuata|avvenuta|completata}`);
+export const deliveredLabels = phrases(`consegnato, consegnata`);
+export const trackingLabels = phrases(`
+    {numero|codice|n.|n°} {di|della|} {tracciabilità|tracciamento|spedizione|tracking|ricerca}, lettera di vettura,
+    spedizione {n|n°|numero}`);
+export const orderLabels = phrases(`{numero|n.|n°} {d'|dell'|di |}ordine, ordine {n|n°|nr|numero|}`);
+export const shopLabels = phrases(`mittente, {spedito|spedita|inviato|inviata} da, pacco {di|da}`);

@@ -1,0 +1,48 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    *factuur, facturen, *rekening, *nota, betalingsherinnering, herinnering, aanmaning, betaalverzoek, *incasso,
+    openstaand*, termijnbedrag, aanslag, verlenging`);
+export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
+export const purchases = phrases(`
+    bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);
+export const receipts = phrases(`
+    betaalbevestiging, betalingsbevestiging, betaalbewijs, kwitantie,
+    betaling {is|} {ontvangen|gelukt|geslaagd|verwerkt}, {bedankt|dank} voor {je|uw|de|jouw} betaling,
+    {is|hebben we} afgeschreven`);
+export const settled = phrases(`
+    {is|reeds|al} {betaald|voldaan}, {betaald|voldaan} {via|met|op|per}, {status|status:} betaald,
+    niets {meer|} te betalen`);
+export const paidStamps = phrases(`betaald, voldaan`);
+export const balanceLabels = phrases(`
+    {openstaand|openstaande|resterend|resterende} {bedrag|saldo}, nog te {betalen|voldoen}, restbedrag, openstaand`);
+export const amountDueLabels = phrases(`
+    {totaal|} te {betalen|voldoen} {bedrag|}, verschuldigd bedrag, incassobedrag, bij te betalen`);
+export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag, termijnbedrag`);
+export const totalLabels = phrases(`totaal, totaalbedrag, bedrag, eindtotaal`);
+export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
+export const otherAmounts = phrases(`
+    excl, exclusief, ex, subtotaal, {totaal|bedrag} btw, btw-bedrag, minimum*, vorige, *kosten, rente, korting,
+    bespaar*, tegoed, terug`);
+export const amountLeads = phrases(`van, is, bedraagt, bedrag, we, wij, schrijven, voor, à, je, u, om`);
+export const dueDateLabels = phrases(`
+    verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
+    betaaltermijn, betalingstermijn`);
+export const collectionDateLabels = phrases(`incassodatum, afschrijfdatum, {datum|} afschrijving, incasso {op|rond}`);
+export const issueDateLabels = phrases(`factuurdatum, notadatum, datum`);
+export const otherDays = phrases(`
+    factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt`);
+export const dayLeads = phrases(`op, voor, uiterlijk, rond, omstreeks, per, tot`);
+export const termLeads = phrases(`binnen, over, betaaltermijn, betaaltermijn:, betalingstermijn, betalingstermijn:`);
+export const termUnits = phrases(`dagen`);
+export const atOnce = phrases(`{direct|per omgaande} te {betalen|voldoen}`);
+export const discounts = phrases(`*korting`);
+export const demands = phrases(`
+    te {betalen|voldoen}, betaal, over te maken, overmaken, maak het, vervalt, vervallen, verlopen,
+    verval{datum|dag}, openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd`);
+export const collections = phrases(`
+    afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
+    automatisch verlengd`);
+export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
+export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);
+export const payeeLeads = phrases(`namens`);

@@ -1,0 +1,8 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    is, was, bedraagt, van, op, voor, vóór, uiterlijk, rond, omstreeks, of, de, het, tussen, je, jouw, uw, pakket,
+    bestelling, zending, factuur, nr, nummer, {incl|inclusief} btw, incl. btw, in, naar verwachting, waarschijnlijk,
+    nu, deze maand, per`);
+export const conditions = phrases(`als, indien, zodra, wanneer, mocht, tenzij, heeft u al, heb je al, hebt u al`);
+export const negations = phrases(`niet, geen, mislukt, helaas`);

@@ -1,0 +1,36 @@
+import { phrases } from '../words';
+
+export const things = phrases(`
+    pakket, pakketje, pakketten, pakje, bestelling, zending, bezorging, levering, artikel, artikelen, bezorger`);
+export const yours = phrases(`
+    {je|jouw|uw} {pakket|pakketje|pakje|bestelling|zending|bezorging|levering|artikel},
+    {verzend|bestel|order}bevestiging`);
+export const otherTitles = phrases(`
+    geannuleerd, annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*,
+    winkelmand*`);
+export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
+export const personal = phrases(`ik`);
+export const arrivalLabels = phrases(`
+    {verwachte|geplande|nieuwe} {bezorging|levering|aankomst}, {bezorg|lever|aflever}{datum|dag|moment},
+    {bezorging|levering} {op|verwacht|tussen}, wordt {bezorgd|geleverd}, komt`);
+export const vagueArrivalLabels = phrases(`bezorging, levering, verwacht, wanneer`);
+export const arrivals = phrases(`
+    bezorgd, bezorgen, bezorgt, geleverd, afgeleverd, leveren, komt, komen, in huis, ontvang, ontvangt, verwachten,
+    arriveert, voor de deur`);
+export const otherDays = phrases(`
+    eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben`);
+export const undated = phrases(`binnenkort`);
+export const noParcels = phrases(`geen pakketten`);
+export const slotLabels = phrases(`tijdvak, tijdslot, bezorgtijd, tijd`);
+export const slotEndLeads = phrases(`voor, uiterlijk`);
+export const shipped = phrases(`verzonden, verstuurd, onderweg`);
+export const delayed = phrases(`vertraagd, vertraging, later dan, uitgesteld`);
+export const outForDelivery = phrases(`bezorger is onderweg, chauffeur is onderweg`);
+export const delivered = phrases(`
+    {is|zijn} {zojuist|vandaag|succesvol|} {bezorgd|afgeleverd|geleverd}, {pakket|bestelling} {bezorgd|afgeleverd}`);
+export const deliveredLabels = phrases(`bezorgd, afgeleverd`);
+export const trackingLabels = phrases(`
+    track {&|en|and} trace{-code| code|code|-nummer|}, {zending|zendings|pakket|tracking|volg}{nummer|code},
+    barcode`);
+export const orderLabels = phrases(`{bestel|order}{nummer|nr}, bestelling`);
+export const shopLabels = phrases(`afzender, {pakket|zending|bestelling} van`);

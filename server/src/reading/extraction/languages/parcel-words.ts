@@ -1,0 +1,51 @@
+import * as de from './de/parcels';
+import * as en from './en/parcels';
+import * as es from './es/parcels';
+import * as fr from './fr/parcels';
+import * as it from './it/parcels';
+import type { Language } from './language';
+import * as nl from './nl/parcels';
+import * as pl from './pl/parcels';
+import * as pt from './pt/parcels';
+
+export interface ParcelWords {
+    /** What is on its way. */
+    things: string[];
+    /** The same, when it is the reader's own. */
+    yours: string[];
+    /** In a subject, these say that nothing is coming to the door. */
+    otherTitles: string[];
+    /** A sentence with these is an advert's promise. */
+    offers: string[];
+    /** A person writes so, and a shop or carrier does not. */
+    personal: string[];
+
+    /** The day follows these directly. */
+    arrivalLabels: string[];
+    /** The same, but trusted only at the start of a cell and when nothing surer is found. */
+    vagueArrivalLabels: string[];
+    /** A sentence with these says when it arrives. */
+    arrivals: string[];
+    /** Just before a label or a day, these make it another day than the arrival. */
+    otherDays: string[];
+    /** Headings of a list of parcels: those without a day, and an empty list. */
+    undated: string[];
+    noParcels: string[];
+    slotLabels: string[];
+    /** Stand before the latest time. */
+    slotEndLeads: string[];
+
+    shipped: string[];
+    delayed: string[];
+    outForDelivery: string[];
+    delivered: string[];
+    /** These say it only at the start of a subject, or before a day. */
+    deliveredLabels: string[];
+
+    trackingLabels: string[];
+    orderLabels: string[];
+    /** In a carrier's notice, the shop's name follows these. */
+    shopLabels: string[];
+}
+
+export const PARCEL_WORDS: Record<Language, ParcelWords> = { en, de, fr, es, it, nl, pt, pl };

@@ -1,0 +1,45 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    faktura, faktury, fakturę, fakturze, e-faktura, efaktura, rachunek, rachunku,
+    przypomnienie o {płatności|zapłacie|terminie}, wezwanie do zapłaty, termin płatności, zaległ*,
+    {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty`);
+export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
+export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
+export const receipts = phrases(`
+    potwierdzenie {płatności|wpłaty|zapłaty}, {otrzymaliśmy|zaksięgowaliśmy} {twoją|} {płatność|wpłatę},
+    dziękujemy za {wpłatę|płatność|dokonanie płatności|opłacenie},
+    {płatność|wpłata} {została|} {przyjęta|zaksięgowana|zrealizowana|otrzymana}, paragon`);
+export const settled = phrases(`
+    {została|jest|już} {opłacona|zapłacona|uregulowana}, faktura {opłacona|zapłacona},
+    zapłacono {kartą|gotówką|przelewem|w całości}`);
+export const paidStamps = phrases(`zapłacono, opłacona, opłacono`);
+export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, {kwota|} zaległości, saldo do zapłaty`);
+export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności`);
+export const billTotalLabels = phrases(`{kwota|wartość|suma} {faktury|rachunku}`);
+export const totalLabels = phrases(`razem, suma, łącznie, kwota, ogółem, {wartość|kwota} brutto`);
+export const amountPaidLabels = phrases(`zapłacono, wpłacono, kwota wpłaty, zaliczka`);
+export const otherAmounts = phrases(`
+    netto, {kwota|suma} vat, minimaln*, poprzedni*, odsetki, rabat*, nadpłata, kapitał, oszczędz*, ostatni*`);
+export const amountLeads = phrases(`
+    kwotę, kwocie, kwota, kwoty, wysokości, wynosi, na, to, zapłać, zapłaty, pobierzemy`);
+export const dueDateLabels = phrases(`
+    termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin`);
+export const collectionDateLabels = phrases(`data {obciążenia|pobrania|odnowienia}`);
+export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`);
+export const otherDays = phrases(`z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*`);
+export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, minął, w`);
+export const termLeads = phrases(`w ciągu, w terminie, za, termin płatności, termin płatności:`);
+export const termUnits = phrases(`dni`);
+export const atOnce = phrases(`płatne {natychmiast|od razu}`);
+export const discounts = phrases(`skonto, rabat*`);
+export const demands = phrases(`
+    do zapłaty, termin* {płatności|zapłaty}, zapłać, opłać,
+    {prosimy o|dokonaj|dokonanie} {wpłat*|zapłat*|płatnoś*|uregulowanie|opłacenie}, ureguluj, nieopłacon*, zaległ*,
+    płatn{e|a} do`);
+export const collections = phrases(`
+    {zostanie|będzie} {automatycznie|} {pobran*|obciążon*|odnowion*}, pobierzemy, obciążymy, poleceni* zapłaty,
+    odnowi się`);
+export const referenceLabels = phrases(`{numer|nr} {faktury|dokumentu}, {faktura|faktury|fakturę} {vat|} {nr|numer|}`);
+export const accountLabels = phrases(`{numer|nr|identyfikator} {klienta|umowy|abonenta|konta klienta|płatnika}`);
+export const payeeLeads = phrases(`od firmy`);

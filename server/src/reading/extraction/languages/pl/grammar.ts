@@ -1,0 +1,7 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    to, jest, wynosi, na, do, w, we, dnia, dniu, dzień, od, między, upływa, mija, nr, numer, twojej, twojego,
+    przesyłki, paczki, zamówienia, faktury, brutto, z vat, najpóźniej, wysokości, już, około`);
+export const conditions = phrases(`jeśli, jeżeli, gdy, kiedy, o ile, w przypadku, w razie, jak tylko`);
+export const negations = phrases(`nie, brak*, nieudan*, odrzucon*`);

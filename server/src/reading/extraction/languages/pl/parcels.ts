@@ -1,0 +1,33 @@
+import { phrases } from '../words';
+
+export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
+export const yours = phrases(`
+    {twoja|twoją|twojej} {paczk*|przesyłk*}, {twoje|twojego} zamówieni*, potwierdzenie {wysyłki|nadania|zamówienia}`);
+export const otherTitles = phrases(`
+    anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*`);
+export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
+export const personal = phrases(`ja, wysłałem, wysłałam`);
+export const arrivalLabels = phrases(`
+    {przewidywan*|planowan*|szacowan*|now*} {dostaw*|doręczeni*}, {data|termin|dzień|czas} {dostawy|doręczenia},
+    dotrze, {dostawa|doręczenie} {w|we|dnia}`);
+export const vagueArrivalLabels = phrases(`dostawa, doręczenie`);
+export const arrivals = phrases(`
+    dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*},
+    otrzymasz, u ciebie, przyjedzie, {dostarczyć|doręczyć}`);
+export const otherDays = phrases(`pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*`);
+export const undated = phrases(`wkrótce`);
+export const noParcels = phrases(`brak przesyłek`);
+export const slotLabels = phrases(`{godziny|przedział} {doręczenia|dostawy|czasowy}, w godzinach`);
+export const slotEndLeads = phrases(`do godziny, do godz, przed`);
+export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy`);
+export const delayed = phrases(`opóźni*, przełożon*`);
+export const outForDelivery = phrases(`{wydana|przekazana|wydano} do doręczenia, w doręczeniu`);
+export const delivered = phrases(`
+    {została|zostało} {dostarczon*|doręczon*|odebran*}, {paczka|przesyłka|zamówienie} {dostarczon*|doręczon*},
+    dostarczyliśmy, doręczyliśmy`);
+export const deliveredLabels = phrases(`dostarczono, doręczono`);
+export const trackingLabels = phrases(`
+    {numer|nr|numerze} {przesyłki|paczki|listu przewozowego|śledzenia|nadania},
+    {przesyłka|paczka|przesyłkę|paczkę} {nr|o numerze}`);
+export const orderLabels = phrases(`{numer|nr} zamówienia, {zamówienie|zamówienia} {nr|numer|}`);
+export const shopLabels = phrases(`nadawca, {paczka|przesyłka|paczkę|przesyłkę} od`);

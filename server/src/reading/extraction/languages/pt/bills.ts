@@ -1,0 +1,50 @@
+import { phrases } from '../words';
+
+export const titles = phrases(`
+    fatura, faturas, factura, boleto, {sua|a sua|nova} conta {de|do|da|chegou|está|vence|digital},
+    {lembrete|aviso} de {pagamento|vencimento|cobrança|débito}, cobrança, pagamento {pendente|em atraso},
+    mensalidade, próximo {pagamento|débito}, renovação`);
+export const otherTitles = phrases(`
+    nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento`);
+export const purchases = phrases(`
+    pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter`);
+export const receipts = phrases(`
+    recibo, {comprovante|comprovativo|confirmação} {de|do} pagamento,
+    pagamento {foi|} {recebido|confirmado|aprovado|efetuado|realizado}, recebemos {o|} {seu|} pagamento,
+    {obrigado|obrigada|agradecemos} {pelo|o} {seu|} pagamento, foi {debitado|cobrado}`);
+export const settled = phrases(`
+    {foi|já está|está|encontra-se} {paga|pago|liquidada|quitada}, {fatura|boleto} {paga|pago},
+    {pago|paga} {com|em|via}, fatura-recibo`);
+export const paidStamps = phrases(`pago, paga`);
+export const balanceLabels = phrases(`{saldo|valor|total|montante} {em aberto|em dívida|devedor|pendente|em falta}`);
+export const amountDueLabels = phrases(`
+    {total|valor|montante} {total|} a {pagar|debitar}, a pagar, valor {devido|cobrado|do boleto|do documento}`);
+export const billTotalLabels = phrases(`{total|valor} {total|} {da|da sua|} {fatura|factura|conta}`);
+export const totalLabels = phrases(`{valor|} total, valor, montante`);
+export const amountPaidLabels = phrases(`{valor|total|montante} {pago|recebido}`);
+export const otherAmounts = phrases(`
+    mínimo, anterior, sem iva, {total|valor} {do|} iva, subtotal, multa, juros, desconto, limite, econom*, poup*,
+    última, parcel*`);
+export const amountLeads = phrases(`de, é, em, por, valor, pagar, pague, cobraremos, debitaremos`);
+export const dueDateLabels = phrases(`
+    {data de|data do|} vencimento, vence, venceu, vencerá, {data|prazo} {limite|} {de|para} pagamento, data limite,
+    {pagar|pague|pagável|pagamento} até`);
+export const collectionDateLabels = phrases(`data {de|do|da} {débito|cobrança|renovação}, débito {em|a partir de}`);
+export const issueDateLabels = phrases(`data {de emissão|da fatura|do documento|}, emitida em`);
+export const otherDays = phrases(`
+    emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*`);
+export const dayLeads = phrases(`em, até, dia, a, de, para, vence`);
+export const termLeads = phrases(`em, a, prazo de, dentro de`);
+export const termUnits = phrases(`dias`);
+export const atOnce = phrases(`pronto pagamento, pagamento imediato`);
+export const discounts = phrases(`desconto`);
+export const demands = phrases(`
+    vence, vencerá, venceu, vencid*, vencimento, a pagar, pague, {efetue|efetuar|realize|realizar|faça} o pagamento,
+    em {aberto|atraso|dívida}, pendente, data limite, condições de pagamento, regulariz*`);
+export const collections = phrases(`
+    {será|serão|vai ser} {automaticamente|} {debitad*|cobrad*|renovad*}, debitaremos, cobraremos,
+    {por|em|via} débito {automático|direto|em conta}`);
+export const referenceLabels = phrases(`
+    {número|n°|nº|n.º} {da|de|} {fatura|factura}, {fatura|factura} {n°|nº|n.º|número|}`);
+export const accountLabels = phrases(`{número|n°|nº|n.º|código} {de|do|da|} {cliente|contrato|conta|instalação}`);
+export const payeeLeads = phrases(`da parte de`);

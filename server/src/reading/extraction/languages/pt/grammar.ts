@@ -1,0 +1,8 @@
+import { phrases } from '../words';
+
+export const links = phrases(`
+    é, era, de, do, da, o, a, em, no, na, até, para, entre, dia, será, seu, sua, pedido, encomenda, fatura,
+    a partir, n°, nº, n.º, número, com iva, no valor de, prevista, estimada, está, próximo`);
+export const conditions = phrases(`
+    caso, se já, se você, se o, se a, se não, quando, assim que, logo que, após o pagamento`);
+export const negations = phrases(`não, nenhum*, sem, recusado, falhou`);

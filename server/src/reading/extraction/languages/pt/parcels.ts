@@ -1,0 +1,39 @@
+import { phrases } from '../words';
+
+export const things = phrases(`
+    encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
+export const yours = phrases(`
+    {seu|teu} {pedido|pacote|envio|objeto|produto}, {sua|tua} {encomenda|entrega|compra|remessa},
+    confirmação {de|do|da} {envio|pedido|encomenda}`);
+export const otherTitles = phrases(`
+    cancelad*, cancelamento, devolução, reembolso, {disponível|pronto|pronta} para {retirada|levantamento}, avalie,
+    avaliação, carrinho`);
+export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
+export const personal = phrases(`eu, enviei, mandei`);
+export const arrivalLabels = phrases(`
+    {entrega|chegada} {prevista|estimada|agendada|programada}, {previsão|prazo|estimativa} de {entrega|chegada},
+    data {prevista|estimada|} {de|da|para} entrega {prevista|estimada|}, chega, chegará, será entregue,
+    entrega {em|até|entre}`);
+export const vagueArrivalLabels = phrases(`entrega, chegada, previsão`);
+export const arrivals = phrases(`
+    chega, chegará, chegar, chegam, {será|ser|serão} entregue*, entregaremos, entregar, receberá, vai receber,
+    entrega {está|será|prevista}`);
+export const otherDays = phrases(`
+    anteriormente, anterior, inicialmente, em vez de, enviad*, realizado, feito, postado, expedid*, desde, estava`);
+export const undated = phrases(`em breve`);
+export const noParcels = phrases(`nenhuma encomenda`);
+export const slotLabels = phrases(`{horário|janela|período} {de entrega|previsto|}`);
+export const slotEndLeads = phrases(`até às, até as, antes das`);
+export const shipped = phrases(`enviad*, a caminho, expedid*, despachad*, postado, em trânsito`);
+export const delayed = phrases(`atraso, atrasad*, adiad*, reagendad*`);
+export const outForDelivery = phrases(`saiu para {a|} entrega, em distribuição, em rota de entrega`);
+export const delivered = phrases(`
+    {foi|foram} entregue*, {pedido|encomenda|pacote|objeto} entregue, entrega {realizada|concluída|efetuada},
+    chegou`);
+export const deliveredLabels = phrases(`entregue`);
+export const trackingLabels = phrases(`
+    {código|número|n°|nº|n.º} {de|do|da} {rastreio|rastreamento|seguimento|envio|objeto|acompanhamento}, rastreio,
+    rastreamento`);
+export const orderLabels = phrases(`
+    {número|n°|nº|n.º} {do|da|de|} {pedido|encomenda}, {pedido|encomenda} {n°|nº|n.º|número|}`);
+export const shopLabels = phrases(`remetente, {enviado|enviada} por, encomenda {de|da}`);

@@ -1,0 +1,55 @@
+/** Makes parcels of what a letter's markup and text say. */
+import type { Letter } from './documents/letter';
+import type { Findings } from './findings';
+import { known } from './known';
+import { readMarkedUpParcels } from './markup/parcels';
+import { senderName } from './sender-name';
+import { mayBeParcel, type ParcelReading, readParcelSheet } from './text/parcels';
+
+const isNews = ({ isDelivered, facts }: ParcelReading): boolean => isDelivered || facts.arrivalDate !== undefined;
+
+/** The first sheet that has news, or else the first that has a number. */
+function readSheets(letter: Letter): ParcelReading[] {
+    let readings: ParcelReading[] = [];
+    for (const sheet of letter.sheets) {
+        const next = readParcelSheet(letter, sheet);
+        if (next.some(isNews)) return next;
+        if (readings.length === 0) readings = next;
+    }
+    return readings;
+}
+
+/** Markup outranks text, which fills its gaps when both tell of one parcel. */
+function completed(marked: ParcelReading, written: ParcelReading[], letter: Letter): ParcelReading {
+    const { trackingNumber, arrivalDate } = marked.facts;
+    const same =
+        written.find(({ facts }) => facts.trackingNumber === trackingNumber) ??
+        (written.length === 1 ? written[0] : undefined);
+    const { arrivalFrom, ...rest } = same?.facts ?? {};
+    const facts = {
+        shop: senderName(letter),
+        ...known(rest),
+        ...(!arrivalDate && { arrivalFrom }),
+        ...known(marked.facts),
+    };
+    return { isDelivered: marked.isDelivered || (same?.isDelivered ?? false), facts };
+}
+
+export function readParcels(letter: Letter): Partial<Findings> {
+    const marked = readMarkedUpParcels(letter);
+    const written = marked.length > 0 || mayBeParcel(letter) ? readSheets(letter) : [];
+    const readings =
+        marked.length > 0
+            ? marked.map((reading) => completed(reading, marked.length === 1 ? written : [], letter))
+            : written;
+
+    const findings: Pick<Findings, 'actionItems' | 'updates'> = { actionItems: [], updates: [] };
+    for (const { isDelivered, facts } of readings.filter(isNews)) {
+        const { carrier, trackingNumber, orderNumber } = facts;
+        if (!isDelivered) findings.actionItems.push(known({ kind: 'parcel', ...facts }));
+        else if (trackingNumber ?? orderNumber) {
+            findings.updates.push(known({ kind: 'parcel', status: 'delivered', carrier, trackingNumber, orderNumber }));
+        }
+    }
+    return findings;
+}

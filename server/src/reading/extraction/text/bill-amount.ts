@@ -1,0 +1,160 @@
+/** Finds what a bill asks for: the total or what is left of it, never a minimum, a fee or a net sum. */
+import type { BillWords } from '../languages/bill-words';
+import type { WordMatcher } from '../languages/words';
+import { findDays } from './dates';
+import { findLabelled, type Labelled } from './labels';
+import { currencyOf, findMoney, findUnits, isZero, type Money, withoutUnits, withUsualPlaces } from './money';
+import { endsWith, isOnlyLinks, type Notice, states } from './notice';
+import type { Vocabulary } from './vocabulary';
+
+export interface BillNotice extends Notice {
+    words: Vocabulary<BillWords>;
+}
+
+export interface Sum {
+    amount: string;
+    currency?: string;
+    isNegative: boolean;
+}
+
+/** What a sum was found as, surest first. */
+export type Standing = 'balance' | 'due' | 'demanded' | 'bill-total' | 'total' | 'alone';
+
+const MAX_QUALIFIER_LENGTH = 28;
+/** A rate of tax, or a note in brackets that holds no amount. */
+const ASIDE = /\d+(?:[.,]\d+)? ?%|\([^()]{0,40}\)(?=.*\d|\W*$)/g;
+
+function mostFrequent(values: string[]): string | undefined {
+    const counts = new Map<string, number>();
+    for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+    const [first, second] = [...counts].sort((one, other) => other[1] - one[1]);
+    return first?.[1] === second?.[1] ? undefined : first?.[0];
+}
+
+/** A bare number takes the currency of its label, or the one that the sheet uses most. */
+function sumOf(money: Money, label: string, notice: Notice): Sum {
+    const { text, sender } = notice;
+    const unit = money.unit ?? findUnits(label)[0] ?? mostFrequent(findUnits(text)) ?? findUnits(text)[0];
+    const currency = unit && currencyOf(unit, text, sender);
+    return { amount: withUsualPlaces(money.amount, currency), currency, isNegative: money.isNegative };
+}
+
+/** Nothing here says more than the label did: only links, a currency, a day or a rate of tax. */
+function addsNothing(text: string, notice: Notice): boolean {
+    let rest = text;
+    for (const { start, end } of findDays(text, notice.dates).reverse()) rest = rest.slice(0, start) + rest.slice(end);
+    return isOnlyLinks(withoutUnits(rest.replace(/\d+\/\d+\/\d+/, '').replace(ASIDE, '')), notice);
+}
+
+function leadingMoney(text: string, notice: Notice): Money | undefined {
+    const [money] = findMoney(text);
+    return money && addsNothing(text.slice(0, money.index), notice) ? money : undefined;
+}
+
+/** The words that belong to a label's phrase: back to the last figure or stop before it, and on to its value. */
+function qualifiers({ before, after, place, value }: Labelled<Money>): [string, string] {
+    const opening = /[^\d.,;:!?]*$/.exec(before.slice(-MAX_QUALIFIER_LENGTH))?.[0] ?? '';
+    return [opening, place === 'same-cell' ? after.slice(0, value.index + 1) : after];
+}
+
+/** A row of net, tax and gross gives its gross. */
+function grossOfRow(found: Labelled<Money>, notice: Notice): Money {
+    if (found.place !== 'next-cell') return found.value;
+    const cells = notice.rows[found.row]?.cells ?? [];
+    const sums = cells
+        .slice(cells.findIndex((cell) => cell.text === found.text))
+        .map((cell) => leadingMoney(cell.text, notice));
+    if (sums.includes(undefined)) return found.value;
+    return sums.reduce<Money>(
+        (most, next) => (Number(next?.amount) > Number(most.amount) ? (next ?? most) : most),
+        found.value,
+    );
+}
+
+/** A plain "Total" must fill its cell. Under a table's heading "Amount" stands one line's price, not the total. */
+function isPlainTotal(found: Labelled<Money>, notice: Notice): boolean {
+    const cellsInRow = notice.rows[found.row]?.cells.length ?? 0;
+    const rowAfterValue = notice.rows[found.row + 2];
+    const headsList = found.place === 'below' && cellsInRow > 1 && rowAfterValue?.cells.length === cellsInRow;
+    return isOnlyLinks(qualifiers(found)[0], notice) && !headsList;
+}
+
+export function labelledSums(notice: BillNotice, labels: WordMatcher, isPlain = false): Sum[] {
+    const { rows, words, grammar } = notice;
+    return findLabelled(
+        rows,
+        labels,
+        (text) => leadingMoney(text, notice),
+        (after) => addsNothing(after, notice),
+    )
+        .filter((found) => !qualifiers(found).some((text) => words.otherAmounts.test(text)))
+        .filter((found) => !grammar.conditions.test(found.before.split('. ').at(-1) ?? ''))
+        .filter((found) => !isPlain || isPlainTotal(found, notice))
+        .map((found) => sumOf(isPlain ? grossOfRow(found, notice) : found.value, found.label + found.after, notice));
+}
+
+/** "Your bill of $42 is due on Friday": the one amount in a sentence about the bill or its payment. */
+export function sumsInSentences(notice: BillNotice, topics: WordMatcher[]): Sum[] {
+    const { words, sentences } = notice;
+    return sentences.flatMap(({ text }) => {
+        if (!/\d/.test(text) || !topics.some((topic) => states(text, topic, notice))) return [];
+        const sums = findMoney(text).filter((money, index, all) => {
+            const before = text.slice(
+                Math.max(all[index - 1]?.end ?? 0, money.index - 2 * MAX_QUALIFIER_LENGTH),
+                money.index,
+            );
+            const after = text.slice(money.end, money.end + MAX_QUALIFIER_LENGTH).split(/[,.;(]/)[0] ?? '';
+            const isLed = /(?:^|[:(,–-] ?)$/.test(before) || endsWith(before, words.amountLeads, notice);
+            const isOther =
+                words.otherAmounts.test(before.slice(-MAX_QUALIFIER_LENGTH)) ||
+                words.otherAmounts.test(after.split(' ', 3).join(' '));
+            return money.unit !== undefined && isLed && !isOther;
+        });
+        return sums.length === 1 ? sums.map((money) => sumOf(money, '', notice)) : [];
+    });
+}
+
+/** An amount set large on a line of its own, with no label. */
+function sumsAlone(notice: BillNotice): Sum[] {
+    const sums = notice.rows.flatMap(({ text, cells }, index) => {
+        const [money] = cells.length === 1 && text.length < 20 ? findMoney(text) : [];
+        const isAlone = money?.unit !== undefined && money.index === 0 && money.end === text.length;
+        const neighbours = [notice.rows[index - 1], notice.rows[index + 1]].map((row) => row?.text ?? '');
+        const isOther = neighbours.some((line) => line.length < 40 && notice.words.otherAmounts.test(line));
+        return isAlone && !isOther ? sumOf(money, '', notice) : [];
+    });
+    return new Set(sums.map((sum) => sum.amount)).size === 1 ? sums : [];
+}
+
+function agreed(sums: Sum[]): Sum | undefined {
+    const amount = mostFrequent(sums.map((sum) => sum.amount));
+    return sums.find((sum) => sum.amount === amount);
+}
+
+/** Totals of sections come before the total of all, which is the largest unless a discount follows. */
+function lastTotal(sums: Sum[]): Sum | undefined {
+    const last = sums.at(-1);
+    return sums.every((sum) => Number(sum.amount) <= Number(last?.amount)) ? last : agreed(sums);
+}
+
+/** Where the surest labels disagree, the amount stays unknown. */
+export function findBillSum(notice: BillNotice): { sum: Sum | undefined; standing: Standing } | undefined {
+    const { words } = notice;
+    const searches: [Standing, () => Sum[], (sums: Sum[]) => Sum | undefined][] = [
+        ['balance', () => labelledSums(notice, words.balanceLabels), agreed],
+        ['due', () => labelledSums(notice, words.amountDueLabels), agreed],
+        ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]), agreed],
+        ['bill-total', () => labelledSums(notice, words.billTotalLabels), agreed],
+        ['total', () => labelledSums(notice, words.totalLabels, true), lastTotal],
+        ['bill-total', () => sumsInSentences(notice, [words.titles]), agreed],
+        ['alone', () => sumsAlone(notice), agreed],
+    ];
+    for (const [standing, search, choose] of searches) {
+        const sums = search();
+        // A statement lists "Past due: $0.00" beside what is due now.
+        const positive = sums.filter((sum) => !isZero(sum.amount));
+        const isOwed = standing === 'balance' || standing === 'due';
+        if (sums.length > 0) return { sum: choose(isOwed && positive.length > 0 ? positive : sums), standing };
+    }
+    return undefined;
+}

@@ -1,0 +1,113 @@
+/** One sheet of a letter, made ready for reading a bill or a parcel from it. */
+import { daysBetween } from '@pfmail/common/time';
+import type { Letter, Row, Sheet } from '../documents/letter';
+import { GRAMMAR_WORDS, type GrammarWords } from '../languages/grammar-words';
+import type { WordMatcher } from '../languages/words';
+import { type DateContext, dateContextOf } from './date-context';
+import { findDays } from './dates';
+import { vocabularies, type Vocabulary } from './vocabulary';
+
+/** What a notice has to say, it says before its small print. */
+const MAX_NOTICE_LENGTH = 20_000;
+const MAX_SENTENCE_LENGTH = 500;
+const OPENING_LENGTH = 2500;
+/** A full stop after a word or a figure, but not the one in "7. Mai" or "Thu. March 5". */
+const SENTENCE_END = /(?<=[a-zß-ž]{3}[.;]|\d{4}\.|[.,]\d\d\.|[€)]\.|[!?]) (?=[A-ZÀ-ÞĄ-Ż¡¿])/;
+const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
+
+export interface Sentence {
+    text: string;
+    /** The index of its row. The subject is row -1. */
+    row: number;
+}
+
+export interface Notice extends Sheet {
+    /** Empty for a PDF, which must speak for itself. */
+    subject: string;
+    sender: string;
+    text: string;
+    sentences: Sentence[];
+    dates: DateContext;
+    grammar: Vocabulary<GrammarWords>;
+}
+
+/** How many days before and after its writing a notice's dates lie. */
+export interface Horizon {
+    back: number;
+    ahead: number;
+}
+
+const grammarOf = vocabularies(GRAMMAR_WORDS);
+
+function firstRows(rows: Row[], length: number): Row[] {
+    let total = 0;
+    const end = rows.findIndex((row) => (total += row.text.length + 1) - row.text.length > length);
+    return end < 0 ? rows : rows.slice(0, end);
+}
+
+/** The subject and the first lines of each sheet: enough to tell that most mail needs no closer reading. */
+export function openingOf({ subject, sheets }: Letter): string {
+    const rows = sheets.flatMap((sheet) => firstRows(sheet.rows, OPENING_LENGTH));
+    return [subject, ...rows.map((row) => row.text)].join('\n');
+}
+
+/** Settles 03/04 when only one order puts a date on the day of writing, or all of them within the horizon. */
+function likelyOrder(rows: Row[], context: DateContext, { back, ahead }: Horizon): DateContext['order'] {
+    const text = rows.flatMap((row) => (SLASHED_DATE.test(row.text) ? row.text : [])).join('\n');
+    const [dayFirst = [], monthFirst = []] = (['day-first', 'month-first'] as const).map((order) =>
+        findDays(text, { ...context, order }).map((found) => daysBetween(context.today, found.day)),
+    );
+    const onlyDayFirst = dayFirst.filter((days, index) => days !== monthFirst[index]);
+    const onlyMonthFirst = monthFirst.filter((days, index) => days !== dayFirst[index]);
+    const tests = [
+        (distances: number[]) => distances.includes(0),
+        (distances: number[]) => distances.every((days) => days >= -back && days <= ahead),
+    ];
+    const telling = tests.find((test) => test(onlyDayFirst) !== test(onlyMonthFirst));
+    return telling && (telling(onlyDayFirst) ? 'day-first' : 'month-first');
+}
+
+export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice {
+    const rows = firstRows(sheet.rows, MAX_NOTICE_LENGTH);
+    const subject = sheet.source === 'pdf' ? '' : letter.subject;
+    // An attachment need not be in the language of its covering note.
+    const dates = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
+    const sentences = rows.flatMap(({ cells }, row) =>
+        cells.flatMap((cell) => cell.text.split(SENTENCE_END).map((text) => ({ text, row }))),
+    );
+    return {
+        ...sheet,
+        rows,
+        subject,
+        sender: letter.from.address,
+        text: [subject, ...rows.map((row) => row.text)].join('\n'),
+        sentences: [{ text: subject, row: -1 }, ...sentences].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH),
+        dates: { ...dates, order: dates.order ?? likelyOrder(rows, dates, horizon) },
+        grammar: grammarOf(dates.language),
+    };
+}
+
+/** The text holds nothing but such words as "is" and "on the", and punctuation. */
+export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
+    let rest = text;
+    for (const { start, end } of grammar.links.findAll(text).reverse()) rest = rest.slice(0, start) + rest.slice(end);
+    return !/[\p{L}\d]/u.test(rest.replace(/[º°]/g, ''));
+}
+
+/** One of the words ends the text, or is followed only by links. */
+export function endsWith(text: string, words: WordMatcher, notice: Notice): boolean {
+    const tail = text.slice(-60);
+    const last = words.findAll(tail).at(-1);
+    return last !== undefined && isOnlyLinks(tail.slice(last.end), notice);
+}
+
+/** The sentence says one of the words outright, and not after an "if". */
+export function states(text: string, words: WordMatcher, { grammar }: Notice): boolean {
+    const found = words.find(text);
+    return found !== undefined && !text.endsWith('?') && !grammar.conditions.test(text.slice(0, found.end));
+}
+
+/** As `states`, and not after a "not". */
+export function affirms(text: string, words: WordMatcher, notice: Notice): boolean {
+    return states(text, words, notice) && !notice.grammar.negations.test(text.slice(0, words.find(text)?.start));
+}

@@ -1,0 +1,91 @@
+/** Finds tracking numbers: by their label, or else by a format that nothing else has. */
+import type { WordMatcher } from '../languages/words';
+import { carrierIn } from './carriers';
+import { rowsWithSubject } from './identifiers';
+import { findLabelled } from './labels';
+import { isOnlyLinks, type Notice } from './notice';
+import { formatsOf } from './tracking-formats';
+
+export interface FoundNumber {
+    number: string;
+    /** The index of its row; negative for the subject or a link. */
+    row: number;
+}
+
+const MAX_NUMBERS = 10;
+const SUBJECT_ROWS = 2;
+/** One run of capitals and digits, or short groups of them with spaces between. */
+const WRITTEN_NUMBER =
+    /(?<![\w-])(?:[A-Z\d][A-Z\d-]{7,39}|[A-Z\d]{1,7}(?: [A-Z\d]{1,7}(?![\w/:])){1,9}|[A-Z\d]{6,7})(?![\w/@]|[.,]\d)/;
+const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
+/** No other number starts so, even where its check digit was mistyped. */
+const UPS_SHAPE = /^1Z[A-Z\d]{16}$/;
+const TRACKING_PARAMETER =
+    /[?&](?:track(?:ing)?[_-]?(?:num(?:ber)?s?|no|code)|tlabels|piececode|parcelnumber)=([A-Z\d]{10,34})(?![^&])/i;
+/** A carrier's own number for a shipment of several pieces, which no piece carries. */
+const MASTER = /master $/i;
+
+function leadingNumber(text: string, notice: Notice): string | undefined {
+    const rest = text.replace(/^\(?[A-Za-z]{3,12}(?: [A-Z][a-z]+)?\)?:? /, (name) => (carrierIn(name) ? '' : name));
+    const match = WRITTEN_NUMBER.exec(rest);
+    if (!match || !isOnlyLinks(rest.slice(0, match.index).replace('(s)', ''), notice)) return undefined;
+    const number = match[0].replace(/(?: [A-Z]{3,})+$/, '').replaceAll(' ', '');
+    return number.replace(/\D/g, '').length >= 5 && !/^\d{4}-\d\d-\d\d$/.test(number) ? number : undefined;
+}
+
+function labelledNumbers(notice: Notice, labels: WordMatcher): FoundNumber[] {
+    const rows = rowsWithSubject(notice);
+    const found = findLabelled(rows, labels, (text) => leadingNumber(text, notice));
+    const pieces = found.filter(({ before }) => !MASTER.test(before));
+    return (pieces.length > 0 ? pieces : found).flatMap(({ value, row, text }) => {
+        // Further numbers of the same length may follow, in the line or down the column.
+        const below = rows
+            .slice(row + 1, row + 2 * MAX_NUMBERS)
+            .flatMap(({ cells }) => cells.slice(0, 1).map((cell) => cell.text));
+        const listed = [...text.split(/[,;] ?/), ...below].filter(
+            (other) => other.length === value.length && other.startsWith(value.slice(0, 2)) && /^[A-Z\d]+$/.test(other),
+        );
+        return [value, ...listed].map((number) => ({ number, row: row - SUBJECT_ROWS }));
+    });
+}
+
+function isUnmistakable(number: string): boolean {
+    return UPS_SHAPE.test(number) || formatsOf(number).some((format) => format.isDistinctive);
+}
+
+function unlabelledNumbers(notice: Notice, carrier: string | undefined): FoundNumber[] {
+    const fitsCarrier = (number: string): boolean =>
+        carrier !== undefined && number.length >= 12 && formatsOf(number).some((format) => format.carrier === carrier);
+    return rowsWithSubject(notice).flatMap(({ text }, row) =>
+        (text.match(LONG_TOKEN) ?? [])
+            .filter((number) => isUnmistakable(number) || fitsCarrier(number))
+            .map((number) => ({ number, row: row - SUBJECT_ROWS })),
+    );
+}
+
+function linkedNumbers({ links }: Notice): FoundNumber[] {
+    return links
+        .flatMap((link) => TRACKING_PARAMETER.exec(link)?.[1] ?? [])
+        .filter((number) => formatsOf(number).length > 0)
+        .map((number) => ({ number, row: -1 }));
+}
+
+/** Each number once, at its first place in the body. */
+export function findTrackingNumbers(notice: Notice, labels: WordMatcher, carrier: string | undefined): FoundNumber[] {
+    const searches = [
+        () => labelledNumbers(notice, labels),
+        () => unlabelledNumbers(notice, carrier),
+        () => linkedNumbers(notice),
+    ];
+    const numbers = new Map<string, FoundNumber>();
+    for (const search of searches) {
+        for (const found of search()) if ((numbers.get(found.number)?.row ?? -1) < 0) numbers.set(found.number, found);
+        if (numbers.size > 0) break;
+    }
+    return [...numbers.values()].slice(0, MAX_NUMBERS);
+}
+
+/** The carrier, where the number's format alone tells it. */
+export function carrierOfNumber(number: string): string | undefined {
+    return formatsOf(number).find((format) => format.isDistinctive)?.carrier;
+}
