@@ -17,6 +17,8 @@ export type Routes = {
     AddAddress: undefined;
     Address: { id: string };
     Message: { id: string };
+    AllCards: undefined;
+    BillCorrection: { id: string };
     /** `list` is a state or a folder's id. A state has a title of its own. */
     MessageList: { list: string; title?: string };
 };

@@ -42,8 +42,10 @@ export interface Invitation extends Omit<InvitationFacts, 'title' | 'attendees' 
     /** The user's address that was invited, and that answers. */
     attendee: string;
     rsvp?: Rsvp;
-    /** The reply could not be delivered; this is its message. */
-    failedReplyId?: string;
+    /** The answer that could not be delivered, which leaves the invitation unanswered. */
+    failedRsvp?: Rsvp;
+    /** The title of an accepted meeting at the same time. */
+    clashesWith?: string;
     /** The values that the last move replaced. */
     previous?: Partial<Pick<InvitationFacts, 'eventStart' | 'eventEnd' | 'location' | 'recurrenceRule'>>;
 }

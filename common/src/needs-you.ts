@@ -38,7 +38,7 @@ function atNextOccurrence(invitation: Invitation, present: Present): Invitation 
     return { ...invitation, eventEnd: undefined, ...next, laterOccurrences };
 }
 
-function hasPassed(item: ActionItem, present: Present): boolean {
+export function hasPassed(item: ActionItem, present: Present): boolean {
     if (item.kind === 'invitation') return !isAhead(item, present);
     if (item.kind === 'parcel') return item.arrivalDate !== undefined && item.arrivalDate < present.today;
     return item.dueDate !== undefined && daysBetween(item.dueDate, present.today) > BILL_DAYS_OVERDUE;
@@ -102,24 +102,4 @@ export function inOrder(items: ActionItem[], present: Present): ActionItem[] {
 
 export function needsYou(items: ActionItem[], present: Present): ActionItem[] {
     return inOrder(items, present).filter((item) => shelfOf(item, present) === 'now');
-}
-
-function overlap(a: Occurrence, b: Occurrence): boolean {
-    const endOf = ({ eventStart, eventEnd }: Occurrence): number =>
-        Math.max(Date.parse(eventEnd ?? eventStart), Date.parse(eventStart) + 1);
-    return Date.parse(a.eventStart) < endOf(b) && Date.parse(b.eventStart) < endOf(a);
-}
-
-/** An accepted meeting at the same time as this one's next occurrence. Whole days clash with nothing. */
-export function clashOf(invitation: Invitation, items: ActionItem[]): Invitation | undefined {
-    if (invitation.isAllDay) return undefined;
-    return items.find(
-        (other): other is Invitation =>
-            other.kind === 'invitation' &&
-            other.rsvp === 'yes' &&
-            other.uid !== invitation.uid &&
-            !other.outcome &&
-            !other.isAllDay &&
-            occurrencesOf(other).some((occurrence) => overlap(occurrence, invitation)),
-    );
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { ActionItem, Bill, Invitation, Parcel } from '../src/action-items';
-import { asOf, clashOf, needsYou, presentIn, shelfOf } from '../src/needs-you';
+import { asOf, needsYou, presentIn, shelfOf } from '../src/needs-you';
 import { billReminderTime, reminderOf } from '../src/reminders';
 
 const CARD = {
@@ -92,29 +92,6 @@ it('orders invitations, then bills by due day, then parcels', () => {
         parcel('2027-03-11'),
     ];
     expect(needsYou(ordered.toReversed(), LONDON)).toEqual(ordered);
-});
-
-it('finds a clash only with an accepted meeting that overlaps', () => {
-    const asked = invitation('2027-03-17T10:00:00Z', { eventEnd: '2027-03-17T11:00:00Z' });
-    const other = (start: string, end: string, more?: Partial<Invitation>): Invitation =>
-        invitation(`2027-03-17T${start}:00Z`, {
-            uid: 'other',
-            eventEnd: `2027-03-17T${end}:00Z`,
-            rsvp: 'yes',
-            ...more,
-        });
-    const weekly = invitation('2027-03-03T10:30:00Z', {
-        uid: 'weekly',
-        rsvp: 'yes',
-        laterOccurrences: [{ eventStart: '2027-03-17T10:30:00Z' }],
-    });
-    const harmless = [
-        other('09:00', '10:00'),
-        other('10:30', '12:00', { rsvp: 'maybe' }),
-        other('10:30', '12:00', { outcome: 'cancelled' }),
-    ];
-    expect(clashOf(asked, harmless)).toBeUndefined();
-    expect(clashOf(asked, [...harmless, weekly])).toBe(weekly);
 });
 
 describe("a bill's reminder", () => {

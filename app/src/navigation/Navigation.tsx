@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OverlayHost } from '@/components/OverlayHost';
 import { ToastHost } from '@/components/ToastHost';
 import { AddressSetupScreen } from '@/features/addresses/screens/AddressSetupScreen';
+import { ReminderNotifier } from '@/features/reminders/components/ReminderNotifier';
 import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
 import { useTheme } from '@/hooks/useTheme';
 import type { Routes } from '@/routes';
@@ -63,6 +64,7 @@ export function Navigation(): ReactNode {
                     </>
                 )}
             </Stack.Navigator>
+            {isSignedIn && hasMailbox && <ReminderNotifier />}
             <ToastHost />
             <OverlayHost />
         </NavigationContainer>

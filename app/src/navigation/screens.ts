@@ -4,6 +4,8 @@ import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
+import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
+import { BillCorrectionScreen } from '@/features/needs-you/screens/BillCorrectionScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 type Screens = {
@@ -20,5 +22,7 @@ export const SCREENS: Screens = {
     AddAddress: { component: AddAddressScreen, path: 'new-address' },
     Address: { component: AddressScreen, path: 'address/:id' },
     Message: { component: MessageScreen, path: 'message/:id' },
+    AllCards: { component: AllCardsScreen, path: 'cards' },
+    BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },
 };

@@ -5,3 +5,5 @@ export { addresses } from './addresses';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './signIn';
+export { needsYou } from './needsYou';
+export { reminders } from './reminders';

@@ -4,13 +4,14 @@ import { ListFrame } from '@/components/Frames';
 import { NoMailYet } from '@/features/addresses/components/NoMailYet';
 import { FolderMessages } from '@/features/messages/components/FolderMessages';
 import { WithReadingPane } from '@/features/messages/components/WithReadingPane';
+import { NeedsYou } from '@/features/needs-you/components/NeedsYou';
 
 export function InboxScreen(): ReactNode {
     const { t } = useTranslation();
     return (
         <WithReadingPane>
             <ListFrame exit="none" title={t('mail.tabs.inbox')}>
-                <FolderMessages list="inbox" empty={<NoMailYet />} />
+                <FolderMessages list="inbox" header={<NeedsYou />} empty={<NoMailYet />} />
             </ListFrame>
         </WithReadingPane>
     );

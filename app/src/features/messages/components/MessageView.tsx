@@ -5,6 +5,7 @@ import { DetailFrame } from '@/components/Frames';
 import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { MessageCards } from '@/features/needs-you/components/MessageCards';
 import { useTask } from '@/hooks/useTask';
 import { useMessage, useMessageStore } from '@/stores/useMessageStore';
 import type { Message } from '@pfmail/common/messages';
@@ -18,6 +19,7 @@ function MessageContent({ message }: { message: Message }): ReactNode {
     const { t } = useTranslation();
     return (
         <>
+            <MessageCards message={message} />
             {message.trackersRemoved > 0 && (
                 <View className="flex-row items-center gap-2 px-0.5">
                     <Icon name="shield-checkmark" size={16} tone="success" />

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CopyButton } from '@/components/CopyButton';
+import { formatDay } from '@/services/formatting';
+import type { Parcel } from '@pfmail/common/action-items';
+import { dismiss } from '../dismissing';
+import { arrivalOf, joined, slotOf } from '../wording';
+import { CardFrame, Fact, Line, Note, type CardProps } from './CardFrame';
+
+export function ParcelCard({ item, present, onOpen }: CardProps<Parcel>): ReactNode {
+    const { t } = useTranslation();
+    const { title, carrier, trackingNumber, orderNumber, progress, status } = item;
+    const isComing = status === 'open';
+    const formerDay = item.previous?.arrivalDate;
+    const delay = formerDay
+        ? t('needsYou.parcel.delayedFrom', { day: formatDay(formerDay) })
+        : progress === 'delayed' && t('needsYou.parcel.delayed');
+    const isOut = isComing && progress === 'out-for-delivery';
+    return (
+        <CardFrame
+            {...{ item, onOpen }}
+            beside={
+                <Button
+                    className="mr-3 self-center"
+                    label={t('needsYou.gotIt')}
+                    onPress={() => dismiss(item, 'done')}
+                />
+            }
+            facts={
+                (trackingNumber ?? orderNumber) && (
+                    <>
+                        <Fact
+                            label={t(trackingNumber ? 'needsYou.parcel.trackingNumber' : 'needsYou.parcel.orderNumber')}
+                            value={trackingNumber ?? orderNumber}
+                        />
+                        {trackingNumber && (
+                            <CopyButton value={trackingNumber} accessibilityLabel={t('needsYou.parcel.copyTracking')} />
+                        )}
+                    </>
+                )
+            }
+        >
+            {item.outcome && <Line lead={t('needsYou.parcel.delivered')} tone="success" />}
+            {status !== 'dismissed' && (
+                <Line
+                    lead={arrivalOf(item, present.today)}
+                    tone={isComing && item.arrivalDate ? 'success' : 'quiet'}
+                    text={slotOf(item)}
+                />
+            )}
+            <Line text={joined(isOut && t('needsYou.parcel.outForDelivery'), carrier !== title && carrier)} />
+            <Note icon="time" tone="warning" text={isComing && !isOut && delay} />
+        </CardFrame>
+    );
+}

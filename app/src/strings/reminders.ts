@@ -1,0 +1,15 @@
+export const reminders = {
+    title: 'Reminders',
+    aboutMessage: 'You asked to be reminded of this message',
+    named: 'Reminder: {{title}}',
+    setFor: 'Reminder set for {{moment}}',
+    firedAt: 'Reminded {{moment}}',
+    firesNow: 'It is due so soon that you are reminded now',
+    cancel: 'Cancel reminder',
+    cancelFor: 'Cancel reminder for {{title}}',
+    cancelled: 'Reminder cancelled',
+    dismissFor: 'Dismiss reminder for {{title}}',
+    deniedTitle: 'Notifications are off',
+    denied: 'Your reminder is saved, and will show in the app. Turn on notifications to be told on time.',
+    settings: 'Settings',
+} as const;
