@@ -11,14 +11,19 @@ import * as pt from './pt/bills';
 export interface BillWords {
     /** In a subject or heading, these say that it is a bill. */
     titles: string[];
+    /** After "your", these too make a sentence about the reader's own bill. */
+    charges: string[];
     /** In a subject or heading, these say that it is not, whatever else it says. */
     otherTitles: string[];
     /** An order or a booking has totals too, so it is a bill only with both an amount and a day due. */
     purchases: string[];
+    receiptTitles: string[];
     /** A payment arrived, though perhaps for an earlier bill. */
     receipts: string[];
     /** Nothing is left to pay on this bill. */
     settled: string[];
+    /** The money goes to the reader. */
+    credits: string[];
     /** Standing alone, these are a stamp. */
     paidStamps: string[];
 
@@ -28,6 +33,9 @@ export interface BillWords {
     billTotalLabels: string[];
     totalLabels: string[];
     amountPaidLabels: string[];
+    /** A card statement's total, which outranks all others where a minimum payment is named. */
+    statementLabels: string[];
+    minimums: string[];
     /** Beside a label or in a sentence, these make an amount something else than the total. */
     otherAmounts: string[];
     /** In a sentence, the word before the amount. */
@@ -35,6 +43,8 @@ export interface BillWords {
 
     dueDateLabels: string[];
     collectionDateLabels: string[];
+    /** A receipt has these too, so only a day still to come counts. */
+    paymentDateLabels: string[];
     issueDateLabels: string[];
     /** Just before a label or a day, these make it another day than the one due. */
     otherDays: string[];

@@ -14,6 +14,11 @@ export interface GrammarWords {
     /** What follows these in a sentence has not happened, and may not. */
     conditions: string[];
     negations: string[];
+    /** Before "paid" or "delivered", these put it in the future. */
+    futures: string[];
+    possessives: string[];
+    /** A person writes so, and a company does not. */
+    personal: string[];
 }
 
 export const GRAMMAR_WORDS: Record<Language, GrammarWords> = { en, de, fr, es, it, nl, pt, pl };

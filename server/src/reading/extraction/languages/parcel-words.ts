@@ -11,14 +11,12 @@ import * as pt from './pt/parcels';
 export interface ParcelWords {
     /** What is on its way. */
     things: string[];
-    /** The same, when it is the reader's own. */
-    yours: string[];
     /** In a subject, these say that nothing is coming to the door. */
     otherTitles: string[];
     /** A sentence with these is an advert's promise. */
     offers: string[];
-    /** A person writes so, and a shop or carrier does not. */
-    personal: string[];
+    /** Travellers and money arrive too. */
+    journeys: string[];
 
     /** The day follows these directly. */
     arrivalLabels: string[];
@@ -41,8 +39,12 @@ export interface ParcelWords {
     delivered: string[];
     /** These say it only at the start of a subject, or before a day. */
     deliveredLabels: string[];
+    /** After "delivered" or "arrived", these are only a stop on the way. */
+    depots: string[];
 
     trackingLabels: string[];
+    /** Trusted only before a long number, when nothing surer is found. */
+    vagueTrackingLabels: string[];
     orderLabels: string[];
     /** In a carrier's notice, the shop's name follows these. */
     shopLabels: string[];

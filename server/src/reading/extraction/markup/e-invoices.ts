@@ -37,10 +37,14 @@ const UBL: typeof CII = {
 
 const localName = (element: Element): string => element.name.slice(element.name.indexOf(':') + 1);
 
+/** Payment terms with a discount name the day for paying early. */
+const offersDiscount = (element: Element): boolean =>
+    element.children.some((child) => isTag(child) && localName(child) === 'ApplicableTradePaymentDiscountTerms');
+
 function textAtPath(root: Element, path: string): string {
     let element: Element | null = root;
     for (const step of path.split(' '))
-        element = element && findOne((each) => localName(each) === step, element.children);
+        element = element && findOne((each) => localName(each) === step && !offersDiscount(each), element.children);
     return element ? tidy(textContent(element)) : '';
 }
 

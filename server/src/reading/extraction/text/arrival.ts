@@ -5,7 +5,7 @@ import type { ParcelWords } from '../languages/parcel-words';
 import type { Span, WordMatcher } from '../languages/words';
 import { findDayRanges, findDays } from './dates';
 import { findLabelled } from './labels';
-import { affirms, endsWith, isOnlyLinks, type Notice, type Sentence, states } from './notice';
+import { endsWith, isOnlyLinks, type Notice, reports, type Sentence, states } from './notice';
 import { findTimeRanges, findTimes } from './times';
 import type { Vocabulary } from './vocabulary';
 
@@ -28,6 +28,7 @@ interface Mention extends Span {
 }
 
 const MAX_DAYS_AHEAD = 180;
+const MAX_PRONOUN_WORDS = 2;
 const MAX_SLOT_LINE_LENGTH = 60;
 
 function mentionsIn(text: string, { dates }: Notice): Mention[] {
@@ -65,16 +66,34 @@ function isAhead({ arrivalDate }: Days, { dates }: Notice): boolean {
     return days >= -1 && days <= MAX_DAYS_AHEAD;
 }
 
+/** "Our spring range arrives in May" is about something else. A subject as short as "It" or "We" is taken on trust. */
+function isAboutParcel(sentence: string, beforeVerb: string, notice: ParcelNotice): boolean {
+    const { words, grammar } = notice;
+    const subject = beforeVerb.split(/[,:!–—] /).at(-1) ?? '';
+    return (
+        subject.trim().split(' ').length <= MAX_PRONOUN_WORDS ||
+        words.things.test(sentence) ||
+        grammar.possessives.test(sentence)
+    );
+}
+
 function labelledArrivals(notice: ParcelNotice, labels: WordMatcher, mustStartCell: boolean): Arrival[] {
     const { rows, words, grammar } = notice;
     const isTail = (after: string): boolean => isOnlyLinks(after.replace(/\([^)]*\)/, ''), notice);
     return findLabelled(rows, labels, (text) => leadingMention(text, notice), isTail)
-        .filter(({ before, after, row, value }) => {
+        .filter(({ before, label, after, row, value }) => {
             const clause = before.split(/[.!?] /).at(-1) ?? '';
             const isPromise = words.offers.test(clause + after.split(/[.!?] /)[0]) || grammar.conditions.test(clause);
             const isOther = endsWith(clause, words.otherDays, notice) || endsWith(clause, grammar.negations, notice);
             const isEmptyList = [1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
-            return !(mustStartCell && before) && !isPromise && !isOther && !isEmptyList && isAhead(value.days, notice);
+            return (
+                !(mustStartCell && before) &&
+                isAboutParcel(clause + label, clause, notice) &&
+                !isPromise &&
+                !isOther &&
+                !isEmptyList &&
+                isAhead(value.days, notice)
+            );
         })
         .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
         .map(({ value, text, row, place, before, label }) => ({
@@ -96,9 +115,10 @@ function arrivalsInSentences(notice: ParcelNotice, sentences: Sentence[]): Arriv
             ({ start, days }) => isAhead(days, notice) && !endsWith(text.slice(0, start), words.otherDays, notice),
         );
         const mention = mentions.find(({ start }) => start >= verb.start) ?? mentions.at(-1);
-        const isAboutParcel = [text, notice.rows[row]?.text ?? ''].some((line) => words.things.test(line)) || row < 6;
         const isDenied = notice.grammar.negations.test(text.slice(Math.max(0, verb.start - 20), verb.end));
-        return mention && isAboutParcel && !isDenied ? { ...sentence, days: mention.days } : [];
+        return mention && (row < 0 || isAboutParcel(text, text.slice(0, verb.start), notice)) && !isDenied
+            ? { ...sentence, days: mention.days }
+            : [];
     });
 }
 
@@ -107,7 +127,7 @@ export function outForDelivery(notice: ParcelNotice): Sentence | undefined {
     const { sentences, words } = notice;
     return sentences.find(
         ({ text, row }) =>
-            affirms(text, words.outForDelivery, notice) &&
+            reports(text, words.outForDelivery, notice) &&
             (row < 0 || words.things.test(text.slice(0, words.outForDelivery.find(text)?.start))),
     );
 }

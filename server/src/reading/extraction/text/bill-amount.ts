@@ -4,7 +4,7 @@ import type { WordMatcher } from '../languages/words';
 import { findDays } from './dates';
 import { findLabelled, type Labelled } from './labels';
 import { currencyOf, findMoney, findUnits, isZero, type Money, withoutUnits, withUsualPlaces } from './money';
-import { endsWith, isOnlyLinks, type Notice, states } from './notice';
+import { endsWith, isOnlyLinks, isYours, type Notice, states } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface BillNotice extends Notice {
@@ -15,10 +15,17 @@ export interface Sum {
     amount: string;
     currency?: string;
     isNegative: boolean;
+    /** Its label starts a cell, as in a form and unlike in prose. */
+    isLabelled?: boolean;
 }
 
 /** What a sum was found as, surest first. */
-export type Standing = 'balance' | 'due' | 'demanded' | 'bill-total' | 'total' | 'alone';
+type Standing = 'balance' | 'due' | 'statement' | 'demanded' | 'bill-total' | 'total' | 'alone';
+
+export interface BillSum {
+    sum: Sum | undefined;
+    standing: Standing;
+}
 
 const MAX_QUALIFIER_LENGTH = 28;
 /** A rate of tax, or a note in brackets that holds no amount. */
@@ -90,7 +97,10 @@ export function labelledSums(notice: BillNotice, labels: WordMatcher, isPlain = 
         .filter((found) => !qualifiers(found).some((text) => words.otherAmounts.test(text)))
         .filter((found) => !grammar.conditions.test(found.before.split('. ').at(-1) ?? ''))
         .filter((found) => !isPlain || isPlainTotal(found, notice))
-        .map((found) => sumOf(isPlain ? grossOfRow(found, notice) : found.value, found.label + found.after, notice));
+        .map((found) => ({
+            ...sumOf(isPlain ? grossOfRow(found, notice) : found.value, found.label + found.after, notice),
+            isLabelled: found.before === '',
+        }));
 }
 
 /** "Your bill of $42 is due on Friday": the one amount in a sentence about the bill or its payment. */
@@ -106,7 +116,7 @@ export function sumsInSentences(notice: BillNotice, topics: WordMatcher[]): Sum[
             const after = text.slice(money.end, money.end + MAX_QUALIFIER_LENGTH).split(/[,.;(]/)[0] ?? '';
             const isLed = /(?:^|[:(,–-] ?)$/.test(before) || endsWith(before, words.amountLeads, notice);
             const isOther =
-                words.otherAmounts.test(before.slice(-MAX_QUALIFIER_LENGTH)) ||
+                words.otherAmounts.test(before.slice(-MAX_QUALIFIER_LENGTH).split(', ').at(-1) ?? '') ||
                 words.otherAmounts.test(after.split(' ', 3).join(' '));
             return money.unit !== undefined && isLed && !isOther;
         });
@@ -138,15 +148,34 @@ function lastTotal(sums: Sum[]): Sum | undefined {
 }
 
 /** Where the surest labels disagree, the amount stays unknown. */
-export function findBillSum(notice: BillNotice): { sum: Sum | undefined; standing: Standing } | undefined {
+export function findBillSum(notice: BillNotice): BillSum | undefined {
     const { words } = notice;
     const searches: [Standing, () => Sum[], (sums: Sum[]) => Sum | undefined][] = [
+        [
+            'statement',
+            () => (words.minimums.test(notice.text) ? labelledSums(notice, words.statementLabels) : []),
+            agreed,
+        ],
         ['balance', () => labelledSums(notice, words.balanceLabels), agreed],
         ['due', () => labelledSums(notice, words.amountDueLabels), agreed],
+        ['statement', () => labelledSums(notice, words.statementLabels), agreed],
         ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]), agreed],
         ['bill-total', () => labelledSums(notice, words.billTotalLabels), agreed],
         ['total', () => labelledSums(notice, words.totalLabels, true), lastTotal],
-        ['bill-total', () => sumsInSentences(notice, [words.titles]), agreed],
+        ['bill-total', () => sumsInSentences(notice, [words.titles, words.billTotalLabels]), agreed],
+        [
+            'total',
+            () =>
+                sumsInSentences(
+                    {
+                        ...notice,
+                        sentences: notice.sentences.filter(({ text }) => isYours(text, words.charges, notice)),
+                    },
+                    [words.charges],
+                ),
+            agreed,
+        ],
+        ['total', () => sumsInSentences(notice, [words.amountDueLabels, words.totalLabels]), agreed],
         ['alone', () => sumsAlone(notice), agreed],
     ];
     for (const [standing, search, choose] of searches) {
@@ -157,4 +186,14 @@ export function findBillSum(notice: BillNotice): { sum: Sum | undefined; standin
         if (sums.length > 0) return { sum: choose(isOwed && positive.length > 0 ? positive : sums), standing };
     }
     return undefined;
+}
+
+/** A total says nothing of what is left once part of it is paid, unless the sheet also shows the difference. */
+export function remainderOf(total: Sum, paid: Sum, notice: Notice): Sum | undefined {
+    const minorUnits = (amount: string): bigint => BigInt(withUsualPlaces(amount, total.currency).replace('.', ''));
+    const left = minorUnits(total.amount) - minorUnits(paid.amount);
+    // More than the total was a payment for an earlier bill.
+    if (left < 0n) return total;
+    const shown = findMoney(notice.text).find((money) => minorUnits(money.amount) === left);
+    return shown && { ...total, amount: withUsualPlaces(shown.amount, total.currency) };
 }

@@ -4,7 +4,7 @@ import { addDays, daysBetween } from '@pfmail/common/time';
 import type { WordMatcher } from '../languages/words';
 import type { BillNotice } from './bill-amount';
 import { findDayRanges, findDays, type FoundDay } from './dates';
-import { findLabelled } from './labels';
+import { findLabelled, type Labelled } from './labels';
 import { affirms, endsWith, isOnlyLinks, states } from './notice';
 
 const MAX_DAYS_AWAY = 400;
@@ -17,6 +17,8 @@ export interface DueDay {
     day: Day;
     /** Found beside a label or in a sentence, not worked out from terms. */
     isWritten: boolean;
+    /** Its label starts a cell, as in a form and unlike in prose. */
+    isLabelled: boolean;
 }
 
 function leadingDay(text: string, notice: BillNotice): FoundDay | undefined {
@@ -24,44 +26,44 @@ function leadingDay(text: string, notice: BillNotice): FoundDay | undefined {
     return found && isOnlyLinks(text.slice(0, found.start), notice) ? found : undefined;
 }
 
-function labelledDays(notice: BillNotice, labels: WordMatcher): Day[] {
+function labelledDays(notice: BillNotice, labels: WordMatcher): Labelled<FoundDay>[] {
     const { rows, words, grammar } = notice;
-    return findLabelled(rows, labels, (text) => leadingDay(text, notice))
-        .filter(({ before, after }) => {
-            const clause = before.split(/[.,;] /).at(-1) ?? '';
-            const isDiscounted = words.discounts.test(clause + (after.split(CLAUSE_END)[0] ?? ''));
-            const isOther = endsWith(clause, words.otherDays, notice) || /\bnext (?:\w+ )?$/i.test(clause);
-            return !isDiscounted && !isOther && !grammar.conditions.test(clause);
-        })
-        .map((found) => found.value.day);
+    return findLabelled(rows, labels, (text) => leadingDay(text, notice)).filter(({ before, after }) => {
+        const clause = before.split(/[.,;] /).at(-1) ?? '';
+        const isDiscounted = words.discounts.test(clause + (after.split(CLAUSE_END)[0] ?? ''));
+        const isOther = endsWith(clause, words.otherDays, notice) || /\bnext (?:\w+ )?$/i.test(clause);
+        return !isDiscounted && !isOther && !grammar.conditions.test(clause);
+    });
 }
 
 /** Sentences that ask for payment, without their clauses about paying early. */
 function demandsIn(notice: BillNotice): string[] {
     const { sentences, words } = notice;
+    const withoutDiscounts = (text: string): string =>
+        text
+            .split(CLAUSE_END)
+            .filter((clause) => !words.discounts.test(clause))
+            .join(', ');
     return sentences
-        .map(({ text }) =>
-            words.discounts.test(text)
-                ? text
-                      .split(CLAUSE_END)
-                      .filter((clause) => !words.discounts.test(clause))
-                      .join(', ')
-                : text,
-        )
-        .filter((text) => states(text, words.demands, notice) || states(text, words.collections, notice));
+        .filter(({ text }) => states(text, words.demands, notice) || states(text, words.collections, notice))
+        .map(({ text }) => withoutDiscounts(text));
+}
+
+function comingDays(notice: BillNotice, labels: WordMatcher): Labelled<FoundDay>[] {
+    return labelledDays(notice, labels).filter(({ value }) => value.day > notice.dates.today);
 }
 
 function daysInSentence(text: string, notice: BillNotice): Day[] {
     const { words, dates } = notice;
     const ranges = findDayRanges(text, dates);
-    const days = findDays(text, dates).filter(({ start, form }) => {
+    const days = findDays(text, dates).filter(({ start, form, day }) => {
         const before = text.slice(0, start);
         if (ranges.some((range) => range.start <= start && start < range.end)) return false;
         if (endsWith(before, words.otherDays, notice)) return false;
         // "Pay today" urges; only "due today" and "collected today" name the day.
         if (form === 'relative')
             return states(text, words.collections, notice) || endsWith(before, words.dueDateLabels, notice);
-        return endsWith(before, words.dayLeads, notice);
+        return day > dates.today || endsWith(before, words.dayLeads, notice);
     });
     return new Set(days.map((found) => found.day)).size === 1 ? days.map((found) => found.day) : [];
 }
@@ -111,15 +113,26 @@ function nextOf(days: Day[], today: Day): Day | undefined {
 
 export function findDueDay(notice: BillNotice): DueDay | undefined {
     const { words, dates } = notice;
-    const written =
-        nextOf(labelledDays(notice, words.dueDateLabels), dates.today) ??
-        nextOf(labelledDays(notice, words.collectionDateLabels), dates.today) ??
-        nextOf(
-            demandsIn(notice).flatMap((text) => daysInSentence(text, notice)),
+    const labelled = labelledDays(notice, words.dueDateLabels);
+    const fields = labelled.filter(({ before }) => before === '');
+    for (const found of [
+        fields,
+        labelled,
+        comingDays(notice, words.collectionDateLabels),
+        comingDays(notice, words.paymentDateLabels),
+    ]) {
+        const day = nextOf(
+            found.map(({ value }) => value.day),
             dates.today,
         );
+        if (day) return { day, isWritten: true, isLabelled: found.some(({ before }) => before === '') };
+    }
+    const written = nextOf(
+        demandsIn(notice).flatMap((text) => daysInSentence(text, notice)),
+        dates.today,
+    );
     const day = written ?? dayByTerms(notice);
-    return day ? { day, isWritten: written !== undefined } : undefined;
+    return day ? { day, isWritten: written !== undefined, isLabelled: false } : undefined;
 }
 
 export function isCollected(notice: BillNotice): boolean {
@@ -132,6 +145,6 @@ export function isCollected(notice: BillNotice): boolean {
         words.otherAmounts.test(text.slice(0, words.collections.find(text)?.start));
     return (
         lines.some((text) => affirms(text, words.collections, notice) && !isAboutFee(text)) ||
-        labelledDays(notice, words.collectionDateLabels).length > 0
+        comingDays(notice, words.collectionDateLabels).length > 0
     );
 }

@@ -28,6 +28,13 @@ function cellBelow(rows: Row[], index: number, cell: Cell): Cell | undefined {
     return below.find((other) => other.column === cell.column) ?? (isAlone ? below[0] : undefined);
 }
 
+/** Text copied out of a table may list all its labels and then all its values, so the first value is not the last label's. */
+function endsStackOfLabels(rows: Row[], index: number, read: (text: string) => unknown): boolean {
+    const isBareLabel = (row: Row | undefined): boolean => row?.cells.length === 1 && row.text.endsWith(':');
+    const secondValue = rows[index + 2]?.text.slice(0, MAX_VALUE_LENGTH) ?? '';
+    return isBareLabel(rows[index]) && isBareLabel(rows[index - 1]) && read(secondValue) !== undefined;
+}
+
 /**
  * Each value that `read` accepts beside a label, in reading order. `read` gets the text that follows the label,
  * without the colon, and should insist that the value stands at or near its start.
@@ -50,7 +57,9 @@ export function findLabelled<Value>(
                 const places: [Labelled<Value>['place'], string | undefined][] = [['same-cell', after]];
                 if (after.length <= MAX_TAIL_LENGTH && isTail(after)) {
                     const next = row.cells.slice(position + 1).find((other) => other.text !== ':');
-                    places.push(['next-cell', next?.text], ['below', cellBelow(rows, index, cell)?.text]);
+                    places.push(['next-cell', next?.text]);
+                    if (!endsStackOfLabels(rows, index, read))
+                        places.push(['below', cellBelow(rows, index, cell)?.text]);
                 }
                 for (const [place, written] of places) {
                     const text = written?.slice(0, MAX_VALUE_LENGTH).replace(SEPARATORS, '');

@@ -10,9 +10,10 @@ import { vocabularies, type Vocabulary } from './vocabulary';
 /** What a notice has to say, it says before its small print. */
 const MAX_NOTICE_LENGTH = 20_000;
 const MAX_SENTENCE_LENGTH = 500;
+const MAX_NOUN_PHRASE_WORDS = 5;
 const OPENING_LENGTH = 2500;
 /** A full stop after a word or a figure, but not the one in "7. Mai" or "Thu. March 5". */
-const SENTENCE_END = /(?<=[a-zß-ž]{3}[.;]|\d{4}\.|[.,]\d\d\.|[€)]\.|[!?]) (?=[A-ZÀ-ÞĄ-Ż¡¿])/;
+const SENTENCE_END = /(?<=[a-zß-ž]{3}[.;]|\d{4}\.|[$£€]\d{1,3}\.|[.,:]\d\d\.|[€)]\.|[!?]) (?=[A-ZÀ-ÞĄ-Ż¡¿])/;
 const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
 
 export interface Sentence {
@@ -104,10 +105,29 @@ export function endsWith(text: string, words: WordMatcher, notice: Notice): bool
 /** The sentence says one of the words outright, and not after an "if". */
 export function states(text: string, words: WordMatcher, { grammar }: Notice): boolean {
     const found = words.find(text);
-    return found !== undefined && !text.endsWith('?') && !grammar.conditions.test(text.slice(0, found.end));
+    return found !== undefined && !grammar.conditions.test(text.slice(0, found.end));
 }
 
-/** As `states`, and not after a "not". */
+/** As `states`, and neither after a "not" nor as a question. */
 export function affirms(text: string, words: WordMatcher, notice: Notice): boolean {
-    return states(text, words, notice) && !notice.grammar.negations.test(text.slice(0, words.find(text)?.start));
+    return (
+        states(text, words, notice) &&
+        !text.endsWith('?') &&
+        !notice.grammar.negations.test(text.slice(0, words.find(text)?.start))
+    );
+}
+
+/** As `affirms`, and not after a "will be". */
+export function reports(text: string, words: WordMatcher, notice: Notice): boolean {
+    if (!affirms(text, words, notice)) return false;
+    const start = words.find(text)?.start ?? 0;
+    return !notice.grammar.futures.test(text.slice(Math.max(0, start - 20), start));
+}
+
+/** "Your Larkwear parcel": one of the words follows a possessive, with at most a name between. */
+export function isYours(text: string, words: WordMatcher, { grammar }: Notice): boolean {
+    return grammar.possessives.findAll(text).some(({ start }) => {
+        const phrase = text.slice(start).split(' ', MAX_NOUN_PHRASE_WORDS).join(' ');
+        return words.test(phrase.split(/[,;:!?]/)[0] ?? '');
+    });
 }

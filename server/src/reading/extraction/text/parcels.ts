@@ -1,14 +1,14 @@
 /** Weighs the evidence that one sheet tells of a parcel on its way, or of one delivered. */
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
-import { PARCEL_WORDS } from '../languages/parcel-words';
+import { PARCEL_WORDS, type ParcelWords } from '../languages/parcel-words';
 import { wordMatcher } from '../languages/words';
 import { senderName } from '../sender-name';
 import { type Arrival, findArrivals, findSlot, outForDelivery, type ParcelNotice } from './arrival';
 import { carrierIn, carrierOfSender } from './carriers';
 import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
-import { affirms, noticeOf, openingOf } from './notice';
+import { affirms, isYours, noticeOf, openingOf, reports } from './notice';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { vocabularies } from './vocabulary';
 
@@ -20,36 +20,38 @@ export interface ParcelReading {
 const HORIZON = { back: 14, ahead: 21 };
 /** The news comes first; what follows is small print and adverts. */
 const NEWS_SENTENCES = 25;
+/** Not the count, year or free phone number that follows "order" in an advert. */
+const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 const NAME = /^[\p{Lu}\d][^\s,:!]*(?: (?:&|[\p{Lu}\d][^\s,:!]*))*/u;
 
 const wordsOf = vocabularies(PARCEL_WORDS);
-const HINTS = wordMatcher(
-    Object.values(PARCEL_WORDS).flatMap((words) => [
-        ...words.yours,
-        ...words.trackingLabels,
-        ...words.outForDelivery,
-        ...words.deliveredLabels,
-        ...words.shipped,
-    ]),
-);
+const ANY_LANGUAGE = Object.values(PARCEL_WORDS);
+const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap(titlesIn).flat());
+const BODY_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => words.trackingLabels));
 
-export function mayBeParcel(letter: Letter): boolean {
-    return HINTS.test(openingOf(letter));
+function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
+    return [words.things, words.shipped, words.outForDelivery, words.deliveredLabels, words.arrivalLabels];
 }
 
-function isDelivered(notice: ParcelNotice, hasArrival: boolean): boolean {
-    const { subject, sentences, words } = notice;
+export function mayBeParcel(letter: Letter): boolean {
+    return (
+        SUBJECT_HINTS.test(letter.subject) ||
+        carrierOfSender(letter.from) !== undefined ||
+        BODY_HINTS.test(openingOf(letter))
+    );
+}
+
+function isDelivered(notice: ParcelNotice, arrival: Arrival | undefined): boolean {
+    const { subject, sentences, words, dates } = notice;
     const label = words.deliveredLabels.find(subject);
-    const isTitled = label !== undefined && !/\p{L}/u.test(subject.slice(0, label.start));
-    // "Has arrived at the depot" is not delivered, so a day still to come outweighs all but the plainest words.
-    const says = (text: string): boolean => {
-        const verb = words.delivered.find(text);
-        const isPlain = verb !== undefined && words.deliveredLabels.test(text.slice(verb.start, verb.end));
-        const goesOn =
-            verb !== undefined && !isPlain && /^ (?:at|in|to|im|à|au|a|en|al|ao|no|na) /i.test(text.slice(verb.end));
-        return affirms(text, words.delivered, notice) && !goesOn && (!hasArrival || (isPlain && text === subject));
-    };
-    return isTitled || sentences.slice(0, NEWS_SENTENCES).some(({ text }) => says(text));
+    if (label && !/\p{L}/u.test(subject.slice(0, label.start))) return !words.depots.test(subject);
+    // One part of an order may be delivered while the rest is still to come.
+    const isToCome =
+        arrival !== undefined && (arrival.days.arrivalDate > dates.today || outForDelivery(notice) !== undefined);
+    return sentences.slice(0, isToCome ? 1 : NEWS_SENTENCES).some(({ text }) => {
+        const verb = reports(text, words.delivered, notice) ? words.delivered.find(text) : undefined;
+        return verb !== undefined && !words.depots.test(text.slice(verb.end, verb.end + 50));
+    });
 }
 
 function progressOf(notice: ParcelNotice, arrival: Arrival): ParcelFacts['progress'] {
@@ -57,7 +59,7 @@ function progressOf(notice: ParcelNotice, arrival: Arrival): ParcelFacts['progre
     const news = sentences.slice(0, NEWS_SENTENCES);
     if (outForDelivery(notice) && arrival.days.arrivalDate === dates.today) return 'out-for-delivery';
     if (news.slice(0, 8).some(({ text }) => affirms(text, words.delayed, notice))) return 'delayed';
-    return news.some(({ text }) => affirms(text, words.shipped, notice)) ? 'shipped' : undefined;
+    return news.some(({ text }) => reports(text, words.shipped, notice)) ? 'shipped' : undefined;
 }
 
 function shopInCarrierNotice(notice: ParcelNotice): string | undefined {
@@ -81,7 +83,7 @@ function arrivalOf(
     const undatedRow = notice.rows.findLastIndex(
         ({ text }, row) => row < found.row && notice.words.undated.find(text)?.start === 0,
     );
-    const above = listed.findLast((arrival) => arrival.row <= found.row + 1);
+    const above = listed.findLast((arrival) => arrival.row <= found.row);
     if (undatedRow > (above?.row ?? Infinity)) return undefined;
     if (numbers.length < 2 || listed.length < 2) return best;
     const numbersComeFirst = (numbers[0]?.row ?? 0) < (listed[0]?.row ?? 0);
@@ -99,25 +101,26 @@ function separateArrivals(arrivals: Arrival[]): Arrival[] {
     );
 }
 
-/** An advert promises delivery too, and a friend posts parcels; neither has a number or calls the order yours. */
-function isShipment(notice: ParcelNotice, hasNumber: boolean, arrival: Arrival | undefined): boolean {
-    const { subject, sentences, words, text } = notice;
+/** An advert promises delivery too, and a friend posts parcels. The fewer numbers there are, the more the words must say. */
+function isShipment(
+    notice: ParcelNotice,
+    number: 'tracking' | 'order' | undefined,
+    arrival: Arrival | undefined,
+): boolean {
+    const { subject, sentences, words, grammar, text } = notice;
     if (words.otherTitles.test(subject) && !words.shipped.test(subject) && !words.arrivals.test(subject)) return false;
-    const titles = [words.things, words.shipped, words.outForDelivery, words.deliveredLabels, words.arrivalLabels];
-    const isTitled = titles.some((title) => title.test(subject));
-    const isYours = (line: string): boolean => words.yours.test(line) && !words.offers.test(line);
-    if (hasNumber) return isTitled || sentences.slice(0, NEWS_SENTENCES).some((sentence) => isYours(sentence.text));
-    if (words.personal.test(text) || words.offers.test(subject)) return false;
-    const isNews = sentences
+    const isTitled = titlesIn(words).some((title) => title.test(subject));
+    const aboutYours = sentences
         .slice(0, NEWS_SENTENCES)
-        .some(
-            (sentence) =>
-                isYours(sentence.text) &&
-                [words.shipped, words.arrivals, words.delivered, words.outForDelivery].some((verbs) =>
-                    affirms(sentence.text, verbs, notice),
-                ),
-        );
-    return isTitled && (isNews || (isYours(subject) && arrival?.label !== undefined));
+        .map((sentence) => sentence.text)
+        .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
+    if (number === 'tracking') return isTitled || aboutYours.length > 0 || arrival?.label !== undefined;
+    if (!isTitled || words.journeys.test(text) || words.offers.test(subject)) return false;
+    if (number === 'order') return true;
+    if (grammar.personal.test(text)) return false;
+    const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
+    const isNews = aboutYours.some((line) => verbs.some((verb) => affirms(line, verb, notice)));
+    return isNews || (aboutYours.includes(subject) && arrival?.label !== undefined);
 }
 
 export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
@@ -125,26 +128,18 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const notice = { ...plain, subject: letter.subject, words: wordsOf(plain.dates.language) };
     const sendingCarrier = carrierOfSender(letter.from);
     const namedCarrier = sendingCarrier ?? carrierIn(notice.text);
-    const numbers = findTrackingNumbers(notice, notice.words.trackingLabels, namedCarrier);
     const orderNumber = findIdentifier(notice, notice.words.orderLabels);
+    const numbers = findTrackingNumbers(notice, namedCarrier, orderNumber);
     const arrivals = findArrivals(notice);
-    const hasNumber = numbers.length > 0 || orderNumber !== undefined;
-    if (
-        !isShipment(notice, hasNumber, arrivals[0]) &&
-        !(
-            numbers.length > 0 &&
-            (sendingCarrier ?? arrivals[0]?.label) &&
-            !notice.words.otherTitles.test(letter.subject)
-        )
-    )
-        return [];
+    const surestNumber = numbers.length > 0 ? 'tracking' : ORDER_NUMBER.test(orderNumber ?? '') ? 'order' : undefined;
+    if (!isShipment(notice, surestNumber, arrivals[0])) return [];
 
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),
         trackingNumber,
         orderNumber,
     });
-    if (isDelivered(notice, arrivals.length > 0)) {
+    if (isDelivered(notice, arrivals[0])) {
         const delivered = numbers.length > 0 ? numbers.map(({ number }) => identify(number)) : [identify()];
         return delivered.map((facts) => ({ isDelivered: true, facts }));
     }

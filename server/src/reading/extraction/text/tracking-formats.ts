@@ -70,6 +70,7 @@ const FORMATS: Format[] = [
     { carrier: 'DHL', pattern: /^(?:J[A-Z]{2,3}\d{9,10}|JVGL\d{11,20}|GM\d{16,18})$/, isDistinctive: true },
     { carrier: 'DHL', pattern: /^(?:(?:GM|LX|RX|UV|CN|SG|TH|IN|HK|MY)(?=.*\d)[A-Z\d]{10,39}|\d{14})$/ },
     { carrier: 'DPD', pattern: /^(\d{14}|\d{27})([A-Z\d])$/, check: hybrid36 },
+    { carrier: 'DPD', pattern: /^\d{14}$/ },
     { carrier: 'Amazon', pattern: /^TB[ACM]\d{12}$/, isDistinctive: true },
     { carrier: 'Amazon', pattern: /^[AFC]\d{10}$/ },
     { carrier: 'Canada Post', pattern: /^(\d{15})(\d)$/, check: gs1 },

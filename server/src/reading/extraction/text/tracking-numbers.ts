@@ -1,5 +1,6 @@
 /** Finds tracking numbers: by their label, or else by a format that nothing else has. */
 import type { WordMatcher } from '../languages/words';
+import type { ParcelNotice } from './arrival';
 import { carrierIn } from './carriers';
 import { rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
@@ -18,6 +19,7 @@ const SUBJECT_ROWS = 2;
 const WRITTEN_NUMBER =
     /(?<![\w-])(?:[A-Z\d][A-Z\d-]{7,39}|[A-Z\d]{1,7}(?: [A-Z\d]{1,7}(?![\w/:])){1,9}|[A-Z\d]{6,7})(?![\w/@]|[.,]\d)/;
 const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
+const SPACED_TOKEN = /\b[A-Z\d]{2,4}(?: [A-Z\d]{1,4}\b){3,8}/g;
 /** No other number starts so, even where its check digit was mistyped. */
 const UPS_SHAPE = /^1Z[A-Z\d]{16}$/;
 const TRACKING_PARAMETER =
@@ -37,7 +39,7 @@ function labelledNumbers(notice: Notice, labels: WordMatcher): FoundNumber[] {
     const rows = rowsWithSubject(notice);
     const found = findLabelled(rows, labels, (text) => leadingNumber(text, notice));
     const pieces = found.filter(({ before }) => !MASTER.test(before));
-    return (pieces.length > 0 ? pieces : found).flatMap(({ value, row, text }) => {
+    return (pieces.length > 0 ? pieces : found).flatMap(({ value, row, text, place }) => {
         // Further numbers of the same length may follow, in the line or down the column.
         const below = rows
             .slice(row + 1, row + 2 * MAX_NUMBERS)
@@ -45,7 +47,7 @@ function labelledNumbers(notice: Notice, labels: WordMatcher): FoundNumber[] {
         const listed = [...text.split(/[,;] ?/), ...below].filter(
             (other) => other.length === value.length && other.startsWith(value.slice(0, 2)) && /^[A-Z\d]+$/.test(other),
         );
-        return [value, ...listed].map((number) => ({ number, row: row - SUBJECT_ROWS }));
+        return [value, ...listed].map((number) => ({ number, row: row + Number(place === 'below') - SUBJECT_ROWS }));
     });
 }
 
@@ -57,10 +59,18 @@ function unlabelledNumbers(notice: Notice, carrier: string | undefined): FoundNu
     const fitsCarrier = (number: string): boolean =>
         carrier !== undefined && number.length >= 12 && formatsOf(number).some((format) => format.carrier === carrier);
     return rowsWithSubject(notice).flatMap(({ text }, row) =>
-        (text.match(LONG_TOKEN) ?? [])
+        [
+            ...(text.match(LONG_TOKEN) ?? []),
+            ...(text.match(SPACED_TOKEN) ?? []).map((token) => token.replaceAll(' ', '')),
+        ]
             .filter((number) => isUnmistakable(number) || fitsCarrier(number))
             .map((number) => ({ number, row: row - SUBJECT_ROWS })),
     );
+}
+
+/** "Your parcel 1550 1234 5678 90": a long number straight after the thing. */
+function vaguelyLabelledNumbers(notice: ParcelNotice): FoundNumber[] {
+    return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{11,}$/.test(number));
 }
 
 function linkedNumbers({ links }: Notice): FoundNumber[] {
@@ -71,15 +81,21 @@ function linkedNumbers({ links }: Notice): FoundNumber[] {
 }
 
 /** Each number once, at its first place in the body. */
-export function findTrackingNumbers(notice: Notice, labels: WordMatcher, carrier: string | undefined): FoundNumber[] {
+export function findTrackingNumbers(
+    notice: ParcelNotice,
+    carrier: string | undefined,
+    orderNumber: string | undefined,
+): FoundNumber[] {
     const searches = [
-        () => labelledNumbers(notice, labels),
+        () => labelledNumbers(notice, notice.words.trackingLabels),
         () => unlabelledNumbers(notice, carrier),
+        () => vaguelyLabelledNumbers(notice),
         () => linkedNumbers(notice),
     ];
     const numbers = new Map<string, FoundNumber>();
     for (const search of searches) {
-        for (const found of search()) if ((numbers.get(found.number)?.row ?? -1) < 0) numbers.set(found.number, found);
+        for (const found of search().filter(({ number }) => search === searches[0] || number !== orderNumber))
+            if ((numbers.get(found.number)?.row ?? -1) < 0) numbers.set(found.number, found);
         if (numbers.size > 0) break;
     }
     return [...numbers.values()].slice(0, MAX_NUMBERS);

@@ -1,23 +1,27 @@
 import { phrases } from '../words';
 
 export const titles = phrases(`
-    *rechnung, *rechnungen, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*,
-    vorabankündigung, vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag,
-    offene {forderung|posten|zahlung}, {zahlung|beitrag|rate|miete} {ist|wird|} fällig,
-    {anstehende|bevorstehende|ausstehende|nächste} zahlung, verlängert sich`);
+    *rechnung*, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*, vorabankündigung,
+    vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag, offene {forderung|posten|zahlung},
+    {zahlung|beitrag|rate|miete} {ist|wird|} fällig, {anstehende|bevorstehende|ausstehende|nächste} zahlung,
+    verlängert sich, fällig`);
+export const charges = phrases(`zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto`);
 export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
     lieferschein, {gehalts|lohn}abrechnung`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
     fahrkarte, reise, newsletter, versandbestätigung`);
+export const receiptTitles = phrases(`quittung, zahlungsbeleg`);
 export const receipts = phrases(`
-    quittung, zahlungsbestätigung, zahlungsbeleg, zahlungseingang,
-    zahlung {ist|war|} {erhalten|eingegangen|erfolgreich}, zahlung ist bei uns eingegangen,
-    {dank|danke} für {ihre|deine|die} zahlung, {wurde|haben wir} {erfolgreich|} {abgebucht|eingezogen|belastet}`);
+    zahlungsbestätigung, zahlungseingang, zahlung {ist|war|} {erhalten|eingegangen|erfolgreich},
+    zahlung ist bei uns eingegangen, {dank|danke} für {ihre|deine|die} zahlung,
+    {wurde|haben wir} {erfolgreich|} {abgebucht|eingezogen|belastet}`);
 export const settled = phrases(`
     dankend erhalten, {bereits|vollständig|wurde|ist} {bezahlt|beglichen|gezahlt}, bezahlt {per|mit|am|via|über},
-    {status|status:} bezahlt, keine zahlung {erforderlich|nötig|notwendig},
+    {status|status:} bezahlt, {bereits|wurde} {per|mit|über|via} * {bezahlt|beglichen}`);
+export const credits = phrases(`
+    gutgeschrieben, erstatten wir, wir erstatten, überweisen wir, wir überweisen,
     {ihr|dein} guthaben {beträgt|von|in höhe}`);
 export const paidStamps = phrases(`bezahlt`);
 export const balanceLabels = phrases(`
@@ -25,7 +29,9 @@ export const balanceLabels = phrases(`
     noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe}`);
 export const amountDueLabels = phrases(`
     zahlbetrag, zahlungsbetrag, {zu zahlender|fälliger|zu überweisender} {betrag|gesamtbetrag|rechnungsbetrag},
-    zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag, neuer saldo`);
+    zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag`);
+export const statementLabels = phrases(`neuer saldo`);
+export const minimums = phrases(`mindest*`);
 export const billTotalLabels = phrases(`
     {rechnungs|rechnungsend|rechnungsgesamt}betrag, rechnungssumme, rechnungstotal`);
 export const totalLabels = phrases(`
@@ -37,12 +43,14 @@ export const otherAmounts = phrases(`
     skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen,
     ursprüngliche*`);
 export const amountLeads = phrases(`
-    von, über, beträgt, betrag, *betrag, sie, wir, werden, für, auf, die, offenen, bitte, sind`);
+    von, über, beträgt, betrag, *betrag, sie, wir, werden, für, auf, die, offenen, bitte, sind, bezahle, zahle,
+    überweise`);
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist,
     zahlungstermin, zu zahlen bis, zahlung bis`);
 export const collectionDateLabels = phrases(`
     abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum`);
+export const paymentDateLabels = phrases(`zahlungsdatum, nächste zahlung`);
 export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungsdatum, datum, vom`);
 export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
@@ -50,14 +58,14 @@ export const otherDays = phrases(`
 export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
 export const termLeads = phrases(`
     innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
-    zahlungsbedingungen:, zahlbar`);
+    zahlungsbedingungen:, zahlbar, innert, innerhalb *`);
 export const termUnits = phrases(`tagen, tage, kalendertagen`);
 export const atOnce = phrases(`sofort {fällig|zahlbar|ohne abzug}, {zahlbar|fällig|fällig:} sofort`);
 export const discounts = phrases(`skonto`);
 export const demands = phrases(`
     fällig, überfällig, zahlbar, überweisen, überweise, begleichen, begleiche, {zahlen|bezahlen} sie,
     bitte {zahle|bezahle}, zu {zahlen|bezahlen}, {noch|ist|steht} {offen|aus}, offene*, ausstehend*, zahlungsziel,
-    zahlungsbedingung*, um {zahlung|überweisung|ausgleich}`);
+    zahlungsbedingung*, um {zahlung|überweisung|ausgleich}, bezahle, zahle`);
 export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
     wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug},

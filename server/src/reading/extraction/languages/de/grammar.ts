@@ -7,3 +7,6 @@ export const links = phrases(`
     diese, dieser, datum`);
 export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
+export const futures = phrases(`wird, werden, kann, muss`);
+export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine, deinen, deiner, deinem`);
+export const personal = phrases(`ich`);

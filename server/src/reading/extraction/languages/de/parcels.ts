@@ -1,17 +1,15 @@
 import { phrases } from '../words';
 
 export const things = phrases(`
-    *paket, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel, zustellung, ware, versand*`);
-export const yours = phrases(`
-    {ihr|dein} {paket|päckchen|artikel}, {ihre|deine} {sendung|lieferung|bestellung|pakete|ware},
-    versand{bestätigung|benachrichtigung|mitteilung}, bestellbestätigung, paketankündigung`);
+    *paket, paket*, bestellbestätigung, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel,
+    zustellung, ware, versand*`);
 export const otherTitles = phrases(`
     storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten,
-    bewertung, warenkorb`);
+    bewertung, warenkorb, verkauft`);
+export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
     versandkostenfrei`);
-export const personal = phrases(`ich`);
 export const arrivalLabels = phrases(`
     {voraussichtliche|geplante|erwartete|neue} {lieferung|zustellung|ankunft},
     {liefer|zustell|ankunfts}{termin|datum|tag},
@@ -32,10 +30,14 @@ export const delayed = phrases(`verspätet, verspätung, verzögert, verzögerun
 export const outForDelivery = phrases(`in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug`);
 export const delivered = phrases(`
     {wurde|wurden|ist} {soeben|heute|erfolgreich|gerade|} {zugestellt|geliefert|abgegeben|angekommen},
-    erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt am ablageort`);
+    erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt am ablageort,
+    liegt {am|im} {*|} {ablageort|briefkasten}, liegt {bei|beim} {*|} nachbarn,
+    wurde {heute|} {am|im|an|bei} {*|} * {zugestellt|abgegeben|abgelegt}`);
 export const deliveredLabels = phrases(`zugestellt, geliefert`);
+export const depots = phrases(`*zentrum, depot, zoll, zielland`);
 export const trackingLabels = phrases(`
     {sendungs|paket|tracking|sendungsverfolgungs|paketschein|verfolgungs|frachtbrief}{nummer|nr|-nummer|-nr|-id|code},
     sendungsverfolgung`);
+export const vagueTrackingLabels = phrases(`paket, sendung`);
 export const orderLabels = phrases(`{bestell|auftrags}{nummer|nr|-nr}, bestellung {nr|}`);
 export const shopLabels = phrases(`{paket|sendung|bestellung|lieferung} von, absender, versender`);

@@ -12,12 +12,16 @@ export const titles = phrases(`
     statement {is|ready|available|of account}, e-statement, estatement,
     payment {due|is due|reminder|request|notice|overdue|is overdue|required|is scheduled|scheduled|is coming up|coming
     up|schedule},
-    {upcoming|scheduled|automatic|overdue|outstanding|missed|late|next|requested a|request for} {payment|charge},
+    {upcoming|scheduled|automatic|overdue|outstanding|missed|late|next|requested a|request for}
+    {payment|payments|charge},
     {amount|balance|rent|premium|fees|fee|tuition|dues|instalment|installment} {is|are|} due, past due, past-due,
-    overdue, outstanding balance, direct debit, autopay, auto pay, auto-pay,
+    overdue, direct debit, autopay, auto pay, auto-pay,
     {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
     {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
-    due for renewal`);
+    due for renewal, trial {ends|is ending|will end|expires}, outstanding, unpaid`);
+export const charges = phrases(`
+    payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment,
+    installment, fees, loan, mortgage, domain`);
 export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
@@ -26,8 +30,8 @@ export const otherTitles = phrases(`
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
+export const receiptTitles = phrases(`receipt`);
 export const receipts = phrases(`
-    receipt,
     payment
     {confirmation|received|successful|succeeded|complete|completed|processed|posted|confirmed|accepted|receipt|acknowledgement},
     payment {was|has been|is} {successfully|}
@@ -37,11 +41,12 @@ export const receipts = phrases(`
     {has been|was|have been|were} {successfully|} {charged|debited|renewed},
     {we|we've|we have|successfully} {charged|collected}, you paid, you've paid, you sent a payment`);
 export const settled = phrases(`
-    {has been|was|is now|is already|has already been|has now been|is} {fully|successfully|} {paid|settled},
+    {has been|was|is now|is already|has already been|has now been} {fully|successfully|} {paid|settled},
     {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
-    paid by {card|credit card|debit card|visa|mastercard|paypal|amex},
-    no {further|} payment {is|} {due|required|needed|necessary}, nothing {more|further|} to pay, do not pay,
-    {status|status:} paid, is in credit`);
+    paid by {card|credit card|debit card|visa|mastercard|paypal|amex}, no {further|} payment is due,
+    nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal}`);
+export const credits = phrases(`
+    {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit`);
 export const paidStamps = phrases(`paid`);
 export const balanceLabels = phrases(`
     {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable},
@@ -49,21 +54,24 @@ export const balanceLabels = phrases(`
     still to pay, total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe`);
 export const amountDueLabels = phrases(`
     {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
-    {new|statement|closing} balance, please pay, pay this amount, you owe, to pay, due now,
+    please pay, pay this amount, you owe, to pay, due now,
     {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
     amount to be {debited|collected|charged|withdrawn|drafted}, {overdue|past due|past-due} {amount|balance},
     amount {overdue|past due}, net payable`);
+export const statementLabels = phrases(`{new|statement} balance, new balance total`);
+export const minimums = phrases(`minimum, min`);
 export const billTotalLabels = phrases(`
-    {invoice|bill|statement|billing} {total|amount|value|balance},
+    {invoice|bill|statement|billing} {total|amount|value}, {invoice|bill} balance,
     total {invoice|bill|billed|charges|invoiced} {amount|value|}, total for this {invoice|bill},
     amount {billed|invoiced}, {billed|invoiced} amount, {your|this month's} {latest|new|monthly|} bill,
-    {account|current|total} balance, renewal {price|premium}`);
+    renewal {price|premium}`);
 export const totalLabels = phrases(`
-    {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, balance,
-    monthly {payment|premium|rent|charge}`);
+    {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, {account|current|total|} balance,
+    monthly {payment|premium|rent|charge}, price, cost`);
 export const amountPaidLabels = phrases(`
     {amount|total} {paid|received|charged}, paid amount, paid to date, paid,
-    {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments`);
+    {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments,
+    {deposit|already|previously} paid, deposit`);
 export const otherAmounts = phrases(`
     minimum, min, previous, prior, last, opening, original, late, penalty, interest, after, sub, subtotal, net,
     excl, excluding, ex, before {tax|vat}, tax amount, {total|of} {tax|vat|gst}, discount, save, saving, savings,
@@ -72,15 +80,17 @@ export const otherAmounts = phrases(`
     {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, deposit,
     next month, million, billion`);
 export const amountLeads = phrases(`
-    of, for, is, be, was, at, to, pay, owe, owes, totals, totalling, totaling, total, amount, balance, collect,
-    take, debit, debited, charge, charged, billed, bill, you, card, account, withdraw, deduct, transfer, remit,
-    outstanding, remaining, the, payment, your`);
+    amounting {in|to}, of, for, is, be, was, at, to, pay, owe, owes, totals, totalling, totaling, total, amount,
+    balance, collect, take, debit, debited, charge, charged, billed, bill, you, card, account, withdraw, deduct,
+    transfer, remit, outstanding, remaining, the, payment, your`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
-    pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment}`);
+    pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
+    {payment|invoice|bill|balance} due {on|by|}`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
-    {scheduled|automatic|next} payment date, {auto pay|autopay|payment} {is|} scheduled`);
+    {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled`);
+export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
     date`);
@@ -104,9 +114,9 @@ export const demands = phrases(`
     {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
     kindly {pay|remit|settle|transfer}`);
 export const collections = phrases(`
-    {will|shall|to|'ll} {automatically|then|} be {automatically|}
+    {will|shall|to|*'ll} {automatically|then|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},
-    {will|'ll|going to} {automatically|attempt to|} {collect|debit|charge|withdraw|deduct|draft|bill},
+    {will|*'ll|going to} {automatically|attempt to|} {collect|debit|charge|withdraw|deduct|draft|bill},
     {we will|we'll} take, will {leave|come out of} your, {will|to} {automatically|} {renew|auto-renew},
     {automatically|} renews, will be {automatically|} renewed, payment {is|has been} scheduled,
     scheduled {payment|for payment|to be paid|to be processed}, automatic payment {of|is|will|for},

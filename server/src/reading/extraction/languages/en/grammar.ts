@@ -12,3 +12,8 @@ export const conditions = phrases(`
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);
+export const futures = phrases(`be, being, get, gets`);
+export const possessives = phrases(`your, you have a`);
+export const personal = phrases(`
+    i'm, i've, i'll, i'd,
+    i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want}`);

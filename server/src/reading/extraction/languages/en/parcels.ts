@@ -3,20 +3,16 @@ import { phrases } from '../words';
 export const things = phrases(`
     package, packages, parcel, parcels, shipment, shipments, consignment, delivery, order, item, items, goods,
     shipping, tracking, purchase, box`);
-export const yours = phrases(`
-    your {package|packages|parcel|parcels|shipment|shipments|consignment|delivery|order|item|items|goods|purchase},
-    you have a {package|parcel|delivery},
-    {shipping|shipment|dispatch|despatch|order|delivery} {confirmation|notification|update|notice}, order confirmed`);
 export const otherTitles = phrases(`
     cancelled, canceled, cancellation, refund, refunded, return, returned, returns,
     ready {for|to} {pickup|pick up|pick-up|collection|collect}, review, rate your, feedback, how was, cart, basket,
-    back in stock, you sold, you made a sale, ship now, shipping label, new order, gift card`);
+    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold`);
+export const journeys = phrases(`
+    departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
+    your ride, e-ticket, your money, funds`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
     free {delivery|shipping}, next order, guaranteed delivery for`);
-export const personal = phrases(`
-    i'm, i've, i'll, i'd,
-    i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want}`);
 export const arrivalLabels = phrases(`
     arriving, arrives, arrive,
     {estimated|expected|scheduled|anticipated|guaranteed|planned|projected|promised|new|revised|updated|rescheduled|est|est.}
@@ -27,11 +23,12 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`
     delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when`);
 export const arrivals = phrases(`
-    arrive, arrives, arriving, {will be|to be|should be|being|'ll be|will now be} delivered,
-    {will|to|'ll|should} deliver, delivering, {scheduled|due|rescheduled|out|set} for delivery,
+    arrive, arrives, arriving, {will be|to be|should be|being|*'ll be|will now be} delivered,
+    {will|to|*'ll|should} deliver, delivering, {scheduled|due|rescheduled|out|set} for delivery,
     delivery {is|has been|will be}, coming, {be|is} with you, {reach|get to} you,
-    {should|will|to|'ll} {receive|get|have} {it|your|them}, expect {it|your|delivery}, is {now|} {expected|due},
-    {try|attempt} {again|delivery|to deliver}, redeliver*, {on its|on the} way to you for`);
+    {should|will|to|*'ll} {receive|get|have} {it|your|them}, expect {it|your|delivery}, is {now|} {expected|due},
+    {try|attempt} {again|delivery|to deliver}, redeliver*, {on its|on the} way to you for, be {there|at your door},
+    {should|will} be with you, {is|are} expected to arrive`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
     {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
@@ -50,15 +47,19 @@ export const outForDelivery = phrases(`
     out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery,
     with {the|your|our} {driver|courier} for delivery`);
 export const delivered = phrases(`
-    {has|have|'s} {now|just|} been {successfully|safely|} delivered,
+    {has|have|*'s} {now|just|} been {successfully|safely|} delivered,
     {was|were} {just|successfully|safely|} delivered, {we|we've|we have|successfully|has|have} delivered,
     {package|parcel|order|shipment|item|items} {is|} delivered, {has|have} {just|} arrived,
     delivery {complete|completed}`);
 export const deliveredLabels = phrases(`delivered`);
+export const depots = phrases(`
+    to {the|our|a} {carrier|courier|shipping}, depot, hub, facility, warehouse, sorting,
+    {distribution|delivery|service} {centre|center|office}, country, customs, in the uk, post office`);
 export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,
-    track {and|&} trace {code|number|}, shipment {number|id|no}`);
+    track {and|&} trace {code|number|}, shipment {number|id|no}, track`);
+export const vagueTrackingLabels = phrases(`package, parcel, shipment, consignment`);
 export const orderLabels = phrases(`order {number|no|nr|id|ref|reference|#}, order#, order`);
 export const shopLabels = phrases(`
     {package|packages|parcel|shipment|delivery|order|item} from, from, sender, shipper, sent by, shipped by`);

@@ -4,22 +4,25 @@ export const titles = phrases(`
     factura, facturas, {recordatorio|aviso|solicitud} de {pago|cobro|vencimiento|cargo}, pago {pendiente|vencido},
     próximo {pago|cobro|cargo|recibo}, estado de cuenta, recibo {pendiente|domiciliado|de luz|de agua|de gas},
     {tu|su} recibo {ya|está}, renovación, se renovará`);
+export const charges = phrases(`pago, suscripción, cuota, recibo, alquiler, póliza, cuenta`);
 export const otherTitles = phrases(`
     nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización,
     albarán, nómina`);
 export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín`);
+export const receiptTitles = phrases(`{recibo|comprobante|justificante} {de|del} pago`);
 export const receipts = phrases(`
-    {recibo|comprobante|confirmación|justificante} {de|del} pago,
-    pago {recibido|confirmado|realizado|exitoso|completado|aprobado}, {recibido|recibimos} {su|tu|el} pago,
-    gracias por {su|tu} pago, {se ha|hemos} {cobrado|cargado}`);
+    confirmación {de|del} pago, pago {recibido|confirmado|realizado|exitoso|completado|aprobado},
+    {recibido|recibimos} {su|tu|el} pago, gracias por {su|tu} pago, {se ha|hemos} {cobrado|cargado}`);
 export const settled = phrases(`
     {ha sido|ya está|está|fue} {pagada|abonada}, factura pagada, {pagado|pagada} {con|el|mediante},
     {estado|estado:} {pagado|pagada}`);
+export const credits = phrases(`{te|le} {devolveremos|abonaremos|reembolsaremos}, saldo a {tu|su|} favor`);
 export const paidStamps = phrases(`pagado, pagada`);
 export const balanceLabels = phrases(`{saldo|importe|total|monto} {pendiente|adeudado}, pendiente de pago`);
 export const amountDueLabels = phrases(`
-    {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar,
-    pago para no generar intereses`);
+    {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar`);
+export const statementLabels = phrases(`saldo {al corte|nuevo}, pago para no generar intereses`);
+export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`
     {total|importe|monto} {total|} {de la|de tu|de su|} factura, importe {facturado|del recibo}`);
 export const totalLabels = phrases(`{importe|monto|} total, importe, monto, cuota`);
@@ -33,6 +36,7 @@ export const dueDateLabels = phrases(`
     {fecha de|} vencimiento, vence, venció, fecha {límite|máxima} {de pago|}, {pagar|pague|paga} {antes|hasta},
     límite de pago`);
 export const collectionDateLabels = phrases(`fecha {de|del|prevista de} {cargo|cobro|adeudo|domiciliación|renovación}`);
+export const paymentDateLabels = phrases(`fecha de pago`);
 export const issueDateLabels = phrases(`fecha {de emisión|de factura|de la factura|factura|de expedición|}`);
 export const otherDays = phrases(`
     emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido`);

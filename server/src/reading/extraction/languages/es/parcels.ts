@@ -1,13 +1,11 @@
 import { phrases } from '../words';
 
 export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
-export const yours = phrases(`
-    {tu|su|tus|sus} {paquete|paquetes|pedido|envío|entrega|compra}, confirmación {de|del} {envío|pedido}`);
 export const otherTitles = phrases(`
     cancelado, cancelación, devolución, reembolso, {listo|disponible} para {recoger|su recogida|retirar}, valora,
     opinión, carrito, cesta`);
+export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
-export const personal = phrases(`yo, te he, te mandé`);
 export const arrivalLabels = phrases(`
     {entrega|llegada} {prevista|estimada|programada|garantizada},
     fecha {prevista|estimada|aproximada|} de {entrega|llegada} {prevista|estimada|}, llega, llegará,
@@ -29,8 +27,11 @@ export const outForDelivery = phrases(`en reparto, en ruta de entrega, salió a 
 export const delivered = phrases(`
     {ha sido|fue|se ha|hemos|han sido} entregad*, {paquete|pedido|envío} entregado, ha llegado, se entregó`);
 export const deliveredLabels = phrases(`entregado`);
+export const depots = phrases(`
+    {al|a la} {transportista|mensajería|paquetería|agencia}, centro, almacén, delegación, aduana`);
 export const trackingLabels = phrases(`
     {número|n°|nº|n.º|código|no} de {seguimiento|envío|guía|rastreo|expedición}, seguimiento, guía,
     localizador del envío`);
+export const vagueTrackingLabels = phrases(`paquete, envío`);
 export const orderLabels = phrases(`{número|n°|nº|n.º} {de|del|} pedido, pedido {n°|nº|n.º|número|}`);
 export const shopLabels = phrases(`remitente, {paquete|pedido|envío} de, enviado por`);

@@ -4,21 +4,26 @@ export const titles = phrases(`
     facture, factures, avis {d'échéance|de prélèvement|de paiement|d'impôt}, échéance, rappel de paiement, relance,
     mise en demeure, prélèvement, appel de {cotisation|fonds|charges|loyer}, impayé*,
     paiement {à venir|en attente|en retard}, prochain paiement, renouvellement, relevé`);
+export const charges = phrases(`paiement, abonnement, cotisation, loyer, mensualité, contrat, compte`);
 export const otherTitles = phrases(`
     avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire}`);
 export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter`);
+export const receiptTitles = phrases(`reçu de paiement, votre reçu, quittance`);
 export const receipts = phrases(`
-    reçu de paiement, votre reçu, quittance, confirmation de {votre|} {paiement|règlement},
+    confirmation de {votre|} {paiement|règlement},
     {paiement|règlement} {bien|} {reçu|accepté|confirmé|effectué|réussi}, reçu votre {paiement|règlement},
     merci {pour|de} votre {paiement|règlement}, a {bien|} été {prélevé*|débité*}`);
 export const settled = phrases(`
     acquittée, {a été|a bien été|déjà|est} {payée|réglée},
     {payée|payé|réglée|réglé} {le|par carte|par cb|par paypal}, facture {payée|réglée}, rien à {payer|régler}`);
+export const credits = phrases(`vous {sera|seront} {remboursé*|versé*}, en votre faveur`);
 export const paidStamps = phrases(`payé, payée, réglée`);
 export const balanceLabels = phrases(`{solde|reste|restant} {à payer|à régler|dû}, montant restant {dû|à payer|}`);
 export const amountDueLabels = phrases(`
     {montant|total|net|somme} {total|ttc|} {à payer|à régler|dû|due|à prélever}, à payer, à régler,
     montant {du prélèvement|prélevé|de l'échéance}`);
+export const statementLabels = phrases(`nouveau solde`);
+export const minimums = phrases(`minimum`);
 export const billTotalLabels = phrases(`{montant|total} {total|} {de la|de votre|} facture, montant facturé`);
 export const totalLabels = phrases(`{montant|} total, montant, total général, {total|montant} ttc`);
 export const amountPaidLabels = phrases(`{déjà|montant|total} {payé|réglé|versé}, acompte*`);
@@ -31,6 +36,7 @@ export const dueDateLabels = phrases(`
     {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité,
     due le`);
 export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, {prélevé|prélevée} le`);
+export const paymentDateLabels = phrases(`date de {règlement|paiement}`);
 export const issueDateLabels = phrases(`date {de la facture|de facture|de facturation|d'émission|}, émise le`);
 export const otherDays = phrases(`
     facture du, émise, datée, éditée, établie, période, depuis, précédent*, prochaine facture, dernière, valable,

@@ -4,5 +4,9 @@ export const links = phrases(`
     est, était, de, d', du, le, la, au, à, s'élève à, avant, pour, entre, à partir, sera, prévue, prévu, fixée,
     votre, vos, colis, commande, facture, ttc, en, n°, no, numéro, au plus tard, d'ici, désormais, suivant, date,
     estimée, vers, environ`);
-export const conditions = phrases(`si, s'il, dès que, lorsque, quand, une fois, au cas où, dans le cas, en cas, sauf`);
+export const conditions = phrases(`
+    si, s'il, dès que, lorsque, quand, une fois, au cas où, dans le cas, en cas, sauf si`);
 export const negations = phrases(`pas, aucun*, jamais, échec, échoué, refusé, impossible`);
+export const futures = phrases(`sera, seront, être`);
+export const possessives = phrases(`votre, vos, ton, ta, tes`);
+export const personal = phrases(`je, j'ai`);

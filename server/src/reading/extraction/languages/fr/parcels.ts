@@ -1,13 +1,10 @@
 import { phrases } from '../words';
 
 export const things = phrases(`colis, commande, envoi, livraison, article, articles, expédition, paquet`);
-export const yours = phrases(`
-    {votre|ton|ta|vos} {colis|commande|envoi|livraison|article|articles|paquet},
-    confirmation {d'expédition|de commande}, avis d'expédition`);
 export const otherTitles = phrases(`
-    annulé*, annulation, retour, remboursement, disponible, à retirer, votre avis, panier`);
+    annulé*, annulation, retour, remboursement, disponible, à retirer, votre avis, panier, vendu`);
+export const journeys = phrases(`départ à, vol, passager*, voyageur*, séjour`);
 export const offers = phrases(`commandez, livraison {gratuite|offerte}, toute commande`);
-export const personal = phrases(`je, j'ai`);
 export const arrivalLabels = phrases(`
     {livraison|arrivée} {prévue|estimée|programmée}, date {de livraison|d'arrivée} {prévue|estimée|},
     date {prévue|estimée} de livraison, {sera|seront} livré*, arrivera, arrive, livraison {le|entre}`);
@@ -29,7 +26,9 @@ export const delivered = phrases(`
     {a|ont} {bien|} été {livré*|distribué*}, est {arrivé|arrivée|livré|livrée}, {colis|commande} livré*,
     avons livré`);
 export const deliveredLabels = phrases(`livré, livrée`);
+export const depots = phrases(`au transporteur, agence, centre, plateforme, entrepôt, douane`);
 export const trackingLabels = phrases(`
     {numéro|n°|no|code|référence} {de|du|} {suivi|colis}, {numéro|n°} {d'envoi|d'expédition}, colis n°, suivi`);
+export const vagueTrackingLabels = phrases(`colis, envoi`);
 export const orderLabels = phrases(`{numéro|n°|référence} {de|} commande, commande {n°|no|numéro|}`);
 export const shopLabels = phrases(`expéditeur, {expédié|envoyé|confié} par, colis de`);

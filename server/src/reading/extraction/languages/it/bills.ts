@@ -4,19 +4,24 @@ export const titles = phrases(`
     fattura, fatture, bolletta, {avviso|promemoria|sollecito|richiesta} {di|} {pagamento|scadenza|addebito},
     sollecito, estratto conto, {pagamento|rata|premio} in {scadenza|sospeso}, prossimo {addebito|pagamento},
     rinnovo, conto telefonico`);
+export const charges = phrases(`pagamento, abbonamento, rata, canone, affitto, polizza, conto`);
 export const otherTitles = phrases(`
     nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
 export const purchases = phrases(`ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter`);
+export const receiptTitles = phrases(`ricevuta`);
 export const receipts = phrases(`
-    ricevuta, conferma {di|del|} pagamento, pagamento {ricevuto|confermato|effettuato|riuscito|completato|avvenuto},
+    conferma {di|del|} pagamento, pagamento {ricevuto|confermato|effettuato|riuscito|completato|avvenuto},
     ricevuto il {tuo|suo|} pagamento, grazie per il {tuo|suo|} pagamento, {è stato|abbiamo} addebitato`);
 export const settled = phrases(`
     {è stata|già|risulta} {pagata|saldata}, {fattura|bolletta} {pagata|saldata|quietanzata},
     {pagato|pagata} {con|il|tramite}, {stato|stato:} {pagato|pagata}`);
+export const credits = phrases(`{sarà|verrà} {rimborsat*|accreditat*}, a {tuo|suo} credito`);
 export const paidStamps = phrases(`pagato, pagata`);
 export const balanceLabels = phrases(`{importo|saldo} residuo, residuo {da pagare|}, saldo {da pagare|dovuto}`);
 export const amountDueLabels = phrases(`
     {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare`);
+export const statementLabels = phrases(`nuovo saldo`);
+export const minimums = phrases(`minimo`);
 export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
 export const totalLabels = phrases(`{importo|} totale, importo, totale complessivo`);
 export const amountPaidLabels = phrases(`{importo|totale|già} {pagato|versato}, acconto`);
@@ -26,8 +31,9 @@ export const otherAmounts = phrases(`
 export const amountLeads = phrases(`di, a, da, per, è, importo, pagare, versare, addebiteremo, addebitati`);
 export const dueDateLabels = phrases(`
     {data di|data|} scadenza {pagamento|del pagamento|}, scade, scadrà, scaduta,
-    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento`);
+    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze`);
 export const collectionDateLabels = phrases(`data {di|dell'|} addebito, data di rinnovo, addebito {il|previsto}`);
+export const paymentDateLabels = phrases(`data {di|del} pagamento`);
 export const issueDateLabels = phrases(`data {di emissione|emissione|fattura|documento|}, emessa il`);
 export const otherDays = phrases(`
     emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta`);

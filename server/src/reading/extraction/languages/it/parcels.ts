@@ -1,13 +1,10 @@
 import { phrases } from '../words';
 
 export const things = phrases(`pacco, pacchi, ordine, spedizione, consegna, articolo, articoli, acquisto`);
-export const yours = phrases(`
-    {tuo|suo|vostro} {pacco|ordine|articolo|acquisto}, {tua|sua|vostra} {spedizione|consegna},
-    conferma {di|della|dell'|} {spedizione|ordine}`);
 export const otherTitles = phrases(`
     annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello`);
+export const journeys = phrases(`volo, passegger*, treno, soggiorno`);
 export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
-export const personal = phrases(`io, ti ho`);
 export const arrivalLabels = phrases(`
     {consegna|arrivo} {prevista|previsto|stimata|stimato|programmata},
     data {prevista|stimata|} {di|} {consegna|arrivo} {prevista|stimata|}, arriverà, arriva, in arrivo,
@@ -30,8 +27,10 @@ export const delivered = phrases(`
     {è stato|è stata|sono stati|abbiamo} consegnat*, {pacco|ordine|spedizione} consegnat*, è {arrivato|arrivata},
     consegna {effettuata|avvenuta|completata}`);
 export const deliveredLabels = phrases(`consegnato, consegnata`);
+export const depots = phrases(`al {corriere|vettore}, filiale, centro, magazzino, dogana`);
 export const trackingLabels = phrases(`
     {numero|codice|n.|n°} {di|della|} {tracciabilità|tracciamento|spedizione|tracking|ricerca}, lettera di vettura,
     spedizione {n|n°|numero}`);
+export const vagueTrackingLabels = phrases(`pacco, spedizione`);
 export const orderLabels = phrases(`{numero|n.|n°} {d'|dell'|di |}ordine, ordine {n|n°|nr|numero|}`);
 export const shopLabels = phrases(`mittente, {spedito|spedita|inviato|inviata} da, pacco {di|da}`);

@@ -3,21 +3,26 @@ import { phrases } from '../words';
 export const titles = phrases(`
     *factuur, facturen, *rekening, *nota, betalingsherinnering, herinnering, aanmaning, betaalverzoek, *incasso,
     openstaand*, termijnbedrag, aanslag, verlenging`);
+export const charges = phrases(`betaling, abonnement, premie, huur, contributie, lidmaatschap`);
 export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
 export const purchases = phrases(`
     bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);
+export const receiptTitles = phrases(`betaalbewijs, kwitantie`);
 export const receipts = phrases(`
-    betaalbevestiging, betalingsbevestiging, betaalbewijs, kwitantie,
-    betaling {is|} {ontvangen|gelukt|geslaagd|verwerkt}, {bedankt|dank} voor {je|uw|de|jouw} betaling,
-    {is|hebben we} afgeschreven`);
+    betaalbevestiging, betalingsbevestiging, betaling {is|} {ontvangen|gelukt|geslaagd|verwerkt},
+    {bedankt|dank} voor {je|uw|de|jouw} betaling, {is|hebben we} afgeschreven`);
 export const settled = phrases(`
     {is|reeds|al} {betaald|voldaan}, {betaald|voldaan} {via|met|op|per}, {status|status:} betaald,
     niets {meer|} te betalen`);
+export const credits = phrases(`
+    {krijg je|krijgt u|je krijgt|u krijgt} geld terug, storten {we|wij}, terug te ontvangen`);
 export const paidStamps = phrases(`betaald, voldaan`);
 export const balanceLabels = phrases(`
     {openstaand|openstaande|resterend|resterende} {bedrag|saldo}, nog te {betalen|voldoen}, restbedrag, openstaand`);
 export const amountDueLabels = phrases(`
     {totaal|} te {betalen|voldoen} {bedrag|}, verschuldigd bedrag, incassobedrag, bij te betalen`);
+export const statementLabels = phrases(`nieuw saldo`);
+export const minimums = phrases(`minimum*, minimaal`);
 export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag, termijnbedrag`);
 export const totalLabels = phrases(`totaal, totaalbedrag, bedrag, eindtotaal`);
 export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
@@ -29,6 +34,7 @@ export const dueDateLabels = phrases(`
     verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
     betaaltermijn, betalingstermijn`);
 export const collectionDateLabels = phrases(`incassodatum, afschrijfdatum, {datum|} afschrijving, incasso {op|rond}`);
+export const paymentDateLabels = phrases(`betaaldatum`);
 export const issueDateLabels = phrases(`factuurdatum, notadatum, datum`);
 export const otherDays = phrases(`
     factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt`);

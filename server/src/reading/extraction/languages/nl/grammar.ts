@@ -6,3 +6,6 @@ export const links = phrases(`
     nu, deze maand, per`);
 export const conditions = phrases(`als, indien, zodra, wanneer, mocht, tenzij, heeft u al, heb je al, hebt u al`);
 export const negations = phrases(`niet, geen, mislukt, helaas`);
+export const futures = phrases(`wordt, worden, kan, moet`);
+export const possessives = phrases(`je, jouw, uw`);
+export const personal = phrases(`ik`);

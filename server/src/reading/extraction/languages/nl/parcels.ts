@@ -1,22 +1,20 @@
 import { phrases } from '../words';
 
 export const things = phrases(`
-    pakket, pakketje, pakketten, pakje, bestelling, zending, bezorging, levering, artikel, artikelen, bezorger`);
-export const yours = phrases(`
-    {je|jouw|uw} {pakket|pakketje|pakje|bestelling|zending|bezorging|levering|artikel},
-    {verzend|bestel|order}bevestiging`);
+    {verzend|bestel|order}bevestiging, pakket, pakketje, pakketten, pakje, bestelling, zending, bezorging, levering,
+    artikel, artikelen, bezorger`);
 export const otherTitles = phrases(`
     geannuleerd, annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*,
     winkelmand*`);
+export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
-export const personal = phrases(`ik`);
 export const arrivalLabels = phrases(`
     {verwachte|geplande|nieuwe} {bezorging|levering|aankomst}, {bezorg|lever|aflever}{datum|dag|moment},
     {bezorging|levering} {op|verwacht|tussen}, wordt {bezorgd|geleverd}, komt`);
 export const vagueArrivalLabels = phrases(`bezorging, levering, verwacht, wanneer`);
 export const arrivals = phrases(`
     bezorgd, bezorgen, bezorgt, geleverd, afgeleverd, leveren, komt, komen, in huis, ontvang, ontvangt, verwachten,
-    arriveert, voor de deur`);
+    arriveert, voor de deur, voor {je|uw} deur, op de stoep`);
 export const otherDays = phrases(`
     eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben`);
 export const undated = phrases(`binnenkort`);
@@ -29,8 +27,10 @@ export const outForDelivery = phrases(`bezorger is onderweg, chauffeur is onderw
 export const delivered = phrases(`
     {is|zijn} {zojuist|vandaag|succesvol|} {bezorgd|afgeleverd|geleverd}, {pakket|bestelling} {bezorgd|afgeleverd}`);
 export const deliveredLabels = phrases(`bezorgd, afgeleverd`);
+export const depots = phrases(`sorteercentrum, depot, vervoerder, douane`);
 export const trackingLabels = phrases(`
     track {&|en|and} trace{-code| code|code|-nummer|}, {zending|zendings|pakket|tracking|volg}{nummer|code},
     barcode`);
+export const vagueTrackingLabels = phrases(`pakket, zending`);
 export const orderLabels = phrases(`{bestel|order}{nummer|nr}, bestelling`);
 export const shopLabels = phrases(`afzender, {pakket|zending|bestelling} van`);

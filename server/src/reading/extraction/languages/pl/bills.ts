@@ -2,20 +2,25 @@ import { phrases } from '../words';
 
 export const titles = phrases(`
     faktura, faktury, fakturę, fakturze, e-faktura, efaktura, rachunek, rachunku,
-    przypomnienie o {płatności|zapłacie|terminie}, wezwanie do zapłaty, termin płatności, zaległ*,
+    przypomnienie o {płatności|zapłacie|terminie}, wezwanie do zapłaty, termin* płatności, zaległ*,
     {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty`);
+export const charges = phrases(`płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz`);
 export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
 export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
+export const receiptTitles = phrases(`paragon`);
 export const receipts = phrases(`
     potwierdzenie {płatności|wpłaty|zapłaty}, {otrzymaliśmy|zaksięgowaliśmy} {twoją|} {płatność|wpłatę},
     dziękujemy za {wpłatę|płatność|dokonanie płatności|opłacenie},
-    {płatność|wpłata} {została|} {przyjęta|zaksięgowana|zrealizowana|otrzymana}, paragon`);
+    {płatność|wpłata} {została|} {przyjęta|zaksięgowana|zrealizowana|otrzymana}`);
 export const settled = phrases(`
     {została|jest|już} {opłacona|zapłacona|uregulowana}, faktura {opłacona|zapłacona},
     zapłacono {kartą|gotówką|przelewem|w całości}`);
+export const credits = phrases(`zwrócimy, do zwrotu`);
 export const paidStamps = phrases(`zapłacono, opłacona, opłacono`);
 export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, {kwota|} zaległości, saldo do zapłaty`);
 export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności`);
+export const statementLabels = phrases(`nowe saldo`);
+export const minimums = phrases(`minimaln*`);
 export const billTotalLabels = phrases(`{kwota|wartość|suma} {faktury|rachunku}`);
 export const totalLabels = phrases(`razem, suma, łącznie, kwota, ogółem, {wartość|kwota} brutto`);
 export const amountPaidLabels = phrases(`zapłacono, wpłacono, kwota wpłaty, zaliczka`);
@@ -26,6 +31,7 @@ export const amountLeads = phrases(`
 export const dueDateLabels = phrases(`
     termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin`);
 export const collectionDateLabels = phrases(`data {obciążenia|pobrania|odnowienia}`);
+export const paymentDateLabels = phrases(`data płatności`);
 export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`);
 export const otherDays = phrases(`z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*`);
 export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, minął, w`);

@@ -5,3 +5,6 @@ export const links = phrases(`
     przesyłki, paczki, zamówienia, faktury, brutto, z vat, najpóźniej, wysokości, już, około`);
 export const conditions = phrases(`jeśli, jeżeli, gdy, kiedy, o ile, w przypadku, w razie, jak tylko`);
 export const negations = phrases(`nie, brak*, nieudan*, odrzucon*`);
+export const futures = phrases(`zostanie, będzie, być`);
+export const possessives = phrases(`twój, twoja, twoje, twoją, twojej, twojego, państwa`);
+export const personal = phrases(`ja, wysłałem, wysłałam`);

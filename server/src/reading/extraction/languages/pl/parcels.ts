@@ -1,19 +1,17 @@
 import { phrases } from '../words';
 
 export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
-export const yours = phrases(`
-    {twoja|twoją|twojej} {paczk*|przesyłk*}, {twoje|twojego} zamówieni*, potwierdzenie {wysyłki|nadania|zamówienia}`);
 export const otherTitles = phrases(`
     anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*`);
+export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
-export const personal = phrases(`ja, wysłałem, wysłałam`);
 export const arrivalLabels = phrases(`
     {przewidywan*|planowan*|szacowan*|now*} {dostaw*|doręczeni*}, {data|termin|dzień|czas} {dostawy|doręczenia},
     dotrze, {dostawa|doręczenie} {w|we|dnia}`);
 export const vagueArrivalLabels = phrases(`dostawa, doręczenie`);
 export const arrivals = phrases(`
     dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*},
-    otrzymasz, u ciebie, przyjedzie, {dostarczyć|doręczyć}`);
+    otrzymasz, u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy`);
 export const otherDays = phrases(`pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*`);
 export const undated = phrases(`wkrótce`);
 export const noParcels = phrases(`brak przesyłek`);
@@ -26,8 +24,10 @@ export const delivered = phrases(`
     {została|zostało} {dostarczon*|doręczon*|odebran*}, {paczka|przesyłka|zamówienie} {dostarczon*|doręczon*},
     dostarczyliśmy, doręczyliśmy`);
 export const deliveredLabels = phrases(`dostarczono, doręczono`);
+export const depots = phrases(`sortowni*, oddział*, magazyn*, przez kuriera od nadawcy`);
 export const trackingLabels = phrases(`
     {numer|nr|numerze} {przesyłki|paczki|listu przewozowego|śledzenia|nadania},
     {przesyłka|paczka|przesyłkę|paczkę} {nr|o numerze}`);
+export const vagueTrackingLabels = phrases(`paczk*, przesyłk*`);
 export const orderLabels = phrases(`{numer|nr} zamówienia, {zamówienie|zamówienia} {nr|numer|}`);
 export const shopLabels = phrases(`nadawca, {paczka|przesyłka|paczkę|przesyłkę} od`);

@@ -4,21 +4,26 @@ export const titles = phrases(`
     fatura, faturas, factura, boleto, {sua|a sua|nova} conta {de|do|da|chegou|está|vence|digital},
     {lembrete|aviso} de {pagamento|vencimento|cobrança|débito}, cobrança, pagamento {pendente|em atraso},
     mensalidade, próximo {pagamento|débito}, renovação`);
+export const charges = phrases(`pagamento, assinatura, subscrição, prestação, renda, aluguel, conta`);
 export const otherTitles = phrases(`
     nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento`);
 export const purchases = phrases(`
     pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter`);
+export const receiptTitles = phrases(`recibo, {comprovante|comprovativo} {de|do} pagamento`);
 export const receipts = phrases(`
-    recibo, {comprovante|comprovativo|confirmação} {de|do} pagamento,
-    pagamento {foi|} {recebido|confirmado|aprovado|efetuado|realizado}, recebemos {o|} {seu|} pagamento,
-    {obrigado|obrigada|agradecemos} {pelo|o} {seu|} pagamento, foi {debitado|cobrado}`);
+    confirmação {de|do} pagamento, pagamento {foi|} {recebido|confirmado|aprovado|efetuado|realizado},
+    recebemos {o|} {seu|} pagamento, {obrigado|obrigada|agradecemos} {pelo|o} {seu|} pagamento,
+    foi {debitado|cobrado}`);
 export const settled = phrases(`
     {foi|já está|está|encontra-se} {paga|pago|liquidada|quitada}, {fatura|boleto} {paga|pago},
     {pago|paga} {com|em|via}, fatura-recibo`);
+export const credits = phrases(`será {reembolsad*|creditad*}, a seu favor`);
 export const paidStamps = phrases(`pago, paga`);
 export const balanceLabels = phrases(`{saldo|valor|total|montante} {em aberto|em dívida|devedor|pendente|em falta}`);
 export const amountDueLabels = phrases(`
     {total|valor|montante} {total|} a {pagar|debitar}, a pagar, valor {devido|cobrado|do boleto|do documento}`);
+export const statementLabels = phrases(`saldo da fatura`);
+export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`{total|valor} {total|} {da|da sua|} {fatura|factura|conta}`);
 export const totalLabels = phrases(`{valor|} total, valor, montante`);
 export const amountPaidLabels = phrases(`{valor|total|montante} {pago|recebido}`);
@@ -30,6 +35,7 @@ export const dueDateLabels = phrases(`
     {data de|data do|} vencimento, vence, venceu, vencerá, {data|prazo} {limite|} {de|para} pagamento, data limite,
     {pagar|pague|pagável|pagamento} até`);
 export const collectionDateLabels = phrases(`data {de|do|da} {débito|cobrança|renovação}, débito {em|a partir de}`);
+export const paymentDateLabels = phrases(`data {de|do} pagamento`);
 export const issueDateLabels = phrases(`data {de emissão|da fatura|do documento|}, emitida em`);
 export const otherDays = phrases(`
     emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*`);

@@ -2,14 +2,11 @@ import { phrases } from '../words';
 
 export const things = phrases(`
     encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
-export const yours = phrases(`
-    {seu|teu} {pedido|pacote|envio|objeto|produto}, {sua|tua} {encomenda|entrega|compra|remessa},
-    confirmação {de|do|da} {envio|pedido|encomenda}`);
 export const otherTitles = phrases(`
     cancelad*, cancelamento, devolução, reembolso, {disponível|pronto|pronta} para {retirada|levantamento}, avalie,
     avaliação, carrinho`);
+export const journeys = phrases(`voo, passageiro*, embarque, estadia`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
-export const personal = phrases(`eu, enviei, mandei`);
 export const arrivalLabels = phrases(`
     {entrega|chegada} {prevista|estimada|agendada|programada}, {previsão|prazo|estimativa} de {entrega|chegada},
     data {prevista|estimada|} {de|da|para} entrega {prevista|estimada|}, chega, chegará, será entregue,
@@ -31,9 +28,11 @@ export const delivered = phrases(`
     {foi|foram} entregue*, {pedido|encomenda|pacote|objeto} entregue, entrega {realizada|concluída|efetuada},
     chegou`);
 export const deliveredLabels = phrases(`entregue`);
+export const depots = phrases(`{à|para a} transportadora, aos correios, centro, unidade, armazém, alfândega`);
 export const trackingLabels = phrases(`
     {código|número|n°|nº|n.º} {de|do|da} {rastreio|rastreamento|seguimento|envio|objeto|acompanhamento}, rastreio,
     rastreamento`);
+export const vagueTrackingLabels = phrases(`objeto, envio, pacote`);
 export const orderLabels = phrases(`
     {número|n°|nº|n.º} {do|da|de|} {pedido|encomenda}, {pedido|encomenda} {n°|nº|n.º|número|}`);
 export const shopLabels = phrases(`remetente, {enviado|enviada} por, encomenda {de|da}`);
