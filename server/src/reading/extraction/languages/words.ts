@@ -38,15 +38,24 @@ export function fold(text: string): string {
     return lastFold.folded;
 }
 
-function patternOf(word: string): string {
-    const escaped = word.replace(/[.+?^${}()|[\]\\]/g, '\\$&').replaceAll('*', '[a-zß]{0,20}');
-    return /[a-z*]$/.test(word) ? `${escaped}(?![a-zß])` : escaped;
+/** Each letter of the words' beginnings is tried once, however many words share it. Longer words come first. */
+function branchesOf(endings: string[], last: string): string {
+    const byLetter = new Map<string, string[]>();
+    for (const ending of endings.filter(Boolean).sort((a, b) => b.length - a.length)) {
+        const letter = ending.charAt(0);
+        byLetter.set(letter, [...(byLetter.get(letter) ?? []), ending.slice(1)]);
+    }
+    const branches = [...byLetter].map(([letter, rests]) => {
+        const pattern = letter === '*' ? '[a-zß]{0,20}' : letter.replace(/[.+?^${}()|[\]\\]/, '\\$&');
+        return pattern + branchesOf(rests, letter);
+    });
+    if (endings.includes('')) branches.push(/[a-zß*]/.test(last) ? '(?![a-zß])' : '');
+    return branches.length === 1 ? branches.join('') : `(?:${branches.join('|')})`;
 }
 
 /** The words as one alternation, for a larger expression that runs on folded text. A `*` stands for any letters. */
 export function wordsPattern(words: readonly string[]): string {
-    const longestFirst = [...new Set(words.map(fold))].sort((a, b) => b.length - a.length);
-    return longestFirst.length > 0 ? `(?:${longestFirst.map(patternOf).join('|')})` : '(?!)';
+    return words.length > 0 ? `(?:${branchesOf([...new Set(words.map(fold))], '')})` : '(?!)';
 }
 
 /** Matches whole words and phrases. A `*` stands for any letters, so `rechnung*` also finds "Rechnungsbetrag". */
