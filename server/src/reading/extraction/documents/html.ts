@@ -14,6 +14,8 @@ const STRONG = new Set(['b', 'strong', 'th', ...HEADINGS]);
 const PARAGRAPHS = new Set(['p', 'table', 'blockquote', 'ul', 'ol', 'dl', 'hr', 'pre', 'section', ...HEADINGS]);
 const LINES = new Set(['div', 'li', 'dt', 'dd', 'td', 'th', 'center', 'address', 'caption', 'header', 'footer']);
 
+/** Nearly every element of a newsletter has a style, and few of them matter here. */
+const STYLE_OF_NOTE = /display|visibility|opacity|font-weight|line-through/i;
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|(?:^|[;\s])opacity\s*:\s*0\s*(?:[;!]|$)/i;
 const BOLD_STYLE = /font-weight\s*:\s*(?:bold|[6-9]00)/i;
 const BLOCK_STYLE = /display\s*:\s*block/i;
@@ -78,9 +80,9 @@ function writeNodes(nodes: ChildNode[], page: Page, setting: Setting): void {
 }
 
 /** A struck-out price or day has been replaced, so it counts as unseen. */
-function isUnseen({ name, attribs }: Element): boolean {
+function isUnseen({ name, attribs }: Element, style: string): boolean {
     if (UNSEEN.has(name) || name === 's' || name === 'del' || name === 'strike' || 'hidden' in attribs) return true;
-    return attribs.style !== undefined && (HIDDEN_STYLE.test(attribs.style) || STRUCK_STYLE.test(attribs.style));
+    return style !== '' && (HIDDEN_STYLE.test(style) || STRUCK_STYLE.test(style));
 }
 
 function isQuote({ name, attribs }: Element): boolean {
@@ -88,12 +90,12 @@ function isQuote({ name, attribs }: Element): boolean {
 }
 
 function writeElement(element: Element, page: Page, outer: Setting): void {
-    if (outer.depth > MAX_DEPTH || isUnseen(element)) return;
     const { name, attribs } = element;
+    const style = attribs.style && STYLE_OF_NOTE.test(attribs.style) ? attribs.style : '';
+    if (outer.depth > MAX_DEPTH || isUnseen(element, style)) return;
     if (name === 'br') return breakLine(page, outer);
     if (name === 'a' && attribs.href && page.links.length < MAX_LINKS) page.links.push(attribs.href);
 
-    const style = attribs.style ?? '';
     const setting = {
         depth: outer.depth + 1,
         isStrong: outer.isStrong || STRONG.has(name) || BOLD_STYLE.test(style),
@@ -133,7 +135,7 @@ function writeTableRow(tableRow: Element, page: Page, setting: Setting): void {
     }
     const [first] = columns;
     if (!first || columns.length > MAX_CELLS_IN_ROW) return;
-    if (columns.length === 1 && first.rowCount > MAX_VALUE_LINES) return;
+    if (columns.length === 1 && (first.index === 0 || first.rowCount > MAX_VALUE_LINES)) return;
 
     const written = page.rows.splice(first.firstRow);
     const lines: Cell[][] = [];
@@ -141,7 +143,11 @@ function writeTableRow(tableRow: Element, page: Page, setting: Setting): void {
         for (let line = 0; line < column.rowCount; line++) {
             const cells = written[column.firstRow - first.firstRow + line]?.cells ?? [];
             // Columns of a table inside this cell keep their order, as fractions of its own column.
-            const placed = cells.map((cell) => ({ ...cell, column: column.index + cell.column / MAX_CELLS_IN_ROW }));
+            const placed = cells.map((cell) => ({
+                text: cell.text,
+                isStrong: cell.isStrong,
+                column: column.index + cell.column / MAX_CELLS_IN_ROW,
+            }));
             (lines[line] ??= []).push(...placed);
         }
     }

@@ -21,7 +21,7 @@ const MAX_XML_BYTES = 2_000_000;
 
 export type FailureListener = (error: unknown) => void;
 
-type Heading = Pick<Letter, 'from' | 'subject' | 'writtenAt' | 'writtenOn' | 'isForwarded' | 'isBulk'>;
+type Heading = Pick<Letter, 'from' | 'subject' | 'writtenAt' | 'writtenOn' | 'isForwarded' | 'isBulk' | 'isDiscussion'>;
 type Body = Omit<Sheet, 'rows'> & { rows: DraftRow[] };
 
 interface Opening {
@@ -54,6 +54,7 @@ function headingOf(mail: ParsedMail, receivedAt: Date, isForwarded: boolean): He
         isBulk:
             (headerOf(mail, 'list-id') ?? headerOf(mail, 'list-unsubscribe')) !== undefined ||
             /bulk|list/i.test(headerOf(mail, 'precedence') ?? ''),
+        isDiscussion: isReply(subject ?? '') || /mailto:/i.test(headerOf(mail, 'list-post') ?? ''),
     };
 }
 
@@ -116,7 +117,11 @@ async function open(mail: ParsedMail, heading: Heading, opening: Opening): Promi
 
     // A forward carries the markup and files of the message that it forwards.
     const innermost = letters.at(-1) as Letter;
-    if (!isReply(innermost.subject)) innermost.markup = readMarkup(mail);
+    try {
+        if (!isReply(innermost.subject)) innermost.markup = readMarkup(mail);
+    } catch (error) {
+        opening.onFailure(error);
+    }
     // A bounce returns the user's own message, which is no news to them.
     if (/^multipart\/report/i.test(headerOf(mail, 'content-type') ?? '')) return letters;
     for (const file of email.attachments) {

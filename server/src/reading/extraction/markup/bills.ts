@@ -1,7 +1,8 @@
 /** Reads schema.org's Invoice. */
 import type { Letter, MarkupItem } from '../documents/letter';
 import type { BillReading } from '../text/bills';
-import { currencyOf, findMoney, isZero, withUsualPlaces } from '../text/money';
+import { currencyOf, withUsualPlaces } from '../text/currencies';
+import { findMoney, isZero } from '../text/money';
 import { textAt } from './items';
 import { dayOfMarkup, itemsOfType } from './values';
 
@@ -15,7 +16,7 @@ function totalOf(invoice: MarkupItem, sender: string): { amount?: string; curren
     const [money] = findMoney(price);
     const amount = /^\d{1,15}(?:\.\d+)?$/.test(price) ? price : money?.amount;
     const unit = firstText(invoice, 'totalPaymentDue.priceCurrency', 'totalPaymentDue.currency') ?? money?.unit;
-    const currency = unit && currencyOf(unit, '', sender);
+    const currency = unit && currencyOf(unit, sender);
     return amount ? { amount: money?.isNegative ? '0' : withUsualPlaces(amount, currency), currency } : {};
 }
 

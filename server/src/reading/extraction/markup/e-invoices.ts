@@ -4,7 +4,8 @@ import { findOne, textContent } from 'domutils';
 import { parseDocument } from 'htmlparser2';
 import { tidy } from '../documents/rows';
 import type { BillReading } from '../text/bills';
-import { isZero, withUsualPlaces } from '../text/money';
+import { withUsualPlaces } from '../text/currencies';
+import { isZero } from '../text/money';
 import { dayOfMarkup } from './values';
 
 /** UNTDID 1001: credit notes of every kind, and invoices that the buyer writes. */

@@ -2,15 +2,20 @@
 import { type ChildNode, type Element, isTag } from 'domhandler';
 import { findAll, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
-import { jsonrepair, JSONRepairError } from 'jsonrepair';
+import { jsonrepair } from 'jsonrepair';
 import type { ParsedMail } from '../../parse';
 import type { MarkupItem } from '../documents/letter';
 import { tidy } from '../documents/rows';
 
 const MAX_ITEMS = 50;
 const MAX_JSON_LENGTH = 200_000;
+/** Repair takes more than linear time, so only small scripts get it. */
+const MAX_REPAIRED_LENGTH = 20_000;
+const MAX_SCRIPTS = 12;
 const MAX_JSON_DEPTH = 20;
 const MAX_HTML_DEPTH = 200;
+/** Properties inside properties would each read the same text again. */
+const MAX_NESTED_TEXTS = 3;
 const HAS_MARKUP = /ld\+json|itemscope/i;
 
 /** `http://schema.org/Invoice` and `schema:Invoice` are both `Invoice`. */
@@ -33,16 +38,27 @@ function cleaned(value: unknown, depth: number): unknown {
     return { ...item, '@type': [item['@type']].flat().find((type) => typeof type === 'string') };
 }
 
+function parsed(json: string): unknown {
+    try {
+        return JSON.parse(json);
+    } catch {
+        return undefined;
+    }
+}
+
+/** Markup past repair, or nested past the stack, says nothing; the visible text is still read. */
+function repaired(json: string): unknown {
+    try {
+        return json.length <= MAX_REPAIRED_LENGTH ? JSON.parse(jsonrepair(json)) : undefined;
+    } catch {
+        return undefined;
+    }
+}
+
 function itemsOfJson(json: string): MarkupItem[] {
     if (json.length > MAX_JSON_LENGTH) return [];
-    try {
-        const items = [cleaned(JSON.parse(jsonrepair(json)), 0)].flat().filter(isItem);
-        return items.flatMap((item) => ('@graph' in item ? itemsAt(item, '@graph') : [item]));
-    } catch (error) {
-        // Markup past repair, or nested past the stack, says nothing; the visible text is still read.
-        if (error instanceof JSONRepairError || error instanceof SyntaxError || error instanceof RangeError) return [];
-        throw error;
-    }
+    const items = [cleaned(parsed(json) ?? repaired(json), 0)].flat().filter(isItem);
+    return items.flatMap((item) => ('@graph' in item ? itemsAt(item, '@graph') : [item]));
 }
 
 function microdataValue(element: Element): string {
@@ -51,8 +67,14 @@ function microdataValue(element: Element): string {
     return bareName(tidy(content ?? datetime ?? link ?? src ?? value ?? textContent(element)));
 }
 
-function collectMicrodata(nodes: ChildNode[], owner: MarkupItem | undefined, found: MarkupItem[], depth: number): void {
-    if (depth > MAX_HTML_DEPTH) return;
+interface Place {
+    owner?: MarkupItem;
+    depth: number;
+    textsAbove: number;
+}
+
+function collectMicrodata(nodes: ChildNode[], found: MarkupItem[], { owner, depth, textsAbove }: Place): void {
+    if (depth > MAX_HTML_DEPTH || textsAbove > MAX_NESTED_TEXTS) return;
     for (const element of nodes.filter(isTag)) {
         const { itemprop, itemscope, itemtype = '' } = element.attribs;
         const item = itemscope === undefined ? undefined : { '@type': bareName(itemtype.trim()) };
@@ -64,7 +86,12 @@ function collectMicrodata(nodes: ChildNode[], owner: MarkupItem | undefined, fou
                 else owner[name] = earlier === undefined ? value : [earlier, value];
             }
         } else if (item) found.push(item);
-        collectMicrodata(element.children, item ?? owner, found, depth + 1);
+        const readsText = !item && itemprop !== undefined && element.attribs.content === undefined;
+        collectMicrodata(element.children, found, {
+            owner: item ?? owner,
+            depth: depth + 1,
+            textsAbove: textsAbove + Number(readsText),
+        });
     }
 }
 
@@ -73,9 +100,9 @@ export function readMarkup({ email, html }: ParsedMail): MarkupItem[] {
     const scripts = findAll((element) => element.name === 'script', html.children);
     const items = scripts
         .filter((script) => script.attribs.type?.toLowerCase().includes('ld+json'))
-        .slice(0, MAX_ITEMS)
+        .slice(0, MAX_SCRIPTS)
         .flatMap((script) => itemsOfJson(textContent(script)));
-    collectMicrodata(html.children, undefined, items, 0);
+    collectMicrodata(html.children, items, { depth: 0, textsAbove: 0 });
     return items.slice(0, MAX_ITEMS);
 }
 

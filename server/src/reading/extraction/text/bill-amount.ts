@@ -1,14 +1,17 @@
 /** Finds what a bill asks for: the total or what is left of it, never a minimum, a fee or a net sum. */
 import type { BillWords } from '../languages/bill-words';
 import type { WordMatcher } from '../languages/words';
+import { type CurrencyClues, currencyOf, findUnits, withoutUnits, withUsualPlaces } from './currencies';
 import { findDays } from './dates';
 import { findLabelled, type Labelled } from './labels';
-import { currencyOf, findMoney, findUnits, isZero, type Money, withoutUnits, withUsualPlaces } from './money';
+import { findMoney, isZero, type Money } from './money';
+import { mostFrequent } from './most-frequent';
 import { endsWith, isOnlyLinks, isYours, type Notice, states } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface BillNotice extends Notice {
     words: Vocabulary<BillWords>;
+    clues: CurrencyClues;
 }
 
 export interface Sum {
@@ -31,18 +34,10 @@ const MAX_QUALIFIER_LENGTH = 28;
 /** A rate of tax, or a note in brackets that holds no amount. */
 const ASIDE = /\d+(?:[.,]\d+)? ?%|\([^()]{0,40}\)(?=.*\d|\W*$)/g;
 
-function mostFrequent(values: string[]): string | undefined {
-    const counts = new Map<string, number>();
-    for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-    const [first, second] = [...counts].sort((one, other) => other[1] - one[1]);
-    return first?.[1] === second?.[1] ? undefined : first?.[0];
-}
-
 /** A bare number takes the currency of its label, or the one that the sheet uses most. */
-function sumOf(money: Money, label: string, notice: Notice): Sum {
-    const { text, sender } = notice;
-    const unit = money.unit ?? findUnits(label)[0] ?? mostFrequent(findUnits(text)) ?? findUnits(text)[0];
-    const currency = unit && currencyOf(unit, text, sender);
+function sumOf(money: Money, label: string, { sender, clues }: BillNotice): Sum {
+    const unit = money.unit ?? findUnits(label)[0] ?? clues.usualUnit;
+    const currency = unit && currencyOf(unit, sender, clues);
     return { amount: withUsualPlaces(money.amount, currency), currency, isNegative: money.isNegative };
 }
 

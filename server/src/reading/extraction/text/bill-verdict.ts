@@ -95,8 +95,8 @@ export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
 
 /** The opening sentences about "your bill" or "your subscription", unless a person wrote them. */
 function aboutYourBill(notice: BillNotice): string[] {
-    const { sentences, words, grammar } = notice;
-    if (grammar.personal.test(notice.text)) return [];
+    const { sentences, words } = notice;
+    if (notice.isPersonal) return [];
     return sentences
         .slice(0, NEWS_SENTENCES)
         .map((sentence) => sentence.text)
@@ -133,7 +133,7 @@ export function isOwed(evidence: Evidence, notice: BillNotice): boolean {
             due?.isWritten === true &&
             (isNumbered || aboutYours.some((line) => due.isLabelled || asksForPayment(line, notice)))
         );
-    const isBriefNotice = text.length < MAX_BRIEF_LENGTH && !notice.grammar.personal.test(text);
+    const isBriefNotice = text.length < MAX_BRIEF_LENGTH && !notice.isPersonal;
     if (due) return isNumbered || aboutYours.length > 0 || sum.isLabelled || due.isLabelled || isBriefNotice;
 
     // A bank statement has a balance too, but no day due.

@@ -5,6 +5,7 @@ import { BILL_WORDS } from '../languages/bill-words';
 import { wordMatcher } from '../languages/words';
 import { type BillNotice, findBillSum, remainderOf } from './bill-amount';
 import { type Evidence, hasBalanceLeft, isAskedFor, isOwed, isPaid, sumPaid, titleOf } from './bill-verdict';
+import { currencyCluesIn } from './currencies';
 import { findDueDay, isCollected } from './due-date';
 import { findIdentifier } from './identifiers';
 import { isZero } from './money';
@@ -25,13 +26,9 @@ const SUBJECT_HINTS = wordMatcher(
     ANY_LANGUAGE.flatMap((words) => [...words.titles, ...words.receiptTitles, ...words.receipts, ...words.settled]),
 );
 const BODY_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) => [
-        ...words.dueDateLabels,
-        ...words.collections,
-        ...words.receipts,
-        ...words.referenceLabels,
-        ...words.titles,
-    ]),
+    ANY_LANGUAGE.flatMap((words) =>
+        [words.titles, words.receipts, words.demands, words.collections, words.amountDueLabels].flat(),
+    ),
 );
 
 export function mayBeBill(letter: Letter): boolean {
@@ -62,7 +59,7 @@ function findFigures(notice: BillNotice): Pick<Evidence, 'sum' | 'standing' | 'd
 export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
     const plain = noticeOf(letter, sheet, HORIZON);
     const words = wordsOf(plain.dates.language);
-    const notice = { ...plain, words };
+    const notice = { ...plain, words, clues: currencyCluesIn(plain.text) };
     const title = titleOf(notice);
     if (title === 'other') return { verdict: 'void', facts: {} };
 
@@ -83,6 +80,7 @@ export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
     // The receipt for part of a bill neither closes it nor is a bill.
     if (sum?.isNegative || (title === 'receipt' && hasBalanceLeft(evidence))) return { verdict: 'void', facts: {} };
     if (isPaid(evidence, notice)) {
+        if (title === 'purchase' && !evidence.hasReference) return { verdict: 'void', facts: {} };
         const { amount, currency } = paid ?? (sum && !isZero(sum.amount) ? sum : undefined) ?? {};
         return { verdict: 'paid', facts: { ...identity, amount, currency } };
     }

@@ -28,6 +28,8 @@ export interface Notice extends Sheet {
     sender: string;
     text: string;
     sentences: Sentence[];
+    /** It reads as one person writing to others, so its sentences alone make no card. */
+    isPersonal: boolean;
     dates: DateContext;
     grammar: Vocabulary<GrammarWords>;
 }
@@ -76,15 +78,18 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     const sentences = rows.flatMap(({ cells }, row) =>
         cells.flatMap((cell) => cell.text.split(SENTENCE_END).map((text) => ({ text, row }))),
     );
+    const text = [subject, ...rows.map((row) => row.text)].join('\n');
+    const grammar = grammarOf(dates.language);
     return {
         ...sheet,
         rows,
         subject,
         sender: letter.from.address,
-        text: [subject, ...rows.map((row) => row.text)].join('\n'),
+        text,
+        isPersonal: letter.isDiscussion === true || grammar.personal.test(text),
         sentences: [{ text: subject, row: -1 }, ...sentences].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH),
         dates: { ...dates, order: dates.order ?? likelyOrder(rows, dates, horizon) },
-        grammar: grammarOf(dates.language),
+        grammar,
     };
 }
 

@@ -107,7 +107,7 @@ function isShipment(
     number: 'tracking' | 'order' | undefined,
     arrival: Arrival | undefined,
 ): boolean {
-    const { subject, sentences, words, grammar, text } = notice;
+    const { subject, sentences, words, text } = notice;
     if (words.otherTitles.test(subject) && !words.shipped.test(subject) && !words.arrivals.test(subject)) return false;
     const isTitled = titlesIn(words).some((title) => title.test(subject));
     const aboutYours = sentences
@@ -117,7 +117,7 @@ function isShipment(
     if (number === 'tracking') return isTitled || aboutYours.length > 0 || arrival?.label !== undefined;
     if (!isTitled || words.journeys.test(text) || words.offers.test(subject)) return false;
     if (number === 'order') return true;
-    if (grammar.personal.test(text)) return false;
+    if (notice.isPersonal) return false;
     const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
     const isNews = aboutYours.some((line) => verbs.some((verb) => affirms(line, verb, notice)));
     return isNews || (aboutYours.includes(subject) && arrival?.label !== undefined);

@@ -16,4 +16,5 @@ export const futures = phrases(`be, being, get, gets`);
 export const possessives = phrases(`your, you have a`);
 export const personal = phrases(`
     i'm, i've, i'll, i'd,
-    i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want}`);
+    i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want},
+    my {*|} bill, my {order|parcel|package} {is|was|has}`);
