@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import { airportTable } from './airport-table';
 
 /** Bundles our own server code. It takes a fraction of a second, so it is never skipped. */
 export async function buildServer(): Promise<void> {
@@ -13,6 +14,7 @@ export async function buildServer(): Promise<void> {
         platform: 'node',
         target: 'node20',
         external: Object.keys(manifest.dependencies),
+        plugins: [airportTable],
         sourcemap: true,
         logLevel: 'error',
     });

@@ -1,4 +1,5 @@
 import type { ParsedMail } from '../parse';
+import { readBookings } from './bookings/bookings';
 import { readBills } from './bills';
 import { readInvitations } from './calendar/invitations';
 import type { Letter } from './documents/letter';
@@ -8,7 +9,7 @@ import { readParcels } from './parcels';
 
 type Extractor = (letter: Letter) => Partial<Findings>;
 
-const EXTRACTORS: Extractor[] = [readInvitations, readBills, readParcels];
+const EXTRACTORS: Extractor[] = [readInvitations, readBills, readParcels, readBookings];
 
 function rethrow(error: unknown): never {
     throw error;

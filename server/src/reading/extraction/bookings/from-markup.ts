@@ -1,0 +1,166 @@
+/** Bookings from schema.org reservations. */
+import type { WallClock } from '@pfmail/common/api';
+import type {
+    BookingFacts,
+    BookingKind,
+    HotelFacts,
+    LegFacts,
+    RestaurantFacts,
+    Stop,
+} from '@pfmail/common/booking-facts';
+import { zoneOfAddress, zoneOfCity } from '../airports/airports';
+import type { Letter, MarkupItem } from '../documents/letter';
+import { itemsAt, textAt } from '../markup/items';
+import type { DateContext } from '../text/date-context';
+import { findTimes } from '../text/times';
+import { zoneOfStop } from './checks';
+import { tripDateContext } from './layout/page';
+import { airportStop } from './legs/routes';
+import { wallClockOf } from './markup-times';
+
+type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
+/** Markup may leave out even the day, which the text can then supply. */
+export type Draft = Undated<LegFacts> | Undated<HotelFacts> | Undated<RestaurantFacts>;
+
+export interface Reservation {
+    draft: Draft;
+    status: 'confirmed' | 'cancelled' | 'not-bought';
+}
+
+const KINDS = new Map<string, BookingKind>([
+    ['FlightReservation', 'flight'],
+    ['TrainReservation', 'train'],
+    ['LodgingReservation', 'hotel'],
+    ['FoodEstablishmentReservation', 'restaurant'],
+]);
+const ADDRESS_PARTS = ['streetAddress', 'addressLocality', 'addressRegion', 'postalCode', 'addressCountry'];
+
+function firstText(item: MarkupItem, ...names: string[]): string | undefined {
+    return names.map((name) => textAt(item, ...name.split('.'))).find(Boolean);
+}
+
+function countAt(item: MarkupItem, name: string): number | undefined {
+    return Number.parseInt(firstText(item, `${name}.value`, name) ?? '') || undefined;
+}
+
+function namesOf(item: MarkupItem): string[] {
+    const people = itemsAt(item, 'underName').map(
+        (person) =>
+            textAt(person, 'name') ?? [textAt(person, 'givenName'), textAt(person, 'familyName')].join(' ').trim(),
+    );
+    return people.length > 0 ? people : [firstText(item, 'underName', 'reservedTicket.underName') ?? ''];
+}
+
+function flightNumberOf(flight: MarkupItem): string | undefined {
+    const written = textAt(flight, 'flightNumber')?.toUpperCase();
+    const [, ownCode, digits] = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])? ?0*(\d{1,4}[A-Z]?)$/.exec(written ?? '') ?? [];
+    const code = ownCode ?? firstText(flight, 'airline.iataCode', 'provider.iataCode');
+    return digits ? [code, digits].filter(Boolean).join(' ') : written;
+}
+
+function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['kind']): Stop | undefined {
+    if (kind === 'train') {
+        const name = textAt(trip, `${end}Station`);
+        return name ? { name, platform: textAt(trip, `${end}Platform`) } : undefined;
+    }
+    const code = /^[A-Z]{3}$/.exec(textAt(trip, `${end}Airport`, 'iataCode')?.toUpperCase() ?? '')?.[0];
+    const name = textAt(trip, `${end}Airport`) ?? code;
+    return name
+        ? { ...airportStop(name, code), terminal: textAt(trip, `${end}Terminal`), gate: textAt(trip, `${end}Gate`) }
+        : undefined;
+}
+
+function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], context: DateContext): Undated<LegFacts> {
+    const [from, to] = [stopOf(trip, 'departure', kind), stopOf(trip, 'arrival', kind)];
+    const clockAt = (stop: Stop | undefined, ...names: string[]): WallClock | undefined => {
+        const zone = zoneOfStop(stop, kind) ?? zoneOfCity(stop?.name.split(/[ ,]/)[0] ?? '');
+        return wallClockOf(
+            firstText(trip, ...names),
+            zone,
+            context,
+            firstText(item, 'ticketToken', 'reservedTicket.ticketToken'),
+        );
+    };
+    return {
+        kind,
+        startLocal: clockAt(from, 'departureTime', 'departureDay'),
+        endLocal: clockAt(to, 'arrivalTime'),
+        operator: firstText(trip, 'airline', 'trainCompany', 'provider', 'seller'),
+        number: kind === 'flight' ? flightNumberOf(trip) : firstText(trip, 'trainNumber', 'trainName'),
+        from,
+        to,
+        coach: kind === 'train' ? textAt(item, 'reservedTicket', 'ticketedSeat', 'seatSection') : undefined,
+        seats: [firstText(item, 'airplaneSeat', 'reservedTicket.ticketedSeat.seatNumber') ?? ''],
+    };
+}
+
+function venueOf(place: MarkupItem): { name?: string; address?: string; startZone?: string } {
+    const parts = ADDRESS_PARTS.map((part) => textAt(place, 'address', part));
+    return {
+        name: textAt(place, 'name'),
+        address: [...new Set(parts.filter(Boolean))].join(', ') || textAt(place, 'address'),
+        startZone: zoneOfAddress(parts[1] ?? '', parts[4] ?? ''),
+    };
+}
+
+function hotelOf(item: MarkupItem, place: MarkupItem, context: DateContext): Undated<HotelFacts> {
+    const venue = venueOf(place);
+    const [startLocal, endLocal] = ['checkin', 'checkout'].map((name) => {
+        const texts = [`${name}Time`, `${name}Date`].map((each) =>
+            textAt(item, each)?.replace(/T00:00(?::00.*)?$/, ''),
+        );
+        const clock = texts.map((text) => wallClockOf(text, venue.startZone, context)).find(Boolean);
+        const bareTime = /^\d\d?:/.test(texts[0] ?? '') ? findTimes(texts[0] ?? '', context)[0]?.time : undefined;
+        return clock && bareTime ? `${clock.slice(0, 10)}T${bareTime}` : clock;
+    });
+    const guests = (countAt(item, 'numAdults') ?? 0) + (countAt(item, 'numChildren') ?? 0);
+    return {
+        kind: 'hotel',
+        startLocal,
+        endLocal,
+        ...venue,
+        guests,
+        room: firstText(item, 'lodgingUnitDescription', 'lodgingUnitType'),
+    };
+}
+
+function restaurantOf(item: MarkupItem, place: MarkupItem, context: DateContext): Undated<RestaurantFacts> {
+    const venue = venueOf(place);
+    const [startLocal, endLocal] = ['startTime', 'endTime'].map((name) =>
+        wallClockOf(textAt(item, name), venue.startZone, context),
+    );
+    return { kind: 'restaurant', startLocal, endLocal, ...venue, partySize: countAt(item, 'partySize') };
+}
+
+function statusOf(item: MarkupItem): Reservation['status'] {
+    const status = textAt(item, 'reservationStatus') ?? '';
+    if (/cancel/i.test(status)) return 'cancelled';
+    return /pending|hold/i.test(status) ? 'not-bought' : 'confirmed';
+}
+
+function reservationsOf(item: MarkupItem, letter: Letter): Reservation[] {
+    const kind = KINDS.get(item['@type'] ?? '');
+    if (!kind) return [];
+    const context = tripDateContext(letter);
+    const shared: Partial<BookingFacts> = {
+        reference: firstText(item, 'reservationNumber', 'reservationId'),
+        names: namesOf(item),
+    };
+    const subjects = itemsAt(item, 'reservationFor');
+    return (subjects.length > 0 ? subjects : [{}]).map((subject) => {
+        const own =
+            kind === 'hotel'
+                ? hotelOf(item, subject, context)
+                : kind === 'restaurant'
+                  ? restaurantOf(item, subject, context)
+                  : legOf(item, subject, kind, context);
+        return { draft: { ...own, reference: shared.reference, names: shared.names }, status: statusOf(item) };
+    });
+}
+
+export function reservationsOfMarkup(letter: Letter): Reservation[] {
+    return letter.markup
+        .flatMap((item) => [item, ...['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name))])
+        .slice(0, 100)
+        .flatMap((item) => reservationsOf(item, letter));
+}

@@ -1,0 +1,141 @@
+/** Reads a stay from its check-in and check-out. */
+import type { Day } from '@pfmail/common/api';
+import type { HotelFacts } from '@pfmail/common/booking-facts';
+import { addDays } from '@pfmail/common/time';
+import { bookingMatcher, SAYS } from '../languages/booking-words';
+import { findDayRanges, findDays } from '../text/dates';
+import { findLabelled } from '../text/labels';
+import { findTimeRanges } from '../text/times';
+import type { Page } from './layout/page';
+import { cheapest, distance, type Mark, orderOf } from './layout/pieces';
+import { type LabelFinder, labelFinder, withRoles } from './layout/roles';
+import { findHeadCount, findNights } from './people';
+import { findVenue } from './venues';
+
+interface Stay {
+    checkIn: Mark<Day | undefined>;
+    first: Day;
+    last: Day;
+}
+
+const OTHER = [
+    ['otherHotelTime', 'other'],
+    ['otherDay', 'other'],
+] as const;
+const CHECKING = [
+    ['checkIn', 'start'],
+    ['checkOut', 'end'],
+] as const;
+const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
+/** A guest's arrival starts a stay, where a traveller's ends a leg. */
+const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
+const STAYING = bookingMatcher('stay', 'lodging');
+const MAX_CHECK_OUT_DISTANCE = 20;
+const MAX_TIME_DISTANCE = 4;
+const MAX_STAYS = 5;
+const MAX_ROOM_LENGTH = 60;
+
+function labelledStays(page: Page, labels: LabelFinder): Stay[] {
+    const days = withRoles(page.days, labels);
+    const stays = days.flatMap((checkIn, index) => {
+        if (checkIn.role !== 'start' || !checkIn.value) return [];
+        const next = days.slice(index + 1, index + 4).find((day) => day.role === 'end');
+        const last = next && distance(checkIn, next) <= MAX_CHECK_OUT_DISTANCE ? next.value : undefined;
+        return last && last > checkIn.value ? [{ checkIn, first: checkIn.value, last }] : [];
+    });
+    const checkIn = days.find((day) => day.role === 'start' && day.value);
+    const nights = stays.length === 0 && checkIn && findNights(page);
+    return nights && checkIn.value ? [{ checkIn, first: checkIn.value, last: addDays(checkIn.value, nights) }] : stays;
+}
+
+/** "from 3 to 5 March", or two days side by side with the nights between them spelt out. */
+function stayOfRange(page: Page): Stay[] {
+    const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
+    const nights = findNights(page);
+    for (const [index, checkIn] of days.entries()) {
+        const isFirstInPiece = days[index - 1]?.piece !== checkIn.piece;
+        const [range] = isFirstInPiece ? findDayRanges(checkIn.piece.text, page.context) : [];
+        if (range && (!nights || addDays(range.first, nights) === range.last))
+            return [{ checkIn, first: range.first, last: range.last }];
+        const last = nights && checkIn.value ? addDays(checkIn.value, nights) : undefined;
+        if (checkIn.value && last && last === days[index + 1]?.value) return [{ checkIn, first: checkIn.value, last }];
+    }
+    return [];
+}
+
+function timeOf(page: Page, role: 'start' | 'end', day: Day, labels: LabelFinder): string | undefined {
+    const marks = page.days.filter((mark) => mark.value === day);
+    const apart = (time: Mark): number => Math.min(...marks.map((mark) => distance(mark, time)));
+    const isByDay = (time: Mark): boolean =>
+        marks.some((mark) => mark.piece === time.piece && orderOf(mark) < orderOf(time) && time.start - mark.end < 16);
+    const named = withRoles(page.times, CHECK_LABELS).filter((time) => time.role === role);
+    const near = withRoles(page.times, labels).filter(
+        (time) => (time.role === role && apart(time) <= MAX_TIME_DISTANCE) || (!time.role && isByDay(time)),
+    );
+    const time = cheapest(named, apart) ?? named[0] ?? near[0];
+    if (!time) return undefined;
+    const range = findTimeRanges(time.piece.text, page.context).find(
+        ({ start, end }) => start <= time.start && end >= time.end,
+    );
+    if (range) return role === 'start' ? range.first : range.last;
+    const isDeadline = SAYS.until.test(time.piece.text.slice(Math.max(0, time.start - 12), time.start));
+    return role === 'start' && isDeadline ? undefined : time.value;
+}
+
+function roomOf({ rows }: Page): string | undefined {
+    const isRoom = (text: string): boolean =>
+        text.length <= MAX_ROOM_LENGTH && /\p{L}{4}/u.test(text) && !/[€£$:]|\d[.,]\d\d/.test(text);
+    const found = findLabelled(rows, SAYS.room, (text) => (isRoom(text) ? text : undefined));
+    return found.find(
+        ({ before, place, label, row }) =>
+            before === '' && (place === 'next-cell' || rows[row]?.text.includes(`${label}:`)),
+    )?.value;
+}
+
+function freeCancellationOf({ rows, context }: Page, first: Day): Day | undefined {
+    const read = (text: string): Day | undefined => {
+        const day = findDays(text, context).find(({ form, start }) => form !== 'relative' && start < 50);
+        return day && day.day <= first && SAYS.until.test(text.slice(0, day.start)) ? day.day : undefined;
+    };
+    return findLabelled(rows, SAYS.freeCancellation, read)[0]?.value;
+}
+
+/** On a page with legs, "arrival" and ranges of days belong to them. */
+export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts; row: number }[] {
+    const staying =
+        page.rows.filter((row) => STAYING.test(row.text)).length + Number(STAYING.test(page.letter.from.name));
+    const isOtherHire = SAYS.otherTransport.test(page.letter.subject) && !STAYING.test(page.letter.subject);
+    if (isOtherHire || page.days.length === 0) return [];
+
+    let labels = CHECK_LABELS;
+    let stays = labelledStays(page, labels).filter(({ first }) => first >= addDays(page.context.today, -1));
+    if (stays.length === 0 && !hasLegs && staying > 0) stays = labelledStays(page, (labels = ARRIVAL_LABELS));
+    const travelling = (): number =>
+        page.rows.filter(({ text }) => SAYS.flight.test(text) || SAYS.train.test(text)).length;
+    if (stays.length === 0 && !hasLegs && staying > 0 && staying > travelling()) stays = stayOfRange(page);
+    if (stays.length === 0) return [];
+
+    const distinct = [...new Map(stays.toReversed().map((stay) => [stay.first, stay])).values()].slice(-MAX_STAYS);
+    // Which name, room and guests go with which of several stays is not known.
+    const details =
+        distinct.length > 1 ? {} : { ...findVenue(page, 'lodging'), guests: findHeadCount(page), room: roomOf(page) };
+    return distinct.map(({ checkIn, first, last }) => {
+        const [startLocal = first, endLocal] = (
+            [
+                ['start', first],
+                ['end', last],
+            ] as const
+        ).map(([role, day]) => {
+            const time = timeOf(page, role, day, labels);
+            return time && time !== '00:00' ? `${day}T${time}` : day;
+        });
+        const booking = {
+            kind: 'hotel',
+            startLocal,
+            endLocal,
+            ...details,
+            freeCancellationUntil: freeCancellationOf(page, first),
+        } as const;
+        return { booking, row: checkIn.piece.row };
+    });
+}

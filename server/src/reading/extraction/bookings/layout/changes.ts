@@ -1,0 +1,73 @@
+/** A notice of change shows the old times beside the new. This tells which are the old. */
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import type { Span } from '../../languages/words';
+import { type Mark, MAX_LABEL_LENGTH, type Piece } from './pieces';
+
+type Age = 'old' | 'new';
+
+const AGE = bookingMatcher('old', 'new');
+const WHAT_CHANGES = bookingMatcher('schedule', 'flight', 'train', 'start', 'end', 'outbound', 'inbound');
+const MAX_HEADING_LENGTH = 90;
+const NEIGHBOUR_LENGTH = 30;
+
+/** "New departure" and "was 09:15" tell an age; "New York" and "your flight was changed" do not. */
+function isLabel(text: string, { start, end }: Span): boolean {
+    const after = text.slice(end, end + NEIGHBOUR_LENGTH);
+    if (/^(?:$|[:)]| ?\(?\d| [a-z]{2,9}\.?,? \d)/i.test(after)) return true;
+    const nextWords = /^ (?:\p{Ll}+ )?\S+/u.exec(after)?.[0] ?? '';
+    if (WHAT_CHANGES.test(nextWords)) return true;
+    const isLowerCase = /^\p{Ll}{5}/u.test(text.slice(start, end));
+    return (
+        isLowerCase &&
+        WHAT_CHANGES.test(/\S+ $/.exec(text.slice(Math.max(0, start - NEIGHBOUR_LENGTH), start))?.[0] ?? '')
+    );
+}
+
+function ageIn(text: string): Age | undefined {
+    const label = AGE.findAll(text).findLast((span) => isLabel(text, span));
+    return label && (SAYS.old.isExactly(text.slice(label.start, label.end)) ? 'old' : 'new');
+}
+
+/** The age that a heading gives to each piece under it, by index. */
+export function agesOfSections(pieces: Piece[]): (Age | undefined)[] {
+    let age: Age | undefined;
+    return pieces.map((piece) => {
+        const opensRow = piece.previous?.row !== piece.row;
+        const isHeading = piece.row > 0 && opensRow && piece.text.length <= MAX_HEADING_LENGTH;
+        if (isHeading && !/\d[:.h]\d\d/.test(piece.text)) age = ageIn(piece.text) ?? age;
+        return age;
+    });
+}
+
+function ageBeside(mark: Mark<unknown>, earlier: Mark<unknown> | undefined): Age | undefined {
+    const { piece } = mark;
+    const inPiece = ageIn(piece.text.slice(earlier?.piece === piece ? earlier.end : 0, mark.start + 1));
+    if (inPiece) return inPiece;
+    const opening = /^[^:\d]*:/.exec(piece.text)?.[0];
+    let age = (opening && ageIn(opening)) || (piece.header && ageIn(piece.header.text));
+    for (let left = piece.previous; !age && left?.row === piece.row; left = left.previous) {
+        if (left.text.length <= MAX_LABEL_LENGTH) age = ageIn(left.text);
+    }
+    return age || undefined;
+}
+
+/** The first of "moved from 09:15 to 10:30". */
+function isMovedFrom(mark: Mark<unknown>, later: Mark<unknown> | undefined): boolean {
+    if (later?.piece !== mark.piece) return false;
+    const before = mark.piece.text.slice(0, mark.start);
+    const sentence = before.slice(before.lastIndexOf('. ') + 1);
+    const between = mark.piece.text.slice(mark.end, later.start);
+    return (
+        SAYS.changed.test(sentence) &&
+        SAYS.from.test(sentence.slice(-NEIGHBOUR_LENGTH)) &&
+        between.length <= NEIGHBOUR_LENGTH
+    );
+}
+
+/** Gives old marks the role `old`. The marks are of one kind and in reading order. */
+export function markOld<Value>(marks: Mark<Value>[], sections: (Age | undefined)[]): Mark<Value>[] {
+    return marks.map((mark, index) => {
+        const age = ageBeside(mark, marks[index - 1]) ?? sections[mark.piece.index];
+        return age === 'old' || isMovedFrom(mark, marks[index + 1]) ? { ...mark, role: 'old' } : mark;
+    });
+}

@@ -1,0 +1,117 @@
+/** One sheet, with the days and times on it found once for every kind of booking. */
+import type { Day } from '@pfmail/common/api';
+import type { Letter, Row } from '../../documents/letter';
+import { bookingMatcher } from '../../languages/booking-words';
+import { fold, type Span, spanOf } from '../../languages/words';
+import { type DateContext, dateContextOf } from '../../text/date-context';
+import { datePatternsOf } from '../../text/date-patterns';
+import { findDays } from '../../text/dates';
+import { findTimes } from '../../text/times';
+import { agesOfSections, markOld } from './changes';
+import { layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
+
+export interface Page {
+    letter: Letter;
+    context: DateContext;
+    /** The subject is the first row. */
+    rows: Row[];
+    pieces: Piece[];
+    /** A date that stays ambiguous has no value. It is kept so that no other day is taken in its place. */
+    days: Mark<Day | undefined>[];
+    times: Mark[];
+    /** In a notice of change, a heading announces what holds from now on. */
+    hasNewSection: boolean;
+}
+
+/** Bookings stand near the top; these keep the work on a huge sheet small. */
+export const MAX_ROWS = 500;
+const MAX_CELLS = 2500;
+const MAX_MARKS = 300;
+const LOOK_BACK_DAYS = 10;
+
+const NUMERIC_DATE = /(?<![\d/])[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d(?![\d/])/g;
+/** Reservation systems write 15MAR, and times as 0825 or 825A. */
+export const COMPACT_DATE = /\b\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
+const COMPACT_TIME = /(?<=^| )(?:([01]\d|2[0-3])([0-5]\d)|(1[0-2]|0?[1-9])([0-5]\d)([AP])M?)(?=$| |[+#]\d)/g;
+const DOTTED_TIME = /^([01]\d|2[0-3])\.([0-5]\d)$/;
+const TIME_LABEL = bookingMatcher('start', 'end');
+const SERVICE_CODE_BEFORE = /(?:^| )(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?$/;
+
+function daysIn({ text }: Piece, context: DateContext): (Span & { value: Day | undefined })[] {
+    if (!/\d/.test(text)) return [];
+    const { nearDays } = datePatternsOf(context.language);
+    const days = findDays(text, context);
+    const dates = days.filter((day) => day.form !== 'relative');
+    // "Tomorrow" counts only in the same breath as a time, and a bare weekday is usually opening hours.
+    const near = days.filter(({ start, end }) => nearDays.has(fold(text.slice(start, end))));
+    const unread = [...text.matchAll(NUMERIC_DATE)]
+        .map(spanOf)
+        .filter((span) => !dates.some((day) => overlaps(day, span)));
+    return [
+        ...(dates.length > 0 ? dates : near).map(({ start, end, day }) => ({ start, end, value: day })),
+        ...unread.map((span) => ({ ...span, value: undefined })),
+    ].sort((a, b) => a.start - b.start);
+}
+
+/** Times without a colon, which only a label or a compact date in the row tells from other numbers. */
+function bareTimesIn(piece: Piece, row: Row, days: Span[]): (Span & { value: string })[] {
+    const { text, header, previous } = piece;
+    const left = previous?.row === piece.row ? previous.text : '';
+    const isLabelled = (start: number): boolean =>
+        TIME_LABEL.test(`${header?.text ?? ''} ${start === 0 ? left : text.slice(Math.max(0, start - 16), start)}`);
+    const dotted = DOTTED_TIME.exec(text);
+    if (dotted) return isLabelled(0) ? [{ ...spanOf(dotted), value: `${dotted[1]}:${dotted[2]}` }] : [];
+
+    return [...text.matchAll(COMPACT_TIME)].flatMap((match) => {
+        const [, hour24, minute24, hour12, minute12, half] = match;
+        const span = spanOf(match);
+        const before = match.index === 0 ? left : text.slice(0, match.index);
+        const isOtherNumber = SERVICE_CODE_BEFORE.test(before) || days.some((day) => overlaps(day, span));
+        const dateAt = row.text.search(COMPACT_DATE);
+        const followsDate = dateAt >= 0 && row.text.includes(match[0], dateAt);
+        if (isOtherNumber || !(followsDate || half || isLabelled(match.index))) return [];
+        const hour = hour24 ?? String((Number(hour12) % 12) + (half === 'P' ? 12 : 0)).padStart(2, '0');
+        return [{ ...span, value: `${hour}:${minute24 ?? minute12}` }];
+    });
+}
+
+function timesIn(piece: Piece, row: Row, days: Span[], context: DateContext): (Span & { value: string })[] {
+    if (!/\d|noon|midday/i.test(piece.text)) return [];
+    const times = findTimes(piece.text, context).map(({ start, end, time }) => ({ start, end, value: time }));
+    return times.length > 0 ? times : bareTimesIn(piece, row, days);
+}
+
+/** Trips lie ahead, so a date without a year is hardly ever in the past. */
+export function tripDateContext(letter: Letter): DateContext {
+    return { ...dateContextOf(letter), lookBackDays: LOOK_BACK_DAYS };
+}
+
+export function groupByPiece<Value>(marks: Mark<Value>[]): Map<Piece, Mark<Value>[]> {
+    const groups = new Map<Piece, Mark<Value>[]>();
+    for (const mark of marks) groups.set(mark.piece, [...(groups.get(mark.piece) ?? []), mark]);
+    return groups;
+}
+
+export function pageOf(letter: Letter, sheetRows: Row[], showsChange: boolean): Page {
+    const context = tripDateContext(letter);
+    let cellCount = 0;
+    const { rows, pieces } = layOut(
+        sheetRows.slice(0, MAX_ROWS).filter((row) => (cellCount += row.cells.length) <= MAX_CELLS),
+    );
+    const days = marksIn(pieces, (piece) => daysIn(piece, context)).slice(0, MAX_MARKS);
+    const daysByPiece = groupByPiece(days);
+    const times = marksIn(pieces, (piece) =>
+        timesIn(piece, rows[piece.row] as Row, daysByPiece.get(piece) ?? [], context),
+    ).slice(0, MAX_MARKS);
+    if (!showsChange) return { letter, context, rows, pieces, days, times, hasNewSection: false };
+    const sections = agesOfSections(pieces);
+    return {
+        letter,
+        context,
+        rows,
+        pieces,
+        days: markOld(days, sections),
+        times: markOld(times, sections),
+        hasNewSection: sections.includes('new'),
+    };
+}

@@ -1,0 +1,115 @@
+/** Tells from the labels around a mark whether it is a start, an end, or something else, such as a boarding time. */
+import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
+import type { Span } from '../../languages/words';
+import { isLabelLike, type Mark, MAX_LABEL_LENGTH, type Piece, type Role } from './pieces';
+
+type Label = Span & { role: Role };
+export type LabelFinder = (piece: Piece) => Label[];
+
+/** How many characters may stand between a label and its value. */
+const REACH = { start: 90, end: 90, other: 45, old: 45 };
+const STACKED_REACH_ROWS = 3;
+/** "ab" and "an" are labels only right before their value. */
+const SHORT_LABEL_LENGTH = 2;
+
+/** Where two lists have a word, the earlier one decides. */
+export function labelFinder(lists: (readonly [BookingList, Role])[]): LabelFinder {
+    const anyLabel = bookingMatcher('notALabel', ...lists.map(([list]) => list));
+    const found = new WeakMap<Piece, Label[]>();
+    return (piece) => {
+        let labels = found.get(piece);
+        if (labels) return labels;
+        labels = anyLabel.findAll(piece.text).flatMap((span) => {
+            const words = piece.text.slice(span.start, span.end);
+            const role = lists.find(([list]) => SAYS[list].isExactly(words))?.[1];
+            const isLoose = words.length <= SHORT_LABEL_LENGTH && !/^[ :.]*(?:\d|$)/.test(piece.text.slice(span.end));
+            return role && !isLoose ? [{ ...span, role }] : [];
+        });
+        found.set(piece, labels);
+        return labels;
+    };
+}
+
+/** A heading such as "Departure / Arrival" says nothing of one value; "Duration of the outward trip" does. */
+function roleOfCaption(caption: Piece, labelsOf: LabelFinder): Role | undefined {
+    const roles = new Set(labelsOf(caption).map((label) => label.role));
+    if (roles.has('other')) return 'other';
+    return roles.size === 1 ? [...roles][0] : undefined;
+}
+
+function roleInPiece(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labelsOf: LabelFinder): Role | undefined {
+    const { piece } = mark;
+    const from = earlier?.piece === piece ? earlier.end : 0;
+    const labels = labelsOf(piece);
+    const label = labels.findLast(({ start, end }) => start >= from && end <= mark.start);
+    if (label) {
+        const between = piece.text.slice(label.end, mark.start);
+        const isInReach = between.length <= REACH[label.role] && !/\p{Ll}{3}[.!?] \p{Lu}/u.test(between);
+        return isInReach ? label.role : undefined;
+    }
+    const [after] = labels;
+    const isSuffix = after && mark.start === 0 && after.start - mark.end <= 2 && after.end >= piece.text.length - 1;
+    return isSuffix ? after.role : undefined;
+}
+
+function roleInRow(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labelsOf: LabelFinder): Role | undefined {
+    const { row } = mark.piece;
+    for (let left = mark.piece.previous; left?.row === row && left !== earlier?.piece; left = left.previous) {
+        const [label] = labelsOf(left);
+        if (!label || (label.start > 0 && left.text.length > MAX_LABEL_LENGTH)) continue;
+        const role = roleOfCaption(left, labelsOf);
+        // "Duration: 2h 15m" has its value already.
+        const isSpent = role === 'other' && (left !== mark.piece.previous || !isLabelLike(left));
+        return isSpent ? undefined : role;
+    }
+    return undefined;
+}
+
+/** The labels that stand on lines of their own between the earlier mark and this one. */
+function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labelsOf: LabelFinder): Piece[] {
+    const labels: Piece[] = [];
+    let { row } = mark.piece;
+    for (let above = mark.piece.previous; above && above !== earlier?.piece; above = above.previous) {
+        if (row - above.row > STACKED_REACH_ROWS) break;
+        // A label that ends a row may have had its value wrapped to the next.
+        const endsRow = above === mark.piece.previous && above.row < mark.piece.row && !above.isHeader;
+        if (!(above.isAlone || endsRow) || !isLabelLike(above) || !roleOfCaption(above, labelsOf)) continue;
+        labels.unshift(above);
+        row = above.row;
+    }
+    return labels;
+}
+
+/** Gives each mark its role. The marks are of one kind and in reading order. */
+export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): Mark<Value>[] {
+    const result = marks.map((mark, index) => {
+        const earlier = marks[index - 1];
+        const { header } = mark.piece;
+        const isFirstInPiece = earlier?.piece !== mark.piece;
+        const fromHeader = header && roleOfCaption(header, labelsOf);
+        const isStackedUnderHeader = earlier?.piece.header === header && earlier?.piece.row !== mark.piece.row;
+        const role =
+            mark.role ??
+            roleInPiece(mark, earlier, labelsOf) ??
+            (isFirstInPiece ? roleInRow(mark, earlier, labelsOf) : undefined) ??
+            (fromHeader === 'other' || (isFirstInPiece && !isStackedUnderHeader) ? fromHeader : undefined);
+        return { ...mark, role };
+    });
+    for (const [index, mark] of result.entries()) {
+        if (mark.role || result[index - 1]?.piece === mark.piece) continue;
+        const labels = labelsAbove(mark, result[index - 1], labelsOf);
+        // A table that lost its columns has all its labels first, then all its values.
+        const run = result.slice(index, index + labels.length);
+        const isFlattened =
+            run.length === labels.length &&
+            run.every((each, at) => !each.role && (at === 0 || labelsAbove(each, run[at - 1], labelsOf).length === 0));
+        if (labels.length > 1 && isFlattened) {
+            run.forEach((each, at) => (each.role = roleOfCaption(labels[at] as Piece, labelsOf)));
+            continue;
+        }
+        const label = labels.at(-1);
+        const role = label && roleOfCaption(label, labelsOf);
+        if (role !== 'other' || label === mark.piece.previous) mark.role = role;
+    }
+    return result;
+}

@@ -1,0 +1,122 @@
+/** Gives each slot the day that stands with it. */
+import type { Day } from '@pfmail/common/api';
+import { addDays, daysBetween } from '@pfmail/common/time';
+import type { Page } from '../layout/page';
+import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
+import { labelFinder, withRoles } from '../layout/roles';
+import { marksAround, type Slot } from './slots';
+
+type DayMark = Mark<Day | undefined>;
+
+export interface SlotDays {
+    /** Its value is missing when the date could not be read. */
+    departure?: DayMark;
+    arrival?: Day;
+}
+
+const MAX_TRAILING_ROWS = 4;
+/** A day that is not ahead is usually when the message was written, unless it stands right by the time. */
+const PAST_REACH = 8;
+const NEXT_DAY_MARK = /^[ (]{0,3}[+#] ?([12])(?![\d:])/;
+
+const DAY_LABELS = labelFinder([
+    ['otherDay', 'other'],
+    ['start', 'start'],
+    ['end', 'end'],
+]);
+
+function isAfterSlot(day: DayMark, { last }: Slot): boolean {
+    return day.piece.row > last.piece.row;
+}
+
+/** A day under a leg may be the next leg's heading. It is the leg's own when every leg has one in the same place. */
+function daysTrail(days: DayMark[], slots: Slot[]): boolean {
+    const offsets = slots
+        .filter((slot) => slot.arrival ?? slots.length === 1)
+        .map(
+            (slot) =>
+                (marksAround(slot, days).find((day) => isAfterSlot(day, slot))?.piece.row ?? Infinity) -
+                slot.last.piece.row,
+        );
+    return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && offset === offsets[0]);
+}
+
+function isUnderItsTime(day: DayMark, { departure, arrival }: Slot): boolean {
+    const isSideBySide = departure.piece.row === arrival?.piece.row && departure.piece !== arrival.piece;
+    const isClose = day.piece.row - departure.piece.row <= MAX_TRAILING_ROWS && !day.piece.isAlone;
+    return (
+        isSideBySide &&
+        isClose &&
+        day.piece.column === departure.piece.column &&
+        day.piece.block === departure.piece.block
+    );
+}
+
+function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot, today: Day): number {
+    const apart = distance(day, slot.departure);
+    const isPast = day.value !== undefined && day.value <= today;
+    if (isPast && apart > PAST_REACH && day.piece.row > 0) return Infinity;
+    const endsRange = earlier?.piece === day.piece && day.piece !== slot.departure.piece;
+    const isLater = orderOf(day) > orderOf(slot.departure);
+    return (
+        apart +
+        (isPast ? 3 : 0) +
+        (day.role === 'end' || endsRange ? 6 : 0) +
+        (isLater ? 0.1 : 0) +
+        (isAfterSlot(day, slot) ? 1 : 0)
+    );
+}
+
+/** Overnight, the nearest day may be the arrival's, with the departure's before it. */
+function beforeMidnight(chosen: DayMark, days: DayMark[], { departure, arrival }: Slot): DayMark {
+    if (!arrival || arrival.value >= departure.value || !chosen.value || chosen.role === 'start') return chosen;
+    const index = days.indexOf(chosen);
+    const earlier = days[index - 1];
+    const isArrivalDay =
+        earlier?.value === addDays(chosen.value, -1) && days[index + 1]?.value !== addDays(chosen.value, 1);
+    return earlier && isArrivalDay && orderOf(chosen) > orderOf(departure) ? earlier : chosen;
+}
+
+function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark | undefined {
+    const { arrival } = slot;
+    const mayTrail = orderOf(departure) > orderOf(slot.departure);
+    const next = days.slice(days.indexOf(departure) + 1).filter((day) => mayTrail || !isAfterSlot(day, slot));
+    const nearest = arrival && cheapest(next, (day) => distance(day, arrival), distance(departure, slot.departure) + 3);
+    const ahead = nearest?.value && departure.value ? daysBetween(departure.value, nearest.value) : Infinity;
+    return ahead >= -1 && ahead <= 2 ? nearest : undefined;
+}
+
+/** The "+1" after an arrival time. */
+export function daysLater({ arrival }: Slot): number | undefined {
+    const mark = arrival && NEXT_DAY_MARK.exec(arrival.piece.text.slice(arrival.end));
+    return mark ? Number(mark[1]) : undefined;
+}
+
+export function tripDays(page: Page): DayMark[] {
+    const days = withRoles(page.days, DAY_LABELS).filter((day) => day.role !== 'other');
+    const current = days.filter((day) => day.role !== 'old');
+    // When only the time has moved, the day may be given once, with the old time.
+    return current.length > 0 || new Set(days.map((day) => day.value)).size > 1 ? current : days;
+}
+
+export function daysOfSlots(page: Page, slots: Slot[]): SlotDays[] {
+    const days = tripDays(page);
+    const mayTrail = daysTrail(days, slots);
+    let usedUpTo = -1;
+    return slots.map((slot, index) => {
+        const previousRow = slots[index - 1]?.last.piece.row;
+        const free = marksAround(slot, days).filter(
+            (day) =>
+                orderOf(day) > usedUpTo && (day.piece.row !== previousRow || previousRow === slot.departure.piece.row),
+        );
+        const candidates = free.filter((day) => !isAfterSlot(day, slot) || mayTrail || isUnderItsTime(day, slot));
+        const nearest = cheapest(candidates, (day) =>
+            costAsDeparture(day, free[free.indexOf(day) - 1], slot, page.context.today),
+        );
+        if (!nearest) return {};
+        const departure = beforeMidnight(nearest, free, slot);
+        const arrival = arrivalMark(departure, free, slot);
+        usedUpTo = orderOf(arrival ?? departure);
+        return { departure, arrival: arrival?.value };
+    });
+}

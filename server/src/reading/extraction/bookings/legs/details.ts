@@ -1,0 +1,131 @@
+/** Terminals, gates, platforms, coaches, seats and operators, each given to the leg that it stands with. */
+import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
+import { type BookingList, SAYS } from '../../languages/booking-words';
+import type { Page } from '../layout/page';
+import { captionsOf, distance, isLabelLike, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
+import type { Route } from './routes';
+import { share, type Slot } from './slots';
+
+export interface PlacedLeg {
+    leg: LegFacts;
+    slot: Slot;
+    route?: Route;
+}
+
+const END = String.raw`(?![\p{L}\d]|[:.,]\d\d\b)`;
+const valuePattern = (value: string): RegExp =>
+    new RegExp(String.raw`^[ :.#]*(?:(?:n[°ºor]|number)\.?:? ?)?(${value})${END}`, 'u');
+
+const TERMINAL = valuePattern(String.raw`T?\d{1,2}[A-Z]?|[A-Z]{1,2}|North|South`);
+const GATE = valuePattern(String.raw`[A-Z]?\d{1,3}[A-Z]?`);
+const PLATFORM = valuePattern(String.raw`\d{1,2}(?: ?[A-Z]-[A-Z]|[A-Za-z])?|[IVX]{1,4}`);
+const COACH = valuePattern(String.raw`\d{1,3}|[A-Z]`);
+const SEAT = String.raw`\d{1,3}[A-L]?`;
+const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
+const CARRIER_NAME = /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: \p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})/u;
+const REACH = 12;
+const MAX_DETAILS = 200;
+
+function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[] {
+    const marks = marksIn(pieces, (piece) => {
+        const { text } = piece;
+        const inline = SAYS[list].findAll(text).flatMap(({ start, end }) => {
+            const [match, value] = pattern.exec(text.slice(end)) ?? [];
+            return match && value ? [{ start, end: end + match.length, value }] : [];
+        });
+        if (inline.length > 0) return inline;
+        const [match, value] = pattern.exec(text) ?? [];
+        const isCaptioned = (caption: Piece): boolean =>
+            SAYS[list].find(caption.text)?.end === caption.text.replace(/[:. ]+$/, '').length;
+        return value && match === text && captionsOf(piece).some(isCaptioned)
+            ? [{ start: 0, end: text.length, value }]
+            : [];
+    });
+    return marks.slice(0, MAX_DETAILS);
+}
+
+function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
+    const label = `${captionsOf(mark.piece)
+        .map(({ text }) => text)
+        .join(' ')} ${mark.piece.text.slice(Math.max(0, mark.start - 12), mark.end)}`;
+    if (SAYS.end.test(label) !== SAYS.start.test(label)) return SAYS.end.test(label) ? 'to' : 'from';
+    if (!slot.arrival) return 'from';
+    const isSideBySide = slot.arrival.piece.row === slot.departure.piece.row;
+    if (isSideBySide && mark.piece.row !== slot.arrival.piece.row) {
+        const isUnderArrival =
+            mark.piece.column === slot.arrival.piece.column && slot.arrival.piece !== slot.departure.piece;
+        const followsDestination = route?.to.piece === mark.piece && route.to.start < mark.start;
+        return followsDestination || (isUnderArrival && !mark.piece.isAlone && !mark.piece.header) ? 'to' : 'from';
+    }
+    const isDestinationFirst =
+        route && orderOf(route.to) > orderOf(slot.departure) && orderOf(route.to) < orderOf(slot.arrival);
+    const arrivalStart = isDestinationFirst ? route.to : slot.arrival;
+    const isWithArrival =
+        orderOf(mark) > orderOf(arrivalStart) || (!isSideBySide && mark.piece.row === slot.arrival.piece.row);
+    const isOwnLine =
+        mark.piece.row > slot.arrival.piece.row &&
+        (mark.piece.text.includes(':') || mark.start + mark.value.length === mark.end);
+    return isWithArrival && !isOwnLine && distance(mark, slot.arrival) < 6 ? 'to' : 'from';
+}
+
+function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
+    const inOrder = marks.toSorted((a, b) => orderOf(a) - orderOf(b));
+    for (const [index, mark] of inOrder.entries()) {
+        const end = inOrder.length === 2 && field !== 'gate' ? (['from', 'to'] as const)[index] : endOf(mark, placed);
+        const stop = end && placed.leg[end];
+        if (stop) stop[field] ??= mark.value.replace(/^T(?=\d)/, '');
+    }
+}
+
+function operatorMarks(pieces: Piece[]): Mark[] {
+    const named = marksIn(pieces, (piece) => {
+        const name = /(?:^| [-|·] )(\p{Lu}[\p{L} ]{2,30})(?:$| [-|·] | (?=[A-Z\d]{2} ?\d))/u.exec(piece.text)?.[1];
+        const isCarrier =
+            name && SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !SAYS.notAPlace.test(name);
+        return isCarrier && !SAYS.operatedBy.find(name)?.end && !SAYS.booking.test(name)
+            ? [{ start: 0, end: name.length, value: name }]
+            : [];
+    });
+    const labelled = findDetails(pieces, 'operatedBy', CARRIER_NAME).filter(
+        ({ value, piece }) => !SAYS.booking.test(value) && !(isLabelLike(piece) && SAYS.flight.isExactly(value)),
+    );
+    return labelled.length > 0 ? labelled : named;
+}
+
+function seatsOf(marks: Mark[], kind: LegFacts['kind']): string[] | undefined {
+    const seats = marks
+        .toSorted((a, b) => orderOf(a) - orderOf(b))
+        .flatMap((mark) => mark.value.match(/\d+[A-L]?/g) ?? []);
+    const plausible = [...new Set(seats)].filter((seat) => kind === 'train' || /[A-L]/.test(seat));
+    return plausible.length > 0 ? plausible : undefined;
+}
+
+export function addDetails(page: Page, legs: PlacedLeg[]): void {
+    const slots = legs.map(({ slot }) => slot);
+    const shared = (marks: Mark[]): Mark[][] => {
+        const shares = legs.length === 1 ? [marks] : share(marks, slots, REACH);
+        // What follows only the last of several legs is usually a table about them all.
+        const isAppendix = (mark: Mark): boolean => mark.piece.row > (slots.at(-1)?.last.piece.row ?? 0) + 1;
+        const onlyLastHas = legs.length > 1 && shares.slice(0, -1).every((each) => each.length === 0);
+        return onlyLastHas ? shares.map((each) => each.filter((mark) => !isAppendix(mark))) : shares;
+    };
+    const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(page.pieces, list, pattern));
+    const [terminals, gates, platforms] = [find('terminal', TERMINAL), find('gate', GATE), find('platform', PLATFORM)];
+    const [coaches, seats, operators] = [find('coach', COACH), find('seat', SEATS), shared(operatorMarks(page.pieces))];
+    const sender = page.letter.from.name;
+
+    for (const [index, placed] of legs.entries()) {
+        const { leg } = placed;
+        if (leg.kind === 'flight') {
+            addToStops('terminal', terminals[index] ?? [], placed);
+            addToStops('gate', gates[index] ?? [], placed);
+        } else {
+            addToStops('platform', platforms[index] ?? [], placed);
+            leg.coach = coaches[index]?.[0]?.value;
+        }
+        const [, coach, seat] = /^(\d+)\/(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
+        if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
+        else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
+        leg.operator = operators[index]?.[0]?.value ?? (SAYS.carrier.test(sender) ? sender : undefined);
+    }
+}

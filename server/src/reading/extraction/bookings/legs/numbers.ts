@@ -1,0 +1,116 @@
+/** Flight and train numbers. */
+import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
+import { type Span, spanOf } from '../../languages/words';
+import { COMPACT_DATE, groupByPiece, type Page } from '../layout/page';
+import { captionsOf, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
+
+type Found = Span & { value: string };
+
+/** An airline's two characters (IATA) or three letters (ICAO), then up to four digits. */
+const FLIGHT_NUMBER =
+    /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d:%]|[.,/-]\d| ?(?:kg|KG))/gu;
+/** Aircraft, booking statuses, terminals, money and short words, which look the same. */
+const NOT_A_FLIGHT =
+    /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|ATR|CRJ|ERJ) ?\d|[A-Z]\d\d$)/;
+const TRAIN_CATEGORIES =
+    'ICE|ECE|IC|EC|EN|NJ|RJX|RJ|IRE|IR|RE|RB|REX|TGV(?: INOUI| Lyria)?|TER|AVE|MD|FR|EIP|EIC|TLK|AP|FLX|EST|SC|S';
+const TRAIN_NAMES = 'intercit[yé]s?|eurocity|railjet|nightjet|freccia[a-z]+|regionale(?: veloce)?|alvia|avant|sprinter';
+const TRAIN_NUMBERS = [
+    new RegExp(String.raw`(?<![\p{L}\d])(${TRAIN_CATEGORIES}) ?(?:[Nn]° ?)?(\d{1,5})(?![\p{L}\d:]|[.,/]\d)`, 'gu'),
+    new RegExp(String.raw`(?<!\p{L})(${TRAIN_NAMES}) (?:1000 |n[.°] ?)?(\d{2,5})(?![\d:])`, 'giu'),
+];
+const NUMBER_WORD = String.raw`(?:[ .:#]|n[°º]|n[or]\b|number|nummer|numer[oa]?)*`;
+const LABELLED_NUMBER = new RegExp(String.raw`^${NUMBER_WORD}((?:[A-Z]{1,4} ?)?\d{2,5})(?![\p{L}\d:]|[.,/-]\d)`, 'iu');
+const BARE_NUMBER = /^#? ?((?:[A-Z]{1,4} ?)?\d{1,5})$/;
+const OTHER_NUMBER_LABEL = bookingMatcher(
+    'gate',
+    'seat',
+    'terminal',
+    'coach',
+    'platform',
+    'reference',
+    'looseReference',
+);
+const LABEL_REACH = 14;
+
+function isOtherNumber(piece: Piece, { start, end }: Span): boolean {
+    const before = piece.text.slice(Math.max(0, start - LABEL_REACH - 8), start);
+    const label = OTHER_NUMBER_LABEL.findAll(before).at(-1);
+    if (label && /^[ :#.]*$/.test(before.slice(label.end))) return true;
+    return (
+        end - start === piece.text.length && captionsOf(piece).some(({ text }) => OTHER_NUMBER_LABEL.isExactly(text))
+    );
+}
+
+/** "operated by KL 1824" is the same flight under its operator's number. */
+function isCodeshare({ text, previous, row }: Piece, { start }: Span): boolean {
+    const before =
+        previous?.row === row && previous.text.endsWith(':')
+            ? `${previous.text} ${text.slice(0, start)}`
+            : text.slice(0, start);
+    const label = SAYS.operatedBy.find(before);
+    return (
+        label !== undefined &&
+        before.slice(label.start, label.end).includes(' ') &&
+        !SAYS.flight.isExactly(before.split(' ').at(-2) ?? '')
+    );
+}
+
+function afterLabel(piece: Piece, list: BookingList): Found[] {
+    const bare = BARE_NUMBER.exec(piece.text);
+    const isCaptioned = (): boolean =>
+        captionsOf(piece).some(({ text }) => SAYS[list].test(text) && !SAYS.platform.test(text));
+    if (bare?.[1]) return isCaptioned() ? [{ ...spanOf(bare), value: bare[1] }] : [];
+    return SAYS[list].findAll(piece.text).flatMap(({ start, end }) => {
+        const match = LABELLED_NUMBER.exec(piece.text.slice(end));
+        const word = piece.text.slice(start, end);
+        if (
+            !match?.[1] ||
+            /\p{Ll}/u.test(match[1]) ||
+            [SAYS.platform, SAYS.coach, SAYS.station].some((other) => other.isExactly(word))
+        )
+            return [];
+        return [{ start: end + match[0].length - match[1].length, end: end + match[0].length, value: match[1] }];
+    });
+}
+
+function flightNumbersIn(piece: Piece, page: Page): Found[] {
+    const [label] = SAYS.flight.findAll(piece.text);
+    const coded = [...piece.text.matchAll(FLIGHT_NUMBER)].flatMap((match) => {
+        const [text, code = '', , digits = ''] = match;
+        // In text that is all capitals, "AT 10" is two words.
+        const isWeak = code.length === 3 || (digits.length < 3 && text.includes(' '));
+        const isBacked =
+            label !== undefined ||
+            text.length === piece.text.length ||
+            COMPACT_DATE.test(page.rows[piece.row]?.text ?? '');
+        return NOT_A_FLIGHT.test(text) || (isWeak && !isBacked)
+            ? []
+            : [{ ...spanOf(match), value: `${code} ${Number(digits)}` }];
+    });
+    if (coded.length > 0) return coded.filter((span) => !isCodeshare(piece, span));
+    const code =
+        piece.previous?.row === piece.row && /^[A-Z][A-Z\d]$/.test(piece.previous.text)
+            ? piece.previous.text
+            : undefined;
+    const digits = code && /^\d{1,4}(?= [A-Z]\b|$)/.exec(piece.text);
+    return digits ? [{ ...spanOf(digits), value: `${code} ${Number(digits[0])}` }] : afterLabel(piece, 'flight');
+}
+
+function trainNumbersIn(piece: Piece): Found[] {
+    const named = TRAIN_NUMBERS.flatMap((pattern) => [...piece.text.matchAll(pattern)]);
+    if (named.length === 0) return afterLabel(piece, 'train');
+    return named
+        .map((match) => ({ ...spanOf(match), value: `${match[1]} ${match[2]}` }))
+        .sort((a, b) => a.start - b.start);
+}
+
+export function findNumbers(page: Page): Record<'flight' | 'train', Mark[]> {
+    const moments = groupByPiece<unknown>([...page.days, ...page.times]);
+    const find = (numbersIn: (piece: Piece, page: Page) => Found[]): Mark[] =>
+        marksIn(page.pieces, (piece) => (/\d/.test(piece.text) ? numbersIn(piece, page) : [])).filter(
+            (mark) =>
+                !moments.get(mark.piece)?.some((moment) => overlaps(moment, mark)) && !isOtherNumber(mark.piece, mark),
+        );
+    return { flight: find(flightNumbersIn), train: find(trainNumbersIn) };
+}

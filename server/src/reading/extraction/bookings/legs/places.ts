@@ -1,0 +1,169 @@
+/** Finds what may be an airport or a station: codes, and runs of capitalised words. */
+import { airportOfCode, airportOfName, zoneOfCity } from '../../airports/airports';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { fold, type Span, spanOf } from '../../languages/words';
+import { datePatternsOf } from '../../text/date-patterns';
+import { COMPACT_DATE, groupByPiece, type Page } from '../layout/page';
+import { captionsOf, type Mark, marksIn, overlaps, type Piece, type Role } from '../layout/pieces';
+
+export interface Place extends Mark {
+    /** It is known as an airport or a station, or is labelled as a stop. */
+    isSure: boolean;
+}
+
+const CODE = /(?<![\p{L}\d])[A-Z]{3}(?![\p{L}\d])/gu;
+const JOINED_CODES = /(?<![A-Z\d])([A-Z]{3})([A-Z]{3})(?![A-Z\d])/g;
+/** Airports whose codes are far more often money, zones or words. */
+const USUALLY_NO_AIRPORT =
+    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|EST|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
+
+const PARTICLE =
+    "(?:de la|de|del|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
+const WORD = String.raw`\p{Lu}[\p{L}.'’+]*(?:[-/]\p{L}[\p{L}.']*)*`;
+const NAME = new RegExp(
+    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? hl\.n\.| ?\([\p{L} .'-]{2,30}\)){0,7}(?![\p{L}\d])`,
+    'gu',
+);
+const ROUTE_MARK = /^ ?(?:[-–—>→⇒➔➜➝✈›»/]|->|=>)\ufe0f? ?$/u;
+const BETWEEN_FIELDS = /(?:^|[-–—>→|•·:,;#()[\]/]|\d) ?$/;
+const MAX_FIELD_LENGTH = 120;
+const MAX_PLACES = 600;
+const GAP = '|';
+
+const FIELD_LABEL = bookingMatcher('start', 'end', 'from', 'to', 'outbound', 'inbound', 'schedule');
+const DETAIL = bookingMatcher('terminal', 'gate', 'platform', 'coach', 'seat');
+const NO_PLACE = bookingMatcher(
+    'notAPlace',
+    'otherTime',
+    'otherDay',
+    'operatedBy',
+    'carrier',
+    'person',
+    'title',
+    'booking',
+    'reference',
+);
+const ORIGIN = bookingMatcher('from', 'start');
+const DESTINATION = bookingMatcher('to', 'end');
+const VEHICLE = bookingMatcher('flight', 'train', 'schedule');
+
+function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { value: string })[] {
+    if (!/[A-Z]{3}/.test(text)) return [];
+    const codes = [...text.matchAll(CODE)].flatMap((match) => {
+        const span = spanOf(match);
+        const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
+        const isBracketed = before.endsWith('(') && after.startsWith(')');
+        // Among other capitals, as in "SAN JOSE", three letters are a word.
+        const isWord = /^ (?:\p{Lu}{4}|\p{Lu}{2}\b(?<!TO)(?! ?\d))/u.test(after) || /\p{Lu}{4} $/u.test(before);
+        const isMoney = /^ ?\d+[.,]\d\d\b/.test(after) || /\d[.,]\d\d $/.test(before);
+        const isDoubtful =
+            isWord || isMoney || USUALLY_NO_AIRPORT.test(match[0]) || taken.some((each) => overlaps(each, span));
+        return airportOfCode(match[0]) && (isBracketed || !isDoubtful) ? [{ ...span, value: match[0] }] : [];
+    });
+    if (codes.length > 0 || !COMPACT_DATE.test(page.rows[row]?.text ?? '')) return codes;
+    return [...text.matchAll(JOINED_CODES)].flatMap(({ index, 1: from = '', 2: to = '' }) =>
+        airportOfCode(from) && airportOfCode(to) && !zoneOfCity(from + to)
+            ? [from, to].map((value, half) => ({ start: index + half * 3, end: index + half * 3 + 3, value }))
+            : [],
+    );
+}
+
+/** The text with everything that is known to be no place blanked out, at the same length. */
+function blanked(text: string, taken: Span[]): string {
+    const labels = FIELD_LABEL.findAll(text).filter(({ start, end }) => {
+        const isParticle = end - start <= 3 && /\p{L} $/u.test(text.slice(0, start));
+        return !isParticle || /^(?:TO|NACH)$/.test(text.slice(start, end));
+    });
+    const details = DETAIL.findAll(text).flatMap(({ start, end }) => {
+        const value = /^[.:]? ?(?:\d\S*|[A-Z]{1,2}\b|$)/.exec(text.slice(end));
+        return value ? [{ start, end: end + value[0].length }] : [];
+    });
+    return [...taken, ...labels, ...details].reduce(
+        (result, { start, end }) => result.slice(0, start) + GAP.repeat(end - start) + result.slice(end),
+        text,
+    );
+}
+
+function roleOfWords(words: string): Role | undefined {
+    const [isOrigin, isDestination] = [ORIGIN.test(words), DESTINATION.test(words)];
+    if (isOrigin === isDestination) return undefined;
+    return isOrigin ? 'start' : 'end';
+}
+
+/** From the word or two just before it, or from a caption that is only such a word. */
+function labelledRole({ piece, start }: Mark): Role | undefined {
+    const words =
+        /(?:[\p{L}.]+ )?[\p{L}.]+:? ?$/u
+            .exec(piece.text.slice(Math.max(0, start - 30), start))?.[0]
+            .trim()
+            .split(' ') ?? [];
+    const last = words.at(-1) ?? '';
+    if (ORIGIN.isExactly(last) || DESTINATION.isExactly(last)) return roleOfWords(last);
+    if (words.length === 2 && (/^(?:at|in|em|en)$/i.test(last) || last.endsWith(':')))
+        return roleOfWords(words[0] ?? '');
+    const caption =
+        start === 0 && captionsOf(piece).find(({ text }) => text.split(' ').length <= 3 && roleOfWords(text));
+    // A lone "Departure" above a route is the heading of the outward journey.
+    return caption && (!caption.isAlone || !SAYS.start.test(caption.text)) ? roleOfWords(caption.text) : undefined;
+}
+
+function isKnown(name: string): boolean {
+    return (
+        SAYS.station.test(name) ||
+        /\([A-Z]{3}\)/.test(name) ||
+        Boolean(airportOfName(name) ?? zoneOfCity(name.split(/[,(]/)[0] ?? ''))
+    );
+}
+
+function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: string })[] {
+    const { weekdays, months } = datePatternsOf(page.context.language);
+    const names = [...blanked(piece.text, taken).matchAll(NAME)].map((match) => ({
+        ...spanOf(match),
+        value: match[0].replace(/(?<=\p{L}{4})\.(?: .*)?$/u, ''),
+    }));
+    return names.filter(({ value }) => {
+        const word = fold(value).replace('.', '');
+        const isCalendarWord = weekdays.has(word) || months.has(word);
+        const isVehicle = VEHICLE.isExactly(value.split(' ')[0] ?? '') && !(value.includes(' ') && isKnown(value));
+        return value.length > 2 && !isCalendarWord && !isVehicle && !NO_PLACE.test(value);
+    });
+}
+
+/** Two places with an arrow, a dash or "to" between them are a route. */
+function joinRoutes(places: Place[], areCodes: boolean): void {
+    for (const [index, from] of places.entries()) {
+        const to = places[index + 1];
+        if (!to || to.piece.row !== from.piece.row || from.role === 'end' || to.role === 'start') continue;
+        const isInOnePiece = to.piece === from.piece;
+        const between = isInOnePiece ? from.piece.text.slice(from.end, to.start) : (to.piece.previous?.text ?? '');
+        const isJoined = ROUTE_MARK.test(between) || SAYS.to.isExactly(between);
+        const isOneAirport = !areCodes && between.includes('-') && airportOfName(`${from.value} ${to.value}`);
+        const hasThird = areCodes && places[index + 2]?.piece === from.piece;
+        if (isOneAirport || !(isJoined || (areCodes && isInOnePiece && !hasThird))) continue;
+        Object.assign(from, { role: 'start', isSure: true });
+        Object.assign(to, { role: 'end', isSure: true });
+    }
+}
+
+function standsAsField({ piece, start, end }: Mark, taken: Span[]): boolean {
+    const isSetOff = BETWEEN_FIELDS.test(piece.text.slice(0, start)) || taken.some((span) => span.end + 1 === start);
+    return piece.text.length <= MAX_FIELD_LENGTH && isSetOff && !/^(?: \p{Ll}{3}|:)/u.test(piece.text.slice(end));
+}
+
+/** `numbers` and the page's days and times are not places. Only the pieces given are searched. */
+export function findPlaces(page: Page, pieces: Piece[], numbers: Mark[]): { codes: Place[]; names: Place[] } {
+    const taken = groupByPiece<unknown>([...page.days, ...page.times, ...numbers]);
+    const place = (mark: Mark, isSure: boolean): Place => {
+        const role = labelledRole(mark);
+        return { ...mark, role, isSure: isSure || (role !== undefined && mark.piece.text.length <= MAX_FIELD_LENGTH) };
+    };
+    const codes = marksIn(pieces, (piece) => codesIn(piece, taken.get(piece) ?? [], page))
+        .slice(0, MAX_PLACES)
+        .map((mark) => place(mark, true));
+    const names = marksIn(pieces, (piece) => namesIn(piece, taken.get(piece) ?? [], page))
+        .slice(0, MAX_PLACES)
+        .map((mark) => place(mark, isKnown(mark.value)));
+    joinRoutes(codes, true);
+    joinRoutes(names, false);
+    return { codes, names: names.filter((name) => name.role ?? standsAsField(name, taken.get(name.piece) ?? [])) };
+}

@@ -1,0 +1,46 @@
+/** Times in schema.org markup, as the wall clock at the place. */
+import { DateTime } from 'luxon';
+import type { WallClock } from '@pfmail/common/api';
+import type { DateContext } from '../text/date-context';
+import { calendarDay, findDays } from '../text/dates';
+import { findTimes } from '../text/times';
+
+const ISO = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?\d\d(?:\.\d+)?)? ?(Z)?(?![\d:]| ?[AP]M)|$)/i;
+/** The flight's day of the year in a boarding pass's barcode (IATA Resolution 792). */
+const BARCODE_DAY = /[A-Z]{6}[A-Z\d]{2,3} ?\d{1,4}[A-Z]? ?(\d{3})[A-Z]\d{3}[A-Z]/;
+
+export function clockIn(utc: string, zone: string): WallClock {
+    return DateTime.fromISO(utc, { zone: 'UTC' }).setZone(zone).toFormat("yyyy-MM-dd'T'HH:mm");
+}
+
+function writtenClock(text: string, context: DateContext, barcode: string): WallClock | undefined {
+    const dayOfYear = Number(BARCODE_DAY.exec(barcode)?.[1]);
+    const readings = (['day-first', 'month-first'] as const).map(
+        (order) => findDays(text, { ...context, order })[0]?.day,
+    );
+    const day =
+        readings.find((each) => each && DateTime.fromISO(each).ordinal === dayOfYear) ??
+        findDays(text, context)[0]?.day;
+    const time = findTimes(text, context)[0]?.time;
+    return day && time ? `${day}T${time}` : day;
+}
+
+/**
+ * Senders' numeric offsets are often wrong and their wall clocks right, so an offset is ignored. A time in UTC
+ * is converted; where the place's zone is not known, only its day is kept.
+ */
+export function wallClockOf(
+    text: string | undefined,
+    zone: string | undefined,
+    context: DateContext,
+    barcode = '',
+): WallClock | undefined {
+    if (!text) return undefined;
+    const [isIso, year, month, dayOfMonth, hour, minute, isUtc] = ISO.exec(text) ?? [];
+    if (!isIso) return writtenClock(text, context, barcode);
+    const day = calendarDay(Number(year), Number(month), Number(dayOfMonth));
+    if (!day || !hour || Number(hour) > 23 || Number(minute) > 59) return day;
+    const clock = `${day}T${hour.padStart(2, '0')}:${minute}`;
+    if (!isUtc) return clock;
+    return zone ? clockIn(clock, zone) : day;
+}

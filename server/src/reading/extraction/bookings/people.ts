@@ -1,0 +1,78 @@
+/** Names of passengers and guests, and how many there are. */
+import { bookingMatcher, bookingPattern, SAYS } from '../languages/booking-words';
+import { fold } from '../languages/words';
+import { findLabelled } from '../text/labels';
+import type { Page } from './layout/page';
+import { captionsOf, type Piece } from './layout/pieces';
+
+const NAME = /^\p{Lu}[\p{L}'-]+(?:(?: (?:de|van|von|der|da|di|la|\p{Lu}\.))* \p{Lu}[\p{L}'-]+){1,3}$/u;
+const SURNAME_FIRST = /^([A-Z][A-Z '-]+) ?\/ ?([A-Z][A-Z '-]+?)(?: (MRS?|MS|MISS|MSTR|DR))?$/;
+const NOT_A_NAME = bookingMatcher(
+    'notAPlace',
+    'booking',
+    'person',
+    'lodging',
+    'dining',
+    'flight',
+    'train',
+    'seat',
+    'schedule',
+    'start',
+    'end',
+    'room',
+    'people',
+    'station',
+);
+const MAX_NAME_LENGTH = 60;
+
+const SMALL_NUMBERS = 'one two three four five six seven eight nine ten'.split(' ');
+const COUNT = String.raw`(\d{1,3}|${SMALL_NUMBERS.join('|')})`;
+const countBefore = (list: 'people' | 'children' | 'nights'): RegExp =>
+    new RegExp(String.raw`(?<![\w:.,/-])${COUNT}(?: ?x)?[ -]${bookingPattern(list)}(?!:)`);
+const [PEOPLE, CHILDREN, NIGHTS] = [countBefore('people'), countBefore('children'), countBefore('nights')];
+const LEADING_COUNT = new RegExp(String.raw`^ ?${COUNT}(?![\w/]|[.:,]\d)`);
+const HEAD_COUNT_LABEL = bookingMatcher('people', 'party');
+
+function nameOf(written: string, isLabelled: boolean): string | undefined {
+    const text = written.replace(/^\d\.? |\s*\(.*$/g, '');
+    const [, surname, given, systemTitle] = SURNAME_FIRST.exec(text) ?? [];
+    if (surname) return isLabelled || systemTitle ? `${given} ${surname.trim()}` : undefined;
+    const title = SAYS.title.find(text);
+    const name = title?.start === 0 ? text.slice(title.end).replace(/^\.? /, '') : text;
+    return (isLabelled || name !== text) && NAME.test(name) && !NOT_A_NAME.test(name) ? name : undefined;
+}
+
+function namesIn(piece: Piece): string[] {
+    const [, label, value] = /^([^:]{1,30}): (.+)$/.exec(piece.text) ?? [];
+    const isPersonLabel = (text: string): boolean => SAYS.person.isExactly(text.replace(/^\d\. | \d$| ?\/.*/g, ''));
+    const isLabelled = label ? isPersonLabel(label) : captionsOf(piece).some(({ text }) => isPersonLabel(text));
+    const names = (value ?? piece.text).split(/, | and | & /).map((each) => nameOf(each, isLabelled));
+    return label && !isLabelled ? [] : names.filter((name) => name !== undefined);
+}
+
+export function findNames({ pieces }: Page): string[] {
+    const names = pieces.filter(({ text, row }) => row > 0 && text.length <= 2 * MAX_NAME_LENGTH).flatMap(namesIn);
+    return [...new Map(names.map((name) => [fold(name), name])).values()];
+}
+
+function countIn(text: string, pattern: RegExp): number | undefined {
+    const count = pattern.exec(fold(text))?.[1];
+    return count ? SMALL_NUMBERS.indexOf(count) + 1 || Number(count) : undefined;
+}
+
+/** "2 adults, 1 child", "Guests: 4" or "a table for two". */
+export function findHeadCount({ rows }: Page): number | undefined {
+    const [labelled] = findLabelled(rows, HEAD_COUNT_LABEL, (text) => countIn(text, LEADING_COUNT)).filter(
+        ({ before }) => !/\d $/.test(before),
+    );
+    const row = rows.slice(0, labelled && labelled.row + 2).find(({ text }) => PEOPLE.test(fold(text)));
+    const adults = row ? countIn(row.text, PEOPLE) : labelled?.value;
+    return adults && adults + (countIn(row?.text ?? '', CHILDREN) ?? 0);
+}
+
+export function findNights({ rows }: Page): number | undefined {
+    const row = rows.find(({ text }) => NIGHTS.test(fold(text)));
+    return row
+        ? countIn(row.text, NIGHTS)
+        : findLabelled(rows, SAYS.nights, (text) => countIn(text, LEADING_COUNT))[0]?.value;
+}

@@ -1,0 +1,127 @@
+/** Finds booking references by their labels. */
+import type { BookingKind } from '@pfmail/common/booking-facts';
+import type { Row } from '../documents/letter';
+import { type BookingList, bookingMatcher, SAYS } from '../languages/booking-words';
+import { findLabelled } from '../text/labels';
+import { cheapest } from './layout/pieces';
+
+export interface Reference {
+    value: string;
+    list: BookingList;
+    row: number;
+    /** The label with the words before it, which may tell what it is a reference for. */
+    label: string;
+}
+
+/** Best first. */
+const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber'] as const;
+const MAX_REFERENCES = 60;
+
+const FILLER = /^(?:[\s:#.[("'«“-]|\([^)]{0,40}\)|n[°º]|(?:no|nr|number|is|ist|lautet|est|es|è|é|to)(?=[\s:.]))*/;
+const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? /;
+const CODE = /^(?:\d{3,4}(?:[ .]\d{3,4}){1,3}(?![\w/-])|[A-Za-z\d]+(?:[-/_][A-Za-z\d]+){0,5})(?![\p{L}\d@%€]|[.,:]\d)/u;
+/** Reservation systems put the airline before the record locator. */
+const AIRLINE_PREFIX = /^[A-Z\d]{2}\/(?=[A-Z\d]{6}$)/;
+const DATE_OR_TIME =
+    /^(?:\d\d?[-/]\d\d?(?:[-/]\d{2,4})?|20\d\d-\d\d-\d\d.*|\d\d?-?[A-Za-z]{3}-?(?:\d\d|20\d\d)?|\d\d?(?:h\d\d|[ap]m|st|nd|rd|th))$/;
+const RECORD_LOCATOR = /^(?=.*[A-Z])[A-Z\d]{6}$/;
+const KNOWN_WORD = bookingMatcher(
+    'notAPlace',
+    'booking',
+    'flight',
+    'train',
+    'person',
+    'schedule',
+    'start',
+    'end',
+    'from',
+    'inbound',
+    'changed',
+    'cancelled',
+    'lodging',
+    'stay',
+    'people',
+    'seat',
+    'otherDay',
+    'otherTime',
+);
+const NOT_OURS = bookingMatcher('otherParty');
+const SAYS_KIND = { flight: SAYS.flight, train: SAYS.train, hotel: SAYS.lodging, restaurant: SAYS.dining };
+
+function codeAtStart(text: string, isLoose: boolean): string | undefined {
+    const code = CODE.exec(text.replace(FILLER, ''))?.[0].replace(AIRLINE_PREFIX, '');
+    if (!code || code.length > 30) return undefined;
+    if (/\d/.test(code)) {
+        const isTooPlain = code.length < 3 || (isLoose && /^(?:20\d\d|\d{3})$/.test(code) && !text.includes('#'));
+        return isTooPlain || (DATE_OR_TIME.test(code) && !RECORD_LOCATOR.test(code)) ? undefined : code;
+    }
+    const isShouted = /^[A-Z]+ \p{Lu}{2}/u.test(text.replace(FILLER, ''));
+    return (isLoose ? /^[A-Z]{6}$/ : /^[A-Z]{5,8}$/).test(code) && !KNOWN_WORD.test(code) && !(isLoose && isShouted)
+        ? code
+        : undefined;
+}
+
+export function findReferences(rows: Row[]): Reference[] {
+    return LISTS.flatMap((list) => {
+        const isLoose = list === 'looseReference';
+        const read = (text: string): string | undefined =>
+            codeAtStart(text, isLoose) ??
+            (!isLoose && LATER_IS.test(text) ? codeAtStart(text.replace(LATER_IS, ''), true) : undefined);
+        return findLabelled(rows, SAYS[list], read)
+            .map(({ value, row, label, before, text }) => ({
+                value,
+                row,
+                list,
+                label: `${before.slice(-24)}${label}`,
+                text,
+            }))
+            .filter(
+                ({ label, text }) =>
+                    !NOT_OURS.test(label) && !(isLoose && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text)),
+            )
+            .slice(0, MAX_REFERENCES);
+    });
+}
+
+/** With no label in any language that we know, a subject may still hold a plain record locator or a #number. */
+export function locatorInSubject(subject: string): string | undefined {
+    const codes = subject.match(/\b(?![A-Z\d]{2}\d{4}|\d\d?[A-Z]{3})(?=[A-Z]*\d)(?=\d*[A-Z])[A-Z\d]{6}\b/g);
+    return codes?.length === 1 ? codes[0] : /#(\d{5,})\b/.exec(subject)?.[1];
+}
+
+/** The best-labelled references that may be for this kind of booking. */
+export function referencesFor(kind: BookingKind, references: Reference[]): Reference[] {
+    const isForOther = ({ label }: Reference): boolean =>
+        !SAYS_KIND[kind].test(label) &&
+        (SAYS.otherTransport.test(label) || Object.values(SAYS_KIND).some((words) => words.test(label)));
+    const possible = references.filter(
+        (each) => !isForOther(each) && (each.list !== 'ticketNumber' || kind === 'train'),
+    );
+    const named = possible.filter(
+        (each) => each.list !== 'ticketNumber' && kind === 'hotel' && SAYS_KIND[kind].test(each.label),
+    );
+    const locators = kind === 'flight' ? possible.filter((each) => RECORD_LOCATOR.test(each.value)) : [];
+    const preferred = [named, locators].find((each) => each.length > 0) ?? possible;
+    return preferred.filter((each) => each.list === preferred[0]?.list);
+}
+
+/**
+ * One reference for each of the bookings that start on these rows. Where several are given, they stand either
+ * each above or each below their booking, and one with none of its own shares the one before.
+ */
+export function assignReferences(candidates: Reference[], rows: number[]): (string | undefined)[] {
+    const firstBetween = (from: number, to: number): Reference | undefined =>
+        candidates.find(({ row }) => row > from && row <= to);
+    const above = rows.map((row, index) => firstBetween(rows[index - 1] ?? -1, row));
+    const below = rows.map((row, index) => firstBetween(row - 1, (rows[index + 1] ?? Infinity) - 1));
+    const isBelow =
+        !above[0] ||
+        (rows.length > 1 && below.every(Boolean) && !above.every((each, index) => each?.row === rows[index]));
+    const own = isBelow ? below : above;
+    let current = own.find(Boolean);
+    return own.map((reference) => (current = reference ?? current)?.value);
+}
+
+export function nearestReference(candidates: Reference[], row: number): string | undefined {
+    return cheapest(candidates, (each) => Math.abs(each.row - row))?.value;
+}

@@ -1,0 +1,57 @@
+/** What a letter says of its booking as a whole: bought, only offered, changed or cancelled. */
+import type { Letter } from '../documents/letter';
+import { bookingMatcher, SAYS } from '../languages/booking-words';
+
+export interface Standing {
+    isConfirmed: boolean;
+    isNotBought: boolean;
+    showsChange: boolean;
+    /** The subject or sentence that says so. */
+    cancellation?: string;
+}
+
+const OPENING_LENGTH = 1500;
+const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
+const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
+
+/** The top of each sheet, where a letter says what it is. */
+function openingOf(letter: Letter): string {
+    const openings = letter.sheets.map(({ rows }) => {
+        let text = '';
+        for (let index = 0; index < rows.length && text.length < OPENING_LENGTH; index++)
+            text += `${rows[index]?.text}\n`;
+        return text.slice(0, OPENING_LENGTH);
+    });
+    return openings.join('\n');
+}
+
+function stated(sentences: string[], list: 'wasCancelled' | 'notYet'): string | undefined {
+    return sentences.find((sentence) => {
+        const found = SAYS[list].find(sentence);
+        return found && !SAYS.conditional.test(sentence.slice(0, found.start));
+    });
+}
+
+/** Nothing, when the letter is plainly not about a booking. Most mail leaves here. */
+export function standingOf(letter: Letter): Standing | undefined {
+    const { subject } = letter;
+    const opening = openingOf(letter);
+    const text = `${subject}\n${opening}`;
+    if (!ABOUT_BOOKINGS.test(text)) return undefined;
+
+    const sentences = opening.split(SENTENCE_END);
+    const isCancelledInSubject = SAYS.cancelled.test(subject) && !SAYS.conditional.test(subject);
+    const cancellation = isCancelledInSubject
+        ? subject
+        : SAYS.wasCancelled.test(opening)
+          ? stated(sentences, 'wasCancelled')
+          : undefined;
+    return {
+        isConfirmed: SAYS.confirmed.test(text),
+        isNotBought:
+            SAYS.notBought.test(subject) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
+        showsChange:
+            cancellation !== undefined || SAYS.changed.test(`${subject}\n${opening.slice(0, OPENING_LENGTH / 4)}`),
+        cancellation,
+    };
+}

@@ -1,0 +1,121 @@
+/** The words of bookings. Tickets mix languages, so each list is searched in all of them at once. */
+import { bookings as de } from './de/bookings';
+import { bookings as en } from './en/bookings';
+import { bookings as es } from './es/bookings';
+import { bookings as fr } from './fr/bookings';
+import { bookings as it } from './it/bookings';
+import { bookings as neighbours } from './neighbours/bookings';
+import { bookings as nl } from './nl/bookings';
+import { bookings as pl } from './pl/bookings';
+import { bookings as pt } from './pt/bookings';
+import { phrases, wordMatcher, type WordMatcher, wordsPattern } from './words';
+
+/** Phrases divided by commas. A language leaves out what an earlier one spells the same way. */
+export interface BookingWords {
+    /** A message about a booking has one of these near its top. */
+    booking?: string;
+    /** Says that it was bought, which matters when there is no reference. */
+    confirmed?: string;
+    /** In a subject: a quote, a search, a request, or a look back. */
+    notBought?: string;
+    /** In a subject, one of these is enough. */
+    cancelled?: string;
+    /** In a body, it takes a statement. */
+    wasCancelled?: string;
+    /** Makes a mention of cancelling a policy and not news. */
+    conditional?: string;
+    changed?: string;
+    old?: string;
+    new?: string;
+    /** What "old" and "new" are said of, besides flights, trains, departures and arrivals. */
+    schedule?: string;
+    reference?: string;
+    /** An agency's message may have the airline's reference too, which is the one that a desk asks for. */
+    airlineReference?: string;
+    /** Counts when there is nothing better. */
+    looseReference?: string;
+    /** The reference of a train ticket that has no other. */
+    ticketNumber?: string;
+    flight?: string;
+    train?: string;
+    /** Part of the names of stations. */
+    station?: string;
+    /** Laid out like a journey or a stay, but none of our kinds. */
+    otherTransport?: string;
+    /** Booked for a party at a time, but not a meal. */
+    otherOuting?: string;
+    start?: string;
+    end?: string;
+    from?: string;
+    to?: string;
+    outbound?: string;
+    inbound?: string;
+    /** A time after one of these is neither a departure nor an arrival. */
+    otherTime?: string;
+    /** A day after one of these is not a day of the trip. */
+    otherDay?: string;
+    /** Holds a label, but labels nothing. */
+    notALabel?: string;
+    /** Capitalised text beside a time that names no stop. */
+    notAPlace?: string;
+    terminal?: string;
+    gate?: string;
+    platform?: string;
+    coach?: string;
+    seat?: string;
+    operatedBy?: string;
+    /** Part of the names of airlines and railways. */
+    carrier?: string;
+    /** Labels the name of a passenger or guest. */
+    person?: string;
+    title?: string;
+    /** Part of the names of places to stay, and labels for them. */
+    lodging?: string;
+    stay?: string;
+    checkIn?: string;
+    checkOut?: string;
+    nights?: string;
+    room?: string;
+    freeCancellation?: string;
+    /** Follows or labels a head count. */
+    people?: string;
+    children?: string;
+    /** Stands before the size of a party. */
+    party?: string;
+    dining?: string;
+    /** Stands before the name of a hotel or restaurant. */
+    venue?: string;
+    address?: string;
+    street?: string;
+    /** Anywhere near the top, says that nothing is booked. */
+    notYet?: string;
+    /** Before a time at a hotel, makes it neither check-in nor check-out. */
+    otherHotelTime?: string;
+    until?: string;
+    /** Makes a reference somebody else's business. */
+    otherParty?: string;
+    /** Stands before a town as well. */
+    inTown?: string;
+}
+
+export type BookingList = keyof BookingWords;
+
+const LISTS = [en, de, fr, es, it, nl, pt, pl, neighbours];
+
+function wordsOf(lists: BookingList[]): string[] {
+    return lists.flatMap((list) => LISTS.flatMap((words) => (words[list] ? phrases(words[list]) : [])));
+}
+
+/** For a larger expression that runs on folded text. */
+export function bookingPattern(...lists: BookingList[]): string {
+    return `(?<![a-z])${wordsPattern(wordsOf(lists))}`;
+}
+
+export function bookingMatcher(...lists: BookingList[]): WordMatcher {
+    return wordMatcher(wordsOf(lists));
+}
+
+/** One matcher for each list. English has every list. */
+export const SAYS = Object.fromEntries(
+    (Object.keys(en) as BookingList[]).map((list) => [list, bookingMatcher(list)]),
+) as Record<BookingList, WordMatcher>;
