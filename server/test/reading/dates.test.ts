@@ -29,7 +29,7 @@ describe('days', () => {
         ['03/04/2027', ''],
         ['Sat 03/04/2027', '2027-04-03'],
         ['03/04/2027', '2027-03-04', { order: 'month-first' }],
-        ['2 out of 3 like the sun and 24/7, for 12.05 in version 1.2.27', ''],
+        ['2 out of 3 like the sun and 24/7, for 12.05 in version 1.2.14', ''],
         ['31 February 2027', ''],
     ])('%s is %s', (text, expected, context) => {
         const days = findDays(text, { ...USUAL, ...context });

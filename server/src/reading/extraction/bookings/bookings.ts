@@ -1,111 +1,76 @@
 /** Finds the bookings in a letter: each source is read alone, then all are merged and checked. */
 import type { BookingFacts, BookingUpdate } from '@pfmail/common/booking-facts';
 import { addDays } from '@pfmail/common/time';
+import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
 import type { Findings } from '../findings';
-import { SAYS } from '../languages/booking-words';
-import { checked, hasTime, isLeg, withoutImplausible } from './checks';
+import { cancellationOf, replacedLegs, statedCancellations } from './cancellations';
+import { checked, isLeg } from './checks';
 import { reservationsOfCalendars } from './from-calendar';
 import { type Draft, type Reservation, reservationsOfMarkup } from './from-markup';
 import { bookingsOfPage, withSubject } from './from-text';
-import { MAX_ROWS, type Page, pageOf } from './layout/page';
-import { findNumbers } from './legs/numbers';
-import { inOrder, mergeSources, withoutRepeats } from './merge';
+import { type Page, pageOf } from './layout/page';
+import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
 import { findReferences, locatorInSubject, type Reference, referencesFor } from './references';
 import { type Standing, standingOf } from './standing';
 
 const MAX_BOOKINGS = 30;
-const REPLY = /^(?:re|aw|antw|odp|r):/i;
+const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
 
 const isDated = (draft: Draft): draft is BookingFacts => draft.startLocal !== undefined;
 
 function referencesOf(letter: Letter): Reference[] {
     const sheets = letter.sheets.length > 0 ? letter.sheets : [{ rows: [] }];
-    return sheets.flatMap(({ rows }) => findReferences(withSubject(letter, rows.slice(0, MAX_ROWS))));
+    return sheets.flatMap(({ rows }) => findReferences(withSubject(letter, rows)));
 }
 
 /** Adverts and people's own plans have routes and times too. Text counts when something says that it was bought. */
 function isBought(letter: Letter, standing: Standing, references: Reference[]): boolean {
-    if (standing.isNotBought) return false;
-    if (references.some(({ list }) => list !== 'looseReference')) return true;
-    const hasCode = references.length > 0 || locatorInSubject(letter.subject) !== undefined;
-    if (letter.isBulk) return hasCode && standing.isConfirmed;
-    return hasCode || (standing.isConfirmed && (!REPLY.test(letter.subject) || SAYS.confirmed.test(letter.subject)));
-}
-
-/** One text is often there twice or more, as HTML, plain text and PDF. The fullest reading comes first. */
-function readingsOf(pages: Page[], today: string): Draft[][] {
-    const worthOf = (booking: Draft): number =>
-        Number(hasTime(booking.startLocal)) +
-        Number('number' in booking) +
-        Number('endLocal' in booking) +
-        Number('from' in booking) -
-        1;
-    const worth = (reading: Draft[]): number => reading.reduce((sum, booking) => sum + worthOf(booking), 0);
-    // A stay or a meal that is over is a receipt, or a request for a review.
-    const isCurrent = (booking: BookingFacts): boolean => isLeg(booking) || booking.startLocal >= addDays(today, -1);
-    return pages
-        .map((page) => withoutRepeats(bookingsOfPage(page).filter(isCurrent)))
-        .sort((a, b) => worth(b) - worth(a));
-}
-
-function cancellationOf(draft: Draft): BookingUpdate {
-    const { kind, reference, startLocal } = draft;
-    const isOneLeg = kind === 'flight' || kind === 'train';
-    return withoutImplausible({
-        kind,
-        status: 'cancelled',
-        reference,
-        number: isOneLeg ? draft.number : undefined,
-        startLocal: isOneLeg || !reference ? startLocal : undefined,
-    });
-}
-
-/** A sentence that names a flight or a train ends that one; otherwise the whole booking ends. */
-function statedCancellations(
-    letter: Letter,
-    sentence: string,
-    drafts: Draft[],
-    references: Reference[],
-): BookingUpdate[] {
-    const { flight, train } = findNumbers(
-        pageOf(
-            letter,
-            withSubject(letter, [{ cells: [{ text: sentence, column: 0 }], text: sentence, block: 0 }]),
-            false,
-        ),
+    const { confirmation, isSubjectOnBooking, invitesToBook } = standing;
+    const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
+    if (standing.isNotBought || isMarkedAsOther) return false;
+    const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
+    if (references.some(({ list }) => list !== 'looseReference')) return !mayBeAdvert || isSubjectOnBooking;
+    if (references.length > 0 || locatorInSubject(letter.subject))
+        return !mayBeAdvert || (isSubjectOnBooking && confirmation !== 'none');
+    return (
+        confirmation !== 'none' &&
+        isSubjectOnBooking &&
+        !mayBeAdvert &&
+        (confirmation === 'plain' || !isReply(letter.subject))
     );
-    const text = `${letter.subject} ${sentence}`;
-    const kinds = [
-        ['flight', SAYS.flight],
-        ['train', SAYS.train],
-        ['hotel', SAYS.lodging],
-        ['restaurant', SAYS.dining],
-    ] as const;
-    const kind = drafts[0]?.kind ?? kinds.find(([, words]) => words.test(text))?.[0];
-    const number = kind === 'flight' || kind === 'train' ? { flight, train }[kind][0]?.value : undefined;
-    const reference = drafts[0]?.reference ?? referencesFor(kind ?? 'hotel', references)[0]?.value;
-    if (kind && number)
-        return [
-            withoutImplausible({
-                kind,
-                status: 'cancelled',
-                reference,
-                number,
-                startLocal: drafts.find((draft) => 'number' in draft && draft.number === number)?.startLocal,
-            }),
-        ];
-    const isWhole = SAYS.looseReference.test(text) && reference !== undefined;
-    if (drafts.length > 0 && !isWhole) return drafts.map(cancellationOf);
-    const isAboutBooking = kind !== undefined || SAYS.booking.test(text);
-    const isOneKind = drafts.every((draft) => draft.kind === kind);
-    return reference && isAboutBooking
-        ? [{ kind: (isOneKind && kind) || 'booking', status: 'cancelled', reference }]
-        : [];
+}
+
+const wholeLegsIn = (reading: Draft[]): number =>
+    reading.filter((draft) => isLegDraft(draft) && draft.number && draft.endLocal).length;
+
+/** One text is often there twice or more, as HTML, plain text and PDF. The reading with most whole legs comes first. */
+function readingsOf(pages: Page[], { writtenOn, isForwarded }: Letter, standing: Standing | undefined): Draft[][] {
+    // What is all over is the subject of a receipt, or of a request for a review.
+    const isCurrent = (bookings: BookingFacts[]): boolean =>
+        isForwarded ||
+        (standing?.confirmation === 'plain' && bookings.every(isLeg)) ||
+        bookings.some(({ startLocal }) => startLocal >= addDays(writtenOn, -1));
+    const readings = pages
+        .map((page) => bookingsOfPage(page))
+        .filter(isCurrent)
+        .map(withoutRepeats);
+    return readings.sort((a, b) => wholeLegsIn(b) - wholeLegsIn(a));
 }
 
 function draftsWith(status: Reservation['status'], reservations: Reservation[]): Draft[] {
     return withoutRepeats(reservations.filter((each) => each.status === status).map(({ draft }) => draft));
+}
+
+/** The reference is often in the body while the legs are in an attachment. */
+function withReference(draft: Draft, letter: Letter, references: Reference[]): Draft {
+    const reference =
+        draft.reference ?? referencesFor(draft.kind, references)[0]?.value ?? locatorInSubject(letter.subject);
+    return { ...draft, reference };
+}
+
+function findingsOf(drafts: Draft[], updates: BookingUpdate[]): Partial<Findings> {
+    return { bookings: inOrder(drafts.filter(isDated).slice(0, MAX_BOOKINGS).map(checked)), updates };
 }
 
 export function readBookings(letter: Letter): Partial<Findings> {
@@ -118,8 +83,8 @@ export function readBookings(letter: Letter): Partial<Findings> {
     const calendar = reservationsOfCalendars(letter, isTextBought);
     const structured = [...markup, ...calendar];
     const cancelled = draftsWith('cancelled', structured);
-    const isConfirmed = structured.some(({ status }) => status === 'confirmed');
-    if (!isConfirmed && (structured.length > 0 || !isTextBought)) return { updates: cancelled.map(cancellationOf) };
+    const hasConfirmed = structured.some(({ status }) => status === 'confirmed');
+    if (structured.length > 0 ? !hasConfirmed : !isTextBought) return findingsOf([], cancelled.map(cancellationOf));
 
     const pages = letter.sheets.map(({ rows }) =>
         pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false),
@@ -127,29 +92,19 @@ export function readBookings(letter: Letter): Partial<Findings> {
     const shownTimes = new Set(
         pages.flatMap((page) => page.times.filter(({ role }) => role !== 'old').map(({ value }) => value)),
     );
-    const [marked, texts, events] = [
+    const sources = [
         draftsWith('confirmed', markup),
-        readingsOf(pages, letter.writtenOn),
+        ...readingsOf(pages, letter, standing),
         draftsWith('confirmed', calendar),
     ];
-    const isGone = (draft: Draft): boolean => cancelled.some((each) => each.startLocal === draft.startLocal);
-    const drafts = mergeSources([marked, ...texts, events], (time) => shownTimes.has(time))
-        .filter((draft) => !isGone(draft))
-        .map((draft): Draft => ({
-            ...draft,
-            reference:
-                draft.reference ?? referencesFor(draft.kind, references)[0]?.value ?? locatorInSubject(letter.subject),
-        }));
+    const drafts = mergeSources(sources, (time) => shownTimes.has(time))
+        .filter((draft) => !cancelled.some(({ startLocal }) => startLocal === draft.startLocal))
+        .map((draft) => withReference(draft, letter, references));
 
-    const updates = cancelled.map(cancellationOf);
-    const hasReplacement = pages.some((page) => page.hasNewSection) && drafts.length > 0;
-    if (standing?.cancellation && cancelled.length === 0) {
-        updates.push(
-            ...statedCancellations(letter, standing.cancellation, hasReplacement ? [] : drafts, references).filter(
-                (update) => !hasReplacement || update.number,
-            ),
-        );
-        if (!hasReplacement) return { updates };
-    }
-    return { bookings: inOrder(drafts.filter(isDated).slice(0, MAX_BOOKINGS).map(checked)), updates };
+    // Senders leave "confirmed" in the markup of a cancellation, but only the subject is sure enough to overrule it.
+    const sentence = hasConfirmed && standing?.cancellation !== letter.subject ? undefined : standing?.cancellation;
+    if (!sentence || cancelled.length > 0) return findingsOf(drafts, cancelled.map(cancellationOf));
+    const withReplacement = drafts.length > 0 && pages.find((page) => page.sections.length > 0);
+    if (withReplacement) return findingsOf(drafts, replacedLegs(withReplacement, drafts));
+    return findingsOf([], statedCancellations(letter, sentence, drafts, references));
 }

@@ -6,15 +6,35 @@ import { readHotels } from './hotels';
 import type { Page } from './layout/page';
 import { readLegs } from './legs/legs';
 import { findNames } from './people';
-import { assignReferences, findReferences, nearestReference, referencesFor } from './references';
+import { assignReferences, findReferences, referenceOfStay, referencesFor } from './references';
 import { readRestaurant } from './restaurants';
+
+/** Bookings stand near the top; these keep the work on a huge sheet small. */
+const MAX_ROWS = 500;
+const MAX_LENGTH = 40_000;
 
 export function rowOfText(text: string): Row {
     return rowOf([{ text, column: 0 }], -1, false);
 }
 
+/** Elements that only a stylesheet keeps apart run together: "SFO7:05", "Booking codeK7PQ2M". */
+const MISSING_SPACE =
+    /(?<=\p{Ll}{3})(?=[A-Z][A-Z\d]{4,7}\b)|(?<=\p{L}{3}|\b20\d\d)(?=\d\d?:\d\d)|(?<=\d:\d\d)(?=[A-Z]{3}\b|\p{Lu}\p{Ll}{2})/gu;
+
+function spaced(row: Row): Row {
+    if (row.text.search(MISSING_SPACE) < 0) return row;
+    return rowOf(
+        row.cells.map((cell) => ({ ...cell, text: cell.text.replace(MISSING_SPACE, ' ') })),
+        row.block,
+        false,
+    );
+}
+
+/** The rows that are read for bookings: the subject, then the top of the sheet. */
 export function withSubject({ subject }: Letter, rows: Row[]): Row[] {
-    return [rowOfText(subject || '-'), ...rows];
+    let length = 0;
+    const top = rows.slice(0, MAX_ROWS).filter((row) => (length += row.text.length) <= MAX_LENGTH);
+    return [rowOfText(subject || '-'), ...top.map(spaced)];
 }
 
 export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): BookingFacts[] {
@@ -26,14 +46,15 @@ export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): Booking
     const references = findReferences(page.rows);
     const names = findNames(page);
     const kinds = new Set<BookingKind>(found.map(({ booking }) => booking.kind));
+    const taken = new Set<string | undefined>();
     return [...kinds].flatMap((kind) => {
         const ofKind = found.filter(({ booking }) => booking.kind === kind);
-        const candidates = referencesFor(kind, references);
         const rows = ofKind.map(({ row }) => row);
-        const values =
-            kind === 'hotel' && kinds.size > 1
-                ? rows.map((row) => nearestReference(candidates, row))
-                : assignReferences(candidates, rows);
+        const isBesideLegs = kind === 'hotel' && legs.length > 0;
+        const values = isBesideLegs
+            ? rows.map((row) => referenceOfStay(references, taken, row))
+            : assignReferences(referencesFor(kind, references), rows);
+        for (const value of values) taken.add(value);
         return ofKind.map(({ booking }, index) => ({ ...booking, reference: values[index], names }));
     });
 }

@@ -30,6 +30,7 @@ const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
 /** A guest's arrival starts a stay, where a traveller's ends a leg. */
 const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
 const STAYING = bookingMatcher('stay', 'lodging');
+const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
 const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
 const MAX_STAYS = 5;
@@ -37,6 +38,9 @@ const MAX_ROOM_LENGTH = 60;
 
 function labelledStays(page: Page, labels: LabelFinder): Stay[] {
     const days = withRoles(page.days, labels);
+    // A journey departs first and arrives later.
+    if (days.find(({ role }) => role === 'start' || role === 'end')?.role === 'end' && labels === ARRIVAL_LABELS)
+        return [];
     const stays = days.flatMap((checkIn, index) => {
         if (checkIn.role !== 'start' || !checkIn.value) return [];
         const next = days.slice(index + 1, index + 4).find((day) => day.role === 'end');
@@ -48,17 +52,26 @@ function labelledStays(page: Page, labels: LabelFinder): Stay[] {
     return nights && checkIn.value ? [{ checkIn, first: checkIn.value, last: addDays(checkIn.value, nights) }] : stays;
 }
 
-/** "from 3 to 5 March", or two days side by side with the nights between them spelt out. */
+/** "from 3 to 5 March", or two unlabelled days that the nights or the check-in and check-out times explain. */
 function stayOfRange(page: Page): Stay[] {
     const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
     const nights = findNights(page);
+    const hasChecks = [SAYS.checkIn, SAYS.checkOut].every((words) => page.rows.some(({ text }) => words.test(text)));
+    if (!nights && !hasChecks && !findHeadCount(page)) return [];
+    const ahead = [...new Set(days.flatMap(({ value }) => (value && value > page.context.today ? [value] : [])))];
+    const [first, last] = ahead;
+    const areNeighbours =
+        days.length === 2 && distance(days[0] as Mark, days[1] as Mark) <= MAX_TIME_DISTANCE && !nights;
+    if ((hasChecks || areNeighbours) && days[0] && first && last && first < last && ahead.length === 2)
+        return [{ checkIn: days[0], first, last }];
     for (const [index, checkIn] of days.entries()) {
         const isFirstInPiece = days[index - 1]?.piece !== checkIn.piece;
         const [range] = isFirstInPiece ? findDayRanges(checkIn.piece.text, page.context) : [];
         if (range && (!nights || addDays(range.first, nights) === range.last))
             return [{ checkIn, first: range.first, last: range.last }];
-        const last = nights && checkIn.value ? addDays(checkIn.value, nights) : undefined;
-        if (checkIn.value && last && last === days[index + 1]?.value) return [{ checkIn, first: checkIn.value, last }];
+        const after = nights && checkIn.value ? addDays(checkIn.value, nights) : undefined;
+        if (checkIn.value && after && after === days[index + 1]?.value)
+            return [{ checkIn, first: checkIn.value, last: after }];
     }
     return [];
 }
@@ -104,7 +117,7 @@ function freeCancellationOf({ rows, context }: Page, first: Day): Day | undefine
 export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts; row: number }[] {
     const staying =
         page.rows.filter((row) => STAYING.test(row.text)).length + Number(STAYING.test(page.letter.from.name));
-    const isOtherHire = SAYS.otherTransport.test(page.letter.subject) && !STAYING.test(page.letter.subject);
+    const isOtherHire = NOT_A_STAY.test(page.letter.subject) && !STAYING.test(page.letter.subject);
     if (isOtherHire || page.days.length === 0) return [];
 
     let labels = CHECK_LABELS;
@@ -117,8 +130,10 @@ export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts;
 
     const distinct = [...new Map(stays.toReversed().map((stay) => [stay.first, stay])).values()].slice(-MAX_STAYS);
     // Which name, room and guests go with which of several stays is not known.
-    const details =
+    const details: Partial<HotelFacts> =
         distinct.length > 1 ? {} : { ...findVenue(page, 'lodging'), guests: findHeadCount(page), room: roomOf(page) };
+    // Flights come with offers of hotels for the same days.
+    if (hasLegs && distinct.length === 1 && !details.address && !details.room) return [];
     return distinct.map(({ checkIn, first, last }) => {
         const [startLocal = first, endLocal] = (
             [
@@ -129,13 +144,13 @@ export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts;
             const time = timeOf(page, role, day, labels);
             return time && time !== '00:00' ? `${day}T${time}` : day;
         });
-        const booking = {
+        const booking: HotelFacts = {
+            ...details,
             kind: 'hotel',
             startLocal,
             endLocal,
-            ...details,
             freeCancellationUntil: freeCancellationOf(page, first),
-        } as const;
+        };
         return { booking, row: checkIn.piece.row };
     });
 }

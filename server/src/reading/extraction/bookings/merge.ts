@@ -8,7 +8,7 @@ import type { Draft } from './from-markup';
 
 type LegDraft = Extract<Draft, { kind: LegFacts['kind'] }>;
 
-const isLegDraft = (draft: Draft): draft is LegDraft => draft.kind === 'flight' || draft.kind === 'train';
+export const isLegDraft = (draft: Draft): draft is LegDraft => draft.kind === 'flight' || draft.kind === 'train';
 const digitsOf = (number: string | undefined): string | undefined => /\d+$/.exec(number ?? '')?.[0];
 const keyOf = (stop: Stop | undefined): string | undefined => stop && (stop.code ?? fold(stop.name));
 const areSame = (one: string | undefined, other: string | undefined): boolean => one !== undefined && one === other;
@@ -101,7 +101,7 @@ function isFurther(draft: Draft, known: Draft[]): boolean {
     if (alike.length === 0)
         return isLegDraft(draft)
             ? known.length === 0 || draft.number !== undefined
-            : known.length === 0 || draft.kind === 'hotel';
+            : known.length === 0 || (draft.kind === 'hotel' && draft.address !== undefined);
     if (!isLegDraft(draft) || !draft.number || !draft.from || !hasTime(draft.startLocal)) return false;
     return alike.every(
         (each) =>

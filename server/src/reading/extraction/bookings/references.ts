@@ -17,7 +17,8 @@ export interface Reference {
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber'] as const;
 const MAX_REFERENCES = 60;
 
-const FILLER = /^(?:[\s:#.[("'«“-]|\([^)]{0,40}\)|n[°º]|(?:no|nr|number|is|ist|lautet|est|es|è|é|to)(?=[\s:.]))*/;
+const FILLER =
+    /^(?:\([^)\d]{0,40}\)(?=[\s:]+\w)|[\s:#.[()"'«“-]|[Nn][°º]|N[ro](?=[ .:])|[A-Z]{4,9}: |(?:no|nr|number|is|ist|lautet|est|es|è|é|to|le|el|il|o)(?=[\s:.])){0,12}/;
 const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? /;
 const CODE = /^(?:\d{3,4}(?:[ .]\d{3,4}){1,3}(?![\w/-])|[A-Za-z\d]+(?:[-/_][A-Za-z\d]+){0,5})(?![\p{L}\d@%€]|[.,:]\d)/u;
 /** Reservation systems put the airline before the record locator. */
@@ -89,17 +90,17 @@ export function locatorInSubject(subject: string): string | undefined {
     return codes?.length === 1 ? codes[0] : /#(\d{5,})\b/.exec(subject)?.[1];
 }
 
+export function kindNamedIn(text: string): BookingKind | undefined {
+    return (Object.keys(SAYS_KIND) as BookingKind[]).find((kind) => SAYS_KIND[kind].test(text));
+}
+
 /** The best-labelled references that may be for this kind of booking. */
-export function referencesFor(kind: BookingKind, references: Reference[]): Reference[] {
-    const isForOther = ({ label }: Reference): boolean =>
-        !SAYS_KIND[kind].test(label) &&
-        (SAYS.otherTransport.test(label) || Object.values(SAYS_KIND).some((words) => words.test(label)));
-    const possible = references.filter(
-        (each) => !isForOther(each) && (each.list !== 'ticketNumber' || kind === 'train'),
-    );
-    const named = possible.filter(
-        (each) => each.list !== 'ticketNumber' && kind === 'hotel' && SAYS_KIND[kind].test(each.label),
-    );
+export function referencesFor(kind: BookingKind | undefined, references: Reference[]): Reference[] {
+    const possible = references.filter(({ list, label }) => {
+        const isForOther = kind !== undefined && (kindNamedIn(label) ?? kind) !== kind;
+        return !isForOther && !SAYS.otherTransport.test(label) && (list !== 'ticketNumber' || kind === 'train');
+    });
+    const named = kind === 'hotel' ? possible.filter(({ label }) => kindNamedIn(label)) : [];
     const locators = kind === 'flight' ? possible.filter((each) => RECORD_LOCATOR.test(each.value)) : [];
     const preferred = [named, locators].find((each) => each.length > 0) ?? possible;
     return preferred.filter((each) => each.list === preferred[0]?.list);
@@ -122,6 +123,14 @@ export function assignReferences(candidates: Reference[], rows: number[]): (stri
     return own.map((reference) => (current = reference ?? current)?.value);
 }
 
-export function nearestReference(candidates: Reference[], row: number): string | undefined {
-    return cheapest(candidates, (each) => Math.abs(each.row - row))?.value;
+/** Beside legs, a stay has the nearest reference that is not theirs, or else the whole trip's. */
+export function referenceOfStay(
+    references: Reference[],
+    ofLegs: Set<string | undefined>,
+    row: number,
+): string | undefined {
+    const possible = references.filter((reference) => referencesFor('hotel', [reference]).length > 0);
+    const costOf = (reference: Reference): number =>
+        Math.abs(reference.row - row) + (ofLegs.has(reference.value) ? 1000 : 0) + (reference.row < row ? 2 : 0);
+    return cheapest(possible, costOf)?.value;
 }

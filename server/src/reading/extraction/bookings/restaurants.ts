@@ -13,7 +13,7 @@ const LABELS = labelFinder([
     ['otherDay', 'other'],
     ['schedule', 'start'],
 ]);
-const SOMETHING_ELSE = bookingMatcher('otherOuting', 'otherTransport', 'flight', 'train', 'stay');
+const SOMETHING_ELSE = bookingMatcher('otherOuting', 'otherTransport', 'flight', 'train');
 const OPENING_ROWS = 40;
 const MAX_DISTANCE = 9;
 const MAX_CANDIDATES = 12;
@@ -21,8 +21,13 @@ const MAX_CANDIDATES = 12;
 /** Some never say "table" or "restaurant"; a reservation for some people that is nothing else is one. */
 function isAboutAMeal({ rows, letter }: Page, partySize: number | undefined): boolean {
     const text = [letter.from.name, ...rows.slice(0, OPENING_ROWS).map((row) => row.text.slice(0, 400))].join('\n');
-    const [dining, other] = [SAYS.dining.findAll(text).length, SOMETHING_ELSE.findAll(text).length];
-    if (dining === 0) return other === 0 && partySize !== undefined && /re[sz]er[vw]/i.test(text);
+    const withoutSmallPrint = SAYS.dining.test(text) ? text.replace(/^.{70,}$/gm, '') : text;
+    const [dining, other] = [
+        SAYS.dining.findAll(text).length,
+        SOMETHING_ELSE.findAll(withoutSmallPrint).length + SAYS.stay.findAll(text).length / 2,
+    ];
+    if (SAYS.checkIn.test(text) && SAYS.checkOut.test(text)) return false;
+    if (dining === 0) return other === 0 && (partySize ?? 0) > 1 && /re[sz]er[vw]/i.test(text);
     return dining > other && (partySize !== undefined || dining > 1);
 }
 
@@ -59,7 +64,10 @@ export function readRestaurant(page: Page): { booking: RestaurantFacts; row: num
 
     const { day, time } = best;
     const range = findTimeRanges(time.piece.text, page.context).find(
-        ({ start, end }) => start <= time.start && end >= time.end,
+        ({ start, end }) =>
+            start <= time.start &&
+            end >= time.end &&
+            !page.times.some((other) => other.piece === time.piece && other.role === 'old'),
     );
     const [startLocal, endLocal] = [
         `${day.value}T${range?.first ?? time.value}`,

@@ -3,8 +3,11 @@ import type { Letter } from '../documents/letter';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
 
 export interface Standing {
-    isConfirmed: boolean;
+    /** Plainly, as in "is confirmed"; in passing, as in "your booking"; or not at all. */
+    confirmation: 'plain' | 'passing' | 'none';
     isNotBought: boolean;
+    isSubjectOnBooking: boolean;
+    invitesToBook: boolean;
     showsChange: boolean;
     /** The subject or sentence that says so. */
     cancellation?: string;
@@ -43,13 +46,15 @@ export function standingOf(letter: Letter): Standing | undefined {
     const isCancelledInSubject = SAYS.cancelled.test(subject) && !SAYS.conditional.test(subject);
     const cancellation = isCancelledInSubject
         ? subject
-        : SAYS.wasCancelled.test(opening)
+        : !SAYS.confirmed.test(subject) && SAYS.wasCancelled.test(opening)
           ? stated(sentences, 'wasCancelled')
           : undefined;
     return {
-        isConfirmed: SAYS.confirmed.test(text),
+        confirmation: SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none',
+        isSubjectOnBooking: ABOUT_BOOKINGS.test(subject) || SAYS.confirmed.test(subject),
         isNotBought:
             SAYS.notBought.test(subject) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
+        invitesToBook: SAYS.offer.test(text),
         showsChange:
             cancellation !== undefined || SAYS.changed.test(`${subject}\n${opening.slice(0, OPENING_LENGTH / 4)}`),
         cancellation,

@@ -3,7 +3,7 @@ import { bookingMatcher, SAYS } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { findLabelled } from '../text/labels';
 import type { Page } from './layout/page';
-import type { Piece } from './layout/pieces';
+import { below, type Piece } from './layout/pieces';
 
 export interface Venue {
     name?: string;
@@ -13,7 +13,7 @@ export interface Venue {
 type VenueList = 'lodging' | 'dining';
 
 const WORD = String.raw`\p{Lu}[\p{L}\d'&-]*`;
-const PARTICLE = "(?:&|of|the|de la|de|del|della|da|do|di|du|la|le|am|an der|zum|zur|by|on the|pod|[dl]')";
+const PARTICLE = "(?:&|of|the|de la|des|de|del|della|da|do|di|du|la|le|am|an der|zum|zur|by|on the|pod|[dl]')";
 const PROPER_NAME = new RegExp(
     String.raw`^ ?(?:(?:the|restaurant|restaurante|ristorante|restauracji|hotelu?) )?(${WORD}(?: (?:${PARTICLE} ?)?${WORD}){0,6})`,
     'u',
@@ -30,6 +30,7 @@ const NOT_A_NAME = bookingMatcher(
     'title',
     'address',
     'people',
+    'looseReference',
 );
 const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed');
 const MAX_NAME_LENGTH = 60;
@@ -48,14 +49,6 @@ function isStreet(text: string): boolean {
         isShaped &&
         !SAYS.booking.test(text) &&
         (SAYS.street.test(text) || (text.includes(',') && POSTCODE.test(text) && !/\b20\d\d\b/.test(text)))
-    );
-}
-
-function below(piece: Piece, pieces: Piece[]): Piece | undefined {
-    const nextRow = pieces.slice(piece.index + 1, piece.index + 12).filter(({ row }) => row === piece.row + 1);
-    return (
-        nextRow.find(({ column }) => column === piece.column) ??
-        (nextRow.length === 1 && piece.isAlone ? nextRow[0] : undefined)
     );
 }
 
@@ -87,7 +80,16 @@ function namesInPhrases({ pieces, days }: Page): string[] {
             SAYS.venue.findAll(piece.text).flatMap(({ start, end }) => {
                 const name = PROPER_NAME.exec(piece.text.slice(end))?.[1];
                 const isDay = days.some((day) => day.piece === piece && day.start <= end + 1 && day.end > end);
-                return name && !isDay && isName(name) && ABOUT_A_BOOKING.test(piece.text.slice(0, end))
+                const isInsideName =
+                    [SAYS.dining, SAYS.lodging].some((words) => words.isExactly(piece.text.slice(0, start))) &&
+                    piece.row > 0;
+                return name &&
+                    !isDay &&
+                    !isInsideName &&
+                    isName(name) &&
+                    (ABOUT_A_BOOKING.test(piece.text.slice(0, end)) || ABOUT_A_BOOKING.test(name)) &&
+                    !ABOUT_A_BOOKING.isExactly(name) &&
+                    !SAYS.lodging.isExactly(name)
                     ? [{ name, word: piece.text.slice(start, end) }]
                     : [];
             }),
@@ -107,6 +109,7 @@ function nameOf(page: Page, list: VenueList, streets: Piece[]): string | undefin
     const labelled = findLabelled(rows.slice(1), SAYS[list], (text) => (isName(text) ? text : undefined)).find(
         ({ before, label, place, row, value }) =>
             before === '' &&
+            !SAYS.people.test(label) &&
             !SAYS.party.test(label) &&
             !SAYS.stay.test(value) &&
             (place === 'next-cell' || rows[row + 1]?.text.includes(`${label}:`)),
@@ -140,7 +143,7 @@ function addressOf({ rows, pieces }: Page, name: string | undefined, streets: Pi
     const byName = streets.find(
         (street) =>
             !isName(street.text) &&
-            [1, 2].some(
+            [1, 2, 3, 4].some(
                 (up) =>
                     street.row > up &&
                     (rows[street.row - up]?.cells ?? []).some(

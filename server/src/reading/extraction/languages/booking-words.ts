@@ -16,6 +16,8 @@ export interface BookingWords {
     booking?: string;
     /** Says that it was bought, which matters when there is no reference. */
     confirmed?: string;
+    /** Says the same, less surely. */
+    yours?: string;
     /** In a subject: a quote, a search, a request, or a look back. */
     notBought?: string;
     /** In a subject, one of these is enough. */
@@ -96,6 +98,10 @@ export interface BookingWords {
     otherParty?: string;
     /** Stands before a town as well. */
     inTown?: string;
+    /** Marks an old time only when it stands right by it. */
+    before?: string;
+    /** Invites the reader to book. */
+    offer?: string;
 }
 
 export type BookingList = keyof BookingWords;

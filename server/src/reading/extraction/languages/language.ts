@@ -9,21 +9,21 @@ const TELLING_WORDS: Record<Language, string> = {
     en: 'the and your you for with from this please have will is of our at thank dear booking departure due',
     de:
         'der die und ihre ihr sie fur mit von ist wir nach uhr bitte zum wird vom ihnen dank buchung rechnung deine ' +
-        'dein paket sendung betrag bestellung',
+        'dein datum abfahrt ankunft paket sendung betrag bestellung',
     fr:
         'votre vous vos les et pour est nous du au avec sur merci bonjour une depart arrivee facture sera ' +
-        'colis commande montant livraison paiement',
+        'le la de des colis commande montant livraison paiement',
     es:
         'el los las y su tu gracias hola usted sus fecha salida llegada vuelo hasta puedes factura tus ' +
-        'importe paquete vencimiento pedido',
+        'de del la para reserva importe paquete vencimiento pedido',
     it:
-        'il di che tuo tua della grazie gentile alle ore sono dei nel partenza prenotazione fattura volo gli ' +
+        'il di che tuo tua della grazie gentile alle ore sono dei nel partenza prenotazione fattura volo gli del la arrivo treno ' +
         'ordine pacco importo bolletta scadenza spedizione',
     nl:
-        'het een van uw voor met naar wij zijn bij op wordt bedankt beste uur jouw vertrek factuur niet ' +
+        'het een van uw voor met naar wij zijn bij op wordt bedankt beste uur jouw vertrek factuur niet de datum ' +
         'pakket bedrag bestelling betalen vervaldatum',
     pt:
-        'seu sua voce nao com obrigado ola em uma ao dos pelo voo chegada fatura foi sao os ' +
+        'seu sua voce nao com obrigado ola em uma ao dos pelo voo chegada fatura foi sao os de da das para ate reserva ' +
         'vencimento encomenda pedido previsao',
     pl:
         'sie nie jest dla oraz twoja twoje twoj dziekujemy w z przez od dzien godz rezerwacji faktura prosimy ' +

@@ -67,7 +67,7 @@ function namedDate(match: RegExpExecArray, patterns: DatePatterns, context: Date
     ];
 }
 
-function numericDate(groups: Groups, hasWeekday: boolean): DateParts[] {
+function numericDate(groups: Groups, hasWeekday: boolean, context: DateContext): DateParts[] {
     const { first = '', second = '', mark, numericYear, closingDot } = groups;
     const isDotted = mark?.startsWith('.');
     const isPadded = first.length === 2 && second.length === 2;
@@ -75,7 +75,7 @@ function numericDate(groups: Groups, hasWeekday: boolean): DateParts[] {
         const looksLikeDate =
             mark === '/' ? isPadded || hasWeekday : mark === '.' && closingDot && (isPadded || hasWeekday);
         if (!looksLikeDate) return [];
-    } else if (isDotted && numericYear.length === 2 && second.length === 1) {
+    } else if (isDotted && second.length === 1 && !isYear(numericYear, ' ', false, context)) {
         return []; // A version number.
     }
     const year = numericYear ? fullYear(numericYear) : undefined;
@@ -105,7 +105,7 @@ function readDate(match: RegExpExecArray, patterns: DatePatterns, context: DateC
     let { end } = spanOf(match);
     if (groups.isoYear)
         readings = [{ year: Number(groups.isoYear), month: Number(groups.isoMonth), day: Number(groups.isoDay) }];
-    else if (groups.first) readings = numericDate(groups, weekday !== undefined);
+    else if (groups.first) readings = numericDate(groups, weekday !== undefined, context);
     else [readings, end] = namedDate(match, patterns, context);
 
     const day = choose(

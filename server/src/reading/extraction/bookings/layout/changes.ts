@@ -1,11 +1,12 @@
 /** A notice of change shows the old times beside the new. This tells which are the old. */
+import type { Row } from '../../documents/letter';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
 import { type Mark, MAX_LABEL_LENGTH, type Piece } from './pieces';
 
-type Age = 'old' | 'new';
+export type Age = 'old' | 'new';
 
-const AGE = bookingMatcher('old', 'new');
+const AGE = bookingMatcher('old', 'before', 'new');
 const WHAT_CHANGES = bookingMatcher('schedule', 'flight', 'train', 'start', 'end', 'outbound', 'inbound');
 const MAX_HEADING_LENGTH = 90;
 const NEIGHBOUR_LENGTH = 30;
@@ -14,6 +15,7 @@ const NEIGHBOUR_LENGTH = 30;
 function isLabel(text: string, { start, end }: Span): boolean {
     const after = text.slice(end, end + NEIGHBOUR_LENGTH);
     if (/^(?:$|[:)]| ?\(?\d| [a-z]{2,9}\.?,? \d)/i.test(after)) return true;
+    if (SAYS.before.isExactly(text.slice(start, end))) return false;
     const nextWords = /^ (?:\p{Ll}+ )?\S+/u.exec(after)?.[0] ?? '';
     if (WHAT_CHANGES.test(nextWords)) return true;
     const isLowerCase = /^\p{Ll}{5}/u.test(text.slice(start, end));
@@ -25,18 +27,19 @@ function isLabel(text: string, { start, end }: Span): boolean {
 
 function ageIn(text: string): Age | undefined {
     const label = AGE.findAll(text).findLast((span) => isLabel(text, span));
-    return label && (SAYS.old.isExactly(text.slice(label.start, label.end)) ? 'old' : 'new');
+    return label && (SAYS.new.isExactly(text.slice(label.start, label.end)) ? 'new' : 'old');
 }
 
-/** The age that a heading gives to each piece under it, by index. */
+/** The age that a heading gives to each piece under it, by index. Nothing is old where nothing is new. */
 export function agesOfSections(pieces: Piece[]): (Age | undefined)[] {
     let age: Age | undefined;
-    return pieces.map((piece) => {
+    const ages = pieces.map((piece) => {
         const opensRow = piece.previous?.row !== piece.row;
         const isHeading = piece.row > 0 && opensRow && piece.text.length <= MAX_HEADING_LENGTH;
         if (isHeading && !/\d[:.h]\d\d/.test(piece.text)) age = ageIn(piece.text) ?? age;
         return age;
     });
+    return ages.includes('new') ? ages : [];
 }
 
 function ageBeside(mark: Mark<unknown>, earlier: Mark<unknown> | undefined): Age | undefined {
@@ -64,10 +67,20 @@ function isMovedFrom(mark: Mark<unknown>, later: Mark<unknown> | undefined): boo
     );
 }
 
+/** "Departure: 14:25" is old when "New departure: 16:05" comes next. */
+function isRestatedAsNew(mark: Mark<unknown>, later: Mark<unknown> | undefined, rows: Row[]): boolean {
+    if (!later || later.piece.row - mark.piece.row !== 1) return false;
+    const texts = [mark, later].map(({ piece }) => rows[piece.row]?.text ?? '');
+    return [SAYS.start, SAYS.end].some((label) => texts.every((text) => label.test(text)));
+}
+
 /** Gives old marks the role `old`. The marks are of one kind and in reading order. */
-export function markOld<Value>(marks: Mark<Value>[], sections: (Age | undefined)[]): Mark<Value>[] {
+export function markOld<Value>(marks: Mark<Value>[], sections: (Age | undefined)[], rows: Row[]): Mark<Value>[] {
+    const ages = marks.map((mark, index) => ageBeside(mark, marks[index - 1]) ?? sections[mark.piece.index]);
     return marks.map((mark, index) => {
-        const age = ageBeside(mark, marks[index - 1]) ?? sections[mark.piece.index];
-        return age === 'old' || isMovedFrom(mark, marks[index + 1]) ? { ...mark, role: 'old' } : mark;
+        const isReplaced = !ages[index] && ages[index + 1] === 'new' && isRestatedAsNew(mark, marks[index + 1], rows);
+        return ages[index] === 'old' || isReplaced || isMovedFrom(mark, marks[index + 1])
+            ? { ...mark, role: 'old' }
+            : mark;
     });
 }

@@ -7,8 +7,8 @@ import { type DateContext, dateContextOf } from '../../text/date-context';
 import { datePatternsOf } from '../../text/date-patterns';
 import { findDays } from '../../text/dates';
 import { findTimes } from '../../text/times';
-import { agesOfSections, markOld } from './changes';
-import { layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
+import { type Age, agesOfSections, markOld } from './changes';
+import { below, groupByPiece, layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
 
 export interface Page {
     letter: Letter;
@@ -19,12 +19,10 @@ export interface Page {
     /** A date that stays ambiguous has no value. It is kept so that no other day is taken in its place. */
     days: Mark<Day | undefined>[];
     times: Mark[];
-    /** In a notice of change, a heading announces what holds from now on. */
-    hasNewSection: boolean;
+    /** In a notice of change with headings for before and after, which of them each piece is under. */
+    sections: (Age | undefined)[];
 }
 
-/** Bookings stand near the top; these keep the work on a huge sheet small. */
-export const MAX_ROWS = 500;
 const MAX_CELLS = 2500;
 const MAX_MARKS = 300;
 const LOOK_BACK_DAYS = 10;
@@ -33,11 +31,34 @@ const NUMERIC_DATE = /(?<![\d/])[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d(?![\d/])/g;
 /** Reservation systems write 15MAR, and times as 0825 or 825A. */
 export const COMPACT_DATE = /\b\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
 const COMPACT_TIME = /(?<=^| )(?:([01]\d|2[0-3])([0-5]\d)|(1[0-2]|0?[1-9])([0-5]\d)([AP])M?)(?=$| |[+#]\d)/g;
-const DOTTED_TIME = /^([01]\d|2[0-3])\.([0-5]\d)$/;
+const DOTTED_TIME = /([01]\d|2[0-3])\.([0-5]\d)/g;
+const ONLY_DOTTED = /^\d\d\.\d\d( ?[-–] ?\d\d\.\d\d)?$/;
 const TIME_LABEL = bookingMatcher('start', 'end');
 const SERVICE_CODE_BEFORE = /(?:^| )(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?$/;
 
-function daysIn({ text }: Piece, context: DateContext): (Span & { value: Day | undefined })[] {
+/** A calendar leaf has its day, month and year on lines of their own. */
+function dayOfLeaf(piece: Piece, pieces: Piece[], context: DateContext): Day | undefined {
+    const month = below(piece, pieces);
+    const year = month && below(month, pieces)?.text.match(/^20\d\d$/)?.[0];
+    const above = piece.previous?.isAlone ? piece.previous.text : '';
+    const writings = [
+        `${piece.text} ${month?.text} ${year ?? ''}`,
+        `${above} ${piece.text} ${month?.text.match(/^20\d\d$/)?.[0] ?? ''}`,
+    ];
+    const wholes = writings.flatMap((text) =>
+        findDays(text, context).filter(
+            ({ start, end, form }) => form !== 'relative' && start === 0 && end === text.trim().length,
+        ),
+    );
+    return wholes[0]?.day;
+}
+
+function daysIn(piece: Piece, pieces: Piece[], context: DateContext): (Span & { value: Day | undefined })[] {
+    const { text } = piece;
+    if (/^\d\d?$/.test(text)) {
+        const value = dayOfLeaf(piece, pieces, context);
+        return value ? [{ start: 0, end: text.length, value }] : [];
+    }
     if (!/\d/.test(text)) return [];
     const { nearDays } = datePatternsOf(context.language);
     const days = findDays(text, context);
@@ -59,13 +80,14 @@ function bareTimesIn(piece: Piece, row: Row, days: Span[]): (Span & { value: str
     const left = previous?.row === piece.row ? previous.text : '';
     const isLabelled = (start: number): boolean =>
         TIME_LABEL.test(`${header?.text ?? ''} ${start === 0 ? left : text.slice(Math.max(0, start - 16), start)}`);
-    const dotted = DOTTED_TIME.exec(text);
-    if (dotted) return isLabelled(0) ? [{ ...spanOf(dotted), value: `${dotted[1]}:${dotted[2]}` }] : [];
+    const [isDotted, isRange] = ONLY_DOTTED.exec(text) ?? [];
+    if (isDotted && (isRange ?? isLabelled(0)))
+        return [...text.matchAll(DOTTED_TIME)].map((match) => ({ ...spanOf(match), value: `${match[1]}:${match[2]}` }));
 
     return [...text.matchAll(COMPACT_TIME)].flatMap((match) => {
         const [, hour24, minute24, hour12, minute12, half] = match;
         const span = spanOf(match);
-        const before = match.index === 0 ? left : text.slice(0, match.index);
+        const before = match.index === 0 && left.length === 2 ? left : text.slice(0, match.index);
         const isOtherNumber = SERVICE_CODE_BEFORE.test(before) || days.some((day) => overlaps(day, span));
         const dateAt = row.text.search(COMPACT_DATE);
         const followsDate = dateAt >= 0 && row.text.includes(match[0], dateAt);
@@ -75,10 +97,24 @@ function bareTimesIn(piece: Piece, row: Row, days: Span[]): (Span & { value: str
     });
 }
 
+function isOpeningHours(text: string, { language }: DateContext): boolean {
+    const { weekdays, rangeJoint } = datePatternsOf(language);
+    return [...fold(text).matchAll(/\b(?=([a-z]{2,12})(\.? ?- ?| [a-z]{1,7} )([a-z]{2,12}))/g)].some(
+        ([, first = '', joint = '', last = '']) => weekdays.has(first) && weekdays.has(last) && rangeJoint.test(joint),
+    );
+}
+
 function timesIn(piece: Piece, row: Row, days: Span[], context: DateContext): (Span & { value: string })[] {
     if (!/\d|noon|midday/i.test(piece.text)) return [];
+    if (days.length === 0 && isOpeningHours(piece.text, context)) return [];
     const times = findTimes(piece.text, context).map(({ start, end, time }) => ({ start, end, value: time }));
-    return times.length > 0 ? times : bareTimesIn(piece, row, days);
+    // Some give each time on both clocks: "6:00pm / 18:00".
+    const isRestated = (start: number, index: number): boolean =>
+        times[index - 1]?.value === times[index]?.value &&
+        /^ ?[/(] ?$/.test(piece.text.slice(times[index - 1]?.end, start));
+    return times.length > 0
+        ? times.filter(({ start }, index) => !isRestated(start, index))
+        : bareTimesIn(piece, row, days);
 }
 
 /** Trips lie ahead, so a date without a year is hardly ever in the past. */
@@ -86,32 +122,24 @@ export function tripDateContext(letter: Letter): DateContext {
     return { ...dateContextOf(letter), lookBackDays: LOOK_BACK_DAYS };
 }
 
-export function groupByPiece<Value>(marks: Mark<Value>[]): Map<Piece, Mark<Value>[]> {
-    const groups = new Map<Piece, Mark<Value>[]>();
-    for (const mark of marks) groups.set(mark.piece, [...(groups.get(mark.piece) ?? []), mark]);
-    return groups;
-}
-
 export function pageOf(letter: Letter, sheetRows: Row[], showsChange: boolean): Page {
     const context = tripDateContext(letter);
     let cellCount = 0;
-    const { rows, pieces } = layOut(
-        sheetRows.slice(0, MAX_ROWS).filter((row) => (cellCount += row.cells.length) <= MAX_CELLS),
-    );
-    const days = marksIn(pieces, (piece) => daysIn(piece, context)).slice(0, MAX_MARKS);
+    const { rows, pieces } = layOut(sheetRows.filter((row) => (cellCount += row.cells.length) <= MAX_CELLS));
+    const days = marksIn(pieces, (piece) => daysIn(piece, pieces, context)).slice(0, MAX_MARKS);
     const daysByPiece = groupByPiece(days);
     const times = marksIn(pieces, (piece) =>
         timesIn(piece, rows[piece.row] as Row, daysByPiece.get(piece) ?? [], context),
     ).slice(0, MAX_MARKS);
-    if (!showsChange) return { letter, context, rows, pieces, days, times, hasNewSection: false };
+    if (!showsChange) return { letter, context, rows, pieces, days, times, sections: [] };
     const sections = agesOfSections(pieces);
     return {
         letter,
         context,
         rows,
         pieces,
-        days: markOld(days, sections),
-        times: markOld(times, sections),
-        hasNewSection: sections.includes('new'),
+        days: markOld(days, sections, rows),
+        times: markOld(times, sections, rows),
+        sections,
     };
 }

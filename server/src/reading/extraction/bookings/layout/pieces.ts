@@ -30,6 +30,7 @@ export interface Mark<Value = string> extends Span {
 export const MAX_LABEL_LENGTH = 40;
 const MAX_PIECE_LENGTH = 600;
 const ROWS_UNDER_HEADER = 4;
+const MAX_TITLE_WORDS = 3;
 const COLUMN_TITLE = bookingMatcher(
     ...([
         'start',
@@ -51,10 +52,15 @@ export function isLabelLike({ text }: { text: string }): boolean {
     return text.length <= MAX_LABEL_LENGTH && !/\d/.test(text);
 }
 
+export function isProse({ text }: Piece): boolean {
+    return /(?: \p{Ll}+,?){4}/u.test(text) || /\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}/u.test(text);
+}
+
 function isHeaderRow({ cells }: Row): boolean {
-    if (cells.length < 2 || !cells.every(isLabelLike)) return false;
-    const titles = cells.filter((cell) => COLUMN_TITLE.test(cell.text));
-    return titles.length >= (cells.length === 2 ? 2 : 1);
+    // The first cell of a table's heading may hold the day.
+    if (cells.length < 2 || !cells.slice(1).every(isLabelLike)) return false;
+    const titles = cells.filter(({ text }) => COLUMN_TITLE.test(text) && text.split(' ').length <= MAX_TITLE_WORDS);
+    return titles.length >= (cells.length > 2 && cells.every(isLabelLike) ? 1 : 2);
 }
 
 /** Where an outward and a return journey stand side by side, the column at which the return begins. */
@@ -170,4 +176,26 @@ export function cheapest<Item>(items: Item[], costOf: (item: Item) => number, li
 
 export function overlaps(one: Span, other: Span): boolean {
     return one.start < other.end && other.start < one.end;
+}
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+    const groups = new Map<Key, Item[]>();
+    for (const item of items) {
+        const group = groups.get(keyOf(item)) ?? [];
+        groups.set(keyOf(item), group);
+        group.push(item);
+    }
+    return groups;
+}
+
+export function groupByPiece<Value>(marks: Mark<Value>[]): Map<Piece, Mark<Value>[]> {
+    return groupBy(marks, (mark) => mark.piece);
+}
+
+export function below(piece: Piece, pieces: Piece[]): Piece | undefined {
+    const nextRow = pieces.slice(piece.index + 1, piece.index + 12).filter(({ row }) => row === piece.row + 1);
+    return (
+        nextRow.find(({ column }) => column === piece.column) ??
+        (nextRow.length === 1 && piece.isAlone ? nextRow[0] : undefined)
+    );
 }

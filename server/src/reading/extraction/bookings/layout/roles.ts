@@ -9,6 +9,7 @@ export type LabelFinder = (piece: Piece) => Label[];
 /** How many characters may stand between a label and its value. */
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
+const LIST_GAP = 16;
 /** "ab" and "an" are labels only right before their value. */
 const SHORT_LABEL_LENGTH = 2;
 
@@ -22,7 +23,11 @@ export function labelFinder(lists: (readonly [BookingList, Role])[]): LabelFinde
         labels = anyLabel.findAll(piece.text).flatMap((span) => {
             const words = piece.text.slice(span.start, span.end);
             const role = lists.find(([list]) => SAYS[list].isExactly(words))?.[1];
-            const isLoose = words.length <= SHORT_LABEL_LENGTH && !/^[ :.]*(?:\d|$)/.test(piece.text.slice(span.end));
+            const opensInCapitals = span.start === 0 && words === words.toUpperCase();
+            const isLoose =
+                words.length <= SHORT_LABEL_LENGTH &&
+                !opensInCapitals &&
+                !/^[ :.]*(?:\d|$)/.test(piece.text.slice(span.end));
             return role && !isLoose ? [{ ...span, role }] : [];
         });
         found.set(piece, labels);
@@ -70,10 +75,12 @@ function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
     const labels: Piece[] = [];
     let { row } = mark.piece;
     for (let above = mark.piece.previous; above && above !== earlier?.piece; above = above.previous) {
-        if (row - above.row > STACKED_REACH_ROWS) break;
+        if (above.row === 0 || row - above.row > (labels.length > 0 ? 1 : STACKED_REACH_ROWS)) break;
         // A label that ends a row may have had its value wrapped to the next.
         const endsRow = above === mark.piece.previous && above.row < mark.piece.row && !above.isHeader;
         if (!(above.isAlone || endsRow) || !isLabelLike(above) || !roleOfCaption(above, labelsOf)) continue;
+        // "Your trip is booked" is a headline.
+        if (above.text.split(' ').length > 2 && labelsOf(above)[0]?.start !== 0 && !above.text.endsWith(':')) continue;
         labels.unshift(above);
         row = above.row;
     }
@@ -96,8 +103,14 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         return { ...mark, role };
     });
     for (const [index, mark] of result.entries()) {
-        if (mark.role || result[index - 1]?.piece === mark.piece) continue;
-        const labels = labelsAbove(mark, result[index - 1], labelsOf);
+        if (mark.role) continue;
+        const earlier = result[index - 1];
+        if (earlier?.piece === mark.piece) {
+            // The rest of "open 08:00 - 20:00".
+            if (earlier.role === 'other' && mark.start - earlier.end <= LIST_GAP) mark.role = 'other';
+            continue;
+        }
+        const labels = labelsAbove(mark, earlier, labelsOf);
         // A table that lost its columns has all its labels first, then all its values.
         const run = result.slice(index, index + labels.length);
         const isFlattened =

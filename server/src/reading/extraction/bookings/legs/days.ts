@@ -2,7 +2,7 @@
 import type { Day } from '@pfmail/common/api';
 import { addDays, daysBetween } from '@pfmail/common/time';
 import type { Page } from '../layout/page';
-import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
+import { cheapest, distance, isProse, type Mark, orderOf } from '../layout/pieces';
 import { labelFinder, withRoles } from '../layout/roles';
 import { marksAround, type Slot } from './slots';
 
@@ -17,6 +17,7 @@ export interface SlotDays {
 const MAX_TRAILING_ROWS = 4;
 /** A day that is not ahead is usually when the message was written, unless it stands right by the time. */
 const PAST_REACH = 8;
+const PROSE_REACH = 20;
 const NEXT_DAY_MARK = /^[ (]{0,3}[+#] ?([12])(?![\d:])/;
 
 const DAY_LABELS = labelFinder([
@@ -35,8 +36,8 @@ function daysTrail(days: DayMark[], slots: Slot[]): boolean {
         .filter((slot) => slot.arrival ?? slots.length === 1)
         .map(
             (slot) =>
-                (marksAround(slot, days).find((day) => isAfterSlot(day, slot))?.piece.row ?? Infinity) -
-                slot.last.piece.row,
+                (marksAround(slot, days).find((day) => isAfterSlot(day, slot) && !isProse(day.piece))?.piece.row ??
+                    Infinity) - slot.last.piece.row,
         );
     return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && offset === offsets[0]);
 }
@@ -56,6 +57,8 @@ function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot,
     const apart = distance(day, slot.departure);
     const isPast = day.value !== undefined && day.value <= today;
     if (isPast && apart > PAST_REACH && day.piece.row > 0) return Infinity;
+    // A sentence far from the time is about something else, such as the fare's rules.
+    if (isProse(day.piece) && day.piece.row > 0 && apart > (isAfterSlot(day, slot) ? 0 : PROSE_REACH)) return Infinity;
     const endsRange = earlier?.piece === day.piece && day.piece !== slot.departure.piece;
     const isLater = orderOf(day) > orderOf(slot.departure);
     return (

@@ -22,8 +22,10 @@ const PLATFORM = valuePattern(String.raw`\d{1,2}(?: ?[A-Z]-[A-Z]|[A-Za-z])?|[IVX
 const COACH = valuePattern(String.raw`\d{1,3}|[A-Z]`);
 const SEAT = String.raw`\d{1,3}[A-L]?`;
 const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
-const CARRIER_NAME = /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: \p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})/u;
+const CARRIER_NAME =
+    /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
 const REACH = 12;
+const ARRIVAL_REACH = 6;
 const MAX_DETAILS = 200;
 
 function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[] {
@@ -49,23 +51,23 @@ function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
         .map(({ text }) => text)
         .join(' ')} ${mark.piece.text.slice(Math.max(0, mark.start - 12), mark.end)}`;
     if (SAYS.end.test(label) !== SAYS.start.test(label)) return SAYS.end.test(label) ? 'to' : 'from';
-    if (!slot.arrival) return 'from';
-    const isSideBySide = slot.arrival.piece.row === slot.departure.piece.row;
-    if (isSideBySide && mark.piece.row !== slot.arrival.piece.row) {
+    const { departure, arrival } = slot;
+    const { piece } = mark;
+    if (!arrival || piece.header) return 'from';
+    const isAfter = (other: Mark | undefined): boolean => other?.piece === piece && other.start < mark.start;
+    if (departure.piece.row === arrival.piece.row) {
         const isUnderArrival =
-            mark.piece.column === slot.arrival.piece.column && slot.arrival.piece !== slot.departure.piece;
-        const followsDestination = route?.to.piece === mark.piece && route.to.start < mark.start;
-        return followsDestination || (isUnderArrival && !mark.piece.isAlone && !mark.piece.header) ? 'to' : 'from';
+            piece.column === arrival.piece.column && arrival.piece !== departure.piece && !piece.isAlone;
+        return isAfter(route?.to) || isAfter(arrival) || isUnderArrival ? 'to' : 'from';
     }
-    const isDestinationFirst =
-        route && orderOf(route.to) > orderOf(slot.departure) && orderOf(route.to) < orderOf(slot.arrival);
-    const arrivalStart = isDestinationFirst ? route.to : slot.arrival;
-    const isWithArrival =
-        orderOf(mark) > orderOf(arrivalStart) || (!isSideBySide && mark.piece.row === slot.arrival.piece.row);
-    const isOwnLine =
-        mark.piece.row > slot.arrival.piece.row &&
-        (mark.piece.text.includes(':') || mark.start + mark.value.length === mark.end);
-    return isWithArrival && !isOwnLine && distance(mark, slot.arrival) < 6 ? 'to' : 'from';
+    // In a list of labelled lines, "Terminal: 5" is the departure's wherever it stands.
+    const isListed =
+        piece.row > arrival.piece.row && (piece.text.includes(': ') || mark.end - mark.start === mark.value.length);
+    const firstRow =
+        route && route.to.piece.row > departure.piece.row
+            ? Math.min(route.to.piece.row, arrival.piece.row)
+            : arrival.piece.row;
+    return piece.row >= firstRow && !isListed && distance(mark, arrival) < ARRIVAL_REACH ? 'to' : 'from';
 }
 
 function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
@@ -79,7 +81,9 @@ function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
 
 function operatorMarks(pieces: Piece[]): Mark[] {
     const named = marksIn(pieces, (piece) => {
-        const name = /(?:^| [-|·] )(\p{Lu}[\p{L} ]{2,30})(?:$| [-|·] | (?=[A-Z\d]{2} ?\d))/u.exec(piece.text)?.[1];
+        const name = /(?:^| [-|·] )(\p{Lu}[\p{L} ]{2,30}?)(?:$| [-|·] | (?=(?:[A-Z\d]{2} ?)?\d))/u.exec(
+            piece.text,
+        )?.[1];
         const isCarrier =
             name && SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !SAYS.notAPlace.test(name);
         return isCarrier && !SAYS.operatedBy.find(name)?.end && !SAYS.booking.test(name)

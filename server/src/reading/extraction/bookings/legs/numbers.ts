@@ -1,14 +1,14 @@
 /** Flight and train numbers. */
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
-import { type Span, spanOf } from '../../languages/words';
-import { COMPACT_DATE, groupByPiece, type Page } from '../layout/page';
-import { captionsOf, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
+import { fold, type Span, spanOf } from '../../languages/words';
+import { COMPACT_DATE, type Page } from '../layout/page';
+import { captionsOf, groupByPiece, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
 
 type Found = Span & { value: string };
 
 /** An airline's two characters (IATA) or three letters (ICAO), then up to four digits. */
 const FLIGHT_NUMBER =
-    /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d:%]|[.,/-]\d| ?(?:kg|KG))/gu;
+    /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d%]|[.,:/-]\d| ?(?:kg|KG))/gu;
 /** Aircraft, booking statuses, terminals, money and short words, which look the same. */
 const NOT_A_FLIGHT =
     /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|ATR|CRJ|ERJ) ?\d|[A-Z]\d\d$)/;
@@ -31,10 +31,12 @@ const OTHER_NUMBER_LABEL = bookingMatcher(
     'reference',
     'looseReference',
 );
-const LABEL_REACH = 14;
+const LABEL_REACH = 22;
+const MAX_FIELD_LENGTH = 64;
+const CATEGORY = new RegExp(`^(?:${TRAIN_CATEGORIES}|${TRAIN_NAMES})$`, 'i');
 
 function isOtherNumber(piece: Piece, { start, end }: Span): boolean {
-    const before = piece.text.slice(Math.max(0, start - LABEL_REACH - 8), start);
+    const before = piece.text.slice(Math.max(0, start - LABEL_REACH), start);
     const label = OTHER_NUMBER_LABEL.findAll(before).at(-1);
     if (label && /^[ :#.]*$/.test(before.slice(label.end))) return true;
     return (
@@ -79,7 +81,8 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
     const coded = [...piece.text.matchAll(FLIGHT_NUMBER)].flatMap((match) => {
         const [text, code = '', , digits = ''] = match;
         // In text that is all capitals, "AT 10" is two words.
-        const isWeak = code.length === 3 || (digits.length < 3 && text.includes(' '));
+        const isInProse = piece.text.length > MAX_FIELD_LENGTH && !page.times.some((time) => time.piece === piece);
+        const isWeak = isInProse || code.length === 3 || (digits.length < 3 && text.includes(' '));
         const isBacked =
             label !== undefined ||
             text.length === piece.text.length ||
@@ -89,6 +92,9 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
             : [{ ...spanOf(match), value: `${code} ${Number(digits)}` }];
     });
     if (coded.length > 0) return coded.filter((span) => !isCodeshare(piece, span));
+    const [, carrier, bare] = /^(\p{L}{4,20}) (\d{1,4})\*?$/u.exec(piece.text) ?? [];
+    if (carrier && bare && fold(page.letter.from.name).startsWith(fold(carrier)))
+        return [{ start: 0, end: piece.text.length, value: bare }];
     const code =
         piece.previous?.row === piece.row && /^[A-Z][A-Z\d]$/.test(piece.previous.text)
             ? piece.previous.text
@@ -99,6 +105,9 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
 
 function trainNumbersIn(piece: Piece): Found[] {
     const named = TRAIN_NUMBERS.flatMap((pattern) => [...piece.text.matchAll(pattern)]);
+    const category = piece.previous?.row === piece.row ? piece.previous.text : '';
+    if (/^\d{2,5}$/.test(piece.text) && CATEGORY.test(category))
+        return [{ start: 0, end: piece.text.length, value: `${category} ${piece.text}` }];
     if (named.length === 0) return afterLabel(piece, 'train');
     return named
         .map((match) => ({ ...spanOf(match), value: `${match[1]} ${match[2]}` }))

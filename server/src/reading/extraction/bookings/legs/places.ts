@@ -3,8 +3,17 @@ import { airportOfCode, airportOfName, zoneOfCity } from '../../airports/airport
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
 import { datePatternsOf } from '../../text/date-patterns';
-import { COMPACT_DATE, groupByPiece, type Page } from '../layout/page';
-import { captionsOf, type Mark, marksIn, overlaps, type Piece, type Role } from '../layout/pieces';
+import { COMPACT_DATE, type Page } from '../layout/page';
+import {
+    captionsOf,
+    groupBy,
+    groupByPiece,
+    type Mark,
+    marksIn,
+    overlaps,
+    type Piece,
+    type Role,
+} from '../layout/pieces';
 
 export interface Place extends Mark {
     /** It is known as an airport or a station, or is labelled as a stop. */
@@ -18,13 +27,15 @@ const USUALLY_NO_AIRPORT =
     /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|EST|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
 
 const PARTICLE =
-    "(?:de la|de|del|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
+    "(?:de la|de|del|al|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
 const WORD = String.raw`\p{Lu}[\p{L}.'’+]*(?:[-/]\p{L}[\p{L}.']*)*`;
 const NAME = new RegExp(
-    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? hl\.n\.| ?\([\p{L} .'-]{2,30}\)){0,7}(?![\p{L}\d])`,
+    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? (?:hl\.n|st)\.| / ${WORD}(?= |$)(?! \p{Lu})| ?\([\p{L} .'-]{2,30}\)){0,7}(?![\p{L}\d])`,
     'gu',
 );
-const ROUTE_MARK = /^ ?(?:[-–—>→⇒➔➜➝✈›»/]|->|=>)\ufe0f? ?$/u;
+const ROUTE_MARK = /^ ?(?:[-–—>→⇒➔➜➝✈›»]|->|=>)\ufe0f? ?$/u;
+const DASH = /^ [-–—] $/;
+const isJoint = (text: string): boolean => ROUTE_MARK.test(text) || SAYS.to.isExactly(text);
 const BETWEEN_FIELDS = /(?:^|[-–—>→|•·:,;#()[\]/]|\d) ?$/;
 const MAX_FIELD_LENGTH = 120;
 const MAX_PLACES = 600;
@@ -39,7 +50,6 @@ const NO_PLACE = bookingMatcher(
     'operatedBy',
     'carrier',
     'person',
-    'title',
     'booking',
     'reference',
 );
@@ -60,6 +70,8 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
             isWord || isMoney || USUALLY_NO_AIRPORT.test(match[0]) || taken.some((each) => overlaps(each, span));
         return airportOfCode(match[0]) && (isBracketed || !isDoubtful) ? [{ ...span, value: match[0] }] : [];
     });
+    const bracketed = codes.filter(({ start }) => text[start - 1] === '(');
+    if (bracketed.length > 0) return bracketed;
     if (codes.length > 0 || !COMPACT_DATE.test(page.rows[row]?.text ?? '')) return codes;
     return [...text.matchAll(JOINED_CODES)].flatMap(({ index, 1: from = '', 2: to = '' }) =>
         airportOfCode(from) && airportOfCode(to) && !zoneOfCity(from + to)
@@ -125,8 +137,37 @@ function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: stri
         const word = fold(value).replace('.', '');
         const isCalendarWord = weekdays.has(word) || months.has(word);
         const isVehicle = VEHICLE.isExactly(value.split(' ')[0] ?? '') && !(value.includes(' ') && isKnown(value));
-        return value.length > 2 && !isCalendarWord && !isVehicle && !NO_PLACE.test(value);
+        return (
+            value.length > 2 &&
+            !isCalendarWord &&
+            !isVehicle &&
+            !NO_PLACE.test(value.replace(/,? [A-Z]{2}\b/g, '')) &&
+            SAYS.title.find(value)?.start !== 0
+        );
     });
+}
+
+/** A dash also divides a town from its airport or station, as in "Berlin - Tegel to Rome - Ciampino". */
+function joinHalves(names: Mark[]): Mark[] {
+    const joined: Mark[] = [];
+    const byPiece = groupByPiece(names);
+    const dashedByRow = groupBy(
+        [...byPiece].filter(([{ text }, { length }]) => length === 2 && / [-–—] /.test(text)),
+        ([{ row }]) => row,
+    );
+    for (const [{ row }, inPiece] of byPiece) {
+        const gaps = inPiece.map((name, index) =>
+            name.piece.text.slice(inPiece[index - 1]?.end ?? name.start, name.start),
+        );
+        const hasOtherJoint = dashedByRow.get(row)?.length === 2 || gaps.some((gap) => !DASH.test(gap) && isJoint(gap));
+        for (const [index, name] of inPiece.entries()) {
+            const town = DASH.test(gaps[index] ?? '') ? joined.at(-1) : undefined;
+            const value = `${town?.value} - ${name.value}`;
+            if (town && (hasOtherJoint || airportOfName(value))) Object.assign(town, { value, end: name.end });
+            else joined.push({ ...name });
+        }
+    }
+    return joined;
 }
 
 /** Two places with an arrow, a dash or "to" between them are a route. */
@@ -136,10 +177,9 @@ function joinRoutes(places: Place[], areCodes: boolean): void {
         if (!to || to.piece.row !== from.piece.row || from.role === 'end' || to.role === 'start') continue;
         const isInOnePiece = to.piece === from.piece;
         const between = isInOnePiece ? from.piece.text.slice(from.end, to.start) : (to.piece.previous?.text ?? '');
-        const isJoined = ROUTE_MARK.test(between) || SAYS.to.isExactly(between);
-        const isOneAirport = !areCodes && between.includes('-') && airportOfName(`${from.value} ${to.value}`);
+
         const hasThird = areCodes && places[index + 2]?.piece === from.piece;
-        if (isOneAirport || !(isJoined || (areCodes && isInOnePiece && !hasThird))) continue;
+        if (!isJoint(between) && !(areCodes && isInOnePiece && !hasThird)) continue;
         Object.assign(from, { role: 'start', isSure: true });
         Object.assign(to, { role: 'end', isSure: true });
     }
@@ -147,7 +187,9 @@ function joinRoutes(places: Place[], areCodes: boolean): void {
 
 function standsAsField({ piece, start, end }: Mark, taken: Span[]): boolean {
     const isSetOff = BETWEEN_FIELDS.test(piece.text.slice(0, start)) || taken.some((span) => span.end + 1 === start);
-    return piece.text.length <= MAX_FIELD_LENGTH && isSetOff && !/^(?: \p{Ll}{3}|:)/u.test(piece.text.slice(end));
+    return (
+        piece.text.length <= MAX_FIELD_LENGTH && isSetOff && !/^(?: \p{Ll}{3}| \p{Ll}+:|:)/u.test(piece.text.slice(end))
+    );
 }
 
 /** `numbers` and the page's days and times are not places. Only the pieces given are searched. */
@@ -160,9 +202,11 @@ export function findPlaces(page: Page, pieces: Piece[], numbers: Mark[]): { code
     const codes = marksIn(pieces, (piece) => codesIn(piece, taken.get(piece) ?? [], page))
         .slice(0, MAX_PLACES)
         .map((mark) => place(mark, true));
-    const names = marksIn(pieces, (piece) => namesIn(piece, taken.get(piece) ?? [], page))
-        .slice(0, MAX_PLACES)
-        .map((mark) => place(mark, isKnown(mark.value)));
+    const names = joinHalves(
+        marksIn(pieces, (piece) => namesIn(piece, taken.get(piece) ?? [], page)).slice(0, MAX_PLACES),
+    ).map((mark) => place(mark, isKnown(mark.value)));
+    const namesByPiece = groupByPiece(names);
+    for (const code of codes) code.role ??= namesByPiece.get(code.piece)?.find((name) => overlaps(name, code))?.role;
     joinRoutes(codes, true);
     joinRoutes(names, false);
     return { codes, names: names.filter((name) => name.role ?? standsAsField(name, taken.get(name.piece) ?? [])) };

@@ -17,8 +17,15 @@ const MAX_COST = 34;
 const UNSURE_COST = 2;
 const UNSURE_REACH = 5.5;
 
-/** Zero when both places lie the same way from their times, or together as one heading. */
+function isInColumns(from: Place, to: Place, { departure, last }: Slot): boolean {
+    const [left, right] = [departure.piece.column, last.piece.column];
+    return left !== right && from.piece.column === left && to.piece.column === right;
+}
+
+/** Lowest when both places lie the same way from their times, or together as one heading. */
 function lopsidedness(from: Place, to: Place, slot: Slot): number {
+    const isOnOwnRows = from.piece.row === slot.departure.piece.row && to.piece.row === slot.last.piece.row;
+    if (isOnOwnRows && from.piece.row !== to.piece.row) return -4;
     if (from.role === 'start' && to.role === 'end') return from.piece.row === to.piece.row ? -1 : 0;
     if (!slot.arrival) return from.piece.row === to.piece.row ? 0 : 1;
     if (from.piece === to.piece) return from.piece === slot.departure.piece && from.piece === slot.last.piece ? 0 : 6;
@@ -28,6 +35,7 @@ function lopsidedness(from: Place, to: Place, slot: Slot): number {
 
 function costOf(from: Place, to: Place, slot: Slot): number {
     if (from.role === 'end' || to.role === 'start' || fold(from.value) === fold(to.value)) return Infinity;
+    if (isInColumns(to, from, slot) && to.piece.block === slot.departure.piece.block) return Infinity;
     const ends = [distance(from, slot.departure), distance(to, slot.last)];
     const doubt = [from, to].map((place, end) => {
         if (place.isSure) return 0;
@@ -43,7 +51,14 @@ function bestRoute(places: Place[], slot: Slot): Route | undefined {
         .slice(0, MAX_CANDIDATES)
         .sort((a, b) => orderOf(a) - orderOf(b));
     const routes = near.flatMap((from, index) =>
-        near.slice(index + 1).map((to) => ({ from, to, cost: costOf(from, to, slot) })),
+        near
+            .filter(
+                (to, at) =>
+                    at > index ||
+                    (from.role === 'start' && to.role === 'end' && from.piece === to.piece) ||
+                    isInColumns(from, to, slot),
+            )
+            .map((to) => ({ from, to, cost: costOf(from, to, slot) })),
     );
     return cheapest(routes, (route) => route.cost, MAX_COST);
 }
@@ -72,7 +87,7 @@ export function routesOfSlots(places: Place[], slots: Slot[]): (Route | undefine
                   slot,
               )
             : route;
-        if (own) usedUpTo = orderOf(own.to);
+        if (own) usedUpTo = Math.max(orderOf(own.from), orderOf(own.to));
         return own;
     });
 }

@@ -1,6 +1,7 @@
 /** A slot is a departure time with its arrival time. Everything else about a leg is found by its place around them. */
+import { SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import { distance, type Mark, orderOf } from '../layout/pieces';
+import { distance, groupBy, isProse, type Mark, MAX_LABEL_LENGTH, orderOf } from '../layout/pieces';
 import { labelFinder, withRoles } from '../layout/roles';
 
 export interface Slot {
@@ -17,6 +18,12 @@ const MAX_SLOTS = 40;
 /** Times further apart than this are no pair. */
 const PAIR_WORTH = 24;
 const LABEL_WORTH = 4;
+const TIE = 0.5;
+const MAX_LIFT_ROWS = 3;
+const DAY_MINUTES = 24 * 60;
+const MAX_ZONE_SHIFT = 8 * 60;
+const MAX_PIECES_BACK = 60;
+
 const MAX_UNLABELLED_TEXT = 170;
 /** A stamp such as 11:10:45 tells when something was printed. */
 const STAMP = /:\d\d:(?!00)\d\d/;
@@ -28,8 +35,72 @@ export const TIME_LABELS = labelFinder([
     ['end', 'end'],
 ]);
 
-function worthAsPair(first: Mark, second: Mark | undefined): number {
+export function headsReturn({ pieces }: Page, first: Mark, second: Mark): boolean {
+    const between = pieces.slice(
+        Math.max(first.piece.index + 1, second.piece.index - MAX_PIECES_BACK),
+        second.piece.index + 1,
+    );
+    return between.some((piece) => SAYS.inbound.test(piece.text.slice(0, MAX_LABEL_LENGTH)));
+}
+
+/** An arrival and the next departure from the same station differ only in their time. */
+function isSameStop({ rows }: Page, first: Mark, second: Mark): boolean {
+    const [one, other] = [first, second].map(({ piece }) =>
+        /\p{L}{4}[\p{L} ]*/u.exec(rows[piece.row]?.text ?? '')?.[0].trim(),
+    );
+    return first.piece.row !== second.piece.row && one !== undefined && one === other;
+}
+
+/** Rows of a table repeat, and one far from the headings has the roles of the one before it. */
+function withRolesOfEarlierRows(times: Mark[]): Mark[] {
+    let pattern: Mark[] = [];
+    return [...groupBy(times, (time) => time.piece.row).values()].flatMap((row) => {
+        if (row.length > 1 && row.every((time) => time.role && time.piece.header)) pattern = row;
+        const isRepeat =
+            row.length === pattern.length &&
+            row.every((time) => !time.role && time.end - time.start === time.piece.text.length);
+        return isRepeat ? row.map((time, index) => ({ ...time, role: pattern[index]?.role })) : row;
+    });
+}
+
+const minutesOf = (time: Mark | undefined): number =>
+    Number(time?.value.slice(0, 2)) * 60 + Number(time?.value.slice(3));
+
+/** A length of time can be written like a time. It shows when all times come in threes that add up, but for zones. */
+function withoutDurations(times: Mark[]): Mark[] {
+    const threes = times.flatMap((_, index) => (index % 3 === 0 ? [times.slice(index, index + 3)] : []));
+    const maxShift = threes.length > 1 ? MAX_ZONE_SHIFT : MAX_ZONE_SHIFT / 4;
+    const addsUp = (three: Mark[], at: number): boolean => {
+        const [departure, arrival] = three.filter((_, index) => index !== at);
+        const shift = Math.abs(minutesOf(arrival) - minutesOf(departure) - minutesOf(three[at])) % DAY_MINUTES;
+        return !three[at]?.role && shift % 60 === 0 && Math.min(shift, DAY_MINUTES - shift) <= maxShift;
+    };
+    const place = [1, 2].find((at) => threes.every((three) => addsUp(three, at)));
+    return times.filter((_, index) => index % 3 !== place);
+}
+
+/** Of two cells side by side, the right one may have fewer lines, which lifts its time above the left one's. */
+function leftColumnFirst(times: Mark[]): Mark[] {
+    const result = [...times];
+    for (let index = 0; index + 1 < result.length; index += 2) {
+        const [right, left] = result.slice(index, index + 2) as [Mark, Mark];
+        const rowsDown = left.piece.row - right.piece.row;
+        const isBeside =
+            right.piece.previous?.row === right.piece.row && right.piece.previous.column === left.piece.column;
+        const isLifted =
+            isBeside && rowsDown > 0 && rowsDown <= MAX_LIFT_ROWS && left.piece.block === right.piece.block;
+        const isAloneInRow =
+            result[index + 2]?.piece.row !== left.piece.row && !SAYS.start.test(right.piece.previous?.text ?? '');
+        if (isLifted && isAloneInRow && right.role !== 'start' && left.role !== 'end')
+            result.splice(index, 2, left, right);
+    }
+    return result;
+}
+
+function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number {
     if (!second || first.role === 'end' || second.role === 'start') return 0;
+    if (second.role !== 'end' && headsReturn(page, first, second)) return 0;
+    if (!first.role && !second.role && isSameStop(page, first, second)) return 1;
     return (
         PAIR_WORTH -
         distance(first, second) +
@@ -44,7 +115,7 @@ export function slotsOf(pairs: [Mark, Mark?][]): Slot[] {
             departure,
             arrival,
             last: arrival ?? departure,
-            after: previous ? orderOf(previous[1] ?? previous[0]) : -1,
+            after: previous ? Math.max(orderOf(previous[0]), orderOf(previous[1] ?? previous[0])) : -1,
             before: next ? orderOf(next[0]) : Infinity,
         };
     });
@@ -52,20 +123,28 @@ export function slotsOf(pairs: [Mark, Mark?][]): Slot[] {
 
 /** Pairs neighbouring times so that the pairs are as close and as well labelled as can be. */
 export function findSlots(page: Page): Slot[] {
-    const times = withRoles(page.times, TIME_LABELS).filter(({ role, piece, start, end }) => {
-        if (piece.row === 0 || STAMP.test(piece.text.slice(start, end))) return false;
-        return role ? role === 'start' || role === 'end' : piece.text.length <= MAX_UNLABELLED_TEXT;
-    });
+    const dated = new Set(page.days.map((day) => day.piece));
+    const possible = withRolesOfEarlierRows(withRoles(page.times, TIME_LABELS)).filter(
+        ({ role, piece, start, end }) => {
+            if (piece.row === 0 || STAMP.test(piece.text.slice(start, end))) return false;
+            if (role) return role === 'start' || role === 'end';
+            return (
+                piece.text.length <= MAX_UNLABELLED_TEXT &&
+                (dated.has(piece) || !isProse(piece) || SAYS.flight.test(piece.text) || SAYS.train.test(piece.text))
+            );
+        },
+    );
+    const times = leftColumnFirst(withoutDurations(possible));
     const bestFrom = new Array<number>(times.length + 2).fill(0);
-    const paired = (index: number): number =>
-        worthAsPair(times[index] as Mark, times[index + 1]) + (bestFrom[index + 2] ?? 0);
+    const worths = times.map((time, index) => worthAsPair(page, time, times[index + 1]));
+    const paired = (index: number): number => (worths[index] ?? 0) + (bestFrom[index + 2] ?? 0);
     for (let index = times.length - 1; index >= 0; index--) {
         bestFrom[index] = Math.max(paired(index), bestFrom[index + 1] ?? 0);
     }
     const pairs: [Mark, Mark?][] = [];
     for (let index = 0; index < times.length; index++) {
         const time = times[index] as Mark;
-        if (worthAsPair(time, times[index + 1]) > 0 && paired(index) === bestFrom[index])
+        if ((worths[index] ?? 0) > 0 && paired(index) > (bestFrom[index] ?? 0) - TIE)
             pairs.push([time, times[++index]]);
         else if (time.role !== 'end' && !/\d ?[-–] ?$/.test(time.piece.text.slice(0, time.start))) pairs.push([time]);
     }
@@ -82,7 +161,7 @@ export function distanceToSlot(mark: Mark<unknown>, slot: Slot): number {
 
 function sideOf(mark: Mark<unknown>, slot: Slot, slots: Slot[]): 'before' | 'within' | 'after' | 'elsewhere' {
     const { row } = mark.piece;
-    const isOnRows = ({ departure, last }: Slot): boolean => row >= departure.piece.row && row <= last.piece.row;
+    const isOnRows = ({ departure, last }: Slot): boolean => (row - departure.piece.row) * (row - last.piece.row) <= 0;
     const owners = slots.filter(isOnRows);
     if (owners.length === 1) return owners[0] === slot ? 'within' : 'elsewhere';
     if (orderOf(mark) < orderOf(slot.departure)) return 'before';

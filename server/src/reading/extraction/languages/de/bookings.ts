@@ -1,12 +1,14 @@
 import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
-    booking: `*buchung*, gebucht, *reservierung*, reserviert, *fahrkarte*, fahrschein, bordkarte*, flug*, reise*, ihr
-        tisch, aufenthalt`,
-    confirmed: `bestätigt, *bestätigung, bestätigen wir, ihre buchung, deine buchung, ihre reservierung, deine
-        reservierung, *tischreservierung, ihr ticket, online-ticket, ihre fahrkarte, bordkarte, ist reserviert`,
+    booking: `*buchung*, gebucht, *reservierung*, reserviert, *fahrkarte*, fahrschein, bordkarte*, reise*, ihr tisch,
+        aufenthalt, flug, flugs, fluges, flüge, hinflug, flugdaten, flugplan*, flugticket*, flugzeit*`,
+    confirmed: `bestätigt, *bestätigung, bestätigen wir, ist reserviert`,
+    yours: `ihre buchung, deine buchung, ihre reservierung, deine reservierung, *tischreservierung, ihr ticket,
+        online-ticket, ihre fahrkarte, bordkarte`,
     notBought: `*angebot, unverbindlich*, preisalarm, buchung abschließen, buchung fortsetzen, ihre suche, noch nicht
-        gebucht, nicht bestätigt, *anfrage, warteliste, reisevorschlag, wie war, bewerten sie, fehlgeschlagen`,
+        gebucht, nicht bestätigt, *anfrage, warteliste, reisevorschlag, wie war, bewerten sie, fehlgeschlagen,
+        angebote`,
     cancelled: `storniert, *stornierung*, annulliert, *annullierung, gestrichen, abgesagt, fällt aus, zugausfall`,
     wasCancelled: `storniert, annulliert, gestrichen, stornierungsbestätigung, fällt aus`,
     conditional: `falls, wenn, kann, können, kostenlos*, kostenfrei*, nicht, sollte, wird, werden`,
@@ -24,7 +26,7 @@ export const bookings: BookingWords = {
         bordkarte`,
     train: `zug, züge, zugnummer, zugbindung, bahn, gleis, hbf, bahnhof, fahrkarte`,
     station: `hbf, hauptbahnhof, bahnhof, bf, hb, ost, west, süd, nord`,
-    otherTransport: `fernbus, busfahrt, zob, fähre, mietwagen, abholung, parkplatz`,
+    otherTransport: `fernbus, busfahrt, zob, fähre, mietwagen, abholung, parkplatz, paket, sendung`,
     otherOuting: `führung, kino, konzert, eintritt*, kurs, behandlung`,
     start: `abflug*, abfahrt*, ab`,
     end: `ankunft*, an`,
@@ -33,9 +35,10 @@ export const bookings: BookingWords = {
     outbound: `hinflug, hinfahrt, hinreise`,
     inbound: `rückflug, rückfahrt, rückreise`,
     otherTime: `einsteig*, einstieg*, boardingzeit, gate schließt, *dauer, reisezeit, fahrzeit, umstieg*, umsteige*,
-        aufenthalt, *schluss, gepäckabgabe, spätestens, vor abflug, öffnungszeit*, erreichbar, täglich, mo-fr`,
+        aufenthalt, *schluss, gepäckabgabe, spätestens, vor abflug, öffnungszeit*, erreichbar, täglich, mo-fr, hotline,
+        telefon*`,
     otherDay: `buchungsdatum, gebucht am, ausgestellt, ausstellungsdatum, erstellt, erfolgte, kaufdatum, gedruckt,
-        *zahlung, gültig bis, geburt*, stornier*, rechnungsdatum`,
+        *zahlung, gültig bis, geburt*, stornier*, rechnungsdatum, stand`,
     notALabel: `online-check-in`,
     notAPlace: `klasse, tarif, direkt*, bestätigt, gepäck, erwachsene*, preis, ihr, ihre, halt, produkte, uhr, fenster,
         gang, großraum, nichtraucher, *sitzplatz, *sitzplätze`,
@@ -67,4 +70,5 @@ export const bookings: BookingWords = {
     otherHotelTime: `rezeption, frühstück, voraussichtlich*`,
     until: `bis`,
     otherParty: `kunden*, zahlung*`,
+    offer: `jetzt buchen, jetzt reservieren`,
 };

@@ -2,15 +2,15 @@ import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
     booking: `reserva*, billete*, boleto*, vuelo*, viaje, embarque, estancia, localizador`,
-    confirmed: `confirmada, confirmado, confirmación de, confirmamos, tu reserva, su reserva, tu billete, su billete,
-        tarjeta de embarque`,
+    confirmed: `confirmada, confirmado, confirmación de, confirmamos`,
+    yours: `tu reserva, su reserva, tu billete, su billete, tarjeta de embarque`,
     notBought: `presupuesto, cotización, alerta de precio*, completa tu reserva, finaliza tu, tu búsqueda, solicitud de
-        reserva, lista de espera, pendiente de, tu opinión, qué tal`,
+        reserva, lista de espera, pendiente de, tu opinión, qué tal, ofertas`,
     cancelled: `cancelad*, cancelación, anulad*, anulación`,
     wasCancelled: `sido cancelad*, ha cancelado, hemos cancelado, sido anulad*, está cancelad*`,
     conditional: `puede*, gratis, en caso, política`,
     changed: `cambio*, cambiado, retrasado`,
-    old: `anterior*, antes, en lugar de, cancelado`,
+    old: `anterior*, en lugar de, cancelado`,
     new: `nuevo*, nueva*, ahora`,
     schedule: `horario*, hora, fecha*, itinerario, reserva`,
     reference: `localizador, localizador de reserva, código de reserva, código de la reserva, número de reserva, nº de
@@ -22,7 +22,7 @@ export const bookings: BookingWords = {
     flight: `vuelo, vuelos, aeropuerto, aerolínea`,
     train: `tren, trenes, andén`,
     station: `estación`,
-    otherTransport: `autobús, autobuses, alquiler de coche*, recogida`,
+    otherTransport: `autobús, autobuses, alquiler de coche*, recogida, paquete`,
     otherOuting: `entradas, cita, excursión`,
     start: `salida, sale, saldrá`,
     end: `llegada, llega`,
@@ -30,7 +30,7 @@ export const bookings: BookingWords = {
     to: `a, hacia, hasta, destino`,
     outbound: `ida`,
     inbound: `vuelta, regreso`,
-    otherTime: `embarque, cierre, facturación, duración, escala, horario de atención`,
+    otherTime: `embarque, cierre, facturación, duración, escala, horario de atención, atención al cliente`,
     otherDay: `fecha de reserva, fecha de compra, fecha de emisión, emitido, pago, nacimiento, cancelación, cancelar`,
     notALabel: `tarjeta de embarque`,
     notAPlace: `clase, turista, tarifa, directo, tu, su, precio`,
@@ -60,4 +60,6 @@ export const bookings: BookingWords = {
     until: `hasta, antes`,
     otherParty: `cliente, pago`,
     inTown: `en`,
+    before: `antes`,
+    offer: `reserva ya, reserva ahora`,
 };

@@ -2,15 +2,15 @@ import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
     booking: `prenotazion*, prenotat*, bigliett*, volo, voli, viaggio, imbarco, soggiorno`,
-    confirmed: `confermata, confermato, conferma di, conferma prenotazione, confermiamo, tua prenotazione, sua
-        prenotazione, tuo biglietto, carta d'imbarco`,
+    confirmed: `confermata, confermato, conferma di, conferma prenotazione, confermiamo`,
+    yours: `tua prenotazione, sua prenotazione, tuo biglietto, carta d'imbarco`,
     notBought: `preventivo, avviso di prezzo, completa la, tua ricerca, richiesta di prenotazione, lista d'attesa, in
-        attesa di, com'è andat*, recensione`,
+        attesa di, com'è andat*, recensione, offerta, offerte`,
     cancelled: `cancellat*, cancellazione, annullat*, annullamento`,
     wasCancelled: `stato cancellato, stata cancellata, stato annullato, stata annullata`,
     conditional: `se il, se la, può, in caso, non`,
     changed: `variazione, cambiat*, riprogrammat*`,
-    old: `precedente, originale, originari*, prima, vecchio, anziché, cancellato`,
+    old: `precedente, originale, originari*, vecchio, anziché, cancellato`,
     new: `nuovo, nuova, nuovi`,
     schedule: `orario, orari, data, prenotazione`,
     reference: `codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione, numero di
@@ -21,15 +21,15 @@ export const bookings: BookingWords = {
     flight: `volo, voli, aeroporto`,
     train: `treno, treni, binario, carrozza, stazione`,
     station: `centrale, termini, porta`,
-    otherTransport: `autobus, pullman, traghetto, noleggio`,
+    otherTransport: `autobus, pullman, traghetto, noleggio, pacco, spedizione`,
     otherOuting: `bigliett*, spettacolo, appuntamento`,
-    start: `partenza, parte`,
+    start: `partenza`,
     end: `arrivo, arriva`,
     from: `da`,
     to: `per, destinazione`,
     outbound: `andata`,
     inbound: `ritorno`,
-    otherTime: `imbarco, chiusura, chiude, durata, scalo, entro le`,
+    otherTime: `imbarco, chiusura, chiude, durata, scalo, entro le, assistenza`,
     otherDay: `data di prenotazione, data prenotazione, data di acquisto, emissione, emesso, pagamento, nascita,
         cancellazione`,
     notALabel: `carta d'imbarco`,
@@ -57,4 +57,6 @@ export const bookings: BookingWords = {
     otherHotelTime: `colazione`,
     until: `fino, entro`,
     otherParty: `pagamento`,
+    before: `prima`,
+    offer: `prenota ora, prenota subito`,
 };

@@ -2,8 +2,10 @@ import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
     booking: `boeking*, geboekt, reservering*, gereserveerd, vlucht*, reis, instapkaart, verblijf, treinticket*`,
-    confirmed: `bevestigd, *bevestiging, je boeking, uw boeking, je reservering, uw reservering, instapkaart`,
-    notBought: `offerte, prijsalert, rond je boeking af, je zoekopdracht, *aanvraag, wachtlijst, hoe was, beoordeel`,
+    confirmed: `bevestigd, *bevestiging`,
+    yours: `je boeking, uw boeking, je reservering, uw reservering, instapkaart`,
+    notBought: `offerte, prijsalert, rond je boeking af, je zoekopdracht, *aanvraag, wachtlijst, hoe was, beoordeel,
+        aanbieding*`,
     cancelled: `geannuleerd, annulering*`,
     wasCancelled: `geannuleerd`,
     conditional: `als, indien, kan, kunt, niet, wordt`,
@@ -17,7 +19,7 @@ export const bookings: BookingWords = {
     flight: `vlucht*, heenvlucht, terugvlucht, luchthaven`,
     train: `trein*, spoor, rijtuig, centraal`,
     station: `centraal, zuid`,
-    otherTransport: `veerboot, huurauto`,
+    otherTransport: `veerboot, huurauto, pakket`,
     otherOuting: `voorstelling, afspraak, rondleiding`,
     start: `vertrek*`,
     end: `aankomst*`,
@@ -25,7 +27,7 @@ export const bookings: BookingWords = {
     to: `naar, bestemming`,
     outbound: `heen, heenreis, heenvlucht`,
     inbound: `terug, terugreis, terugvlucht`,
-    otherTime: `instappen, gate sluit, *duur, reistijd, overstap*, inchecken, uiterlijk`,
+    otherTime: `instappen, gate sluit, *duur, reistijd, overstap*, inchecken, uiterlijk, klantenservice`,
     otherDay: `boekingsdatum, geboekt op, uitgegeven, betaling, geboorte*, annuler*`,
     notAPlace: `je, uw, prijs, rechtstreeks`,
     platform: `spoor, perron`,
@@ -52,4 +54,5 @@ export const bookings: BookingWords = {
     otherHotelTime: `receptie, ontbijt`,
     until: `tot`,
     otherParty: `klant*, betaling*`,
+    offer: `boek nu, reserveer nu`,
 };

@@ -2,9 +2,10 @@ import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
     booking: `rezerwac*, zarezerwowan*, bilet*, lot, lotu, podróż*, pobyt*`,
-    confirmed: `potwierdzon*, potwierdzenie, potwierdzamy, twoja rezerwacja, twój bilet, karta pokładowa`,
+    confirmed: `potwierdzon*, potwierdzenie, potwierdzamy`,
+    yours: `twoja rezerwacja, twój bilet, karta pokładowa`,
     notBought: `wycena, oferta, alert cenowy, dokończ, twoje wyszukiwanie, zapytanie, lista oczekujących, oczekuje na,
-        oceń`,
+        oceń, promocj*`,
     cancelled: `anulowan*, odwołan*, anulacj*`,
     wasCancelled: `została anulowana, został anulowany, został odwołany, została odwołana`,
     conditional: `jeśli, jeżeli, może, bezpłatn*, w przypadku, nie`,
@@ -18,7 +19,7 @@ export const bookings: BookingWords = {
     flight: `lot, lotu, loty, rejs, rejsu, lotnisko, wylot, przylot`,
     train: `pociąg*, peron, wagon, kolej*`,
     station: `główny, główna, centralna, wschodnia, zachodnia, gł`,
-    otherTransport: `autokar*, prom`,
+    otherTransport: `autokar*, prom, przesyłk*`,
     otherOuting: `bilet*, seans, wizyt*`,
     start: `odjazd*, wylot*, odlot*, wyjazd*`,
     end: `przyjazd*, przylot*`,
@@ -26,8 +27,9 @@ export const bookings: BookingWords = {
     to: `do`,
     outbound: `tam`,
     inbound: `powrót, powrotn*`,
-    otherTime: `odprawa, wejście na pokład, zamknięcie, czas podróży, czas lotu, czas przejazdu, przesiadka`,
-    otherDay: `data rezerwacji, data zakupu, data wystawienia, data wydruku, płatnoś*, urodzenia, anulowa*`,
+    otherTime: `odprawa, wejście na pokład, zamknięcie, czas podróży, czas lotu, czas przejazdu, przesiadka, infolinia`,
+    otherDay: `data rezerwacji, data zakupu, data wystawienia, data wydruku, płatnoś*, urodzenia, anulowa*, data
+        transakcji`,
     notAPlace: `klasa, twój, twoja, cena, bezpośredni`,
     gate: `bramka, wyjście`,
     platform: `peron`,
@@ -55,4 +57,5 @@ export const bookings: BookingWords = {
     until: `do`,
     otherParty: `klienta, płatności`,
     inTown: `w`,
+    offer: `zarezerwuj`,
 };

@@ -2,8 +2,8 @@ import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
     booking: `bilhete*, passagem, voo, voos, viagem, estadia, itinerário`,
-    confirmed: `confirmação de, confirmação da, sua reserva, seu bilhete, bilhete eletrónico, bilhete eletrônico, cartão
-        de embarque`,
+    confirmed: `confirmação de, confirmação da`,
+    yours: `sua reserva, seu bilhete, bilhete eletrónico, bilhete eletrônico, cartão de embarque`,
     notBought: `orçamento, cotação, alerta de preço*, conclua, finalize sua, finalize a sua, sua pesquisa, sua busca,
         pedido de reserva, aguardando pagamento, como foi, avalie`,
     cancelled: `cancelamento`,
@@ -21,14 +21,14 @@ export const bookings: BookingWords = {
     flight: `voo, voos`,
     train: `comboio, trem, carruagem`,
     station: `estação, oriente`,
-    otherTransport: `ônibus, autocarro, rodoviária`,
+    otherTransport: `ônibus, autocarro, rodoviária, encomenda`,
     otherOuting: `ingresso*, bilhete*, consulta`,
-    start: `partida, saída, sai`,
+    start: `partida, saída`,
     end: `chegada, chega`,
     from: `origem`,
     to: `para`,
     inbound: `volta, regresso, retorno`,
-    otherTime: `duração, conexão, encerra*, fecho`,
+    otherTime: `duração, conexão, encerra*, fecho, atendimento`,
     otherDay: `data da reserva, data da compra, emissão, nascimento, cancelamento`,
     notALabel: `cartão de embarque`,
     notAPlace: `econômica, direto, seu, sua, preço`,
@@ -54,4 +54,5 @@ export const bookings: BookingWords = {
     otherHotelTime: `receção, café da manhã`,
     until: `até`,
     inTown: `em`,
+    offer: `reserve já, reserve agora`,
 };
