@@ -7,12 +7,13 @@ export const addresses = {
     address: 'Address',
 
     unavailable: UNAVAILABLE_TEXTS,
-    untouched: 'Type your own, or start from an idea.',
+    untouched: 'Type any name you like.',
     checking: 'Checking…',
     free: '{{email}} is free.',
+    freeAsShown: 'That address is free.',
     unknown: 'Could not check.',
     freeIdeas: 'These are free:',
-    nearest: 'The nearest spelling:',
+    nearest: 'Try this:',
     use: 'Use {{email}}',
 
     name: 'Your name',
@@ -24,7 +25,7 @@ export const addresses = {
     confirmDetail: 'An address cannot be renamed. It stays yours, and is never given to anyone else.',
     confirmClaim: 'Claim it',
     confirmBack: 'Go back',
-    lostRace: 'Someone claimed that address just before you.',
+    lostRace: 'Someone has just claimed that one.',
 
     noMail: 'No mail yet',
     noMailDetail: 'Mail sent to your address appears here.',

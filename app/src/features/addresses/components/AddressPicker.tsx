@@ -58,14 +58,15 @@ export function AddressPicker({ local, mailDomain, check, onChange }: AddressPic
 
     const { status } = check;
     const email = `${local}@${mailDomain}`;
-    const fitsInField = email.length * CHARACTER_WIDTH * fontScale < width - FIELD_EDGES;
+    const fitsInField = local === '' || email.length * CHARACTER_WIDTH * fontScale < width - FIELD_EDGES;
     const isUnfinished = isTyping && UNFINISHED.includes(status);
     const nearest = isUnfinished ? null : check.nearest;
     const offers = nearest ? [nearest] : check.suggestions;
 
     const problemTone: StatusTone = isUnfinished ? 'quiet' : 'error';
     const tone = isCalm(status) ? CALM_TONES[status] : problemTone;
-    const verdict = isCalm(status) ? t(`addresses.${status}`, { email }) : t(`addresses.unavailable.${status}`);
+    const wording = isCalm(status) ? t(`addresses.${status}`, { email }) : t(`addresses.unavailable.${status}`);
+    const verdict = status === 'free' && !fitsInField ? t('addresses.freeAsShown') : wording;
     const introducesOffers = offers.length > 0 && (status === 'untouched' || tone === 'error');
     const introduction = t(nearest ? 'addresses.nearest' : 'addresses.freeIdeas');
 
@@ -78,7 +79,7 @@ export function AddressPicker({ local, mailDomain, check, onChange }: AddressPic
                 onFocus={() => setTyping(true)}
                 onBlur={() => setTyping(false)}
                 isInvalid={tone === 'error'}
-                end={(fitsInField || local === '') && <Text tone="quiet">@{mailDomain}</Text>}
+                end={fitsInField && <Text tone="quiet">@{mailDomain}</Text>}
                 maxLength={MAX_TYPED_LENGTH}
                 inputMode="email"
                 autoCapitalize="none"
@@ -86,7 +87,7 @@ export function AddressPicker({ local, mailDomain, check, onChange }: AddressPic
                 autoCorrect={false}
                 spellCheck={false}
             />
-            {!fitsInField && local !== '' && <AddressText email={email} size="detail" />}
+            {!fitsInField && <AddressText email={email} size="detail" />}
             <View className="flex-row items-center">
                 <CheckStatus
                     text={introducesOffers ? `${verdict} ${introduction}` : verdict}
