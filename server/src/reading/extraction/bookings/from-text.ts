@@ -19,12 +19,13 @@ export function rowOfText(text: string): Row {
 
 /** Elements that only a stylesheet keeps apart run together: "SFO7:05", "Booking codeK7PQ2M". */
 const MISSING_SPACE =
-    /(?<=\p{Ll}{3})(?=[A-Z][A-Z\d]{4,7}\b)|(?<=\p{L}{3}|\b20\d\d)(?=\d\d?:\d\d)|(?<=\d:\d\d)(?=[A-Z]{3}\b|\p{Lu}\p{Ll}{2})/gu;
+    /[a-z]{3}(?=[A-Z][A-Z\d]{4,7}\b)|(?:[A-Za-z]{3}|\b20\d\d)(?=\d\d?:\d\d)|\d:\d\d(?=[A-Z]{3}\b|[A-Z][a-z]{2})/g;
+const MAX_FIELD_ROW_LENGTH = 200;
 
 function spaced(row: Row): Row {
-    if (row.text.search(MISSING_SPACE) < 0) return row;
+    if (row.text.length > MAX_FIELD_ROW_LENGTH || row.text.search(MISSING_SPACE) < 0) return row;
     return rowOf(
-        row.cells.map((cell) => ({ ...cell, text: cell.text.replace(MISSING_SPACE, ' ') })),
+        row.cells.map((cell) => ({ ...cell, text: cell.text.replace(MISSING_SPACE, '$& ') })),
         row.block,
         false,
     );

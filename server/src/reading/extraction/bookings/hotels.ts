@@ -8,7 +8,7 @@ import { findLabelled } from '../text/labels';
 import { findTimeRanges } from '../text/times';
 import type { Page } from './layout/page';
 import { cheapest, distance, type Mark, orderOf } from './layout/pieces';
-import { type LabelFinder, labelFinder, withRoles } from './layout/roles';
+import { followsUntil, type LabelFinder, labelFinder, withRoles } from './layout/roles';
 import { findHeadCount, findNights } from './people';
 import { findVenue } from './venues';
 
@@ -73,7 +73,7 @@ function stayOfRange(page: Page): Stay[] {
         if (checkIn.value && after && after === days[index + 1]?.value)
             return [{ checkIn, first: checkIn.value, last: after }];
     }
-    return [];
+    return nights && days[0] && first && !last ? [{ checkIn: days[0], first, last: addDays(first, nights) }] : [];
 }
 
 function timeOf(page: Page, role: 'start' | 'end', day: Day, labels: LabelFinder): string | undefined {
@@ -91,8 +91,7 @@ function timeOf(page: Page, role: 'start' | 'end', day: Day, labels: LabelFinder
         ({ start, end }) => start <= time.start && end >= time.end,
     );
     if (range) return role === 'start' ? range.first : range.last;
-    const isDeadline = SAYS.until.test(time.piece.text.slice(Math.max(0, time.start - 12), time.start));
-    return role === 'start' && isDeadline ? undefined : time.value;
+    return role === 'start' && followsUntil(time) ? undefined : time.value;
 }
 
 function roomOf({ rows }: Page): string | undefined {

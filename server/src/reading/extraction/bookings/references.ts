@@ -15,10 +15,14 @@ export interface Reference {
 
 /** Best first. */
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber'] as const;
+const ANY_LABEL = bookingMatcher(...LISTS);
 const MAX_REFERENCES = 60;
+const MAX_LABELLED_LENGTH = 1500;
 
 const FILLER =
     /^(?:\([^)\d]{0,40}\)(?=[\s:]+\w)|[\s:#.[()"'«“-]|[Nn][°º]|N[ro](?=[ .:])|[A-Z]{4,9}: |(?:no|nr|number|is|ist|lautet|est|es|è|é|to|le|el|il|o)(?=[\s:.])){0,12}/;
+const PLAIN_TAIL = /^[\s:.#]*$/;
+const TAIL = /^(?: \S{1,7}){0,2}\s*(?:\([^)]*\))?[\s:.#*]*$|^[^\d.!?]*:$/;
 const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? /;
 const CODE = /^(?:\d{3,4}(?:[ .]\d{3,4}){1,3}(?![\w/-])|[A-Za-z\d]+(?:[-/_][A-Za-z\d]+){0,5})(?![\p{L}\d@%€]|[.,:]\d)/u;
 /** Reservation systems put the airline before the record locator. */
@@ -63,12 +67,15 @@ function codeAtStart(text: string, isLoose: boolean): string | undefined {
 }
 
 export function findReferences(rows: Row[]): Reference[] {
+    const labelled = rows.map((row) =>
+        ANY_LABEL.test(row.text.slice(0, MAX_LABELLED_LENGTH)) ? row : { ...row, text: '' },
+    );
     return LISTS.flatMap((list) => {
         const isLoose = list === 'looseReference';
         const read = (text: string): string | undefined =>
             codeAtStart(text, isLoose) ??
             (!isLoose && LATER_IS.test(text) ? codeAtStart(text.replace(LATER_IS, ''), true) : undefined);
-        return findLabelled(rows, SAYS[list], read)
+        return findLabelled(labelled, SAYS[list], read, (after) => (isLoose ? PLAIN_TAIL : TAIL).test(after))
             .map(({ value, row, label, before, text }) => ({
                 value,
                 row,

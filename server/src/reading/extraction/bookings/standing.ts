@@ -15,6 +15,7 @@ export interface Standing {
 
 const OPENING_LENGTH = 1500;
 const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
+const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
 
 /** The top of each sheet, where a letter says what it is. */
@@ -42,6 +43,10 @@ export function standingOf(letter: Letter): Standing | undefined {
     const text = `${subject}\n${opening}`;
     if (!ABOUT_BOOKINGS.test(text)) return undefined;
 
+    const confirmation = SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none';
+    // A newsletter may speak of tickets and flights, but not of the reader's own.
+    if (letter.isBulk && confirmation === 'none' && !PERSONAL.test(text)) return undefined;
+
     const sentences = opening.split(SENTENCE_END);
     const isCancelledInSubject = SAYS.cancelled.test(subject) && !SAYS.conditional.test(subject);
     const cancellation = isCancelledInSubject
@@ -50,7 +55,7 @@ export function standingOf(letter: Letter): Standing | undefined {
           ? stated(sentences, 'wasCancelled')
           : undefined;
     return {
-        confirmation: SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none',
+        confirmation,
         isSubjectOnBooking: ABOUT_BOOKINGS.test(subject) || SAYS.confirmed.test(subject),
         isNotBought:
             SAYS.notBought.test(subject) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),

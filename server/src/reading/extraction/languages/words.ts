@@ -43,7 +43,9 @@ function branchesOf(endings: string[], last: string): string {
     const byLetter = new Map<string, string[]>();
     for (const ending of endings.filter(Boolean).sort((a, b) => b.length - a.length)) {
         const letter = ending.charAt(0);
-        byLetter.set(letter, [...(byLetter.get(letter) ?? []), ending.slice(1)]);
+        const rests = byLetter.get(letter) ?? [];
+        byLetter.set(letter, rests);
+        rests.push(ending.slice(1));
     }
     const branches = [...byLetter].map(([letter, rests]) => {
         const pattern = letter === '*' ? '[a-zß]{0,20}' : letter.replace(/[.+?^${}()|[\]\\]/, '\\$&');
@@ -60,18 +62,30 @@ export function wordsPattern(words: readonly string[]): string {
 
 /** Matches whole words and phrases. A `*` stands for any letters, so `rechnung*` also finds "Rechnungsbetrag". */
 export function wordMatcher(words: readonly string[]): WordMatcher {
-    const pattern = `(?<![a-z])${wordsPattern(words)}`;
-    const first = new RegExp(pattern);
-    const every = new RegExp(pattern, 'g');
-    const whole = new RegExp(`^[^a-z0-9]{0,4}${pattern}[^a-z0-9]{0,4}$`);
+    let compiled: { anywhere: RegExp; whole: RegExp } | undefined;
+    // There are hundreds of lists, and most messages need few of them.
+    const patterns = (): { anywhere: RegExp; whole: RegExp } => {
+        if (compiled) return compiled;
+        const pattern = `(?<![a-z])${wordsPattern(words)}`;
+        const whole = new RegExp(`^[^a-z0-9]{0,4}${pattern}[^a-z0-9]{0,4}$`);
+        return (compiled = { anywhere: new RegExp(pattern, 'g'), whole });
+    };
+    const findFrom = (text: string, from: number): Span | undefined => {
+        const { anywhere } = patterns();
+        anywhere.lastIndex = from;
+        const match = anywhere.exec(fold(text));
+        return match ? spanOf(match) : undefined;
+    };
     return {
-        test: (text) => first.test(fold(text)),
-        find(text) {
-            const match = first.exec(fold(text));
-            return match ? spanOf(match) : undefined;
+        test: (text) => findFrom(text, 0) !== undefined,
+        find: (text) => findFrom(text, 0),
+        findAll(text) {
+            const spans: Span[] = [];
+            for (let span = findFrom(text, 0); span; span = findFrom(text, Math.max(span.end, span.start + 1)))
+                spans.push(span);
+            return spans;
         },
-        findAll: (text) => [...fold(text).matchAll(every)].map(spanOf),
-        isExactly: (text) => whole.test(fold(text)),
+        isExactly: (text) => patterns().whole.test(fold(text)),
     };
 }
 

@@ -27,6 +27,7 @@ const MAX_CELLS = 2500;
 const MAX_MARKS = 300;
 const LOOK_BACK_DAYS = 10;
 
+const BARE_DAY = /^\d\d\.\d\d \d\d:\d\d/;
 const NUMERIC_DATE = /(?<![\d/])[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d(?![\d/])/g;
 /** Reservation systems write 15MAR, and times as 0825 or 825A. */
 export const COMPACT_DATE = /\b\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
@@ -61,7 +62,10 @@ function daysIn(piece: Piece, pieces: Piece[], context: DateContext): (Span & { 
     }
     if (!/\d/.test(text)) return [];
     const { nearDays } = datePatternsOf(context.language);
-    const days = findDays(text, context);
+    // Right before a time, 19.03 is a day even without its closing dot.
+    const next = pieces[piece.index + 1];
+    const isBareDay = BARE_DAY.test(next?.row === piece.row ? `${text} ${next.text}` : text);
+    const days = findDays(isBareDay ? `${text.slice(0, 5)}.` : text, context);
     const dates = days.filter((day) => day.form !== 'relative');
     // "Tomorrow" counts only in the same breath as a time, and a bare weekday is usually opening hours.
     const near = days.filter(({ start, end }) => nearDays.has(fold(text.slice(start, end))));
@@ -79,9 +83,13 @@ function bareTimesIn(piece: Piece, row: Row, days: Span[]): (Span & { value: str
     const { text, header, previous } = piece;
     const left = previous?.row === piece.row ? previous.text : '';
     const isLabelled = (start: number): boolean =>
-        TIME_LABEL.test(`${header?.text ?? ''} ${start === 0 ? left : text.slice(Math.max(0, start - 16), start)}`);
+        TIME_LABEL.test(
+            text.endsWith(' at ', start)
+                ? row.text
+                : `${header?.text ?? ''} ${start === 0 ? left : text.slice(Math.max(0, start - 16), start)}`,
+        );
     const [isDotted, isRange] = ONLY_DOTTED.exec(text) ?? [];
-    if (isDotted && (isRange ?? isLabelled(0)))
+    if (isDotted && days.length === 0 && (isRange ?? isLabelled(0)))
         return [...text.matchAll(DOTTED_TIME)].map((match) => ({ ...spanOf(match), value: `${match[1]}:${match[2]}` }));
 
     return [...text.matchAll(COMPACT_TIME)].flatMap((match) => {

@@ -126,3 +126,10 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
     }
     return result;
 }
+
+/** A deadline: "by Friday", "until 22:00". */
+export function followsUntil({ piece, start }: Mark<unknown>): boolean {
+    return SAYS.until.test(
+        /(?:\S+ )?\S+ $/.exec(piece.text.slice(Math.max(0, start - MAX_LABEL_LENGTH), start))?.[0] ?? '',
+    );
+}

@@ -3,6 +3,7 @@ import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
 import { type BookingList, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { captionsOf, distance, isLabelLike, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
+import { ANY_DETAIL } from './places';
 import type { Route } from './routes';
 import { share, type Slot } from './slots';
 
@@ -24,6 +25,8 @@ const SEAT = String.raw`\d{1,3}[A-L]?`;
 const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
 const CARRIER_NAME =
     /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
+const MAX_DETAIL_LENGTH = 200;
+const MAX_BARE_LENGTH = 20;
 const REACH = 12;
 const ARRIVAL_REACH = 6;
 const MAX_DETAILS = 200;
@@ -113,9 +116,11 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         const onlyLastHas = legs.length > 1 && shares.slice(0, -1).every((each) => each.length === 0);
         return onlyLastHas ? shares.map((each) => each.filter((mark) => !isAppendix(mark))) : shares;
     };
-    const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(page.pieces, list, pattern));
+    const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH);
+    const withDetails = pieces.filter(({ text }) => text.length <= MAX_BARE_LENGTH || ANY_DETAIL.test(text));
+    const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(withDetails, list, pattern));
     const [terminals, gates, platforms] = [find('terminal', TERMINAL), find('gate', GATE), find('platform', PLATFORM)];
-    const [coaches, seats, operators] = [find('coach', COACH), find('seat', SEATS), shared(operatorMarks(page.pieces))];
+    const [coaches, seats, operators] = [find('coach', COACH), find('seat', SEATS), shared(operatorMarks(pieces))];
     const sender = page.letter.from.name;
 
     for (const [index, placed] of legs.entries()) {

@@ -28,6 +28,7 @@ interface Clues {
 const NUMBER_REACH = 16;
 const NEARBY_ROWS = 4;
 const PLACE_ROWS = 12;
+const MAX_ROUTE_TEXT = 200;
 /** Codes say more than names, so they win even from a little further off. */
 const CODE_ADVANTAGE = 10;
 /** A route that costs more than this does not stand right by its times. */
@@ -128,11 +129,18 @@ function partsOf(kind: Kind, clues: Clues, route: Route | undefined): Omit<LegFa
 }
 
 function gatherClues(page: Page, slots: Slot[]): Clues[] {
+    if (slots.length === 0) return [];
     const isCurrent = (piece: Piece): boolean => page.sections[piece.index] !== 'old';
     const numbers = findNumbers(page);
+    const timed = new Set(slots.flatMap((slot) => [slot.departure.piece, slot.last.piece]));
+    const isSmallPrint = (piece: Piece): boolean => piece.text.length > MAX_ROUTE_TEXT && !timed.has(piece);
     const isNear = ({ row }: Piece): boolean =>
         slots.some((slot) => row >= slot.departure.piece.row - PLACE_ROWS && row <= slot.last.piece.row + PLACE_ROWS);
-    const places = findPlaces(page, page.pieces.filter(isNear), [...numbers.flight, ...numbers.train]);
+    const places = findPlaces(
+        page,
+        page.pieces.filter((piece) => isNear(piece) && !isSmallPrint(piece)),
+        [...numbers.flight, ...numbers.train],
+    );
     const [codes, names] = [routesOfSlots(places.codes, slots), routesOfSlots(places.names, slots)];
     const [flights = [], trains = []] = [numbers.flight, numbers.train].map((marks) => {
         const current = marks.filter(({ piece }) => isCurrent(piece) && piece.row > 0);
@@ -166,8 +174,9 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
         const { slot, days } = clues;
         const parts = partsOf(kind, clues, route);
         const day = days.departure ? days.departure.value : inheritedDay(page, clues, parts, legs);
+        // Going back to the day of writing, after a later leg, is a receipt's stamp or a footer.
         const isStamp =
-            !slot.arrival && !slot.departure.role && day !== undefined && day <= page.context.today && legs.length > 0;
+            day !== undefined && day <= page.context.today && day < (legs.at(-1)?.leg.startLocal.slice(0, 10) ?? day);
         if (!day || isStamp) continue;
         const later = daysLater(slot) ?? Number(slot.last.value < slot.departure.value && kind === 'train');
         const endLocal = slot.arrival && `${days.arrival ?? addDays(day, later)}T${slot.arrival.value}`;

@@ -87,7 +87,9 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
             label !== undefined ||
             text.length === piece.text.length ||
             COMPACT_DATE.test(page.rows[piece.row]?.text ?? '');
-        return NOT_A_FLIGHT.test(text) || (isWeak && !isBacked)
+        const opensPostcode =
+            /^ \d[A-Z]{2}\b/.test(piece.text.slice(spanOf(match).end)) && !text.includes(' ') && digits.length < 3;
+        return NOT_A_FLIGHT.test(text) || opensPostcode || (isWeak && !isBacked)
             ? []
             : [{ ...spanOf(match), value: `${code} ${Number(digits)}` }];
     });
@@ -100,7 +102,9 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
             ? piece.previous.text
             : undefined;
     const digits = code && /^\d{1,4}(?= [A-Z]\b|$)/.exec(piece.text);
-    return digits ? [{ ...spanOf(digits), value: `${code} ${Number(digits[0])}` }] : afterLabel(piece, 'flight');
+    return digits
+        ? [{ ...spanOf(digits), value: `${code} ${Number(digits[0])}` }]
+        : [...afterLabel(piece, 'flight'), ...(label ? [] : afterLabel(piece, 'carrier'))];
 }
 
 function trainNumbersIn(piece: Piece): Found[] {

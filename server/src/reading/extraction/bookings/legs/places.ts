@@ -42,7 +42,7 @@ const MAX_PLACES = 600;
 const GAP = '|';
 
 const FIELD_LABEL = bookingMatcher('start', 'end', 'from', 'to', 'outbound', 'inbound', 'schedule');
-const DETAIL = bookingMatcher('terminal', 'gate', 'platform', 'coach', 'seat');
+export const ANY_DETAIL = bookingMatcher('terminal', 'gate', 'platform', 'coach', 'seat');
 const NO_PLACE = bookingMatcher(
     'notAPlace',
     'otherTime',
@@ -84,9 +84,9 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
 function blanked(text: string, taken: Span[]): string {
     const labels = FIELD_LABEL.findAll(text).filter(({ start, end }) => {
         const isParticle = end - start <= 3 && /\p{L} $/u.test(text.slice(0, start));
-        return !isParticle || /^(?:TO|NACH)$/.test(text.slice(start, end));
+        return !isParticle || /^(?:TO|DEP|ARR)$/.test(text.slice(start, end));
     });
-    const details = DETAIL.findAll(text).flatMap(({ start, end }) => {
+    const details = ANY_DETAIL.findAll(text).flatMap(({ start, end }) => {
         const value = /^[.:]? ?(?:\d\S*|[A-Z]{1,2}\b|$)/.exec(text.slice(end));
         return value ? [{ start, end: end + value[0].length }] : [];
     });

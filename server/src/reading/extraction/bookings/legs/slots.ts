@@ -1,5 +1,5 @@
 /** A slot is a departure time with its arrival time. Everything else about a leg is found by its place around them. */
-import { SAYS } from '../../languages/booking-words';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { distance, groupBy, isProse, type Mark, MAX_LABEL_LENGTH, orderOf } from '../layout/pieces';
 import { labelFinder, withRoles } from '../layout/roles';
@@ -18,6 +18,7 @@ const MAX_SLOTS = 40;
 /** Times further apart than this are no pair. */
 const PAIR_WORTH = 24;
 const LABEL_WORTH = 4;
+const VEHICLE = bookingMatcher('flight', 'train');
 const TIE = 0.5;
 const MAX_LIFT_ROWS = 3;
 const DAY_MINUTES = 24 * 60;
@@ -128,9 +129,11 @@ export function findSlots(page: Page): Slot[] {
         ({ role, piece, start, end }) => {
             if (piece.row === 0 || STAMP.test(piece.text.slice(start, end))) return false;
             if (role) return role === 'start' || role === 'end';
+            // In a sentence, a time with no label counts only if the sentence is about a journey.
+            const isSentence = isProse(piece) || /[?!]/.test(piece.text);
             return (
                 piece.text.length <= MAX_UNLABELLED_TEXT &&
-                (dated.has(piece) || !isProse(piece) || SAYS.flight.test(piece.text) || SAYS.train.test(piece.text))
+                (!isSentence || dated.has(piece) || VEHICLE.test(piece.text) || /\([A-Z]{3}\)/.test(piece.text))
             );
         },
     );

@@ -36,7 +36,7 @@ export const bookings: BookingWords = {
     inbound: `rückflug, rückfahrt, rückreise`,
     otherTime: `einsteig*, einstieg*, boardingzeit, gate schließt, *dauer, reisezeit, fahrzeit, umstieg*, umsteige*,
         aufenthalt, *schluss, gepäckabgabe, spätestens, vor abflug, öffnungszeit*, erreichbar, täglich, mo-fr, hotline,
-        telefon*`,
+        telefon*, gültigkeit`,
     otherDay: `buchungsdatum, gebucht am, ausgestellt, ausstellungsdatum, erstellt, erfolgte, kaufdatum, gedruckt,
         *zahlung, gültig bis, geburt*, stornier*, rechnungsdatum, stand`,
     notALabel: `online-check-in`,

@@ -48,10 +48,11 @@ export const bookings: BookingWords = {
     station: `station, central, street, parkway, junction, cross, international, union`,
     otherTransport: `bus, buses, coach station, coach ticket*, by coach, ferry, sailing, cruise, car hire, car rental,
         rental car, pick-up, pickup, drop-off, parking, car park, shuttle, taxi, parcel, shipment, freight, cargo,
-        delivery, courier, ride, driver, chauffeur, airport transfer`,
+        delivery, courier, ride, driver, chauffeur, airport transfer, lounge, season ticket, insurance`,
     otherOuting: `ticket*, tour, cinema, theatre, concert, museum, admission, appointment, class, lesson, court,
         massage, treatment, spa, escape room, bowling, lane, tee time, meeting room, desk, webinar, workshop, session,
-        transfer, driver, conference, registration, gala, event, studio, instructor, gym`,
+        transfer, driver, conference, registration, gala, event, studio, instructor, gym, takeaway, takeout, your order,
+        interview`,
     start: `depart, departs, departure, departures, departing, dep, leaves, leaving, leave, take-off, takes off, std,
         etd, lv`,
     end: `arrive, arrives, arrival, arrivals, arriving, arr, lands, landing, sta, eta, ar`,
@@ -63,7 +64,8 @@ export const bookings: BookingWords = {
         checkin, bag drop, baggage drop*, drop off, duration, travel time, flight time:, flying time, journey time,
         total time, elapsed, layover, stopover, connection time, transfer time, change time, before departure, at the
         airport, at the gate, at the station, latest, no later than, until, open, opens, opening, closes, hours, daily,
-        monday to, monday -, mon-fri, mon - fri, contact, call, phone, customer service, call centre, call center`,
+        monday to, monday -, mon-fri, mon - fri, contact, call, phone, customer service, call centre, call center, valid
+        from, valid between`,
     otherDay: `booking date, date of booking, booked on, booked, date booked, reservation date, confirmation date, order
         date, ordered, purchase date, purchased, date of purchase, issue date, date of issue, issued, ticketed, printed,
         created, generated, sent, date of change, payment, paid, charged, due, expir*, valid until, valid to, not valid,
