@@ -28,7 +28,7 @@ const zones = [
 const resolveWith = (project) => ({ 'import-x/resolver-next': [createTypeScriptImportResolver({ project })] });
 
 export default tseslint.config(
-    { ignores: ['**/dist/', 'data/', '**/.expo/', 'test-results/'] },
+    { ignores: ['**/dist/', 'data/', '.cache/', '**/.expo/', 'test-results/'] },
     js.configs.recommended,
     tseslint.configs.recommended,
     {

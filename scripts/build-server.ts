@@ -3,11 +3,11 @@ import manifest from '../package.json';
 import { airportTable } from './airport-table';
 
 /** Bundles our own server code. It takes a fraction of a second, so it is never skipped. */
-export async function buildServer(): Promise<void> {
+export async function buildServer(entry = 'server/src/cli/pfmail.ts', outdir = 'dist/server'): Promise<void> {
     await build({
-        entryPoints: ['server/src/cli/pfmail.ts', 'server/src/**/*.worker.ts'],
+        entryPoints: [entry, 'server/src/**/*.worker.ts'],
         entryNames: '[name]',
-        outdir: 'dist/server',
+        outdir,
         bundle: true,
         splitting: true,
         format: 'esm',

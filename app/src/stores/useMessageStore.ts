@@ -11,6 +11,8 @@ import { defineQueuedAction, loadInto } from './useOutboxStore';
 const MAX_SAVED_ROWS = 1000;
 const MAX_SAVED_BODIES = 300;
 const MAX_OPEN_BODIES = 10;
+/** This many of the Inbox's newest messages can be read offline without having been opened. */
+const BODIES_AHEAD = 15;
 
 interface MessageState {
     rows: Rows;
@@ -105,15 +107,30 @@ export const useMessageStore = createSavedStore<MessageState & MessageActions>(
 
 const messages = useMessageStore.getState;
 const isOpen = (id: string): boolean => messages().opened.some((message) => message.id === id);
+let downloadingAhead: Promise<void> | undefined;
 
 registerStore(useMessageStore, {
     topics: ['messages'],
-    refresh: (changedIds) => {
+    refresh: async (changedIds) => {
         const { lists, rows, loadList, download } = messages();
         const loadedLists = [...new Set(['inbox', ...Object.keys(lists)])];
-        return Promise.allSettled([...loadedLists.map(loadList), ...changedIds.filter((id) => rows[id]).map(download)]);
+        await Promise.allSettled([...loadedLists.map(loadList), ...changedIds.filter((id) => rows[id]).map(download)]);
+        downloadingAhead ??= downloadAhead()
+            .catch(() => undefined)
+            .finally(() => (downloadingAhead = undefined));
     },
 });
+
+/** One at a time and in the background, so that it never holds up a list. */
+async function downloadAhead(): Promise<void> {
+    for (let count = 0; count < BODIES_AHEAD; count += 1) {
+        const { rows, lists, savedBodyIds, download } = messages();
+        const newest = rowsOfList(rows, 'inbox', lists.inbox).slice(0, BODIES_AHEAD);
+        const missing = newest.find(({ id }) => !savedBodyIds.includes(id));
+        if (!missing) return;
+        await download(missing.id);
+    }
+}
 
 function showOpened(message: Message): void {
     useMessageStore.setState(({ opened, rows }) => ({

@@ -45,13 +45,15 @@ const LAYOUT_RULES = `
 
 export function mailDocument(body: string, scheme: 'light' | 'dark', serverUrl: string): string {
     const policy = `default-src 'none'; img-src ${serverUrl} data:; style-src 'unsafe-inline'; form-action 'none'`;
+    // Pictures have paths from the server's root. The server's own web app is there already, and may not set a base.
+    const base = globalThis.location?.origin === serverUrl ? '' : `href="${serverUrl}/"`;
     return `<!doctype html>
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="${policy}">
         <meta http-equiv="x-dns-prefetch-control" content="off">
         <meta name="referrer" content="no-referrer">
         <meta name="viewport" content="width=device-width, initial-scale=1">
-        <base href="${serverUrl}/" target="_blank">
+        <base ${base} target="_blank">
         <style>${LAYOUT_RULES}${colorRules(body, scheme)}</style>
         <div id="${SHEET_ID}" dir="auto">${body}</div>`;
 }

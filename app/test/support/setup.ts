@@ -1,0 +1,10 @@
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+// A first render compiles most of the app.
+configure({ asyncUtilTimeout: 30_000 });
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
