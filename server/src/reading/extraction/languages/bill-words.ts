@@ -15,6 +15,8 @@ export interface BillWords {
     charges: string[];
     /** In a subject or heading, these say that it is not, whatever else it says. */
     otherTitles: string[];
+    /** In a subject, these take away a title's weight. */
+    adverts: string[];
     /** An order or a booking has totals too, so it is a bill only with both an amount and a day due. */
     purchases: string[];
     receiptTitles: string[];
@@ -33,6 +35,8 @@ export interface BillWords {
     billTotalLabels: string[];
     totalLabels: string[];
     amountPaidLabels: string[];
+    /** What is left of a bill, unless a much smaller instalment shows it to be what is left of a loan. */
+    debtLabels: string[];
     /** A card statement's total, which outranks all others where a minimum payment is named. */
     statementLabels: string[];
     minimums: string[];

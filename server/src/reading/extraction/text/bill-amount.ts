@@ -4,7 +4,7 @@ import type { WordMatcher } from '../languages/words';
 import { type CurrencyClues, currencyOf, findUnits, withoutUnits, withUsualPlaces } from './currencies';
 import { findDays } from './dates';
 import { findLabelled, type Labelled } from './labels';
-import { findMoney, isZero, type Money } from './money';
+import { findMoney, isZero, type Money, moneyFilling } from './money';
 import { mostFrequent } from './most-frequent';
 import { endsWith, isOnlyLinks, isYours, type Notice, states } from './notice';
 import type { Vocabulary } from './vocabulary';
@@ -30,6 +30,7 @@ export interface BillSum {
     standing: Standing;
 }
 
+const MAX_CAPTION_LENGTH = 60;
 const MAX_QUALIFIER_LENGTH = 28;
 /** A rate of tax, or a note in brackets that holds no amount. */
 const ASIDE = /\d+(?:[.,]\d+)? ?%|\([^()]{0,40}\)(?=.*\d|\W*$)/g;
@@ -119,16 +120,27 @@ export function sumsInSentences(notice: BillNotice, topics: WordMatcher[]): Sum[
     });
 }
 
-/** An amount set large on a line of its own, with no label. */
+/** The only amount that has a cell to itself, with no label or an unknown one. */
 function sumsAlone(notice: BillNotice): Sum[] {
-    const sums = notice.rows.flatMap(({ text, cells }, index) => {
-        const [money] = cells.length === 1 && text.length < 20 ? findMoney(text) : [];
-        const isAlone = money?.unit !== undefined && money.index === 0 && money.end === text.length;
-        const neighbours = [notice.rows[index - 1], notice.rows[index + 1]].map((row) => row?.text ?? '');
-        const isOther = neighbours.some((line) => line.length < 40 && notice.words.otherAmounts.test(line));
-        return isAlone && !isOther ? sumOf(money, '', notice) : [];
+    const { rows, words } = notice;
+    const sums = rows.flatMap(({ cells }, index) => {
+        const filling = cells.flatMap(({ text }) => moneyFilling(text.replace(/^[^:]{1,40}: /, '')) ?? []);
+        const neighbours = filling.length > 0 ? rows.slice(Math.max(0, index - 1), index + 2) : [];
+        const isOther = neighbours.some(
+            ({ text }) => text.length < MAX_CAPTION_LENGTH && words.otherAmounts.test(text),
+        );
+        return isOther ? [] : filling.map((money) => sumOf(money, '', notice));
     });
     return new Set(sums.map((sum) => sum.amount)).size === 1 ? sums : [];
+}
+
+function debtsDueInFull(notice: BillNotice): Sum[] {
+    const { debtLabels, amountDueLabels, demands, collections } = notice.words;
+    const debts = labelledSums(notice, debtLabels);
+    if (debts.length === 0) return [];
+    const asked = [...labelledSums(notice, amountDueLabels), ...sumsInSentences(notice, [demands, collections])];
+    const smallest = Math.min(...asked.filter((sum) => !isZero(sum.amount)).map((sum) => Number(sum.amount)));
+    return debts.filter((debt) => Number(debt.amount) < 2 * smallest);
 }
 
 function agreed(sums: Sum[]): Sum | undefined {
@@ -152,6 +164,7 @@ export function findBillSum(notice: BillNotice): BillSum | undefined {
             agreed,
         ],
         ['balance', () => labelledSums(notice, words.balanceLabels), agreed],
+        ['balance', () => debtsDueInFull(notice), agreed],
         ['due', () => labelledSums(notice, words.amountDueLabels), agreed],
         ['statement', () => labelledSums(notice, words.statementLabels), agreed],
         ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]), agreed],

@@ -36,6 +36,7 @@ export function titleOf(notice: BillNotice): Title {
     const { subject, rows, source, words } = notice;
     if (words.otherTitles.test(subject)) return 'other';
     if (reports(subject, words.settled, notice) || isTitledReceipt(subject, notice)) return 'receipt';
+    if (words.adverts.test(subject)) return 'none';
     if (words.titles.test(subject)) return 'bill';
     if (words.purchases.test(subject)) return 'purchase';
     for (const { text } of rows.slice(0, HEADING_ROWS[source]).flatMap((row) => row.cells)) {
@@ -109,10 +110,9 @@ function asksForPayment(text: string, notice: BillNotice): boolean {
 
 /** Without a title, it takes both an amount and a day, set out as a form or tied to the reader's own bill. */
 function isOwedUntitled(evidence: Evidence, notice: BillNotice): boolean {
-    const { title, sum, standing, due, hasReference } = evidence;
+    const { title, sum, due, hasReference } = evidence;
     if (!sum || !due) return false;
-    if (title === 'purchase')
-        return due.isWritten && (hasReference || (standing === 'demanded' && notice.words.titles.test(notice.text)));
+    if (title === 'purchase') return due.isWritten && hasReference;
     if (hasReference || (due.isLabelled && sum.isLabelled && (isAskedFor(evidence) || evidence.hasAccount)))
         return true;
     const isComing = due.isWritten && due.day > notice.dates.today;

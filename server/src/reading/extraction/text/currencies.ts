@@ -48,7 +48,8 @@ const SHARED_SIGNS: Record<string, { byCountry: Record<string, string>; otherwis
     },
     '¥': { byCountry: { jp: 'JPY', cn: 'CNY' }, otherwise: 'JPY' },
     kr: { byCountry: { se: 'SEK', no: 'NOK', dk: 'DKK', is: 'ISK' } },
-    rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
+    r: { byCountry: { za: 'ZAR' } },
+ rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
 };
 
 /** Tax numbers that only one country's businesses print. */
@@ -56,7 +57,7 @@ const COUNTRY_MARKS = { au: /\bABN:? ?\d\d ?\d{3}/, ca: /\b(?:GST\/HST|HST|QST|T
 
 const CODE = CODES.replaceAll(' ', '|');
 const DOLLAR = String.raw`(?:US|CA|AU|NZ|HK|MX|NT|[RCAS])\$|\$US`;
-const WORD = String.raw`[Ee]uros?|Eur|EURO|z[łl]|Kč|[Kk]r\.?|Rs\.?`;
+const WORD = String.raw`[Ee]uros?|Eur|EURO|z[łl]|Kč|[Kk]r\.?|Rs\.?|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
 export const UNIT = `(?<![A-Za-z])(?:${CODE}|${DOLLAR}|${WORD})(?![A-Za-z])|[€£$¥￥₹₩₺₪₴₱₦฿₫円]`;
 const ANY_UNIT = new RegExp(UNIT, 'g');
 

@@ -4,10 +4,13 @@ import { addDays, daysBetween } from '@pfmail/common/time';
 import type { WordMatcher } from '../languages/words';
 import type { BillNotice } from './bill-amount';
 import { findDayRanges, findDays, type FoundDay } from './dates';
+import { rowsWithSubject } from './identifiers';
 import { findLabelled, type Labelled } from './labels';
+import { moneyFilling } from './money';
 import { affirms, endsWith, isOnlyLinks, states } from './notice';
 
 const MAX_DAYS_AWAY = 400;
+const MAX_UNLABELLED_DAYS_AHEAD = 45;
 const COUNT_OF_DAYS = /\b(\d{1,3}) ?(\p{L}*(?: \p{L}+)?)/gu;
 /** Terms counted from the end of the month, or in working days, are not worked out. */
 const UNEVEN_TERMS = /end of (?:the )?month|\beom\b|fin de mois|fine mese|\bf\.?m\b|monatsende/i;
@@ -26,13 +29,13 @@ function leadingDay(text: string, notice: BillNotice): FoundDay | undefined {
     return found && isOnlyLinks(text.slice(0, found.start), notice) ? found : undefined;
 }
 
+const clauseOf = ({ before }: Labelled<FoundDay>): string => before.split(/[.,;] /).at(-1) ?? '';
+
 function labelledDays(notice: BillNotice, labels: WordMatcher): Labelled<FoundDay>[] {
-    const { rows, words, grammar } = notice;
-    return findLabelled(rows, labels, (text) => leadingDay(text, notice)).filter(({ before, after }) => {
-        const clause = before.split(/[.,;] /).at(-1) ?? '';
-        const isDiscounted = words.discounts.test(clause + (after.split(CLAUSE_END)[0] ?? ''));
-        const isOther = endsWith(clause, words.otherDays, notice) || /\bnext (?:\w+ )?$/i.test(clause);
-        return !isDiscounted && !isOther && !grammar.conditions.test(clause);
+    const { words } = notice;
+    return findLabelled(rowsWithSubject(notice), labels, (text) => leadingDay(text, notice)).filter((found) => {
+        const isDiscounted = words.discounts.test(clauseOf(found) + (found.after.split(CLAUSE_END)[0] ?? ''));
+        return !isDiscounted && !endsWith(clauseOf(found), words.otherDays, notice);
     });
 }
 
@@ -105,6 +108,14 @@ function dayByTerms(notice: BillNotice): Day | undefined {
     return start && addDays(start, term.days);
 }
 
+/** A table of one payment, whose headings say no more than "Date" and "Amount". */
+function dayBesideAmount(notice: BillNotice): Day | undefined {
+    const [row, ...others] = notice.rows.filter(({ cells }) => cells.some(({ text }) => moneyFilling(text)));
+    const days = row?.cells.flatMap(({ text }) => leadingDay(text, notice) ?? []) ?? [];
+    const ahead = days.length === 1 && days[0] ? daysBetween(notice.dates.today, days[0].day) : 0;
+    return others.length === 0 && ahead > 0 && ahead <= MAX_UNLABELLED_DAYS_AHEAD ? days[0]?.day : undefined;
+}
+
 /** Of several days, such as instalments, the next one. If all have passed, the last. */
 function nextOf(days: Day[], today: Day): Day | undefined {
     const near = days.filter((day) => Math.abs(daysBetween(today, day)) <= MAX_DAYS_AWAY).sort();
@@ -112,27 +123,27 @@ function nextOf(days: Day[], today: Day): Day | undefined {
 }
 
 export function findDueDay(notice: BillNotice): DueDay | undefined {
-    const { words, dates } = notice;
-    const labelled = labelledDays(notice, words.dueDateLabels);
-    const fields = labelled.filter(({ before }) => before === '');
-    for (const found of [
-        fields,
-        labelled,
-        comingDays(notice, words.collectionDateLabels),
-        comingDays(notice, words.paymentDateLabels),
-    ]) {
-        const day = nextOf(
-            found.map(({ value }) => value.day),
-            dates.today,
-        );
-        if (day) return { day, isWritten: true, isLabelled: found.some(({ before }) => before === '') };
-    }
-    const written = nextOf(
-        demandsIn(notice).flatMap((text) => daysInSentence(text, notice)),
-        dates.today,
+    const { words, dates, grammar } = notice;
+    const isField = ({ before }: Labelled<FoundDay>): boolean => before === '';
+    const isThreat = (found: Labelled<FoundDay>): boolean => grammar.conditions.test(clauseOf(found));
+    const written = (days: Day[], isLabelled = false): DueDay | undefined => {
+        const day = nextOf(days, dates.today);
+        return day ? { day, isWritten: true, isLabelled } : undefined;
+    };
+    const labelled = (found: Labelled<FoundDay>[]): DueDay | undefined => written(found.map(({ value }) => value.day), found.some(isField));
+    const workedOut = (day: Day | undefined): DueDay | undefined => (day ? { day, isWritten: false, isLabelled: false } : undefined);
+
+    const due = labelledDays(notice, words.dueDateLabels);
+    return (
+        labelled(due.filter(isField)) ??
+        labelled(due.filter((found) => !isThreat(found))) ??
+        labelled(comingDays(notice, words.collectionDateLabels)) ??
+        labelled(comingDays(notice, words.paymentDateLabels)) ??
+        written(demandsIn(notice).flatMap((text) => daysInSentence(text, notice))) ??
+        workedOut(dayByTerms(notice) ?? dayBesideAmount(notice)) ??
+        // "If it is not received by Friday" may be the only day that a reminder names.
+        workedOut(nextOf(due.map(({ value }) => value.day), dates.today))
     );
-    const day = written ?? dayByTerms(notice);
-    return day ? { day, isWritten: written !== undefined, isLabelled: false } : undefined;
 }
 
 export function isCollected(notice: BillNotice): boolean {

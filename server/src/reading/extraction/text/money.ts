@@ -22,7 +22,7 @@ const NUMBER = String.raw`(?<!\d[.,/:]?)(?:${GROUPED}|\d{1,9}(?:[.,]\d\d?)?)(?![
 const MINUS = '[-−–]';
 const MONEY = new RegExp(
     `(?<minus>${MINUS}|\\()?(?:(?<lead>${UNIT}) ?(?:\\$ ?)?(?<innerMinus>${MINUS} ?)?)?(?<number>${NUMBER})` +
-        `(?:[.,]${MINUS}{1,2})?(?:(?<credit>-(?!\\S)| ?CR\\b)| ?(?<trail>${UNIT})(?! ?\\d+[.,]\\d))?`,
+        `(?:[.,]${MINUS}{1,2})?(?:€(?<cents>\\d\\d)\\b|(?<credit>-(?!\\S)| ?CR\\b)| ?(?<trail>${UNIT})(?! ?\\d+[.,]\\d))?`,
     'g',
 );
 const NOT_AN_AMOUNT = /^(?: ?(?:%|[mb]illion|bn\b|kWh|kg\b|GB\b)|[kKmM]\b)/;
@@ -38,16 +38,29 @@ function decimalOf(number: string): string {
 export function findMoney(text: string): Money[] {
     const found: Money[] = [];
     for (const match of text.matchAll(MONEY)) {
-        const { minus, lead, innerMinus, number = '', credit, trail } = match.groups ?? {};
+        const { minus, lead, innerMinus, number = '', cents, credit, trail } = match.groups ?? {};
         const end = match.index + match[0].length;
-        const unit = trail && (!lead || trail.length === 3) ? trail : lead;
+        // The French also write 35€99.
+        const unit = cents ? '€' : trail && (!lead || trail.length === 3) ? trail : lead;
         if ((!unit && !/[.,]\d\d$/.test(number)) || NOT_AN_AMOUNT.test(text.slice(end, end + 9))) continue;
         // Accountants bracket a negative amount that stands alone; prose brackets any amount.
         const hasMinus = minus === '(' ? match.index === 0 && text.slice(end) === ')' : minus !== undefined;
         const isNegative = hasMinus || innerMinus !== undefined || credit !== undefined;
-        found.push({ amount: decimalOf(number), unit, isNegative, index: match.index, end });
+        found.push({
+            amount: decimalOf(cents ? `${number},${cents}` : number),
+            unit,
+            isNegative,
+            index: match.index,
+            end,
+        });
     }
     return found;
+}
+
+/** The text is an amount with its currency, and nothing else. */
+export function moneyFilling(text: string): Money | undefined {
+    const [money] = text.length < 20 ? findMoney(text) : [];
+    return money?.unit && money.index === 0 && money.end === text.length ? money : undefined;
 }
 
 export function isZero(amount: string): boolean {

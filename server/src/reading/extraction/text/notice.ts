@@ -12,8 +12,10 @@ const MAX_NOTICE_LENGTH = 20_000;
 const MAX_SENTENCE_LENGTH = 500;
 const MAX_NOUN_PHRASE_WORDS = 5;
 const OPENING_LENGTH = 2500;
-/** A full stop after a word or a figure, but not the one in "7. Mai" or "Thu. March 5". */
-const SENTENCE_END = /(?<=[a-zß-ž]{3}[.;]|\d{4}\.|[$£€]\d{1,3}\.|[.,:]\d\d\.|[€)]\.|[!?]) (?=[A-ZÀ-ÞĄ-Ż¡¿])/;
+const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]|[!?]|[€)]\.`;
+const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
+/** Not the full stop in "7. Mai" or "Thu. March 5". */
+const SENTENCE_END = new RegExp(`(?<=${AFTER_WORD}|${AFTER_FIGURE}) (?=[A-ZÀ-ÞĄ-Ż¡¿])`);
 const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
 
 export interface Sentence {

@@ -119,7 +119,7 @@ function isShipment(
     if (number === 'order') return true;
     if (notice.isPersonal) return false;
     const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
-    const isNews = aboutYours.some((line) => verbs.some((verb) => affirms(line, verb, notice)));
+    const isNews = aboutYours.some((line) => !notice.grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice)));
     return isNews || (aboutYours.includes(subject) && arrival?.label !== undefined);
 }
 

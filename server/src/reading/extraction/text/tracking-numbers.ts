@@ -20,8 +20,8 @@ const WRITTEN_NUMBER =
     /(?<![\w-])(?:[A-Z\d][A-Z\d-]{7,39}|[A-Z\d]{1,7}(?: [A-Z\d]{1,7}(?![\w/:])){1,9}|[A-Z\d]{6,7})(?![\w/@]|[.,]\d)/;
 const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
 const SPACED_TOKEN = /\b[A-Z\d]{2,4}(?: [A-Z\d]{1,4}\b){3,8}/g;
-/** No other number starts so, even where its check digit was mistyped. */
-const UPS_SHAPE = /^1Z[A-Z\d]{16}$/;
+/** UPS and postal numbers look like nothing else, even where the check digit was mistyped. */
+const UNMISTAKABLE_SHAPE = /^(?:1Z[A-Z\d]{16}|[A-Z]{2}\d{9}[A-Z]{2})$/;
 const TRACKING_PARAMETER =
     /[?&](?:track(?:ing)?[_-]?(?:num(?:ber)?s?|no|code)|tlabels|piececode|parcelnumber)=([A-Z\d]{10,34})(?![^&])/i;
 /** A carrier's own number for a shipment of several pieces, which no piece carries. */
@@ -52,7 +52,7 @@ function labelledNumbers(notice: Notice, labels: WordMatcher): FoundNumber[] {
 }
 
 function isUnmistakable(number: string): boolean {
-    return UPS_SHAPE.test(number) || formatsOf(number).some((format) => format.isDistinctive);
+    return UNMISTAKABLE_SHAPE.test(number) || formatsOf(number).some((format) => format.isDistinctive);
 }
 
 function unlabelledNumbers(notice: Notice, carrier: string | undefined): FoundNumber[] {
@@ -70,7 +70,7 @@ function unlabelledNumbers(notice: Notice, carrier: string | undefined): FoundNu
 
 /** "Your parcel 1550 1234 5678 90": a long number straight after the thing. */
 function vaguelyLabelledNumbers(notice: ParcelNotice): FoundNumber[] {
-    return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{11,}$/.test(number));
+    return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{10,}$/.test(number));
 }
 
 function linkedNumbers({ links }: Notice): FoundNumber[] {

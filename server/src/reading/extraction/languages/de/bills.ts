@@ -4,11 +4,12 @@ export const titles = phrases(`
     *rechnung*, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*, vorabankündigung,
     vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag, offene {forderung|posten|zahlung},
     {zahlung|beitrag|rate|miete} {ist|wird|} fällig, {anstehende|bevorstehende|ausstehende|nächste} zahlung,
-    verlängert sich, fällig`);
+    verlängert sich, fällig, vorkasse`);
 export const charges = phrases(`zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto`);
 export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
     lieferschein, {gehalts|lohn}abrechnung`);
+export const adverts = phrases(`sparen, spare, rabatt, gewinnen`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
     fahrkarte, reise, newsletter, versandbestätigung`);
@@ -27,6 +28,7 @@ export const paidStamps = phrases(`bezahlt`);
 export const balanceLabels = phrases(`
     restbetrag, {offener|ausstehender|verbleibender} {betrag|rechnungsbetrag|gesamtbetrag|saldo},
     noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe}`);
+export const debtLabels = phrases(`restschuld, restsaldo`);
 export const amountDueLabels = phrases(`
     zahlbetrag, zahlungsbetrag, {zu zahlender|fälliger|zu überweisender} {betrag|gesamtbetrag|rechnungsbetrag},
     zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag`);

@@ -4,8 +4,8 @@ export const titles = phrases(`
     invoice, invoices,
     {your|new|latest|monthly|quarterly|annual|final|first|next|tax|energy|gas|water|electric|electricity|utility|phone|mobile|wireless|broadband|internet|card|medical}
     bill,
-    bill
-    {is|for|from|due|ready|available|reminder|notification|notice|alert|summary|payment|statement|amount|overdue|has
+    your * {*|} {bill|statement}, bill is {ready|due|available|here|now|overdue|attached|online},
+    bill {for|from|due|ready|available|reminder|notification|notice|alert|summary|payment|statement|amount|overdue|has
     arrived},
     e-bill, ebill, billing {statement|notice|notification|reminder|summary|alert},
     {your|new|monthly|card|account|loan|mortgage|latest|annual} statement,
@@ -27,6 +27,7 @@ export const otherTitles = phrases(`
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
     {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money`);
+export const adverts = phrases(`save, saving, offer, discount, deal, deals, % off, win`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
@@ -46,18 +47,20 @@ export const settled = phrases(`
     paid by {card|credit card|debit card|visa|mastercard|paypal|amex}, no {further|} payment is due,
     nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal}`);
 export const credits = phrases(`
-    {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit`);
+    {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit,
+    deposited {in|into|to} your`);
 export const paidStamps = phrases(`paid`);
 export const balanceLabels = phrases(`
     {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable},
-    {remaining|outstanding|open|unpaid} {balance|amount}, amount {outstanding|remaining}, residual, left to pay,
-    still to pay, total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe`);
+    {remaining|outstanding|open|unpaid} amount, {open|unpaid} balance, amount {outstanding|remaining}, residual,
+    left to pay, still to pay, total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe`);
+export const debtLabels = phrases(`{remaining|outstanding} balance`);
 export const amountDueLabels = phrases(`
     {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
     please pay, pay this amount, you owe, to pay, due now,
     {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
     amount to be {debited|collected|charged|withdrawn|drafted}, {overdue|past due|past-due} {amount|balance},
-    amount {overdue|past due}, net payable`);
+    amount {overdue|past due}, net payable, monthly payment`);
 export const statementLabels = phrases(`{new|statement} balance, new balance total`);
 export const minimums = phrases(`minimum, min`);
 export const billTotalLabels = phrases(`
@@ -67,7 +70,7 @@ export const billTotalLabels = phrases(`
     renewal {price|premium}`);
 export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, {account|current|total|} balance,
-    monthly {payment|premium|rent|charge}, price, cost`);
+    monthly {premium|rent|charge}, price, cost`);
 export const amountPaidLabels = phrases(`
     {amount|total} {paid|received|charged}, paid amount, paid to date, paid,
     {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments,
@@ -114,7 +117,7 @@ export const demands = phrases(`
     {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
     kindly {pay|remit|settle|transfer}`);
 export const collections = phrases(`
-    {will|shall|to|*'ll} {automatically|then|} be {automatically|}
+    {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},
     {will|*'ll|going to} {automatically|attempt to|} {collect|debit|charge|withdraw|deduct|draft|bill},
     {we will|we'll} take, will {leave|come out of} your, {will|to} {automatically|} {renew|auto-renew},

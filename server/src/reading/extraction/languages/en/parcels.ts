@@ -2,11 +2,12 @@ import { phrases } from '../words';
 
 export const things = phrases(`
     package, packages, parcel, parcels, shipment, shipments, consignment, delivery, order, item, items, goods,
-    shipping, tracking, purchase, box`);
+    shipping, tracking, purchase, box, ordered`);
 export const otherTitles = phrases(`
     cancelled, canceled, cancellation, refund, refunded, return, returned, returns,
     ready {for|to} {pickup|pick up|pick-up|collection|collect}, review, rate your, feedback, how was, cart, basket,
-    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold`);
+    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
+    {collection|pickup} {is|} {booked|scheduled|confirmed}`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds`);
@@ -19,14 +20,15 @@ export const arrivalLabels = phrases(`
     {delivery|arrival} {date|day|dates|window|},
     {delivery|arrival} {date|day|estimate|expected|due|scheduled|is expected|is scheduled},
     date of {delivery|arrival}, {will be|to be|should be|being} delivered, {scheduled|due|rescheduled} for delivery,
-    now expected, get it, estimated time of arrival, eta, delivers, delivering`);
+    now expected, get it {by|between}, estimated time of arrival, eta, delivers, delivering`);
 export const vagueArrivalLabels = phrases(`
     delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when`);
 export const arrivals = phrases(`
     arrive, arrives, arriving, {will be|to be|should be|being|*'ll be|will now be} delivered,
     {will|to|*'ll|should} deliver, delivering, {scheduled|due|rescheduled|out|set} for delivery,
     delivery {is|has been|will be}, coming, {be|is} with you, {reach|get to} you,
-    {should|will|to|*'ll} {receive|get|have} {it|your|them}, expect {it|your|delivery}, is {now|} {expected|due},
+    {should|will|to|*'ll} {receive|get|have} {it|them|your order|your package|your parcel|your items},
+    expect {it|delivery|your order|your package|your parcel}, is {now|} {expected|due},
     {try|attempt} {again|delivery|to deliver}, redeliver*, {on its|on the} way to you for, be {there|at your door},
     {should|will} be with you, {is|are} expected to arrive`);
 export const otherDays = phrases(`
@@ -50,7 +52,7 @@ export const delivered = phrases(`
     {has|have|*'s} {now|just|} been {successfully|safely|} delivered,
     {was|were} {just|successfully|safely|} delivered, {we|we've|we have|successfully|has|have} delivered,
     {package|parcel|order|shipment|item|items} {is|} delivered, {has|have} {just|} arrived,
-    delivery {complete|completed}`);
+    delivery {complete|completed}, {package|parcel|order|shipment} arrived`);
 export const deliveredLabels = phrases(`delivered`);
 export const depots = phrases(`
     to {the|our|a} {carrier|courier|shipping}, depot, hub, facility, warehouse, sorting,

@@ -8,6 +8,7 @@ export const charges = phrases(`pago, suscripción, cuota, recibo, alquiler, pó
 export const otherTitles = phrases(`
     nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización,
     albarán, nómina`);
+export const adverts = phrases(`ahorra, ahorre, descuento, gana`);
 export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín`);
 export const receiptTitles = phrases(`{recibo|comprobante|justificante} {de|del} pago`);
 export const receipts = phrases(`
@@ -19,6 +20,7 @@ export const settled = phrases(`
 export const credits = phrases(`{te|le} {devolveremos|abonaremos|reembolsaremos}, saldo a {tu|su|} favor`);
 export const paidStamps = phrases(`pagado, pagada`);
 export const balanceLabels = phrases(`{saldo|importe|total|monto} {pendiente|adeudado}, pendiente de pago`);
+export const debtLabels = phrases(`deuda {total|pendiente}`);
 export const amountDueLabels = phrases(`
     {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar`);
 export const statementLabels = phrases(`saldo {al corte|nuevo}, pago para no generar intereses`);

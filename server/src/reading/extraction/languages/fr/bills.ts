@@ -7,6 +7,7 @@ export const titles = phrases(`
 export const charges = phrases(`paiement, abonnement, cotisation, loyer, mensualité, contrat, compte`);
 export const otherTitles = phrases(`
     avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire}`);
+export const adverts = phrases(`économisez, remise, promo*, gagnez`);
 export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter`);
 export const receiptTitles = phrases(`reçu de paiement, votre reçu, quittance`);
 export const receipts = phrases(`
@@ -19,6 +20,7 @@ export const settled = phrases(`
 export const credits = phrases(`vous {sera|seront} {remboursé*|versé*}, en votre faveur`);
 export const paidStamps = phrases(`payé, payée, réglée`);
 export const balanceLabels = phrases(`{solde|reste|restant} {à payer|à régler|dû}, montant restant {dû|à payer|}`);
+export const debtLabels = phrases(`capital restant dû`);
 export const amountDueLabels = phrases(`
     {montant|total|net|somme} {total|ttc|} {à payer|à régler|dû|due|à prélever}, à payer, à régler,
     montant {du prélèvement|prélevé|de l'échéance}`);

@@ -7,6 +7,7 @@ export const titles = phrases(`
 export const charges = phrases(`pagamento, abbonamento, rata, canone, affitto, polizza, conto`);
 export const otherTitles = phrases(`
     nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
+export const adverts = phrases(`risparmia, sconto, vinci`);
 export const purchases = phrases(`ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter`);
 export const receiptTitles = phrases(`ricevuta`);
 export const receipts = phrases(`
@@ -18,6 +19,7 @@ export const settled = phrases(`
 export const credits = phrases(`{sarà|verrà} {rimborsat*|accreditat*}, a {tuo|suo} credito`);
 export const paidStamps = phrases(`pagato, pagata`);
 export const balanceLabels = phrases(`{importo|saldo} residuo, residuo {da pagare|}, saldo {da pagare|dovuto}`);
+export const debtLabels = phrases(`debito residuo`);
 export const amountDueLabels = phrases(`
     {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare`);
 export const statementLabels = phrases(`nuovo saldo`);

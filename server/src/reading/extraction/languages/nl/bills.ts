@@ -5,6 +5,7 @@ export const titles = phrases(`
     openstaand*, termijnbedrag, aanslag, verlenging`);
 export const charges = phrases(`betaling, abonnement, premie, huur, contributie, lidmaatschap`);
 export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
+export const adverts = phrases(`bespaar, korting, win`);
 export const purchases = phrases(`
     bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);
 export const receiptTitles = phrases(`betaalbewijs, kwitantie`);
@@ -19,6 +20,7 @@ export const credits = phrases(`
 export const paidStamps = phrases(`betaald, voldaan`);
 export const balanceLabels = phrases(`
     {openstaand|openstaande|resterend|resterende} {bedrag|saldo}, nog te {betalen|voldoen}, restbedrag, openstaand`);
+export const debtLabels = phrases(`restschuld`);
 export const amountDueLabels = phrases(`
     {totaal|} te {betalen|voldoen} {bedrag|}, verschuldigd bedrag, incassobedrag, bij te betalen`);
 export const statementLabels = phrases(`nieuw saldo`);

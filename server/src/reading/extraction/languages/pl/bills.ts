@@ -6,6 +6,7 @@ export const titles = phrases(`
     {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty`);
 export const charges = phrases(`płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz`);
 export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
+export const adverts = phrases(`oszczędź, rabat*, wygraj`);
 export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
 export const receiptTitles = phrases(`paragon`);
 export const receipts = phrases(`
@@ -18,6 +19,7 @@ export const settled = phrases(`
 export const credits = phrases(`zwrócimy, do zwrotu`);
 export const paidStamps = phrases(`zapłacono, opłacona, opłacono`);
 export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, {kwota|} zaległości, saldo do zapłaty`);
+export const debtLabels = phrases(`zadłużenie`);
 export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności`);
 export const statementLabels = phrases(`nowe saldo`);
 export const minimums = phrases(`minimaln*`);

@@ -7,6 +7,7 @@ export const titles = phrases(`
 export const charges = phrases(`pagamento, assinatura, subscrição, prestação, renda, aluguel, conta`);
 export const otherTitles = phrases(`
     nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento`);
+export const adverts = phrases(`economize, poupe, desconto, ganhe`);
 export const purchases = phrases(`
     pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter`);
 export const receiptTitles = phrases(`recibo, {comprovante|comprovativo} {de|do} pagamento`);
@@ -20,6 +21,7 @@ export const settled = phrases(`
 export const credits = phrases(`será {reembolsad*|creditad*}, a seu favor`);
 export const paidStamps = phrases(`pago, paga`);
 export const balanceLabels = phrases(`{saldo|valor|total|montante} {em aberto|em dívida|devedor|pendente|em falta}`);
+export const debtLabels = phrases(`dívida total`);
 export const amountDueLabels = phrases(`
     {total|valor|montante} {total|} a {pagar|debitar}, a pagar, valor {devido|cobrado|do boleto|do documento}`);
 export const statementLabels = phrases(`saldo da fatura`);
