@@ -1,6 +1,7 @@
+import type { ActionItemFacts } from '@pfmail/common/action-item-facts';
 import type { ParsedMail } from '../parse';
-import { readBookings } from './bookings/bookings';
 import { readBills } from './bills';
+import { readBookings } from './bookings/bookings';
 import { readInvitations } from './calendar/invitations';
 import type { Letter } from './documents/letter';
 import { type FailureListener, lettersOf } from './documents/letters';
@@ -37,5 +38,8 @@ export async function extractFindings(
             }
         }
     }
-    return findings;
+    // A booking's price is no bill unless a day is set for paying it.
+    const isBookingsPrice = (item: ActionItemFacts): boolean =>
+        item.kind === 'bill' && !item.dueDate && findings.bookings.length > 0;
+    return { ...findings, actionItems: findings.actionItems.filter((item) => !isBookingsPrice(item)) };
 }

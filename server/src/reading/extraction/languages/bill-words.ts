@@ -34,6 +34,8 @@ export interface BillWords {
     amountDueLabels: string[];
     billTotalLabels: string[];
     totalLabels: string[];
+    /** Only a part of what is due, so they count when no total is given. */
+    arrearsLabels: string[];
     amountPaidLabels: string[];
     /** What is left of a bill, unless a much smaller instalment shows it to be what is left of a loan. */
     debtLabels: string[];

@@ -21,7 +21,7 @@ const TELLING_WORDS: Record<Language, string> = {
         'ordine pacco importo bolletta scadenza spedizione',
     nl:
         'het een van uw voor met naar wij zijn bij op wordt bedankt beste uur jouw vertrek factuur niet de datum ' +
-        'pakket bedrag bestelling betalen vervaldatum',
+        'je onderweg pakket bedrag bestelling betalen vervaldatum',
     pt:
         'seu sua voce nao com obrigado ola em uma ao dos pelo voo chegada fatura foi sao os de da das para ate reserva ' +
         'vencimento encomenda pedido previsao',

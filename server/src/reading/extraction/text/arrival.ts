@@ -5,7 +5,7 @@ import type { ParcelWords } from '../languages/parcel-words';
 import type { Span, WordMatcher } from '../languages/words';
 import { findDayRanges, findDays } from './dates';
 import { findLabelled } from './labels';
-import { endsWith, isOnlyLinks, type Notice, reports, type Sentence, states } from './notice';
+import { endsWith, isLabelTail, isOnlyLinks, type Notice, reports, type Sentence, states } from './notice';
 import { findTimeRanges, findTimes } from './times';
 import type { Vocabulary } from './vocabulary';
 
@@ -79,7 +79,7 @@ function isAboutParcel(sentence: string, beforeVerb: string, notice: ParcelNotic
 
 function labelledArrivals(notice: ParcelNotice, labels: WordMatcher, mustStartCell: boolean): Arrival[] {
     const { rows, words, grammar } = notice;
-    const isTail = (after: string): boolean => isOnlyLinks(after.replace(/\([^)]*\)/, ''), notice);
+    const isTail = (after: string): boolean => isLabelTail(after, notice);
     return findLabelled(rows, labels, (text) => leadingMention(text, notice), isTail)
         .filter(({ before, label, after, row, value }) => {
             const clause = before.split(/[.!?] /).at(-1) ?? '';

@@ -35,6 +35,8 @@ const MAX_QUALIFIER_LENGTH = 28;
 /** A rate of tax, or a note in brackets that holds no amount. */
 const ASIDE = /\d+(?:[.,]\d+)? ?%|\([^()]{0,40}\)(?=.*\d|\W*$)/g;
 
+const isPositive = (sum: Sum): boolean => !isZero(sum.amount);
+
 /** A bare number takes the currency of its label, or the one that the sheet uses most. */
 function sumOf(money: Money, label: string, { sender, clues }: BillNotice): Sum {
     const unit = money.unit ?? findUnits(label)[0] ?? clues.usualUnit;
@@ -139,7 +141,7 @@ function debtsDueInFull(notice: BillNotice): Sum[] {
     const debts = labelledSums(notice, debtLabels);
     if (debts.length === 0) return [];
     const asked = [...labelledSums(notice, amountDueLabels), ...sumsInSentences(notice, [demands, collections])];
-    const smallest = Math.min(...asked.filter((sum) => !isZero(sum.amount)).map((sum) => Number(sum.amount)));
+    const smallest = Math.min(...asked.filter(isPositive).map((sum) => Number(sum.amount)));
     return debts.filter((debt) => Number(debt.amount) < 2 * smallest);
 }
 
@@ -156,42 +158,26 @@ function lastTotal(sums: Sum[]): Sum | undefined {
 
 /** Where the surest labels disagree, the amount stays unknown. */
 export function findBillSum(notice: BillNotice): BillSum | undefined {
-    const { words } = notice;
-    const searches: [Standing, () => Sum[], (sums: Sum[]) => Sum | undefined][] = [
-        [
-            'statement',
-            () => (words.minimums.test(notice.text) ? labelledSums(notice, words.statementLabels) : []),
-            agreed,
-        ],
-        ['balance', () => labelledSums(notice, words.balanceLabels), agreed],
-        ['balance', () => debtsDueInFull(notice), agreed],
-        ['due', () => labelledSums(notice, words.amountDueLabels), agreed],
-        ['statement', () => labelledSums(notice, words.statementLabels), agreed],
-        ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]), agreed],
-        ['bill-total', () => labelledSums(notice, words.billTotalLabels), agreed],
+    const { words, text } = notice;
+    const sentences = notice.sentences.filter((sentence) => isYours(sentence.text, words.charges, notice));
+    const searches: [Standing, () => Sum[], choose?: typeof agreed][] = [
+        ['statement', () => (words.minimums.test(text) ? labelledSums(notice, words.statementLabels) : [])],
+        ['balance', () => labelledSums(notice, words.balanceLabels)],
+        ['balance', () => debtsDueInFull(notice)],
+        ['due', () => labelledSums(notice, words.amountDueLabels)],
+        ['statement', () => labelledSums(notice, words.statementLabels)],
+        ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]).filter(isPositive)],
+        ['bill-total', () => labelledSums(notice, words.billTotalLabels)],
         ['total', () => labelledSums(notice, words.totalLabels, true), lastTotal],
-        ['bill-total', () => sumsInSentences(notice, [words.titles, words.billTotalLabels]), agreed],
-        [
-            'total',
-            () =>
-                sumsInSentences(
-                    {
-                        ...notice,
-                        sentences: notice.sentences.filter(({ text }) => isYours(text, words.charges, notice)),
-                    },
-                    [words.charges],
-                ),
-            agreed,
-        ],
-        ['total', () => sumsInSentences(notice, [words.amountDueLabels, words.totalLabels]), agreed],
-        ['alone', () => sumsAlone(notice), agreed],
+        ['due', () => labelledSums(notice, words.arrearsLabels).filter(isPositive)],
+        ['bill-total', () => sumsInSentences(notice, [words.titles, words.billTotalLabels]).filter(isPositive)],
+        ['total', () => sumsInSentences({ ...notice, sentences }, [words.charges])],
+        ['total', () => sumsInSentences(notice, [words.amountDueLabels, words.totalLabels]).filter(isPositive)],
+        ['alone', () => sumsAlone(notice).filter(isPositive)],
     ];
-    for (const [standing, search, choose] of searches) {
+    for (const [standing, search, choose = agreed] of searches) {
         const sums = search();
-        // A statement lists "Past due: $0.00" beside what is due now.
-        const positive = sums.filter((sum) => !isZero(sum.amount));
-        const isOwed = standing === 'balance' || standing === 'due';
-        if (sums.length > 0) return { sum: choose(isOwed && positive.length > 0 ? positive : sums), standing };
+        if (sums.length > 0) return { sum: choose(sums), standing };
     }
     return undefined;
 }

@@ -69,7 +69,10 @@ function saysSettled(notice: BillNotice): boolean {
     const { rows, sentences, words } = notice;
     return sentences.some(({ text, row }) => {
         if (!reports(text, words.settled, notice)) return false;
-        const isEarlierBill = words.otherAmounts.test(text.slice(0, words.settled.find(text)?.start));
+        const start = words.settled.find(text)?.start ?? 0;
+        // "Paid in full" reports only at the start: goods also stay the seller's "until paid in full".
+        if (start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
+        const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
         const listsPayment = text.length < 30 && findMoney(rows[row]?.text ?? '').length > 0;
         return !isEarlierBill && !listsPayment;
     });

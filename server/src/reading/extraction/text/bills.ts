@@ -60,7 +60,10 @@ export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
     const plain = noticeOf(letter, sheet, HORIZON);
     const words = wordsOf(plain.dates.language);
     const notice = { ...plain, words, clues: currencyCluesIn(plain.text) };
-    const title = titleOf(notice);
+    const ownTitle = titleOf(notice);
+    // The invoice attached to an order or a ticket is usually paid, without saying so.
+    const isWithPurchase = words.purchases.test(letter.subject) && !words.titles.test(letter.subject);
+    const title = ownTitle === 'bill' && isWithPurchase ? 'purchase' : ownTitle;
     if (title === 'other') return { verdict: 'void', facts: {} };
 
     const identity = {

@@ -7,7 +7,7 @@ import { findDayRanges, findDays, type FoundDay } from './dates';
 import { rowsWithSubject } from './identifiers';
 import { findLabelled, type Labelled } from './labels';
 import { moneyFilling } from './money';
-import { affirms, endsWith, isOnlyLinks, states } from './notice';
+import { affirms, endsWith, isLabelTail, isOnlyLinks, states } from './notice';
 
 const MAX_DAYS_AWAY = 400;
 const MAX_UNLABELLED_DAYS_AHEAD = 45;
@@ -33,7 +33,8 @@ const clauseOf = ({ before }: Labelled<FoundDay>): string => before.split(/[.,;]
 
 function labelledDays(notice: BillNotice, labels: WordMatcher): Labelled<FoundDay>[] {
     const { words } = notice;
-    return findLabelled(rowsWithSubject(notice), labels, (text) => leadingDay(text, notice)).filter((found) => {
+    const isTail = (after: string): boolean => isLabelTail(after, notice);
+    return findLabelled(rowsWithSubject(notice), labels, (text) => leadingDay(text, notice), isTail).filter((found) => {
         const isDiscounted = words.discounts.test(clauseOf(found) + (found.after.split(CLAUSE_END)[0] ?? ''));
         return !isDiscounted && !endsWith(clauseOf(found), words.otherDays, notice);
     });
@@ -130,8 +131,13 @@ export function findDueDay(notice: BillNotice): DueDay | undefined {
         const day = nextOf(days, dates.today);
         return day ? { day, isWritten: true, isLabelled } : undefined;
     };
-    const labelled = (found: Labelled<FoundDay>[]): DueDay | undefined => written(found.map(({ value }) => value.day), found.some(isField));
-    const workedOut = (day: Day | undefined): DueDay | undefined => (day ? { day, isWritten: false, isLabelled: false } : undefined);
+    const labelled = (found: Labelled<FoundDay>[]): DueDay | undefined =>
+        written(
+            found.map(({ value }) => value.day),
+            found.some(isField),
+        );
+    const workedOut = (day: Day | undefined): DueDay | undefined =>
+        day ? { day, isWritten: false, isLabelled: false } : undefined;
 
     const due = labelledDays(notice, words.dueDateLabels);
     return (
@@ -142,7 +148,12 @@ export function findDueDay(notice: BillNotice): DueDay | undefined {
         written(demandsIn(notice).flatMap((text) => daysInSentence(text, notice))) ??
         workedOut(dayByTerms(notice) ?? dayBesideAmount(notice)) ??
         // "If it is not received by Friday" may be the only day that a reminder names.
-        workedOut(nextOf(due.map(({ value }) => value.day), dates.today))
+        workedOut(
+            nextOf(
+                due.map(({ value }) => value.day),
+                dates.today,
+            ),
+        )
     );
 }
 

@@ -102,6 +102,11 @@ export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
     return !/[\p{L}\d]/u.test(rest.replace(/[º°]/g, ''));
 }
 
+/** Nothing follows a label in its cell but links, and perhaps a note in brackets. */
+export function isLabelTail(after: string, notice: Notice): boolean {
+    return isOnlyLinks(after.replace(/\([^)]*\)/, ''), notice);
+}
+
 /** One of the words ends the text, or is followed only by links. */
 export function endsWith(text: string, words: WordMatcher, notice: Notice): boolean {
     const tail = text.slice(-60);

@@ -26,7 +26,7 @@ const NAME = /^[\p{Lu}\d][^\s,:!]*(?: (?:&|[\p{Lu}\d][^\s,:!]*))*/u;
 
 const wordsOf = vocabularies(PARCEL_WORDS);
 const ANY_LANGUAGE = Object.values(PARCEL_WORDS);
-const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap(titlesIn).flat());
+const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => [...titlesIn(words), words.arrivals].flat()));
 const BODY_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => words.trackingLabels));
 
 function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
@@ -96,9 +96,9 @@ function separateArrivals(arrivals: Arrival[]): Arrival[] {
     const alike = arrivals.filter(
         (arrival) => arrival === best || (best?.label !== undefined && arrival.label === best.label),
     );
-    return alike.filter(
-        ({ days }, index) => alike.findIndex((other) => other.days.arrivalDate === days.arrivalDate) === index,
-    );
+    return alike
+        .filter(({ days }, index) => alike.findIndex((other) => other.days.arrivalDate === days.arrivalDate) === index)
+        .sort((one, other) => one.row - other.row);
 }
 
 /** An advert promises delivery too, and a friend posts parcels. The fewer numbers there are, the more the words must say. */
@@ -115,11 +115,13 @@ function isShipment(
         .map((sentence) => sentence.text)
         .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
     if (number === 'tracking') return isTitled || aboutYours.length > 0 || arrival?.label !== undefined;
-    if (!isTitled || words.journeys.test(text) || words.offers.test(subject)) return false;
-    if (number === 'order') return true;
-    if (notice.isPersonal) return false;
+    if (words.journeys.test(text) || words.offers.test(subject)) return false;
+    if (number === 'order') return isTitled || aboutYours.some((line) => words.arrivals.test(line));
+    if (!isTitled || notice.isPersonal) return false;
     const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
-    const isNews = aboutYours.some((line) => !notice.grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice)));
+    const isNews = aboutYours.some(
+        (line) => !notice.grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice)),
+    );
     return isNews || (aboutYours.includes(subject) && arrival?.label !== undefined);
 }
 
@@ -137,7 +139,7 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),
         trackingNumber,
-        orderNumber,
+        orderNumber: orderNumber === trackingNumber ? undefined : orderNumber,
     });
     if (isDelivered(notice, arrivals[0])) {
         const delivered = numbers.length > 0 ? numbers.map(({ number }) => identify(number)) : [identify()];

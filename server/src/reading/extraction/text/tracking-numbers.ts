@@ -94,7 +94,9 @@ export function findTrackingNumbers(
     ];
     const numbers = new Map<string, FoundNumber>();
     for (const search of searches) {
-        for (const found of search().filter(({ number }) => search === searches[0] || number !== orderNumber))
+        for (const found of search().filter(
+            ({ number }) => search === searches[0] || number !== orderNumber || isUnmistakable(number),
+        ))
             if ((numbers.get(found.number)?.row ?? -1) < 0) numbers.set(found.number, found);
         if (numbers.size > 0) break;
     }

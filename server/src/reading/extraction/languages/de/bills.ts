@@ -4,7 +4,7 @@ export const titles = phrases(`
     *rechnung*, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*, vorabankündigung,
     vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag, offene {forderung|posten|zahlung},
     {zahlung|beitrag|rate|miete} {ist|wird|} fällig, {anstehende|bevorstehende|ausstehende|nächste} zahlung,
-    verlängert sich, fällig, vorkasse`);
+    verlängert sich, fällig, vorkasse, honorarnote`);
 export const charges = phrases(`zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto`);
 export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
@@ -38,6 +38,7 @@ export const billTotalLabels = phrases(`
     {rechnungs|rechnungsend|rechnungsgesamt}betrag, rechnungssumme, rechnungstotal`);
 export const totalLabels = phrases(`
     {gesamt|end|brutto}{betrag|summe|preis}, gesamt, summe, betrag, {jahres|monats|}beitrag, abschlag`);
+export const arrearsLabels = phrases(`rückstand, zahlungsrückstand`);
 export const amountPaidLabels = phrases(`
     {bereits|} {gezahlt|bezahlt}, {gezahlter|bezahlter} betrag, anzahlung*, erhaltene zahlungen`);
 export const otherAmounts = phrases(`
@@ -46,13 +47,13 @@ export const otherAmounts = phrases(`
     ursprüngliche*`);
 export const amountLeads = phrases(`
     von, über, beträgt, betrag, *betrag, sie, wir, werden, für, auf, die, offenen, bitte, sind, bezahle, zahle,
-    überweise`);
+    überweise, mit`);
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist,
     zahlungstermin, zu zahlen bis, zahlung bis`);
 export const collectionDateLabels = phrases(`
     abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum`);
-export const paymentDateLabels = phrases(`zahlungsdatum, nächste zahlung`);
+export const paymentDateLabels = phrases(`zahlungsdatum, nächste zahlung, zahlung`);
 export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungsdatum, datum, vom`);
 export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,

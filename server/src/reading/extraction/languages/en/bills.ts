@@ -26,7 +26,8 @@ export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
-    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money`);
+    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast,
+    replied, commented`);
 export const adverts = phrases(`save, saving, offer, discount, deal, deals, % off, win`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
@@ -45,7 +46,8 @@ export const settled = phrases(`
     {has been|was|is now|is already|has already been|has now been} {fully|successfully|} {paid|settled},
     {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
     paid by {card|credit card|debit card|visa|mastercard|paypal|amex}, no {further|} payment is due,
-    nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal}`);
+    nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal},
+    {was|has been} {automatically|already} paid, is paid`);
 export const credits = phrases(`
     {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit,
     deposited {in|into|to} your`);
@@ -59,8 +61,7 @@ export const amountDueLabels = phrases(`
     {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
     please pay, pay this amount, you owe, to pay, due now,
     {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
-    amount to be {debited|collected|charged|withdrawn|drafted}, {overdue|past due|past-due} {amount|balance},
-    amount {overdue|past due}, net payable, monthly payment`);
+    amount to be {debited|collected|charged|withdrawn|drafted}, net payable, monthly payment`);
 export const statementLabels = phrases(`{new|statement} balance, new balance total`);
 export const minimums = phrases(`minimum, min`);
 export const billTotalLabels = phrases(`
@@ -71,6 +72,8 @@ export const billTotalLabels = phrases(`
 export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, {account|current|total|} balance,
     monthly {premium|rent|charge}, price, cost`);
+export const arrearsLabels = phrases(`
+    {overdue|past due|past-due} {amount|balance}, amount {overdue|past due}, arrears`);
 export const amountPaidLabels = phrases(`
     {amount|total} {paid|received|charged}, paid amount, paid to date, paid,
     {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments,
@@ -81,7 +84,7 @@ export const otherAmounts = phrases(`
     saved, credit limit, available, reward*, cashback, bonus, refund*, brought forward, average, estimated annual,
     per year, a year, up to, at least, as low as, over, more than, or more,
     {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, deposit,
-    next month, million, billion`);
+    next month, million, billion, past`);
 export const amountLeads = phrases(`
     amounting {in|to}, of, for, is, be, was, at, to, pay, owe, owes, totals, totalling, totaling, total, amount,
     balance, collect, take, debit, debited, charge, charged, billed, bill, you, card, account, withdraw, deduct,
@@ -89,11 +92,11 @@ export const amountLeads = phrases(`
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
-    {payment|invoice|bill|balance} due {on|by|}`);
+    {payment|invoice|bill|balance} due {on|by|}, {be|is not|isn't|not} {settled|received|made|paid} by`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled`);
-export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}`);
+export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}, payment`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
     date`);

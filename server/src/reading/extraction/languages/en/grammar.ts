@@ -5,10 +5,10 @@ export const links = phrases(`
     about, around, approximately, currently, still, later, sometime, no later than, this, this month, your, our,
     date, day, number, no, {order|package|parcel|shipment|item|items|delivery|bill|invoice|account}, in full,
     as follows, new, updated, changed, rescheduled, moved, set, scheduled, estimated, expected,
-    {incl|inc|including|with} {vat|tax|taxes|gst}, end of day`);
+    {incl|inc|including|with} {vat|tax|taxes|gst}, end of day, due, supposed, meant`);
 export const conditions = phrases(`
     if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your,
-    until your, may have, might`);
+    until your, may have, might, until {it|the|this|payment}`);
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);

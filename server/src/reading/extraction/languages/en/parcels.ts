@@ -20,7 +20,8 @@ export const arrivalLabels = phrases(`
     {delivery|arrival} {date|day|dates|window|},
     {delivery|arrival} {date|day|estimate|expected|due|scheduled|is expected|is scheduled},
     date of {delivery|arrival}, {will be|to be|should be|being} delivered, {scheduled|due|rescheduled} for delivery,
-    now expected, get it {by|between}, estimated time of arrival, eta, delivers, delivering`);
+    now expected, get it {by|between}, estimated time of arrival, eta, delivers, delivering,
+    {is|are} {due|expected|scheduled|estimated} to {be delivered|arrive}`);
 export const vagueArrivalLabels = phrases(`
     delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when`);
 export const arrivals = phrases(`

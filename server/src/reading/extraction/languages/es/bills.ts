@@ -28,6 +28,7 @@ export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`
     {total|importe|monto} {total|} {de la|de tu|de su|} factura, importe {facturado|del recibo}`);
 export const totalLabels = phrases(`{importe|monto|} total, importe, monto, cuota`);
+export const arrearsLabels = phrases(`{saldo|importe} vencido`);
 export const amountPaidLabels = phrases(`{importe|total|monto} {pagado|abonado}, anticipo`);
 export const otherAmounts = phrases(`
     mínimo, anterior, base, sin iva, {total|importe|cuota} iva, neto, subtotal, recargo, comisión, intereses,

@@ -28,6 +28,7 @@ export const statementLabels = phrases(`nouveau solde`);
 export const minimums = phrases(`minimum`);
 export const billTotalLabels = phrases(`{montant|total} {total|} {de la|de votre|} facture, montant facturé`);
 export const totalLabels = phrases(`{montant|} total, montant, total général, {total|montant} ttc`);
+export const arrearsLabels = phrases(`arriéré*, montant impayé`);
 export const amountPaidLabels = phrases(`{déjà|montant|total} {payé|réglé|versé}, acompte*`);
 export const otherAmounts = phrases(`
     ht, h.t, hors {taxe|taxes|tva}, {total|montant} {tva|taxes}, dont, sous, minimum, précédent*, ancien, dernière,

@@ -11,7 +11,8 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`livraison, arrivée, prévu`);
 export const arrivals = phrases(`
     {sera|seront|être} {livré*|remis|distribué*|présenté*}, arrive, arrivera, arriveront, arriver, livrerons,
-    livrera, recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous`);
+    livrera, recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous, recevoir,
+    {devriez|allez} {le|la|les|} recevoir`);
 export const otherDays = phrases(`
     initialement, initiale, précédemment, au lieu du, commande du, expédié*, passée, envoyé*, depuis, jusqu'au,
     était`);

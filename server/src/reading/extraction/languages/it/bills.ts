@@ -26,6 +26,7 @@ export const statementLabels = phrases(`nuovo saldo`);
 export const minimums = phrases(`minimo`);
 export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
 export const totalLabels = phrases(`{importo|} totale, importo, totale complessivo`);
+export const arrearsLabels = phrases(`importo scaduto, arretrat*`);
 export const amountPaidLabels = phrases(`{importo|totale|già} {pagato|versato}, acconto`);
 export const otherAmounts = phrases(`
     minimo, precedent*, imponibile, iva esclusa, {totale|importo} {iva|imposta}, parziale, subtotale, mora,

@@ -27,6 +27,7 @@ export const statementLabels = phrases(`nieuw saldo`);
 export const minimums = phrases(`minimum*, minimaal`);
 export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag, termijnbedrag`);
 export const totalLabels = phrases(`totaal, totaalbedrag, bedrag, eindtotaal`);
+export const arrearsLabels = phrases(`achterstand, achterstallig bedrag`);
 export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
 export const otherAmounts = phrases(`
     excl, exclusief, ex, subtotaal, {totaal|bedrag} btw, btw-bedrag, minimum*, vorige, *kosten, rente, korting,

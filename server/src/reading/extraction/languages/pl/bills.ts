@@ -18,13 +18,14 @@ export const settled = phrases(`
     zapłacono {kartą|gotówką|przelewem|w całości}`);
 export const credits = phrases(`zwrócimy, do zwrotu`);
 export const paidStamps = phrases(`zapłacono, opłacona, opłacono`);
-export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, {kwota|} zaległości, saldo do zapłaty`);
+export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, saldo do zapłaty`);
 export const debtLabels = phrases(`zadłużenie`);
 export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności`);
 export const statementLabels = phrases(`nowe saldo`);
 export const minimums = phrases(`minimaln*`);
 export const billTotalLabels = phrases(`{kwota|wartość|suma} {faktury|rachunku}`);
 export const totalLabels = phrases(`razem, suma, łącznie, kwota, ogółem, {wartość|kwota} brutto`);
+export const arrearsLabels = phrases(`{kwota|} zaległości`);
 export const amountPaidLabels = phrases(`zapłacono, wpłacono, kwota wpłaty, zaliczka`);
 export const otherAmounts = phrases(`
     netto, {kwota|suma} vat, minimaln*, poprzedni*, odsetki, rabat*, nadpłata, kapitał, oszczędz*, ostatni*`);

@@ -28,6 +28,7 @@ export const statementLabels = phrases(`saldo da fatura`);
 export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`{total|valor} {total|} {da|da sua|} {fatura|factura|conta}`);
 export const totalLabels = phrases(`{valor|} total, valor, montante`);
+export const arrearsLabels = phrases(`valor em atraso`);
 export const amountPaidLabels = phrases(`{valor|total|montante} {pago|recebido}`);
 export const otherAmounts = phrases(`
     mínimo, anterior, sem iva, {total|valor} {do|} iva, subtotal, multa, juros, desconto, limite, econom*, poup*,

@@ -1,0 +1,260 @@
+import { describe, expect, it } from 'vitest';
+import type { ParcelFacts } from '@pfmail/common/action-item-facts';
+import { type Draft, findingsIn, jsonLd, table } from './messages';
+
+type Parcel = Omit<ParcelFacts, 'kind'>;
+
+const UPS = '1Z999AA10123456784';
+const OTHER_UPS = '1Z999AA10123456793';
+const POSTAL = 'AB123456785GB';
+
+const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
+    [
+        "a shop's range of days, and a number in groups",
+        {
+            subject: 'A shipment from order #1042 is on the way',
+            body: '<p>Estimated delivery: Mar 4 - 8</p><p>UPS tracking number: 1Z 999 AA1 01 2345 6784</p>',
+        },
+        {
+            shop: 'Acme',
+            carrier: 'UPS',
+            trackingNumber: UPS,
+            orderNumber: '1042',
+            arrivalFrom: '2027-03-04',
+            arrivalDate: '2027-03-08',
+            progress: 'shipped',
+        },
+    ],
+    [
+        "a carrier's slot, and a number with no label",
+        {
+            from: 'Royal Mail <no-reply@post.example>',
+            subject: 'Your parcel from Inkwell is out for delivery',
+            body: `<p>It is due to be delivered:</p><p>Today</p><p>Between 10:32am and 2:32pm</p><p>${POSTAL}</p>`,
+        },
+        {
+            shop: 'Inkwell',
+            carrier: 'Royal Mail',
+            trackingNumber: POSTAL,
+            arrivalDate: '2027-03-01',
+            slotStart: '10:32',
+            slotEnd: '14:32',
+            progress: 'out-for-delivery',
+        },
+    ],
+    [
+        'a table, and a labelled number with no valid check digit',
+        {
+            subject: 'Your items have shipped',
+            body: table(['Tracking #', 'Ship date', 'Est. delivery'], ['QX5550001', '03/01/2027', '03/05/2027']),
+        },
+        { shop: 'Acme', trackingNumber: 'QX5550001', arrivalDate: '2027-03-05', progress: 'shipped' },
+    ],
+    [
+        '"tomorrow" under a row of all the steps',
+        {
+            subject: 'Shipped: Desk lamp',
+            body: `${table(['Ordered', 'Shipped', 'Out for delivery', 'Delivered'])}<p>Arriving tomorrow by 9 PM</p><p>Order # 112-555</p>`,
+        },
+        { shop: 'Acme', orderNumber: '112-555', arrivalDate: '2027-03-02', slotEnd: '21:00', progress: 'shipped' },
+    ],
+    [
+        'the new day of a delay',
+        {
+            subject: 'Your order 551234 is delayed',
+            body: 'Your order was due to arrive on March 2, but will now arrive on Friday.',
+        },
+        { shop: 'Acme', orderNumber: '551234', arrivalDate: '2027-03-05', progress: 'delayed' },
+    ],
+    [
+        'a number that stands only in a link',
+        {
+            subject: 'Your order is out for delivery',
+            body: `<a href="https://acme.example/go?tracknum=${UPS}">Follow it</a>`,
+        },
+        { shop: 'Acme', carrier: 'UPS', trackingNumber: UPS, arrivalDate: '2027-03-01', progress: 'out-for-delivery' },
+    ],
+    [
+        'one order in two parcels',
+        {
+            subject: 'Order 5512 has shipped',
+            body: `Tracking number: ${UPS}\nEstimated delivery: March 4\n\nTracking number: ${OTHER_UPS}\nEstimated delivery: March 8`,
+        },
+        {
+            shop: 'Acme',
+            carrier: 'UPS',
+            trackingNumber: UPS,
+            orderNumber: '5512',
+            arrivalDate: '2027-03-04',
+            progress: 'shipped',
+        },
+        {
+            shop: 'Acme',
+            carrier: 'UPS',
+            trackingNumber: OTHER_UPS,
+            orderNumber: '5512',
+            arrivalDate: '2027-03-08',
+            progress: 'shipped',
+        },
+    ],
+    [
+        'one order on two days, before it has numbers',
+        { subject: 'Your order 5512', body: 'Arriving:\nWednesday\nDesk lamp\n\nArriving:\nTuesday, March 9\nBulbs' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-03' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-09' },
+    ],
+    [
+        'markup inside an order',
+        {
+            subject: 'Hello',
+            body: jsonLd({
+                '@type': 'Order',
+                orderNumber: 5512,
+                seller: { name: 'Inkwell' },
+                orderDelivery: {
+                    '@type': 'ParcelDelivery',
+                    provider: 'Fleetfoot',
+                    trackingNumber: 'F 123',
+                    expectedArrivalFrom: '2027-03-04T18:00:00-08:00',
+                    expectedArrivalUntil: '2027-03-04T20:00:00-08:00',
+                },
+            }),
+        },
+        {
+            shop: 'Inkwell',
+            carrier: 'Fleetfoot',
+            trackingNumber: 'F123',
+            orderNumber: '5512',
+            arrivalDate: '2027-03-04',
+            slotStart: '18:00',
+            slotEnd: '20:00',
+        },
+    ],
+    [
+        'German',
+        {
+            subject: 'Ihr Paket kommt morgen',
+            body: `Wir stellen Ihre Sendung am Dienstag, den 02.03. zwischen 11:30 - 14:00 Uhr zu.\nSendungsnummer: ${POSTAL}`,
+        },
+        { shop: 'Acme', trackingNumber: POSTAL, arrivalDate: '2027-03-02', slotStart: '11:30', slotEnd: '14:00' },
+    ],
+    [
+        'French',
+        {
+            subject: 'Votre colis est en chemin',
+            body: 'Votre colis n° 6A12345678901 vous sera livré jeudi 4 mars entre 8h et 13h.',
+        },
+        {
+            shop: 'Acme',
+            trackingNumber: '6A12345678901',
+            arrivalDate: '2027-03-04',
+            slotStart: '08:00',
+            slotEnd: '13:00',
+            progress: 'shipped',
+        },
+    ],
+    [
+        'Spanish',
+        {
+            subject: 'Tu pedido ha sido enviado',
+            body: 'Tu pedido 88231 salió el 1 de marzo y lo recibirás el miércoles 3 de marzo.',
+        },
+        { shop: 'Acme', orderNumber: '88231', arrivalDate: '2027-03-03', progress: 'shipped' },
+    ],
+    [
+        'Italian, where delivery to the courier is not the end',
+        {
+            subject: 'Il tuo ordine è in viaggio',
+            body: 'Il tuo pacco è stato consegnato al corriere GLS. La consegna è prevista per giovedì 4 marzo.',
+        },
+        { shop: 'Acme', carrier: 'GLS', arrivalDate: '2027-03-04', progress: 'shipped' },
+    ],
+    [
+        'Dutch',
+        {
+            subject: 'Je pakket is onderweg',
+            body: 'Verwacht bezorgmoment\nDinsdag 2 maart\n13:15 - 15:45\nBarcode: 3SABCD123456789',
+        },
+        {
+            shop: 'Acme',
+            carrier: 'PostNL',
+            trackingNumber: '3SABCD123456789',
+            arrivalDate: '2027-03-02',
+            slotStart: '13:15',
+            slotEnd: '15:45',
+            progress: 'shipped',
+        },
+    ],
+    [
+        'Portuguese',
+        {
+            subject: 'Seu pedido está a caminho',
+            body: 'Seu pedido #5531 foi enviado em 01/03/2027.\nPrevisão de entrega: até 08/03/2027',
+        },
+        { shop: 'Acme', orderNumber: '5531', arrivalDate: '2027-03-08', progress: 'shipped' },
+    ],
+    [
+        'Polish',
+        { subject: 'Twoja paczka', body: 'Paczka o numerze 620123456789 została wydana do doręczenia.' },
+        { shop: 'Acme', trackingNumber: '620123456789', arrivalDate: '2027-03-01', progress: 'out-for-delivery' },
+    ],
+];
+
+describe('a parcel', () => {
+    it.each(CASES)('reads %s', async (_, draft, ...parcels) => {
+        const actionItems = parcels.map((parcel) => ({ kind: 'parcel', ...parcel }));
+        expect(await findingsIn(draft)).toEqual({ actionItems, bookings: [], updates: [] });
+    });
+});
+
+describe('a delivered parcel is no longer arriving', () => {
+    it.each<[string, string, Parcel]>([
+        [
+            'Delivery notification',
+            `Your package has been delivered.\nDelivery date: March 1, 2027\nTracking number: ${UPS}`,
+            { carrier: 'UPS', trackingNumber: UPS },
+        ],
+        ['Order #1042 has been delivered', 'Estimated delivery: March 3, 2027', { orderNumber: '1042' }],
+        ['Delivered: Desk lamp', 'Order 112-555', { orderNumber: '112-555' }],
+        ['Ihre Sendung', `Ihr Paket ${POSTAL} wurde heute zugestellt.`, { trackingNumber: POSTAL }],
+        [
+            'Hello',
+            jsonLd({
+                '@type': 'ParcelDelivery',
+                expectedArrivalUntil: '2027-03-02',
+                partOfOrder: { orderNumber: '7', orderStatus: 'https://schema.org/OrderDelivered' },
+            }),
+            { orderNumber: '7' },
+        ],
+    ])('"%s"', async (subject, body, identity) => {
+        expect(await findingsIn({ subject, body })).toEqual({
+            actionItems: [],
+            bookings: [],
+            updates: [{ kind: 'parcel', status: 'delivered', ...identity }],
+        });
+    });
+});
+
+describe('mail about parcels that announces none', () => {
+    it.each([
+        ['Your order has shipped', `Shipped on March 1, 2027. Tracking number: ${UPS}`],
+        [
+            'Order #1043 confirmed',
+            "We'll tell you when your order is out for delivery. Our spring range arrives March 15.",
+        ],
+        [
+            'Order 551234 received',
+            'We expect to ship your order on March 4. Once it has been delivered, you can review it.',
+        ],
+        ['Your parcel', `Your parcel ${POSTAL} has arrived at our depot.`],
+        ['Last chance for delivery', 'Order by midnight and your order will arrive by Sunday 7 March.'],
+        ['your parcel', 'Hi love, I posted your parcel this morning, it should arrive on Wednesday.'],
+        ['Your return', `Estimated arrival: March 25. Tracking number: ${UPS}`],
+        ['Your item sold', 'Order 12-34567\nEstimated delivery: March 10'],
+        ['New package arriving Friday', 'The new package will arrive on Friday. Please test your package against it.'],
+        ['Your transfer is on its way', 'Your money should arrive by Wednesday. Order number: 99887766'],
+        ['Your daily delivery digest', 'Arriving today\nNo packages to show.'],
+    ])('"%s" gives nothing', async (subject, body) => {
+        expect(await findingsIn({ subject, body })).toEqual({ actionItems: [], bookings: [], updates: [] });
+    });
+});
