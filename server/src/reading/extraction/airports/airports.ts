@@ -60,7 +60,13 @@ function largeAirportsCalled(words: string[]): Airport[] {
 /** The one large airport that a name such as "London Heathrow" or "Schiphol" can mean. */
 export function airportOfName(name: string): Airport | undefined {
     const words = wordsOf(name);
-    const [airport, rival] = largeAirportsCalled(words);
+    const called = largeAirportsCalled(words);
+    // "Brussels Airport" is one airport, although the city has two.
+    const inFull =
+        fold(name).search(GENERIC_WORDS) >= 0
+            ? called.filter((each) => wordsOf(each.name).length === words.length)
+            : [];
+    const [airport, rival] = inFull.length === 1 ? inFull : called;
     if (!airport || rival) return undefined;
     // A city alone may have other airports, whose names leave it out.
     const [city, ...rest] = wordsOf(airport.name);

@@ -14,6 +14,11 @@ import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
 import { findReferences, locatorInSubject, type Reference, referencesFor } from './references';
 import { type Standing, standingOf } from './standing';
 
+interface Reading {
+    page: Page;
+    drafts: Draft[];
+}
+
 const MAX_BOOKINGS = 30;
 const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
 
@@ -41,20 +46,27 @@ function isBought(letter: Letter, standing: Standing, references: Reference[]): 
     );
 }
 
-const wholeLegsIn = (reading: Draft[]): number =>
-    reading.filter((draft) => isLegDraft(draft) && draft.number && draft.endLocal).length;
+const wholeLegsIn = ({ drafts }: Reading): number =>
+    drafts.filter((draft) => isLegDraft(draft) && draft.number && draft.endLocal).length;
+
+/** What is all over is the subject of a receipt, or of a request for a review. */
+function isOver(bookings: BookingFacts[], letter: Letter, standing: Standing | undefined): boolean {
+    if (letter.isForwarded || (standing?.confirmation === 'plain' && bookings.every(isLeg))) return false;
+    return bookings.every(({ startLocal }) => startLocal < addDays(letter.writtenOn, -1));
+}
 
 /** One text is often there twice or more, as HTML, plain text and PDF. The reading with most whole legs comes first. */
-function readingsOf(pages: Page[], { writtenOn, isForwarded }: Letter, standing: Standing | undefined): Draft[][] {
-    // What is all over is the subject of a receipt, or of a request for a review.
-    const isCurrent = (bookings: BookingFacts[]): boolean =>
-        isForwarded ||
-        (standing?.confirmation === 'plain' && bookings.every(isLeg)) ||
-        bookings.some(({ startLocal }) => startLocal >= addDays(writtenOn, -1));
-    const readings = pages
-        .map((page) => bookingsOfPage(page))
-        .filter(isCurrent)
-        .map(withoutRepeats);
+function readSheets(letter: Letter, standing: Standing | undefined): Reading[] {
+    const readings: Reading[] = [];
+    for (const { source, rows } of letter.sheets) {
+        const [html] = readings;
+        const isReadAlready =
+            source === 'text' && html && html.drafts.length > 0 && wholeLegsIn(html) === html.drafts.length;
+        if (isReadAlready) continue;
+        const page = pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false);
+        const bookings = bookingsOfPage(page);
+        readings.push({ page, drafts: isOver(bookings, letter, standing) ? [] : withoutRepeats(bookings) });
+    }
     return readings.sort((a, b) => wholeLegsIn(b) - wholeLegsIn(a));
 }
 
@@ -86,15 +98,14 @@ export function readBookings(letter: Letter): Partial<Findings> {
     const hasConfirmed = structured.some(({ status }) => status === 'confirmed');
     if (structured.length > 0 ? !hasConfirmed : !isTextBought) return findingsOf([], cancelled.map(cancellationOf));
 
-    const pages = letter.sheets.map(({ rows }) =>
-        pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false),
-    );
+    const readings = readSheets(letter, standing);
+    const pages = readings.map(({ page }) => page);
     const shownTimes = new Set(
         pages.flatMap((page) => page.times.filter(({ role }) => role !== 'old').map(({ value }) => value)),
     );
     const sources = [
         draftsWith('confirmed', markup),
-        ...readingsOf(pages, letter, standing),
+        ...readings.map(({ drafts }) => drafts),
         draftsWith('confirmed', calendar),
     ];
     const drafts = mergeSources(sources, (time) => shownTimes.has(time))

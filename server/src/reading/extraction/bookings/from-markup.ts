@@ -15,7 +15,7 @@ import type { DateContext } from '../text/date-context';
 import { findTimes } from '../text/times';
 import { zoneOfStop } from './checks';
 import { tripDateContext } from './layout/page';
-import { airportStop } from './legs/routes';
+import { airportStop, withCity } from './legs/routes';
 import { wallClockOf } from './markup-times';
 
 type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
@@ -66,7 +66,11 @@ function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['
     const code = /^[A-Z]{3}$/.exec(textAt(trip, `${end}Airport`, 'iataCode')?.toUpperCase() ?? '')?.[0];
     const name = textAt(trip, `${end}Airport`) ?? code;
     return name
-        ? { ...airportStop(name, code), terminal: textAt(trip, `${end}Terminal`), gate: textAt(trip, `${end}Gate`) }
+        ? {
+              ...withCity(airportStop(name, code), name),
+              terminal: textAt(trip, `${end}Terminal`),
+              gate: textAt(trip, `${end}Gate`),
+          }
         : undefined;
 }
 

@@ -97,7 +97,7 @@ function timeOf(page: Page, role: 'start' | 'end', day: Day, labels: LabelFinder
 function roomOf({ rows }: Page): string | undefined {
     const isRoom = (text: string): boolean =>
         text.length <= MAX_ROOM_LENGTH && /\p{L}{4}/u.test(text) && !/[€£$:]|\d[.,]\d\d/.test(text);
-    const found = findLabelled(rows, SAYS.room, (text) => (isRoom(text) ? text : undefined));
+    const found = findLabelled(rows, SAYS.room, (text) => (isRoom(text) ? text.replace(/ \([^)]*$/, '') : undefined));
     return found.find(
         ({ before, place, label, row }) =>
             before === '' && (place === 'next-cell' || rows[row]?.text.includes(`${label}:`)),

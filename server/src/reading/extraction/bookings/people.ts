@@ -51,7 +51,9 @@ function namesIn(piece: Piece): string[] {
 }
 
 export function findNames({ pieces }: Page): string[] {
-    const names = pieces.filter(({ text, row }) => row > 0 && text.length <= 2 * MAX_NAME_LENGTH).flatMap(namesIn);
+    const names = pieces
+        .filter(({ text, row, isHeader }) => row > 0 && !isHeader && text.length <= 2 * MAX_NAME_LENGTH)
+        .flatMap(namesIn);
     return [...new Map(names.map((name) => [fold(name), name])).values()];
 }
 

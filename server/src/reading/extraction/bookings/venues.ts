@@ -1,4 +1,5 @@
 /** The name and address of a hotel or a restaurant. */
+import { zoneOfCity } from '../airports/airports';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { findLabelled } from '../text/labels';
@@ -33,6 +34,7 @@ const NOT_A_NAME = bookingMatcher(
     'looseReference',
 );
 const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed');
+const KIND_OF_VENUE = bookingMatcher('lodging', 'dining');
 const MAX_NAME_LENGTH = 60;
 const MAX_ADDRESS_LENGTH = 110;
 const MAX_ADDRESS_LINES = 4;
@@ -73,35 +75,21 @@ function addressFrom(street: string, piece: Piece, pieces: Piece[]): string {
 }
 
 /** "Your stay at Harbour House is confirmed". */
-function namesInPhrases({ pieces, days }: Page): string[] {
-    return pieces
-        .filter(({ row }) => row <= OPENING_ROWS)
-        .flatMap((piece) =>
-            SAYS.venue.findAll(piece.text).flatMap(({ start, end }) => {
-                const name = PROPER_NAME.exec(piece.text.slice(end))?.[1];
-                const isDay = days.some((day) => day.piece === piece && day.start <= end + 1 && day.end > end);
-                const isInsideName =
-                    [SAYS.dining, SAYS.lodging].some((words) => words.isExactly(piece.text.slice(0, start))) &&
-                    piece.row > 0;
-                return name &&
-                    !isDay &&
-                    !isInsideName &&
-                    isName(name) &&
-                    (ABOUT_A_BOOKING.test(piece.text.slice(0, end)) || ABOUT_A_BOOKING.test(name)) &&
-                    !ABOUT_A_BOOKING.isExactly(name) &&
-                    !SAYS.lodging.isExactly(name)
-                    ? [{ name, word: piece.text.slice(start, end) }]
-                    : [];
-            }),
-        )
-        .filter(
-            ({ name, word }) =>
-                !SAYS.inTown.isExactly(word) ||
-                SAYS.lodging.test(name) ||
-                SAYS.dining.test(name) ||
-                pieces.some(({ text }) => text === name),
-        )
-        .map(({ name }) => name);
+function namesInPhrase(piece: Piece, { days, pieces }: Page): string[] {
+    const { text } = piece;
+    return SAYS.venue.findAll(text).flatMap(({ start, end }) => {
+        const name = PROPER_NAME.exec(text.slice(end))?.[1];
+        if (!name || !isName(name) || KIND_OF_VENUE.isExactly(name)) return [];
+        const isDay = days.some((day) => day.piece === piece && day.start <= end + 1 && day.end > end);
+        const isInsideName = piece.row > 0 && KIND_OF_VENUE.isExactly(text.slice(0, start));
+        if (isDay || isInsideName) return [];
+        if (KIND_OF_VENUE.test(name)) return [name];
+        const mayBeTown =
+            SAYS.inTown.isExactly(text.slice(start, end)) &&
+            !pieces.some((other) => other.text === name) &&
+            (!name.includes(' ') || zoneOfCity(name));
+        return ABOUT_A_BOOKING.test(text.slice(0, end)) && !mayBeTown ? [name] : [];
+    });
 }
 
 function nameOf(page: Page, list: VenueList, streets: Piece[]): string | undefined {
@@ -129,9 +117,10 @@ function nameOf(page: Page, list: VenueList, streets: Piece[]): string | undefin
     );
     return (
         labelled?.value ??
-        namesInPhrases(page)[0] ??
+        pieces.filter(({ row }) => row <= OPENING_ROWS).flatMap((piece) => namesInPhrase(piece, page))[0] ??
         overStreets.find(({ text }) => isTelling(text))?.text ??
         (isSenderNamed ? sender : undefined) ??
+        letter.subject.split(/: | - | \| /).find((part) => isName(part) && isTelling(part)) ??
         lines.find(({ text }) => isTelling(text))?.text ??
         overStreets.find(({ previous }) => !previous || !SAYS.address.test(previous.text))?.text
     );
@@ -154,7 +143,13 @@ function addressOf({ rows, pieces }: Page, name: string | undefined, streets: Pi
     if (byName) return addressFrom(byName.text, byName, pieces);
 
     const labelled = findLabelled(rows, SAYS.address, (text) => (isStreet(text) ? text : undefined)).find(
-        ({ before }) => !SAYS.person.test(before) && !SAYS.otherParty.test(before) && !SAYS.notAPlace.test(before),
+        ({ before, row }) =>
+            !rows
+                .slice(Math.max(0, row - 1), row + 1)
+                .some(({ text }) => SAYS.person.test(text) && !isName(text) && !SAYS.people.test(text)) &&
+            !SAYS.person.test(before) &&
+            !SAYS.otherParty.test(before) &&
+            !SAYS.notAPlace.test(before),
     );
     const piece = labelled && pieces.find(({ row, text }) => row >= labelled.row && text.endsWith(labelled.value));
     if (labelled && piece) return addressFrom(labelled.value, piece, pieces);

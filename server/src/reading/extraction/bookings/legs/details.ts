@@ -36,7 +36,8 @@ function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[
         const { text } = piece;
         const inline = SAYS[list].findAll(text).flatMap(({ start, end }) => {
             const [match, value] = pattern.exec(text.slice(end)) ?? [];
-            return match && value ? [{ start, end: end + match.length, value }] : [];
+            const isInsideCode = /\d/.test(text.charAt(start - 1));
+            return match && value && !isInsideCode ? [{ start, end: end + match.length, value }] : [];
         });
         if (inline.length > 0) return inline;
         const [match, value] = pattern.exec(text) ?? [];
@@ -75,8 +76,11 @@ function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
 
 function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
     const inOrder = marks.toSorted((a, b) => orderOf(a) - orderOf(b));
+    const { departure, last } = placed.slot;
+    const opensAtArrival = departure.piece.row !== last.piece.row && inOrder[0]?.piece.row === last.piece.row;
+    const isOneForEachEnd = inOrder.length === 2 && field !== 'gate' && !opensAtArrival;
     for (const [index, mark] of inOrder.entries()) {
-        const end = inOrder.length === 2 && field !== 'gate' ? (['from', 'to'] as const)[index] : endOf(mark, placed);
+        const end = isOneForEachEnd ? (['from', 'to'] as const)[index] : endOf(mark, placed);
         const stop = end && placed.leg[end];
         if (stop) stop[field] ??= mark.value.replace(/^T(?=\d)/, '');
     }
@@ -135,6 +139,8 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         const [, coach, seat] = /^(\d+)\/(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
         if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
         else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
-        leg.operator = operators[index]?.[0]?.value ?? (SAYS.carrier.test(sender) ? sender : undefined);
+        leg.operator =
+            operators[index]?.[0]?.value ??
+            (SAYS.carrier.test(sender) && !SAYS.carrier.isExactly(sender) ? sender : undefined);
     }
 }

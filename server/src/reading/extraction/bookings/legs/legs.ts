@@ -11,7 +11,7 @@ import { daysLater, daysOfSlots, type SlotDays, tripDays } from './days';
 import { addDetails, type PlacedLeg } from './details';
 import { findNumbers } from './numbers';
 import { findPlaces } from './places';
-import { airportStop, type Route, routesOfSlots } from './routes';
+import { airportStop, type Route, routesOfSlots, withCity } from './routes';
 import { findSlots, headsReturn, share, type Slot, slotsOf } from './slots';
 
 type Kind = LegFacts['kind'];
@@ -121,11 +121,13 @@ function inheritedDay(
     return addDays(endLocal.slice(0, 10), time < endLocal.slice(11) ? 1 : 0);
 }
 
-function partsOf(kind: Kind, clues: Clues, route: Route | undefined): Omit<LegFacts, 'startLocal'> {
-    const [from, to] = [route?.from, route?.to].map(
-        (place) => place && (kind === 'flight' ? airportStop(place.value) : { name: place.value }),
-    );
-    return { kind, number: clues.numbers[kind]?.value, from, to };
+function partsOf(kind: Kind, { numbers, names }: Clues, route: Route | undefined): Omit<LegFacts, 'startLocal'> {
+    const [from, to] = (['from', 'to'] as const).map((end) => {
+        const place = route?.[end].value;
+        if (!place) return undefined;
+        return kind === 'flight' ? withCity(airportStop(place), names?.[end].value) : { name: place };
+    });
+    return { kind, number: numbers[kind]?.value, from, to };
 }
 
 function gatherClues(page: Page, slots: Slot[]): Clues[] {

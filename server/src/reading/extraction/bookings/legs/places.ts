@@ -83,7 +83,7 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
 /** The text with everything that is known to be no place blanked out, at the same length. */
 function blanked(text: string, taken: Span[]): string {
     const labels = FIELD_LABEL.findAll(text).filter(({ start, end }) => {
-        const isParticle = end - start <= 3 && /\p{L} $/u.test(text.slice(0, start));
+        const isParticle = end - start <= 3 && /\p{L},? $/u.test(text.slice(0, start));
         return !isParticle || /^(?:TO|DEP|ARR)$/.test(text.slice(start, end));
     });
     const details = ANY_DETAIL.findAll(text).flatMap(({ start, end }) => {

@@ -1,6 +1,6 @@
 /** Chooses, for each slot, the two places that sit around its times the way a route does. */
 import type { Stop } from '@pfmail/common/booking-facts';
-import { airportOfCode, airportOfName } from '../../airports/airports';
+import { airportOfCode, airportOfName, zoneOfCity } from '../../airports/airports';
 import { fold } from '../../languages/words';
 import { cheapest, distance, orderOf } from '../layout/pieces';
 import type { Place } from './places';
@@ -101,4 +101,11 @@ export function airportStop(name: string, code?: string): Stop {
     const written = /^[A-Z]{3}$|(?<=\()[A-Z]{3}(?=\))|(?<=\p{Ll} )[A-Z]{3}$/u.exec(name)?.[0];
     const airport = code ? airportOfCode(code) : (airportOfCode(written) ?? airportOfName(name));
     return airport ? { name: airport.name, code: airport.code } : { name, code };
+}
+
+/** The table has no cities, and names such as "Narita" leave them out. The sender's word counts if the zone agrees. */
+export function withCity(stop: Stop, written: string | undefined): Stop {
+    const city = written?.split(/ ?[,(]| - | [A-Z]{3}$/)[0];
+    if (!city || !stop.code || airportOfName(city) || fold(stop.name).includes(fold(city))) return stop;
+    return zoneOfCity(city) === airportOfCode(stop.code)?.zone ? { ...stop, city } : stop;
 }

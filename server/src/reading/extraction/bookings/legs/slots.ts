@@ -187,7 +187,7 @@ export function share<Value>(marks: Mark<Value>[], slots: Slot[], reach: number)
         const cost = shares.reduce((sum, [nearest]) => sum + (nearest?.cost ?? reach * 2), 0);
         return { cost, marks: shares.map((each) => each.map(({ mark }) => mark)) };
     }) as [Way<Value>, Way<Value>];
-    return (trailing.cost < leading.cost ? trailing : leading).marks;
+    return (trailing.cost <= leading.cost ? trailing : leading).marks;
 }
 
 interface Way<Value> {

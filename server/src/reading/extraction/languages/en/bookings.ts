@@ -17,7 +17,8 @@ export const bookings: BookingWords = {
         proposal, on hold, awaiting payment, awaiting confirmation, pending confirmation, payment failed, unsuccessful,
         declined, waiting list, waitlist*, booking request, reservation request, enquiry, inquiry, how was, how did we,
         rate your, review your stay, your feedback, in your basket, in your cart, prices, fares from, flights from,
-        tracked flight*, sale, deal, deals, offer, offers, % off, options, statement, tell us, survey, refund`,
+        tracked flight*, sale, deal, deals, offer, offers, % off, options, statement, tell us, survey, refund, price is
+        locked, price lock, fare lock, fare hold`,
     cancelled: `cancelled, canceled, cancellation`,
     wasCancelled: `been cancelled, been canceled, is cancelled, is canceled, was cancelled, was canceled, now cancelled,
         now canceled, have cancelled, have canceled, we've cancelled, we've canceled, successfully cancelled,
@@ -100,7 +101,8 @@ export const bookings: BookingWords = {
     party: `party size, party of, table for, party, guest num, no. of guests`,
     dining: `restaurant*, table, dinner, lunch, brunch, dining, dine, diners, covers, party size, party of, seating
         time, bistro*, brasserie, tasting menu, grill, kitchen, café, afternoon tea`,
-    venue: `at, staying at, welcome to, thank you for choosing`,
+    venue: `at, staying at, welcome to, thank you for choosing, thanks for booking, thank you for booking, thanks for
+        choosing`,
     address: `address, location, where, find us`,
     street: `street, st, road, rd, avenue, ave, lane, boulevard, blvd, drive, way, square, place, quay, row, terrace,
         parade, wharf, walk, crescent, highway, gardens, hill`,
@@ -109,7 +111,7 @@ export const bookings: BookingWords = {
         ticketed, no reservation has been made, no seats are held, nothing is booked, complete your booking, finish your
         booking, complete your reservation, this quote, this quotation, on the waiting list, on the waitlist, status:
         pending, received your request, received your booking request, received your reservation request, option 1,
-        option a`,
+        option a, not a ticket, hold reference, to secure your booking`,
     otherHotelTime: `early check-in, late check-out, late checkout, late check-in, online check-in, reception, front
         desk, breakfast, estimated, expected`,
     until: `until, till, before, by`,
