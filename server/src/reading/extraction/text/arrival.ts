@@ -55,7 +55,7 @@ function withoutTimes(text: string, { dates }: Notice): string {
     return first ? text.slice(0, first.start) + text.slice(first.end) : text;
 }
 
-export function leadingMention(text: string, notice: Notice): Mention | undefined {
+function leadingMention(text: string, notice: Notice): Mention | undefined {
     const [mention] = mentionsIn(text, notice);
     return mention && isOnlyLinks(withoutTimes(text.slice(0, mention.start), notice), notice) ? mention : undefined;
 }

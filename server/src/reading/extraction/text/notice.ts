@@ -37,7 +37,7 @@ export interface Notice extends Sheet {
 }
 
 /** How many days before and after its writing a notice's dates lie. */
-export interface Horizon {
+interface Horizon {
     back: number;
     ahead: number;
 }

@@ -48,7 +48,8 @@ export const atOnce = phrases(`{direct|per omgaande} te {betalen|voldoen}`);
 export const discounts = phrases(`*korting`);
 export const demands = phrases(`
     te {betalen|voldoen}, betaal, over te maken, overmaken, maak het, vervalt, vervallen, verlopen,
-    verval{datum|dag}, openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd`);
+    verval{datum|dag}, openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd, graag ontvangen,
+    ontvangen {we|wij} graag`);
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
     automatisch verlengd`);
