@@ -10,14 +10,12 @@ const MAX_VALUE_LINES = 4;
 
 const UNSEEN = new Set(['script', 'style', 'title', 'template', 'svg', 'select', 'xml']);
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
-const STRONG = new Set(['b', 'strong', 'th', ...HEADINGS]);
 const PARAGRAPHS = new Set(['p', 'table', 'blockquote', 'ul', 'ol', 'dl', 'hr', 'pre', 'section', ...HEADINGS]);
 const LINES = new Set(['div', 'li', 'dt', 'dd', 'td', 'th', 'center', 'address', 'caption', 'header', 'footer']);
 
 /** Nearly every element of a newsletter has a style, and few of them matter here. */
-const STYLE_OF_NOTE = /display|visibility|opacity|font-weight|line-through/i;
+const STYLE_OF_NOTE = /display|visibility|opacity|line-through/i;
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|(?:^|[;\s])opacity\s*:\s*0\s*(?:[;!]|$)/i;
-const BOLD_STYLE = /font-weight\s*:\s*(?:bold|[6-9]00)/i;
 const BLOCK_STYLE = /display\s*:\s*block/i;
 const STRUCK_STYLE = /line-through/i;
 
@@ -25,21 +23,19 @@ interface Page {
     rows: DraftRow[];
     links: string[];
     block: number;
-    /** The line being written, and whether any of it is not bold. */
+    /** The line being written. */
     line: string;
-    hasLightText: boolean;
 }
 
 interface Setting {
     depth: number;
-    isStrong: boolean;
     isQuoted: boolean;
     keepsLineBreaks: boolean;
 }
 
 export function layOutHtml(document: Document): { rows: DraftRow[]; links: string[] } {
-    const page: Page = { rows: [], links: [], block: 0, line: '', hasLightText: false };
-    const setting = { depth: 0, isStrong: false, isQuoted: false, keepsLineBreaks: false };
+    const page: Page = { rows: [], links: [], block: 0, line: '' };
+    const setting = { depth: 0, isQuoted: false, keepsLineBreaks: false };
     writeNodes(document.children, page, setting);
     endLine(page, setting);
     return { rows: page.rows, links: page.links };
@@ -48,9 +44,8 @@ export function layOutHtml(document: Document): { rows: DraftRow[]; links: strin
 /** Says whether there was anything on the line. */
 function endLine(page: Page, setting: Setting): boolean {
     const text = page.line && tidy(page.line);
-    if (text) page.rows.push(rowOf([{ text, column: 0, isStrong: !page.hasLightText }], page.block, setting.isQuoted));
+    if (text) page.rows.push(rowOf([{ text, column: 0 }], page.block, setting.isQuoted));
     page.line = '';
-    page.hasLightText = false;
     return text !== '';
 }
 
@@ -58,22 +53,21 @@ function breakLine(page: Page, setting: Setting): void {
     if (!endLine(page, setting)) page.block++;
 }
 
-function writeText(text: string, page: Page, setting: Setting): void {
+function writeText(text: string, page: Page): void {
     const isBlank = text.trim() === '';
     if (isBlank && !page.line) return;
     page.line += isBlank ? ' ' : text;
-    page.hasLightText ||= !isBlank && !setting.isStrong;
 }
 
 function writeNodes(nodes: ChildNode[], page: Page, setting: Setting): void {
     for (const node of nodes) {
         if (page.rows.length >= MAX_ROWS) return;
         if (isTag(node)) writeElement(node, page, setting);
-        else if (isText(node) && !setting.keepsLineBreaks) writeText(node.data, page, setting);
+        else if (isText(node) && !setting.keepsLineBreaks) writeText(node.data, page);
         else if (isText(node)) {
             node.data.split('\n', MAX_ROWS).forEach((line, index) => {
                 if (index > 0) breakLine(page, setting);
-                writeText(line, page, setting);
+                writeText(line, page);
             });
         }
     }
@@ -98,7 +92,6 @@ function writeElement(element: Element, page: Page, outer: Setting): void {
 
     const setting = {
         depth: outer.depth + 1,
-        isStrong: outer.isStrong || STRONG.has(name) || BOLD_STYLE.test(style),
         isQuoted: outer.isQuoted || isQuote(element),
         keepsLineBreaks: outer.keepsLineBreaks || name === 'pre',
     };
@@ -145,7 +138,6 @@ function writeTableRow(tableRow: Element, page: Page, setting: Setting): void {
             // Columns of a table inside this cell keep their order, as fractions of its own column.
             const placed = cells.map((cell) => ({
                 text: cell.text,
-                isStrong: cell.isStrong,
                 column: column.index + cell.column / MAX_CELLS_IN_ROW,
             }));
             (lines[line] ??= []).push(...placed);

@@ -6,8 +6,6 @@ export interface Cell {
     text: string;
     /** Cells above one another have the same column, in rows of the same table. */
     column: number;
-    /** Bold, a heading, or a table header. */
-    isStrong?: boolean;
 }
 
 /** What the eye reads as one line. Side-by-side cells of several lines each give several rows, column by column. */
