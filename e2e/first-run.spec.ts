@@ -11,6 +11,7 @@ test('acceptance 1: a new account claims an address, sees an empty Inbox, and se
 
     await page.getByLabel('Address', { exact: true }).fill('ann.lee');
     await button(page, 'Claim').click();
+    await button(page, 'Claim it').click();
 
     await expect(page.getByText('No mail yet')).toBeVisible();
     await expect(page.getByText('Mail sent to ann.lee@mail.test appears here.')).toBeVisible();

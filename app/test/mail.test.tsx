@@ -26,6 +26,7 @@ test('acceptance 1: a new account claims an address, sees an empty Inbox, and se
 
     fireEvent.changeText(await screen.findByLabelText('Address'), 'ann.lee');
     await press('Claim');
+    await press('Claim it');
 
     await screen.findByText('No mail yet');
     const { items } = await (await server.signIn()).get('/addresses');

@@ -13,6 +13,7 @@ import { useAccountStore } from '@/stores/useAccountStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { Tabs } from './Tabs';
 import { linking } from './linking';
+import { screenLayout } from './screenLayout';
 import { SCREENS } from './screens';
 
 const Stack = createStackNavigator<Routes>();
@@ -44,6 +45,7 @@ export function Navigation(): ReactNode {
             documentTitle={{ formatter: () => t('common.appName') }}
         >
             <Stack.Navigator
+                screenLayout={screenLayout}
                 // A link that was opened while signed out is followed after sign-in.
                 UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
                 // On the web, detaching a screen freezes its FlashList, and a card scrolls only when it flexes.

@@ -9,6 +9,7 @@ import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { useTheme } from '@/hooks/useTheme';
 import type { TabRoutes } from '@/routes';
+import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -25,6 +26,7 @@ export function Tabs(): ReactNode {
     const insets = useSafeAreaInsets();
     return (
         <Tab.Navigator
+            screenLayout={screenLayout}
             screenOptions={{
                 headerShown: false,
                 tabBarHideOnKeyboard: true,

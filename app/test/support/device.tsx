@@ -45,3 +45,15 @@ jest.mock('expo-auth-session', () => ({
     ...jest.requireActual('expo-auth-session'),
     makeRedirectUri: ({ scheme, path }: Record<string, string>) => `${scheme}://${path}`,
 }));
+jest.mock('expo-notifications', () => ({
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    scheduleNotificationAsync: jest.fn(async () => 'id'),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+}));
