@@ -11,7 +11,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/components/ThemeScope';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { Navigation } from '@/navigation/Navigation';
 import { keepInSync, restoreDevice } from '@/stores/sync';
 import { useSessionStore } from '@/stores/useSessionStore';
@@ -19,7 +19,7 @@ import { useSessionStore } from '@/stores/useSessionStore';
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
 export function App(): ReactNode {
-    const { scheme, colors } = useTheme();
+    const { scheme, colors } = usePalette();
     const token = useSessionStore((store) => store.token);
     const [isReady, setReady] = useState(false);
 

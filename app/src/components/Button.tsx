@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -27,7 +27,7 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactNode {
     const { label, onPress, variant = 'outlined', icon, isBusy, disabled, isSelected, className = '' } = props;
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     const plainTone = props.isDestructive ? 'error' : 'accent';
     const tone = variant === 'filled' ? 'on-fill' : plainTone;
     const state = `${disabled ? 'opacity-50' : ''} ${isSelected ? 'bg-accent-tint' : ''}`;

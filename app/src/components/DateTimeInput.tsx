@@ -1,13 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { dayOf, formatDay, formatTime } from '@/services/formatting';
 import { Button } from './Button';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 
 export function DateTimeInput({ label, value, onChange, mode = 'datetime' }: DateTimeInputProps): ReactNode {
-    const { colors, scheme } = useTheme();
+    const { colors, scheme } = usePalette();
     const onValueChange = (_event: unknown, chosen: Date): void => onChange(chosen);
     if (Platform.OS === 'ios') {
         return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { dayOf } from '@/services/formatting';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 
 export function DateTimeInput({ label, value, onChange, mode = 'datetime' }: DateTimeInputProps): ReactNode {
-    const { scheme } = useTheme();
+    const { scheme } = usePalette();
     const time = value.toTimeString().slice(0, 5);
     const isDay = mode === 'date';
     return (

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { useTheme, type ColorRole } from '@/hooks/useTheme';
+import { usePalette, type ColorRole } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,6 +12,6 @@ interface IconProps {
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
 }

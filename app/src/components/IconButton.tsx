@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { ColorRole } from '@/hooks/useTheme';
+import type { ColorRole } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 
 interface IconButtonProps {

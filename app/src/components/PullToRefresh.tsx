@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 /** A list's `refreshControl`. */
 export function PullToRefresh(props: RefreshControlProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     return (
         <RefreshControl
             tintColor={colors.accent}

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactNode, type TouchEvent } from 'react';
 import { ActivityIndicator, View, type RefreshControlProps } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 const TRIGGER_DISTANCE = 96;
 
 /** react-native-web's RefreshControl does nothing. The list hands this its scrolling view as a child. */
 export function PullToRefresh({ refreshing, onRefresh, children }: RefreshControlProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     const startY = useRef<number | null>(null);
     const [pulled, setPulled] = useState(0);
 

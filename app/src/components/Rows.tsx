@@ -1,7 +1,7 @@
 /** The rows of a Section or a menu. */
 import type { ReactNode } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -86,7 +86,7 @@ export function ChoiceRow({ role, value, onChange, ...text }: ToggleProps & { ro
 }
 
 export function SwitchRow({ value, onChange, ...text }: ToggleProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     const webThumb = Platform.OS === 'web' && { activeThumbColor: colors['on-fill'] };
     return (
         // The whole row is a target for a thumb. A screen reader or keyboard finds the switch itself.

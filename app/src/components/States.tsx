@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { FeedbackAction } from '@/stores/useFeedbackStore';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, detail, action, children }: EmptyState
 
 export function LoadingState(): ReactNode {
     const { t } = useTranslation();
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     return (
         <View className="grow items-center justify-center py-12">
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -74,7 +74,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         className = '',
         ...input
     } = props;
-    const { colors, scheme } = useTheme();
+    const { colors, scheme } = usePalette();
     const [isFocused, setFocused] = useState(false);
     const calmBorder = isFocused ? 'border-accent' : 'border-outline';
     return (

@@ -1,11 +1,11 @@
 import { vars } from 'nativewind';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 /** Gives the colour roles their values. On the web a modal is outside the app's root, and needs its own. */
 export function ThemeScope({ children }: PropsWithChildren): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     const style = useMemo(
         () => vars(Object.fromEntries(Object.entries(colors).map(([role, color]) => [`--${role}`, color]))),
         [colors],

@@ -7,7 +7,7 @@ import { ToastHost } from '@/components/ToastHost';
 import { AddressSetupScreen } from '@/features/addresses/screens/AddressSetupScreen';
 import { ReminderNotifier } from '@/features/reminders/components/ReminderNotifier';
 import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { Routes } from '@/routes';
 import { useAccountStore } from '@/stores/useAccountStore';
 import { useSessionStore } from '@/stores/useSessionStore';
@@ -19,7 +19,7 @@ import { SCREENS } from './screens';
 const Stack = createStackNavigator<Routes>();
 
 function useNavigatorTheme(): Theme {
-    const { scheme, colors } = useTheme();
+    const { scheme, colors } = usePalette();
     return {
         fonts: DefaultTheme.fonts,
         dark: scheme === 'dark',

@@ -7,7 +7,7 @@ import { FoldersScreen } from '@/features/folders/screens/FoldersScreen';
 import { InboxScreen } from '@/features/inbox/screens/InboxScreen';
 import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { TabRoutes } from '@/routes';
 import { screenLayout } from './screenLayout';
 
@@ -22,7 +22,7 @@ const TABS = [
 
 export function Tabs(): ReactNode {
     const { t } = useTranslation();
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     const insets = useSafeAreaInsets();
     return (
         <Tab.Navigator

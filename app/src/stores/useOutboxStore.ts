@@ -10,7 +10,7 @@ import type { Topic } from '@pfmail/common/api';
 import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
 import { refreshTopic, registerStore, watchMailbox } from './registry';
 import { createSavedStore } from './savedStore';
-import { showNotice } from './useFeedbackStore';
+import { hideToast, showNotice } from './useFeedbackStore';
 
 export interface QueuedCall<Input = unknown> {
     id: string;
@@ -121,6 +121,8 @@ export function withdrawCall(callId: string): boolean {
 function refuse(call: QueuedCall, error: unknown): void {
     settle(call, ({ revert, onRefused, topics }) => {
         revert(call.input);
+        // A toast may still be saying that it was done.
+        hideToast();
         if (onRefused) onRefused(error, call.input);
         else showNotice({ tone: 'error', title: t('common.notSaved'), text: describeError(error) });
         for (const topic of topics) void refreshTopic({ topic });

@@ -31,7 +31,15 @@ export async function startServer(options: { now?: string | number; env?: Record
     async function signIn(...person: [string] | []) {
         const { token, user } = await remote('signIn')(...person);
         const as = (method: string) => remote('as', token, method);
-        return { user, get: as('get'), post: as('post'), patch: as('patch'), delete: as('delete'), list: as('list') };
+        return {
+            token,
+            user,
+            get: as('get'),
+            post: as('post'),
+            patch: as('patch'),
+            delete: as('delete'),
+            list: as('list'),
+        };
     }
 
     return {

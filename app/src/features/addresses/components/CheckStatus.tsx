@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 const ICONS = {
     quiet: 'information-circle-outline',
@@ -21,7 +21,7 @@ interface CheckStatusProps {
 
 /** The line under the address field. It stays mounted, since a screen reader only follows a region that it knows. */
 export function CheckStatus({ text, tone, isBusy }: CheckStatusProps): ReactNode {
-    const { colors } = useTheme();
+    const { colors } = usePalette();
     useEffect(() => {
         // iOS has no live regions.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);

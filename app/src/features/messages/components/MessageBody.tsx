@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { serverUrl } from '@/stores/useDeviceStore';
 import { mailDocument } from '../mailDocument';
 import { MailFrame } from './MailFrame';
 import { confirmLink } from './confirmLink';
 
 export function MessageBody({ html }: { html: string }): ReactNode {
-    const { scheme } = useTheme();
+    const { scheme } = usePalette();
     const page = useMemo(() => mailDocument(html, scheme, serverUrl()), [html, scheme]);
     if (html.trim() === '') return null;
     return (

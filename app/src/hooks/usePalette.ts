@@ -5,7 +5,7 @@ import palettes from '../../colors.json';
 export type Palette = typeof palettes.light;
 export type ColorRole = keyof Palette;
 
-export function useTheme(): { scheme: 'light' | 'dark'; colors: Palette } {
+export function usePalette(): { scheme: 'light' | 'dark'; colors: Palette } {
     const choice = useDeviceStore((store) => store.theme);
     const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const scheme = choice === 'system' ? systemScheme : choice;
