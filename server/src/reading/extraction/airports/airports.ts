@@ -68,9 +68,10 @@ export function airportOfName(name: string): Airport | undefined {
             : [];
     const [airport, rival] = inFull.length === 1 ? inFull : called;
     if (!airport || rival) return undefined;
-    // A city alone may have other airports, whose names leave it out.
+    // One word must be the whole name, or follow a known city: a city alone may have airports not named for it.
     const [city, ...rest] = wordsOf(airport.name);
-    return words.length === 1 && words[0] === city && rest.length > 0 ? undefined : airport;
+    const isOwnName = rest.length === 0 || (words[0] !== city && fold(airport.zone).endsWith(`/${city}`));
+    return words.length > 1 || isOwnName ? airport : undefined;
 }
 
 function onlyZoneOf(candidates: Airport[]): string | undefined {

@@ -4,9 +4,10 @@ import type { Letter, Row } from '../documents/letter';
 import { rowOf } from '../documents/rows';
 import { readHotels } from './hotels';
 import type { Page } from './layout/page';
+import type { PlacedLeg } from './legs/details';
 import { readLegs } from './legs/legs';
 import { findNames } from './people';
-import { assignReferences, findReferences, referenceOfStay, referencesFor } from './references';
+import { assignReferences, findReferences, kindNamedIn, referenceOfStay, referencesFor } from './references';
 import { readRestaurant } from './restaurants';
 
 /** Bookings stand near the top; these keep the work on a huge sheet small. */
@@ -38,10 +39,23 @@ export function withSubject({ subject }: Letter, rows: Row[]): Row[] {
     return [rowOfText(subject || '-'), ...top.map(spaced)];
 }
 
-export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): BookingFacts[] {
+type Found = { booking: BookingFacts; row: number };
+
+/** Hotels and restaurants also tell how to get there, so legs with no number or no route give way to them. */
+function findBookings(page: Page, placedLegs: PlacedLeg[]): Found[] {
     const legs = placedLegs.map(({ leg, slot }) => ({ booking: leg, row: slot.departure.piece.row }));
-    const hotels = readHotels(page, legs.length > 0);
-    const found = legs.length + hotels.length > 0 ? [...legs, ...hotels] : readRestaurant(page);
+    const isJourney = placedLegs.some(
+        ({ leg, route }) => route && (leg.number ?? kindNamedIn(page.letter.subject) === leg.kind),
+    );
+    if (isJourney) return [...legs, ...readHotels(page, true)];
+    const hotels = readHotels(page, false);
+    if (hotels.length > 0) return [...legs.filter(({ booking }) => booking.from?.code && booking.to?.code), ...hotels];
+    const restaurants = readRestaurant(page);
+    return restaurants.length > 0 ? restaurants : legs;
+}
+
+export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): BookingFacts[] {
+    const found = findBookings(page, placedLegs);
     if (found.length === 0) return [];
 
     const references = findReferences(page.rows);
@@ -51,7 +65,7 @@ export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): Booking
     return [...kinds].flatMap((kind) => {
         const ofKind = found.filter(({ booking }) => booking.kind === kind);
         const rows = ofKind.map(({ row }) => row);
-        const isBesideLegs = kind === 'hotel' && legs.length > 0;
+        const isBesideLegs = kind === 'hotel' && kinds.size > 1;
         const values = isBesideLegs
             ? rows.map((row) => referenceOfStay(references, taken, row))
             : assignReferences(referencesFor(kind, references), rows);

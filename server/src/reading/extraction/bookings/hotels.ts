@@ -3,6 +3,7 @@ import type { Day } from '@pfmail/common/api';
 import type { HotelFacts } from '@pfmail/common/booking-facts';
 import { addDays } from '@pfmail/common/time';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
+import type { WordMatcher } from '../languages/words';
 import { findDayRanges, findDays } from '../text/dates';
 import { findLabelled } from '../text/labels';
 import { findTimeRanges } from '../text/times';
@@ -30,6 +31,7 @@ const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
 /** A guest's arrival starts a stay, where a traveller's ends a leg. */
 const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
 const STAYING = bookingMatcher('stay', 'lodging');
+const TRAVELLING = bookingMatcher('flight', 'train');
 const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
 const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
@@ -112,19 +114,29 @@ function freeCancellationOf({ rows, context }: Page, first: Day): Day | undefine
     return findLabelled(rows, SAYS.freeCancellation, read)[0]?.value;
 }
 
-/** On a page with legs, "arrival" and ranges of days belong to them. */
-export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts; row: number }[] {
-    const staying =
-        page.rows.filter((row) => STAYING.test(row.text)).length + Number(STAYING.test(page.letter.from.name));
-    const isOtherHire = NOT_A_STAY.test(page.letter.subject) && !STAYING.test(page.letter.subject);
-    if (isOtherHire || page.days.length === 0) return [];
+/** Arrival days and ranges of days are any trip's. They are a stay's where rooms and nights outweigh travel so far. */
+function isAboutStaying({ rows, letter }: Page, [stay]: Stay[]): boolean {
+    const count = (words: WordMatcher, end?: number): number =>
+        rows.slice(0, end).filter(({ text }) => words.test(text)).length;
+    return (
+        stay !== undefined &&
+        count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.checkIn.piece.row + 3)
+    );
+}
 
-    let labels = CHECK_LABELS;
-    let stays = labelledStays(page, labels).filter(({ first }) => first >= addDays(page.context.today, -1));
-    if (stays.length === 0 && !hasLegs && staying > 0) stays = labelledStays(page, (labels = ARRIVAL_LABELS));
-    const travelling = (): number =>
-        page.rows.filter(({ text }) => SAYS.flight.test(text) || SAYS.train.test(text)).length;
-    if (stays.length === 0 && !hasLegs && staying > 0 && staying > travelling()) stays = stayOfRange(page);
+function findStays(page: Page, hasLegs: boolean): { stays: Stay[]; labels: LabelFinder } {
+    const checked = labelledStays(page, CHECK_LABELS);
+    if (checked.length > 0 || hasLegs) return { stays: checked, labels: CHECK_LABELS };
+    const arrived = labelledStays(page, ARRIVAL_LABELS);
+    const stays = arrived.length > 0 ? arrived : stayOfRange(page);
+    return { stays: isAboutStaying(page, stays) ? stays : [], labels: ARRIVAL_LABELS };
+}
+
+/** On a page with legs, only "check-in" and "check-out" make a stay. */
+export function readHotels(page: Page, hasLegs: boolean): { booking: HotelFacts; row: number }[] {
+    const { subject } = page.letter;
+    if (page.days.length === 0 || (NOT_A_STAY.test(subject) && !STAYING.test(subject))) return [];
+    const { stays, labels } = findStays(page, hasLegs);
     if (stays.length === 0) return [];
 
     const distinct = [...new Map(stays.toReversed().map((stay) => [stay.first, stay])).values()].slice(-MAX_STAYS);

@@ -4,7 +4,7 @@ import type { RestaurantFacts } from '@pfmail/common/booking-facts';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
 import { findTimeRanges } from '../text/times';
 import type { Page } from './layout/page';
-import { cheapest, distance, type Mark } from './layout/pieces';
+import { captionsOf, cheapest, distance, type Mark } from './layout/pieces';
 import { followsUntil, labelFinder, withRoles } from './layout/roles';
 import { findHeadCount } from './people';
 import { findVenue } from './venues';
@@ -15,34 +15,45 @@ const LABELS = labelFinder([
     ['schedule', 'start'],
 ]);
 const SOMETHING_ELSE = bookingMatcher('otherOuting', 'otherTransport', 'flight', 'train');
+const RESERVING = /re[sz]er[vw]|prenot/i;
 const OPENING_ROWS = 40;
+const MAX_ROW_LENGTH = 400;
 const MAX_DISTANCE = 9;
 const MAX_CANDIDATES = 12;
 
-/** Some never say "table" or "restaurant"; a reservation for some people that is nothing else is one. */
-function isAboutAMeal({ rows, letter }: Page, partySize: number | undefined): boolean {
+/**
+ * Some never say "table" or "restaurant"; a reservation for some people that is nothing else is one. Only what leads
+ * up to the time counts against it: directions and terms come after.
+ */
+function isAboutAMeal({ rows, letter }: Page, timeRow: number, partySize: number | undefined): boolean {
     if (SOMETHING_ELSE.test(letter.subject) && !SAYS.dining.test(letter.subject)) return false;
-    const text = [letter.from.name, ...rows.slice(0, OPENING_ROWS).map((row) => row.text.slice(0, 400))].join('\n');
-    const withoutSmallPrint = SAYS.dining.test(text) ? text.replace(/^.{70,}$/gm, '') : text;
-    const [dining, other] = [
-        SAYS.dining.findAll(text).length,
-        SOMETHING_ELSE.findAll(withoutSmallPrint).length + SAYS.stay.findAll(text).length / 2,
-    ];
-    if (SAYS.checkIn.test(text) && SAYS.checkOut.test(text)) return false;
-    if (dining === 0) return other === 0 && (partySize ?? 0) > 1 && /re[sz]er[vw]/i.test(text);
-    return dining > other && (partySize !== undefined || dining > 1);
+    const textTo = (end: number): string =>
+        [letter.from.name, ...rows.slice(0, end).map(({ text }) => text.slice(0, MAX_ROW_LENGTH))].join('\n');
+    const [opening, lead] = [textTo(OPENING_ROWS), textTo(timeRow + 2)];
+    if (SAYS.checkIn.test(opening) && SAYS.checkOut.test(opening)) return false;
+    const dining = SAYS.dining.findAll(opening).length;
+    if (dining === 0)
+        return (
+            (partySize ?? 0) > 1 &&
+            RESERVING.test(lead) &&
+            !SAYS.otherOuting.test(opening) &&
+            !SOMETHING_ELSE.test(lead) &&
+            !SAYS.stay.test(lead)
+        );
+    const against = SOMETHING_ELSE.findAll(lead).length + SAYS.stay.findAll(lead).length / 2;
+    return dining > against && (partySize !== undefined || dining > 1);
 }
 
 /** "Booking date" is the day of the meal as often as the day of booking; a day still ahead tells which. */
 function mayBeTheDay(day: Mark<Day | undefined>, today: Day): boolean {
     if (day.role === 'old' || followsUntil(day)) return false;
-    return day.role !== 'other' || ((day.value ?? '') > today && !SAYS.cancelled.test(day.piece.text));
+    const label = [day.piece, ...captionsOf(day.piece)].map(({ text }) => text).join(' ');
+    const isBookingDate = SAYS.booking.test(label) && !SAYS.cancelled.test(label);
+    return day.role !== 'other' || ((day.value ?? '') > today && isBookingDate);
 }
 
 export function readRestaurant(page: Page): { booking: RestaurantFacts; row: number }[] {
     if (page.times.length === 0 || page.days.length === 0) return [];
-    const partySize = findHeadCount(page);
-    if (!isAboutAMeal(page, partySize)) return [];
 
     const days = withRoles(page.days, LABELS)
         .filter((day) => mayBeTheDay(day, page.context.today))
@@ -61,7 +72,8 @@ export function readRestaurant(page: Page): { booking: RestaurantFacts; row: num
             (day.role === 'other' ? 4 : 0) +
             ((day.value ?? '') > page.context.today ? 0 : 4),
     );
-    if (!best?.day.value) return [];
+    const partySize = best && findHeadCount(page);
+    if (!best?.day.value || !isAboutAMeal(page, best.time.piece.row, partySize)) return [];
 
     const { day, time } = best;
     const range = findTimeRanges(time.piece.text, page.context).find(

@@ -49,7 +49,7 @@ const SHARED_SIGNS: Record<string, { byCountry: Record<string, string>; otherwis
     '¥': { byCountry: { jp: 'JPY', cn: 'CNY' }, otherwise: 'JPY' },
     kr: { byCountry: { se: 'SEK', no: 'NOK', dk: 'DKK', is: 'ISK' } },
     r: { byCountry: { za: 'ZAR' } },
- rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
+    rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
 };
 
 /** Tax numbers that only one country's businesses print. */

@@ -44,7 +44,7 @@ function compile(language: Language): DatePatterns {
         String.raw`(?<day>\d\d?)${ORDINAL}(?: of | de |[ /-])?(?<month>${month})` +
         String.raw`(?:\.?(?<gap>,? del? |, ?| ?'|[ /-]|)(?<year>${FULL_YEAR}|\d\d${NOT_A_TIME}))?`;
     // In "mar 15 giu", "mar" is Tuesday.
-    const notAWeekday = weekdays.has('mar') ? String.raw`(?!mar\.? \d\d?(?: de)? ${month})` : '';
+    const notAWeekday = String.raw`(?!mar\.? \d\d?(?: de)? ${month}(?! \d\d?\b(?!:)))`;
     const monthFirst =
         String.raw`${notAWeekday}(?<leadingMonth>${month})\.?[ -]?(?<laterDay>\d\d?)(?:st|nd|rd|th)?${NOT_A_TIME}` +
         String.raw`(?:(?:, ?|[ -])(?<laterYear>${FULL_YEAR}))?`;

@@ -8,7 +8,7 @@ import { datePatternsOf } from '../../text/date-patterns';
 import { findDays } from '../../text/dates';
 import { findTimes } from '../../text/times';
 import { type Age, agesOfSections, markOld } from './changes';
-import { below, groupByPiece, layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
+import { below, groupBy, groupByPiece, layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
 
 export interface Page {
     letter: Letter;
@@ -130,15 +130,37 @@ export function tripDateContext(letter: Letter): DateContext {
     return { ...dateContextOf(letter), lookBackDays: LOOK_BACK_DAYS };
 }
 
+/** A lone time beside the day of writing, on a page about later days, tells when something was sent or paid. */
+function withoutStamps(times: Mark[], days: Page['days'], today: Day): Mark[] {
+    if (!days.some(({ value = '' }) => value > today)) return times;
+    const daysByRow = groupBy(days, ({ piece }) => piece.row);
+    const isByPastDay = (time: Mark | undefined): boolean => {
+        const inRow = daysByRow.get(time?.piece.row ?? -1) ?? [];
+        return inRow.length > 0 && inRow.every(({ value }) => value !== undefined && value <= today);
+    };
+    const isOfJourney = (time: Mark, neighbour: Mark | undefined): boolean =>
+        isByPastDay(neighbour) &&
+        neighbour?.value !== time.value &&
+        Math.abs(time.piece.row - (neighbour?.piece.row ?? 0)) <= 1;
+    return times.filter(
+        (time, index) =>
+            !isByPastDay(time) ||
+            TIME_LABEL.test(time.piece.text) ||
+            isOfJourney(time, times[index - 1]) ||
+            isOfJourney(time, times[index + 1]),
+    );
+}
+
 export function pageOf(letter: Letter, sheetRows: Row[], showsChange: boolean): Page {
     const context = tripDateContext(letter);
     let cellCount = 0;
     const { rows, pieces } = layOut(sheetRows.filter((row) => (cellCount += row.cells.length) <= MAX_CELLS));
     const days = marksIn(pieces, (piece) => daysIn(piece, pieces, context)).slice(0, MAX_MARKS);
     const daysByPiece = groupByPiece(days);
-    const times = marksIn(pieces, (piece) =>
+    const allTimes = marksIn(pieces, (piece) =>
         timesIn(piece, rows[piece.row] as Row, daysByPiece.get(piece) ?? [], context),
     ).slice(0, MAX_MARKS);
+    const times = withoutStamps(allTimes, days, context.today);
     if (!showsChange) return { letter, context, rows, pieces, days, times, sections: [] };
     const sections = agesOfSections(pieces);
     return {

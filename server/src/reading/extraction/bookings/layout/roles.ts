@@ -1,7 +1,7 @@
 /** Tells from the labels around a mark whether it is a start, an end, or something else, such as a boarding time. */
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
-import { isLabelLike, type Mark, MAX_LABEL_LENGTH, type Piece, type Role } from './pieces';
+import { isLabelLike, isProse, type Mark, MAX_LABEL_LENGTH, type Piece, type Role } from './pieces';
 
 type Label = Span & { role: Role };
 export type LabelFinder = (piece: Piece) => Label[];
@@ -10,6 +10,7 @@ export type LabelFinder = (piece: Piece) => Label[];
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
 const LIST_GAP = 16;
+const LAST_WORD_BUT_AN_ARTICLE = /(\S+) (?:(?:las?|les?|el|il|zum|às) )?$/;
 /** "ab" and "an" are labels only right before their value. */
 const SHORT_LABEL_LENGTH = 2;
 
@@ -78,9 +79,13 @@ function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
         if (above.row === 0 || row - above.row > (labels.length > 0 ? 1 : STACKED_REACH_ROWS)) break;
         // A label that ends a row may have had its value wrapped to the next.
         const endsRow = above === mark.piece.previous && above.row < mark.piece.row && !above.isHeader;
-        if (!(above.isAlone || endsRow) || !isLabelLike(above) || !roleOfCaption(above, labelsOf)) continue;
+        if (!(above.isAlone || endsRow) || /\d/.test(above.text) || isProse(above) || labelsOf(above).length === 0)
+            continue;
         // "Your trip is booked" is a headline.
-        if (above.text.split(' ').length > 2 && labelsOf(above)[0]?.start !== 0 && !above.text.endsWith(':')) continue;
+        const isOneLabel =
+            isLabelLike(above) &&
+            (above.text.split(' ').length <= 2 || labelsOf(above)[0]?.start === 0 || above.text.endsWith(':'));
+        if (!isOneLabel && labelsOf(above).length === 1) continue;
         labels.unshift(above);
         row = above.row;
     }
@@ -112,12 +117,15 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         }
         const labels = labelsAbove(mark, earlier, labelsOf);
         // A table that lost its columns has all its labels first, then all its values.
-        const run = result.slice(index, index + labels.length);
-        const isFlattened =
-            run.length === labels.length &&
-            run.every((each, at) => !each.role && (at === 0 || labelsAbove(each, run[at - 1], labelsOf).length === 0));
-        if (labels.length > 1 && isFlattened) {
-            run.forEach((each, at) => (each.role = roleOfCaption(labels[at] as Piece, labelsOf)));
+        const roles = labels
+            .flatMap((label) => labelsOf(label).map(({ role }) => role))
+            .filter((role, at, all) => role !== all[at - 1]);
+        const run = result.slice(index, index + roles.length);
+        const isBare = (each: Mark<Value>, at: number): boolean =>
+            !each.role &&
+            (at === 0 || each.piece === run[at - 1]?.piece || labelsAbove(each, run[at - 1], labelsOf).length === 0);
+        if (roles.length > 1 && run.length === roles.length && run.every(isBare)) {
+            run.forEach((each, at) => (each.role = roles[at]));
             continue;
         }
         const label = labels.at(-1);
@@ -129,7 +137,8 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
 
 /** A deadline: "by Friday", "until 22:00". */
 export function followsUntil({ piece, start }: Mark<unknown>): boolean {
-    return SAYS.until.test(
-        /(?:\S+ )?\S+ $/.exec(piece.text.slice(Math.max(0, start - MAX_LABEL_LENGTH), start))?.[0] ?? '',
-    );
+    // At the start of a cell, the Polish "do" is more often the Dutch Thursday.
+    if (start <= SHORT_LABEL_LENGTH + 1) return false;
+    const before = piece.text.slice(Math.max(0, start - MAX_LABEL_LENGTH), start);
+    return SAYS.until.isExactly(LAST_WORD_BUT_AN_ARTICLE.exec(before)?.[1] ?? '');
 }

@@ -3,7 +3,7 @@ import type { Day } from '@pfmail/common/api';
 import { addDays, daysBetween } from '@pfmail/common/time';
 import type { Page } from '../layout/page';
 import { cheapest, distance, isProse, type Mark, orderOf } from '../layout/pieces';
-import { labelFinder, withRoles } from '../layout/roles';
+import { followsUntil, labelFinder, withRoles } from '../layout/roles';
 import { marksAround, type Slot } from './slots';
 
 type DayMark = Mark<Day | undefined>;
@@ -63,7 +63,7 @@ function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot,
     const isLater = orderOf(day) > orderOf(slot.departure);
     return (
         apart +
-        (isPast ? 3 : 0) +
+        (isPast ? PAST_REACH : 0) +
         (day.role === 'end' || endsRange ? 6 : 0) +
         (isLater ? 0.1 : 0) +
         (isAfterSlot(day, slot) ? 1 : 0)
@@ -77,7 +77,8 @@ function beforeMidnight(chosen: DayMark, days: DayMark[], { departure, arrival }
     const earlier = days[index - 1];
     const isArrivalDay =
         earlier?.value === addDays(chosen.value, -1) && days[index + 1]?.value !== addDays(chosen.value, 1);
-    return earlier && isArrivalDay && orderOf(chosen) > orderOf(departure) ? earlier : chosen;
+    if (!earlier || !isArrivalDay) return chosen;
+    return orderOf(chosen) > orderOf(departure) || chosen.piece.row - earlier.piece.row <= 1 ? earlier : chosen;
 }
 
 function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark | undefined {
@@ -96,7 +97,9 @@ export function daysLater({ arrival }: Slot): number | undefined {
 }
 
 export function tripDays(page: Page): DayMark[] {
-    const days = withRoles(page.days, DAY_LABELS).filter((day) => day.role !== 'other');
+    const days = withRoles(page.days, DAY_LABELS).filter(
+        (day) => day.role !== 'other' && (day.role !== undefined || !followsUntil(day)),
+    );
     const current = days.filter((day) => day.role !== 'old');
     // When only the time has moved, the day may be given once, with the old time.
     return current.length > 0 || new Set(days.map((day) => day.value)).size > 1 ? current : days;

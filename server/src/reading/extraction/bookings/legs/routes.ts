@@ -14,6 +14,8 @@ export interface Route {
 
 const MAX_CANDIDATES = 10;
 const MAX_COST = 34;
+/** A route that costs more than this does not stand right by its times. */
+export const MAX_LOOSE_COST = 12;
 const UNSURE_COST = 2;
 const UNSURE_REACH = 5.5;
 
@@ -63,6 +65,13 @@ function bestRoute(places: Place[], slot: Slot): Route | undefined {
     return cheapest(routes, (route) => route.cost, MAX_COST);
 }
 
+/** Routes that follow their times do so for the next leg too. If that one would be left with none, this is its heading. */
+function headsNextLeg(route: Route, slot: Slot, next: Slot, places: Place[]): boolean {
+    if (route.from.piece.row <= slot.last.piece.row) return false;
+    const later = (marksAround(next, places) as Place[]).filter((place) => orderOf(place) > orderOf(route.to));
+    return !bestRoute(later, next) && costOf(route.from, route.to, next) < Math.min(MAX_LOOSE_COST, 2 * route.cost);
+}
+
 /** A place serves one leg. Legs take theirs in order, so what lies between two legs goes to the first that fits it. */
 export function routesOfSlots(places: Place[], slots: Slot[]): (Route | undefined)[] {
     let usedUpTo = -1;
@@ -75,25 +84,15 @@ export function routesOfSlots(places: Place[], slots: Slot[]): (Route | undefine
             (place) => orderOf(place) > usedUpTo && !isOnOtherRow(place),
         );
         const route = bestRoute(free, slot);
-        const stealsHeading =
-            route &&
-            next &&
-            route.from.piece.row > slot.last.piece.row &&
-            !bestRoute(placesAfter(route, next, places), next);
-        // Routes that follow their times do so for the next leg too; otherwise this one heads the next leg.
-        const own = stealsHeading
-            ? bestRoute(
-                  free.filter((place) => place.piece.row <= slot.last.piece.row),
-                  slot,
-              )
-            : route;
+        const above = (): Route | undefined =>
+            bestRoute(
+                free.filter((place) => place.piece.row <= slot.last.piece.row),
+                slot,
+            );
+        const own = route && next && headsNextLeg(route, slot, next, places) ? above() : route;
         if (own) usedUpTo = Math.max(orderOf(own.from), orderOf(own.to));
         return own;
     });
-}
-
-function placesAfter(route: Route, slot: Slot, places: Place[]): Place[] {
-    return (marksAround(slot, places) as Place[]).filter((place) => orderOf(place) > orderOf(route.to));
 }
 
 /** An airport under its name in the table, when its code or its name tells which it is. */
@@ -106,6 +105,12 @@ export function airportStop(name: string, code?: string): Stop {
 /** The table has no cities, and names such as "Narita" leave them out. The sender's word counts if the zone agrees. */
 export function withCity(stop: Stop, written: string | undefined): Stop {
     const city = written?.split(/ ?[,(]| - | [A-Z]{3}$/)[0];
-    if (!city || !stop.code || airportOfName(city) || fold(stop.name).includes(fold(city))) return stop;
+    if (
+        !city ||
+        !stop.code ||
+        airportOfName(city) ||
+        fold(stop.name).includes(fold(city.replace(/ (?:Intl|International|Airport)\b.*/i, '')))
+    )
+        return stop;
     return zoneOfCity(city) === airportOfCode(stop.code)?.zone ? { ...stop, city } : stop;
 }

@@ -1,7 +1,7 @@
 /** A slot is a departure time with its arrival time. Everything else about a leg is found by its place around them. */
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import { distance, groupBy, isProse, type Mark, MAX_LABEL_LENGTH, orderOf } from '../layout/pieces';
+import { distance, groupBy, isProse, type Mark, MAX_LABEL_LENGTH, orderOf, type Piece } from '../layout/pieces';
 import { labelFinder, withRoles } from '../layout/roles';
 
 export interface Slot {
@@ -19,6 +19,7 @@ const MAX_SLOTS = 40;
 const PAIR_WORTH = 24;
 const LABEL_WORTH = 4;
 const VEHICLE = bookingMatcher('flight', 'train');
+const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
 const TIE = 0.5;
 const MAX_LIFT_ROWS = 3;
 const DAY_MINUTES = 24 * 60;
@@ -67,7 +68,7 @@ function withRolesOfEarlierRows(times: Mark[]): Mark[] {
 const minutesOf = (time: Mark | undefined): number =>
     Number(time?.value.slice(0, 2)) * 60 + Number(time?.value.slice(3));
 
-/** A length of time can be written like a time. It shows when all times come in threes that add up, but for zones. */
+/** A length of time can be written like a time. It shows when times come in threes that add up, but for zones. */
 function withoutDurations(times: Mark[]): Mark[] {
     const threes = times.flatMap((_, index) => (index % 3 === 0 ? [times.slice(index, index + 3)] : []));
     const maxShift = threes.length > 1 ? MAX_ZONE_SHIFT : MAX_ZONE_SHIFT / 4;
@@ -76,8 +77,9 @@ function withoutDurations(times: Mark[]): Mark[] {
         const shift = Math.abs(minutesOf(arrival) - minutesOf(departure) - minutesOf(three[at])) % DAY_MINUTES;
         return !three[at]?.role && shift % 60 === 0 && Math.min(shift, DAY_MINUTES - shift) <= maxShift;
     };
-    const place = [1, 2].find((at) => threes.every((three) => addsUp(three, at)));
-    return times.filter((_, index) => index % 3 !== place);
+    const place = [1, 2].find((at) => threes.slice(0, 2).every((three) => addsUp(three, at)));
+    if (place === undefined) return times;
+    return threes.flatMap((three) => (addsUp(three, place) ? three.toSpliced(place, 1) : three));
 }
 
 /** Of two cells side by side, the right one may have fewer lines, which lifts its time above the left one's. */
@@ -98,8 +100,21 @@ function leftColumnFirst(times: Mark[]): Mark[] {
     return result;
 }
 
+/** "Live chat 08:00": a place would have capitals throughout, and a leg's label would be known. */
+function hasUnknownLabel({ text, previous, row }: Piece): boolean {
+    const lead = /^\d/.test(text) && previous?.row === row ? previous.text : text;
+    const [label, lastWord = ''] =
+        /^\p{Lu}\p{Ll}+(?: \p{Ll}+)* (\p{Ll}{3,})(?=:?$|:? \(?\d\d?[:.h]?\d\d)/u.exec(lead) ?? [];
+    return label !== undefined && !OF_A_LEG.test(label) && !SAYS.station.test(lastWord);
+}
+
 function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number {
     if (!second || first.role === 'end' || second.role === 'start') return 0;
+    const opensRange =
+        second.piece !== first.piece &&
+        !second.role &&
+        /^ ?[-–] ?\d\d?[:.h]\d\d/.test(second.piece.text.slice(second.end));
+    if (opensRange) return 0;
     if (second.role !== 'end' && headsReturn(page, first, second)) return 0;
     if (!first.role && !second.role && isSameStop(page, first, second)) return 1;
     return (
@@ -129,6 +144,7 @@ export function findSlots(page: Page): Slot[] {
         ({ role, piece, start, end }) => {
             if (piece.row === 0 || STAMP.test(piece.text.slice(start, end))) return false;
             if (role) return role === 'start' || role === 'end';
+            if (!dated.has(piece) && hasUnknownLabel(piece)) return false;
             // In a sentence, a time with no label counts only if the sentence is about a journey.
             const isSentence = isProse(piece) || /[?!]/.test(piece.text);
             return (

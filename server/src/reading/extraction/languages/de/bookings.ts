@@ -69,6 +69,6 @@ export const bookings: BookingWords = {
         angebot, ihre anfrage erhalten`,
     otherHotelTime: `rezeption, frühstück, voraussichtlich*`,
     until: `bis`,
-    otherParty: `kunden*, zahlung*`,
+    otherParty: `kunden*, zahlung*, ust*, hrb`,
     offer: `jetzt buchen, jetzt reservieren`,
 };

@@ -71,7 +71,7 @@ export const bookings: BookingWords = {
         date, ordered, purchase date, purchased, date of purchase, issue date, date of issue, issued, ticketed, printed,
         created, generated, sent, date of change, payment, paid, charged, due, expir*, valid until, valid to, not valid,
         nvb, nva, birth, cancel, cancellation, refund*, deadline, book by, invoice date, opens, transaction date, date
-        of transaction, last updated`,
+        of transaction, last updated, ends, offer, sale ends`,
     notALabel: `boarding pass*, boarding group, online check-in, check in online, check in now, check-in now`,
     notAPlace: `economy, business, premium, standard, first, class, cabin, fare, direct, non stop, non-stop, nonstop,
         stop, stops, confirmed, status, baggage, bag, bags, meal, airbus, boeing, embraer, adult*, child*, total, price,
@@ -116,7 +116,7 @@ export const bookings: BookingWords = {
         desk, breakfast, estimated, expected`,
     until: `until, till, before, by`,
     otherParty: `customer, client, payment, member*, loyalty, voucher, promo*, tax, vat, invoice, call, phone, tel,
-        insurance, policy`,
+        insurance, policy, account, company, box, frequent flyer, card`,
     inTown: `in`,
     before: `was, before`,
     offer: `book now, book your, book a table, book today, make your reservation, make a reservation, reserve now,

@@ -60,7 +60,7 @@ export const bookings: BookingWords = {
     notYet: `pas encore confirmé*, finalisez votre, ce devis`,
     otherHotelTime: `réception, petit-déjeuner`,
     until: `jusqu'à, jusqu'au, avant`,
-    otherParty: `paiement`,
+    otherParty: `paiement, tva`,
     inTown: `à`,
     before: `avant`,
     offer: `réservez`,

@@ -53,6 +53,6 @@ export const bookings: BookingWords = {
     notYet: `nog niet bevestigd, nog niet geboekt, deze offerte`,
     otherHotelTime: `receptie, ontbijt`,
     until: `tot`,
-    otherParty: `klant*, betaling*`,
+    otherParty: `klant*, betaling*, btw`,
     offer: `boek nu, reserveer nu`,
 };

@@ -55,7 +55,7 @@ export const bookings: BookingWords = {
     notYet: `nie jest jeszcze potwierdzona, dokończ rezerwację`,
     otherHotelTime: `recepcja, śniadanie`,
     until: `do`,
-    otherParty: `klienta, płatności`,
+    otherParty: `klienta, płatności, nip`,
     inTown: `w`,
     offer: `zarezerwuj`,
 };

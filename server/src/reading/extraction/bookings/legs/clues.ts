@@ -1,0 +1,49 @@
+/** Gathers what stands with each slot. */
+import type { LegFacts } from '@pfmail/common/booking-facts';
+import type { Page } from '../layout/page';
+import type { Mark, Piece } from '../layout/pieces';
+import { daysOfSlots, type SlotDays } from './days';
+import { findNumbers } from './numbers';
+import { findPlaces } from './places';
+import { type Route, routesOfSlots } from './routes';
+import { share, type Slot } from './slots';
+
+export interface Clues {
+    slot: Slot;
+    days: SlotDays;
+    numbers: Record<LegFacts['kind'], Mark | undefined>;
+    /** The best route among airport codes, and the best among names. */
+    codes?: Route;
+    names?: Route;
+}
+
+const NUMBER_REACH = 16;
+const PLACE_ROWS = 12;
+const MAX_ROUTE_TEXT = 200;
+
+export function gatherClues(page: Page, slots: Slot[]): Clues[] {
+    if (slots.length === 0) return [];
+    const isCurrent = (piece: Piece): boolean => page.sections[piece.index] !== 'old';
+    const numbers = findNumbers(page);
+    const timed = new Set(slots.flatMap((slot) => [slot.departure.piece, slot.last.piece]));
+    const isSmallPrint = (piece: Piece): boolean => piece.text.length > MAX_ROUTE_TEXT && !timed.has(piece);
+    const isNear = ({ row }: Piece): boolean =>
+        slots.some((slot) => row >= slot.departure.piece.row - PLACE_ROWS && row <= slot.last.piece.row + PLACE_ROWS);
+    const places = findPlaces(
+        page,
+        page.pieces.filter((piece) => isNear(piece) && !isSmallPrint(piece)),
+        [...numbers.flight, ...numbers.train],
+    );
+    const [codes, names] = [routesOfSlots(places.codes, slots), routesOfSlots(places.names, slots)];
+    const [flights = [], trains = []] = [numbers.flight, numbers.train].map((marks) => {
+        const current = marks.filter(({ piece }) => isCurrent(piece) && piece.row > 0);
+        return share(current.length > 0 ? current : marks, slots, NUMBER_REACH);
+    });
+    return daysOfSlots(page, slots).map((days, index) => ({
+        slot: slots[index] as Slot,
+        days,
+        numbers: { flight: flights[index]?.[0], train: trains[index]?.[0] },
+        codes: codes[index],
+        names: names[index],
+    }));
+}
