@@ -96,9 +96,14 @@ function timeOf(page: Page, role: 'start' | 'end', day: Day, labels: LabelFinder
     return role === 'start' && followsUntil(time) ? undefined : time.value;
 }
 
-function roomOf({ rows }: Page): string | undefined {
+function roomOf({ rows, pieces }: Page): string | undefined {
     const isRoom = (text: string): boolean =>
-        text.length <= MAX_ROOM_LENGTH && /\p{L}{4}/u.test(text) && !/[€£$:]|\d[.,]\d\d/.test(text);
+        text.length <= MAX_ROOM_LENGTH &&
+        !SAYS.notAPlace.isExactly(text) &&
+        /\p{L}{4}/u.test(text) &&
+        !/[€£$:]|\d[.,]\d\d/.test(text);
+    const underHeader = pieces.find(({ header, text }) => header && SAYS.room.isExactly(header.text) && isRoom(text));
+    if (underHeader) return underHeader.text;
     const found = findLabelled(rows, SAYS.room, (text) => (isRoom(text) ? text.replace(/ \([^)]*$/, '') : undefined));
     return found.find(
         ({ before, place, label, row }) =>

@@ -16,6 +16,7 @@ export interface Standing {
 const OPENING_LENGTH = 1500;
 const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
 const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
+const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
 
 /** The top of each sheet, where a letter says what it is. */
@@ -41,7 +42,7 @@ export function standingOf(letter: Letter): Standing | undefined {
     const { subject } = letter;
     const opening = openingOf(letter);
     const text = `${subject}\n${opening}`;
-    if (!ABOUT_BOOKINGS.test(text)) return undefined;
+    if (!WORTH_READING.test(text)) return undefined;
 
     const confirmation = SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none';
     // A newsletter may speak of tickets and flights, but not of the reader's own.

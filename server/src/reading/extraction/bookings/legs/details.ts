@@ -93,7 +93,7 @@ function operatorMarks(pieces: Piece[]): Mark[] {
         )?.[1];
         const isCarrier =
             name && SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !SAYS.notAPlace.test(name);
-        return isCarrier && !SAYS.operatedBy.find(name)?.end && !SAYS.booking.test(name)
+        return isCarrier && !SAYS.operatedBy.test(name) && !SAYS.booking.test(name)
             ? [{ start: 0, end: name.length, value: name }]
             : [];
     });

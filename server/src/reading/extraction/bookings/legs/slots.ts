@@ -30,7 +30,7 @@ const MAX_UNLABELLED_TEXT = 170;
 /** A stamp such as 11:10:45 tells when something was printed. */
 const STAMP = /:\d\d:(?!00)\d\d/;
 
-export const TIME_LABELS = labelFinder([
+const TIME_LABELS = labelFinder([
     ['otherTime', 'other'],
     ['otherDay', 'other'],
     ['start', 'start'],

@@ -20,7 +20,7 @@ export const bookings: BookingWords = {
         reservierungscode, reservierungsnr, reservierungs-nr, bestätigungsnummer, bestätigungscode, auftragsnummer,
         auftrags-nr, auftragsnr`,
     airlineReference: `airline-buchungscode, buchungscode der airline, buchungscode der fluggesellschaft`,
-    looseReference: `referenz, buchung, reservierung, bestellnummer, vorgangsnummer, auftrag`,
+    looseReference: `referenz, buchung, reservierung, bestellnummer, vorgangsnummer, auftrag, *bestätigung`,
     ticketNumber: `ticketnummer, ticket-nr, ticketcode, fahrkartennummer`,
     flight: `flug, flüge, flugnummer, flugnr, hinflug, rückflug, abflug, flughafen, fluggesellschaft, flugdaten,
         bordkarte`,

@@ -53,7 +53,7 @@ export const bookings: BookingWords = {
     otherOuting: `ticket*, tour, cinema, theatre, concert, museum, admission, appointment, class, lesson, court,
         massage, treatment, spa, escape room, bowling, lane, tee time, meeting room, desk, webinar, workshop, session,
         transfer, driver, conference, registration, gala, event, studio, instructor, gym, takeaway, takeout, your order,
-        interview`,
+        interview, pitch, rink`,
     start: `depart, departs, departure, departures, departing, dep, leaves, leaving, leave, take-off, takes off, std,
         etd, lv`,
     end: `arrive, arrives, arrival, arrivals, arriving, arr, lands, landing, sta, eta, ar`,

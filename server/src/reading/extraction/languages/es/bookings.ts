@@ -17,7 +17,7 @@ export const bookings: BookingWords = {
         reserva, n.º de reserva, referencia de reserva, referencia de la reserva, código de confirmación, número de
         confirmación, reserva nº`,
     airlineReference: `localizador de la aerolínea`,
-    looseReference: `referencia, reserva, número de pedido`,
+    looseReference: `referencia, reserva, número de pedido, confirmación`,
     ticketNumber: `número de billete, nº de billete`,
     flight: `vuelo, vuelos, aeropuerto, aerolínea`,
     train: `tren, trenes, andén`,

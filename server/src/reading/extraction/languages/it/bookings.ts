@@ -16,7 +16,7 @@ export const bookings: BookingWords = {
     reference: `codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione, numero di
         conferma, codice di conferma, riferimento prenotazione, prenotazione n, codice biglietto`,
     airlineReference: `codice compagnia`,
-    looseReference: `riferimento, prenotazione, numero d'ordine, numero ordine`,
+    looseReference: `riferimento, prenotazione, numero d'ordine, numero ordine, conferma`,
     ticketNumber: `numero biglietto, numero del biglietto`,
     flight: `volo, voli, aeroporto`,
     train: `treno, treni, binario, carrozza, stazione`,

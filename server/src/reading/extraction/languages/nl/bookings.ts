@@ -15,7 +15,7 @@ export const bookings: BookingWords = {
     schedule: `*tijd, *tijden, *schema, boeking`,
     reference: `boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer, reserveringscode,
         bevestigingsnummer, bevestigingscode`,
-    looseReference: `referentie, referentienummer, boeking, reservering, ordernummer, bestelnummer`,
+    looseReference: `referentie, referentienummer, boeking, reservering, ordernummer, bestelnummer, *bevestiging`,
     flight: `vlucht*, heenvlucht, terugvlucht, luchthaven`,
     train: `trein*, spoor, rijtuig, centraal`,
     station: `centraal, zuid`,

@@ -16,7 +16,7 @@ export const bookings: BookingWords = {
     reference: `código da reserva, número da reserva, nº da reserva, referência da reserva, referência de reserva,
         código de confirmação, número de confirmação, número da confirmação`,
     airlineReference: `localizador da companhia`,
-    looseReference: `número do pedido`,
+    looseReference: `número do pedido, confirmação`,
     ticketNumber: `número do bilhete, bilhete nº`,
     flight: `voo, voos`,
     train: `comboio, trem, carruagem`,
