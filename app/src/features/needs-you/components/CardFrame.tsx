@@ -84,12 +84,17 @@ export function Fact({ label, value }: { label: string; value: string | undefine
     );
 }
 
-function SenderNote({ item: { sender } }: { item: ActionItem }): ReactNode {
+function SenderNote({ item: { sender, status } }: { item: ActionItem }): ReactNode {
     const { t } = useTranslation();
     const { domain } = sender;
     if (!sender.isAuthenticated)
         return <Note icon="alert-circle" tone="error" text={t('needsYou.unverifiedSender', { domain })} />;
-    return <Note icon="person-add-outline" text={sender.isFirst && t('needsYou.firstSender', { domain })} />;
+    return (
+        <Note
+            icon="person-add-outline"
+            text={sender.isFirst && status !== 'dismissed' && t('needsYou.firstSender', { domain })}
+        />
+    );
 }
 
 interface CardFrameProps extends Omit<CardProps<ActionItem>, 'present'> {
@@ -120,7 +125,6 @@ export function CardFrame(props: PropsWithChildren<CardFrameProps>): ReactNode {
                     {figure}
                 </View>
                 {children}
-                {dismissal && <Note icon="checkmark-circle-outline" text={dismissalText(item, dismissal)} />}
                 <SenderNote item={item} />
             </View>
         </>
@@ -145,19 +149,24 @@ export function CardFrame(props: PropsWithChildren<CardFrameProps>): ReactNode {
                     <View className="flex-1 flex-row gap-2.5 p-3">{text}</View>
                 )}
                 {isLive && beside}
-                {dismissal && (
-                    <Button
-                        variant="text"
-                        className="mr-2 self-center"
-                        label={t('needsYou.putBack')}
-                        onPress={() => putBack(item)}
-                    />
-                )}
             </View>
             {!onOpen && facts && (
                 <View className="mx-3 flex-row flex-wrap items-center gap-3 border-t border-divider py-3">{facts}</View>
             )}
             {isLive && actions && <View className="flex-row flex-wrap gap-2 px-3 pb-3">{actions}</View>}
+            {dismissal && (
+                <View className="mx-3 flex-row items-center border-t border-divider">
+                    <Text size="small" tone="quiet" className="flex-1">
+                        {dismissalText(item, dismissal)}
+                    </Text>
+                    <Button
+                        variant="text"
+                        className="-mr-2"
+                        label={t('needsYou.putBack')}
+                        onPress={() => putBack(item)}
+                    />
+                </View>
+            )}
         </Card>
     );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
@@ -18,6 +19,8 @@ import { CardFrame, Line, Note, type CardProps } from './CardFrame';
 function Answers({ item }: { item: Invitation }): ReactNode {
     const { t } = useTranslation();
     const [sending, setSending] = useState<Rsvp>();
+    // Equal thirds, unless large text needs the buttons to wrap.
+    const isLargeText = useWindowDimensions().fontScale > 1.2;
 
     async function answer(rsvp: Rsvp): Promise<void> {
         const fail = (text: string): void =>
@@ -41,7 +44,7 @@ function Answers({ item }: { item: Invitation }): ReactNode {
     return RSVPS.map((rsvp) => (
         <Button
             key={rsvp}
-            className="min-w-[72px] grow"
+            className={`grow ${isLargeText ? '' : 'basis-0'} ${item.rsvp === rsvp ? 'min-w-[100px]' : ''}`}
             label={t(`needsYou.invitation.answers.${rsvp}`)}
             isSelected={item.rsvp && item.rsvp === rsvp}
             isBusy={sending === rsvp}
@@ -67,13 +70,16 @@ export function InvitationCard({ item, present, onOpen }: CardProps<Invitation>)
     return (
         <CardFrame
             {...{ item, onOpen }}
+            // The menu's button lies over the corner, so only the title's line makes room for it.
             figure={
-                !isAhead && (
-                    <Pill
-                        tone={outcome ? 'error' : 'quiet'}
-                        label={t(`needsYou.invitation.${outcome ? 'cancelled' : 'past'}`)}
-                    />
-                )
+                <View className="-my-0.5 min-w-5">
+                    {!isAhead && (
+                        <Pill
+                            tone={outcome ? 'error' : 'quiet'}
+                            label={t(`needsYou.invitation.${outcome ? 'cancelled' : 'past'}`)}
+                        />
+                    )}
+                </View>
             }
             beside={
                 isAsking && (
@@ -81,7 +87,7 @@ export function InvitationCard({ item, present, onOpen }: CardProps<Invitation>)
                         icon="ellipsis-horizontal"
                         size={20}
                         tone="quiet"
-                        className="-ml-3"
+                        className="absolute right-0 top-0"
                         label={t('needsYou.moreFor', { title })}
                         onPress={openMenu}
                     />
