@@ -15,7 +15,7 @@ export interface Component {
     children: Component[];
 }
 
-const FOLD = /(?:\r*\n|\r)[ \t]/g;
+const FOLD = /(?:\r{0,2}\n|\r)[ \t]/g;
 const LINE_BREAK = /\r\n?|\n/;
 const NAME = /^[A-Za-z][\w-]*(?=[;:])/;
 const NESTING_DEPTH: Record<string, number> = { VCALENDAR: 0, VEVENT: 1, VTIMEZONE: 1, STANDARD: 2, DAYLIGHT: 2 };
