@@ -1,13 +1,17 @@
-import { readFile } from 'node:fs/promises';
 import { extractFindings } from '@/reading/extraction/extract';
 import { parseMail } from '@/reading/parse';
-import { print, report } from './output';
+import { messagesIn } from './mail-files';
+import { fail, print, report } from './output';
 
 export async function inspect(files: string[]): Promise<void> {
     for (const file of files) {
-        const findings = await extractFindings(await parseMail(await readFile(file)), new Date(), (error) =>
-            report(`${file}: part of it could not be read: ${String(error)}`),
-        );
-        print(JSON.stringify({ file, ...findings }));
+        const warn = (error: unknown): void => report(`${file}: a part could not be read: ${String(error)}`);
+        try {
+            for await (const raw of messagesIn(file)) {
+                print(JSON.stringify({ file, ...(await extractFindings(await parseMail(raw), new Date(), warn)) }));
+            }
+        } catch (error) {
+            fail(error, file);
+        }
     }
 }

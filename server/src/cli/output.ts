@@ -1,3 +1,5 @@
+import { Refusal, SetupError } from '@/runtime/errors';
+
 /** A command's result goes to standard output. */
 export function print(line: string): void {
     process.stdout.write(`${line}\n`);
@@ -6,4 +8,11 @@ export function print(line: string): void {
 /** Progress and errors go to standard error, so that results can be piped. */
 export function report(line: string): void {
     process.stderr.write(`${line}\n`);
+}
+
+/** Says what went wrong, with a stack only for a fault of ours, and makes the command end with status 1. */
+export function fail(error: unknown, subject = 'pfmail'): void {
+    const isExpected = error instanceof SetupError || error instanceof Refusal || 'code' in Object(error);
+    report(`${subject}: ${error instanceof Error ? (isExpected ? error.message : error.stack) : String(error)}`);
+    process.exitCode = 1;
 }

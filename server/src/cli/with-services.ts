@@ -1,0 +1,23 @@
+import { findRecipient } from '@/addresses/recipients';
+import { readConfig } from '@/runtime/config';
+import { SetupError } from '@/runtime/errors';
+import type { Mailbox, Services } from '@/runtime/services';
+import { openServices } from '@/startup/open-services';
+import { openMailbox } from '@/storage/mailbox-keys';
+
+/** Runs a command on the server's data. The server may be running meanwhile. */
+export async function withServices(command: (services: Services) => Promise<void>): Promise<void> {
+    const { services, close } = await openServices(readConfig(process.env));
+    await command(services).finally(close);
+}
+
+export function withMailbox(
+    address: string,
+    command: (mailbox: Mailbox, addressId: string | null) => Promise<void>,
+): Promise<void> {
+    return withServices(async (services) => {
+        const recipient = await findRecipient(services, address.trim());
+        if (!recipient) throw new SetupError(`No mailbox has the address ${address}. Claim it in the app first.`);
+        await command(await openMailbox(services, recipient.userId), recipient.addressId);
+    });
+}

@@ -1,0 +1,42 @@
+/** Takes accepted mail from the spool, reads it, and delivers it. */
+import { arrivalOf } from '@/messages/arrival';
+import type { Services } from '@/runtime/services';
+import { readBlob } from '@/storage/blobs';
+import { groupCommit } from '@/storage/group-commit';
+import { createLane, type Lane } from '@/storage/lane';
+import { openMailbox } from '@/storage/mailbox-keys';
+import { envelopeOf, oldestSpooled, postponeSpooled, rawBlobId, removeSpooled, type SpoolEntry } from '@/storage/spool';
+import { deliver } from './deliver';
+import { READING_CAPACITY } from './reader-pool';
+
+export function spoolLane(services: Services): Lane {
+    const commit = groupCommit(services);
+    const onError = (error: unknown): void => services.log.error({ error }, 'delivery failed and will be tried again');
+
+    async function deliverEntry(entry: SpoolEntry): Promise<void> {
+        const { id, receivedAt } = entry;
+        const mailbox = await openMailbox(services, entry.userId);
+        const raw = await readBlob(mailbox, rawBlobId(id));
+        // Another node has delivered it, and its owner has already deleted it.
+        if (!raw) return;
+        const envelope = envelopeOf(mailbox, entry);
+        const smtp = envelope.client ? { ...envelope.client, mailFrom: envelope.mailFrom } : undefined;
+        const reading = await services.read({ raw, receivedAt, smtp });
+        const arrival = arrivalOf(mailbox, reading, { id, receivedAt, addressId: envelope.addressId, envelope });
+        await deliver(services, commit, arrival, (mailbox) => removeSpooled(mailbox, id));
+    }
+
+    return createLane<SpoolEntry>({
+        concurrency: READING_CAPACITY,
+        async take(count, running) {
+            const oldest = await oldestSpooled(services, services.nodeId, count + running.size);
+            return oldest.filter((entry) => !running.has(entry.id)).slice(0, count);
+        },
+        run: (entry) =>
+            deliverEntry(entry).catch((error: unknown) => {
+                onError(error);
+                return postponeSpooled(services, entry);
+            }),
+        onError,
+    });
+}

@@ -1,0 +1,65 @@
+/** A message as the server holds it, and its row in the `messages` table. */
+import type { Selectable } from 'kysely';
+import type { SanitisedBody } from '@/reading/sanitising/sanitise';
+import type { Mailbox } from '@/runtime/services';
+import type { Tables } from '@/storage/schema';
+import { flag } from '@/storage/tables/flag';
+import { listOf, type Message, type MessageRow } from '@pfmail/common/messages';
+
+/** What only an opened message shows. */
+export type MessageDetails = Pick<
+    Message,
+    'messageIdHeader' | 'cc' | 'bcc' | 'replyTo' | 'addressId' | 'authentication' | 'listUnsubscribe'
+> & { references: string[] };
+
+export interface StoredMessage extends MessageRow {
+    details: MessageDetails;
+}
+
+/** How other features follow a message's life. Each call is inside the transaction that makes the change. */
+export interface MessageListener {
+    onStored?(mailbox: Mailbox, message: StoredMessage, body: SanitisedBody): Promise<void>;
+    onChanged?(mailbox: Mailbox, before: StoredMessage, after: StoredMessage): Promise<void>;
+    /** Called first, while its body and attachments can still be read. */
+    onDeleted?(mailbox: Mailbox, message: StoredMessage): Promise<void>;
+}
+
+export type MessageRecord = Selectable<Tables['messages']>;
+
+const rowOf = (id: string): string => `messages/${id}`;
+
+export function toRecord({ key }: Mailbox, message: StoredMessage): MessageRecord {
+    const { id, userId, state, category, receivedAt, listedAt, snoozedUntil, isRead, isStarred, ...secret } = message;
+    return {
+        id,
+        userId,
+        state,
+        list: listOf(message),
+        category,
+        receivedAt: Date.parse(receivedAt),
+        listedAt: Date.parse(listedAt),
+        snoozedUntil: snoozedUntil === null ? null : Date.parse(snoozedUntil),
+        isRead: flag(isRead),
+        isStarred: flag(isStarred),
+        sealed: key.sealJson(rowOf(id), secret),
+    };
+}
+
+export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessage {
+    return {
+        id: record.id,
+        userId: record.userId,
+        state: record.state,
+        category: record.category,
+        receivedAt: new Date(record.receivedAt).toISOString(),
+        listedAt: new Date(record.listedAt).toISOString(),
+        snoozedUntil: record.snoozedUntil === null ? null : new Date(record.snoozedUntil).toISOString(),
+        isRead: record.isRead === 1,
+        isStarred: record.isStarred === 1,
+        ...key.openJson<Omit<StoredMessage, keyof MessageRecord>>(rowOf(record.id), record.sealed),
+    };
+}
+
+export function toMessageRow({ details, ...row }: StoredMessage): MessageRow {
+    return row;
+}

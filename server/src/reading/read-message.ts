@@ -1,0 +1,66 @@
+/** Raw bytes in, facts out. A step that throws is noted and left out, so every message can still be delivered. */
+import { authenticate, type DnsResolver } from './authenticate';
+import { extractFindings } from './extraction/extract';
+import type { Findings } from './extraction/findings';
+import { readHeading } from './heading';
+import { parseMail, type ParsedMail } from './parse';
+import { readParts } from './parts';
+import type { Reading, ReadingTask } from './reading';
+import { sanitiseBody } from './sanitising/sanitise';
+import { snippetOf } from './snippet';
+
+const MAX_PLAIN_HEADER = 64 * 1024;
+const MAX_PLAIN_BODY = 256 * 1024;
+
+const NO_FINDINGS: Findings = { actionItems: [], bookings: [], updates: [] };
+
+export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolve: DnsResolver): Promise<Reading> {
+    const failures: Reading['failures'] = [];
+    async function attempt<Result>(step: string, run: () => Result | Promise<Result>): Promise<Result | undefined> {
+        try {
+            return await run();
+        } catch (error) {
+            failures.push({ step, error });
+        }
+    }
+
+    const bytes = Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength);
+    const authentication = smtp && (await attempt('authenticate', () => authenticate(bytes, smtp, resolve)));
+    const mail = await attempt('parse', () => parseMail(bytes));
+    const content = mail && (await attempt('sanitise', () => readContent(mail)));
+    const onFailure = (error: unknown): void => void failures.push({ step: 'extract', error });
+    const findings = mail && (await attempt('extract', () => extractFindings(mail, new Date(receivedAt), onFailure)));
+    return {
+        ...(content ?? (await readPlainly(bytes))),
+        authentication: authentication ?? null,
+        findings: findings ?? NO_FINDINGS,
+        failures,
+    };
+}
+
+function readContent(mail: ParsedMail): Pick<Reading, 'heading' | 'body' | 'snippet' | 'parts' | 'category'> {
+    const body = sanitiseBody(mail);
+    return {
+        heading: readHeading(mail),
+        body,
+        snippet: snippetOf(body.text),
+        parts: readParts(mail, body.pictures),
+        category: 'none',
+    };
+}
+
+/** The last resort, in bounded time: the headers, the start of the body as it stands, and the original attached. */
+export async function readPlainly(raw: Uint8Array): Promise<Reading> {
+    const source = Buffer.from(raw.subarray(0, MAX_PLAIN_HEADER + MAX_PLAIN_BODY));
+    const blankLine = source.toString('latin1', 0, MAX_PLAIN_HEADER).search(/\n\r?\n/);
+    const headerEnd = blankLine < 0 ? MAX_PLAIN_HEADER : blankLine;
+    const { email } = await parseMail(source.subarray(0, headerEnd));
+    const text = source.toString('utf8', headerEnd).trim();
+    return {
+        ...readContent({ email: { ...email, text, html: undefined, attachments: [] }, html: undefined }),
+        parts: [{ filename: 'original.eml', mime: 'message/rfc822', contentId: null, isInline: false, bytes: raw }],
+        authentication: null,
+        findings: NO_FINDINGS,
+        failures: [],
+    };
+}

@@ -1,0 +1,105 @@
+/** The settings, read once from the environment. docs/settings.md describes each. */
+import { resolve, sep } from 'node:path';
+import { SetupError } from './errors';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface AccountServiceConfig {
+    issuer: URL;
+    clientId: string;
+    clientSecret?: string;
+}
+
+export interface Config {
+    mode: 'local' | 'real';
+    /** The demo keeps everything in memory. On the local network, it answers to any Host. */
+    demo?: 'loopback' | 'lan';
+    host: string;
+    port: number;
+    smtpPort: number;
+    dataDir: string;
+    databaseUrl?: string;
+    masterKeyFile?: string;
+    mailDomain: string;
+    publicUrl?: URL;
+    trustProxy?: string;
+    accountService?: AccountServiceConfig;
+    relayUrl?: string;
+    postmasterAddress?: string;
+    smtpTls?: { keyFile: string; certFile: string };
+    dnsRecordsFile?: string;
+    fetchAllowedHosts: string[];
+    quotaBytes: number;
+    logLevel: string;
+}
+
+const NEEDED_IN_REAL_MODE = [
+    'MAIL_DOMAIN',
+    'PUBLIC_URL',
+    'SMTP_RELAY_URL',
+    'MASTER_KEY_FILE',
+    'POSTMASTER_ADDRESS',
+    'OIDC_CLIENT_ID',
+];
+
+export const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+export function readConfig(environment: Environment): Config {
+    const env: Environment = Object.fromEntries(
+        Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    );
+    const config: Config = {
+        mode: env.OIDC_ISSUER ? 'real' : 'local',
+        host: env.OIDC_ISSUER ? (env.LISTEN_HOST ?? '0.0.0.0') : '127.0.0.1',
+        port: wholeNumber(env, 'PORT', 8080, 65535),
+        smtpPort: wholeNumber(env, 'SMTP_PORT', 2525, 65535),
+        dataDir: resolve(env.DATA_DIR ?? 'data'),
+        databaseUrl: env.DATABASE_URL,
+        masterKeyFile: env.MASTER_KEY_FILE && resolve(env.MASTER_KEY_FILE),
+        mailDomain: (env.MAIL_DOMAIN ?? 'mail.test').toLowerCase(),
+        trustProxy: env.TRUSTED_PROXIES,
+        relayUrl: env.SMTP_RELAY_URL,
+        postmasterAddress: env.POSTMASTER_ADDRESS,
+        smtpTls: smtpTls(env),
+        dnsRecordsFile: env.DNS_RECORDS_FILE,
+        fetchAllowedHosts: env.FETCH_ALLOWED_HOSTS?.toLowerCase().split(/[\s,]+/) ?? [],
+        quotaBytes: wholeNumber(env, 'QUOTA_MB', 15_360, 2 ** 30) * 1024 * 1024,
+        logLevel: env.LOG_LEVEL ?? 'info',
+    };
+    return config.mode === 'real' ? withRealMode(config, env) : config;
+}
+
+function withRealMode(config: Config, env: Environment): Config {
+    const missing = NEEDED_IN_REAL_MODE.filter((name) => !env[name]);
+    if (missing.length > 0) {
+        throw new SetupError(`OIDC_ISSUER selects real mode, which also needs: ${missing.join(', ')}.`);
+    }
+    if (config.masterKeyFile?.startsWith(config.dataDir + sep)) {
+        throw new SetupError('MASTER_KEY_FILE must be outside DATA_DIR, or a copy of the data would hold its key.');
+    }
+    const publicUrl = webAddress(env, 'PUBLIC_URL');
+    if (publicUrl.protocol !== 'https:') throw new SetupError('PUBLIC_URL must start with https://.');
+    const issuer = webAddress(env, 'OIDC_ISSUER');
+    if (issuer.protocol !== 'https:' && !LOOPBACK_NAMES.includes(issuer.hostname)) {
+        throw new SetupError('OIDC_ISSUER must start with https://, unless it is on this machine.');
+    }
+    const accountService = { issuer, clientId: env.OIDC_CLIENT_ID ?? '', clientSecret: env.OIDC_CLIENT_SECRET };
+    return { ...config, publicUrl, accountService };
+}
+
+function smtpTls({ SMTP_TLS_KEY_FILE: keyFile, SMTP_TLS_CERT_FILE: certFile }: Environment): Config['smtpTls'] {
+    if (keyFile && certFile) return { keyFile, certFile };
+    if (keyFile || certFile) throw new SetupError('Set both SMTP_TLS_KEY_FILE and SMTP_TLS_CERT_FILE, or neither.');
+}
+
+function wholeNumber(env: Environment, name: string, fallback: number, max: number): number {
+    const value = Number(env[name] ?? fallback);
+    if (Number.isInteger(value) && value >= 0 && value <= max) return value;
+    throw new SetupError(`${name} must be a whole number from 0 to ${max}, not "${env[name]}".`);
+}
+
+function webAddress(env: Environment, name: string): URL {
+    const text = env[name] ?? '';
+    if (URL.canParse(text)) return new URL(text);
+    throw new SetupError(`${name} must be a full address, such as https://mail.example, not "${text}".`);
+}

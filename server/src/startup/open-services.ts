@@ -1,0 +1,42 @@
+/** Puts the services together, for the server and for the commands that work on its data. */
+import { randomUUID } from 'node:crypto';
+import { memoryCompanions, storedCompanions } from '@/companions/companions';
+import { createReaderPool } from '@/inbound/reader-pool';
+import type { Config } from '@/runtime/config';
+import { createLog } from '@/runtime/log';
+import type { Services } from '@/runtime/services';
+import { MESSAGE_LISTENERS } from './message-listeners';
+import { openStorage } from './open-storage';
+
+/** The parts that a test, or the running server, hands in. */
+export type Overrides = Partial<Omit<Services, 'config'>>;
+
+export interface OpenServices {
+    services: Services;
+    close(): Promise<void>;
+}
+
+export async function openServices(config: Config, overrides: Overrides = {}): Promise<OpenServices> {
+    const { clock = Date, wake = () => {} } = overrides;
+    const storage = await openStorage(config, { clock, wake });
+    const readers = createReaderPool(config);
+    const services: Services = {
+        ...storage,
+        config,
+        log: createLog(config.logLevel),
+        nodeId: randomUUID(),
+        read: readers.read,
+        companions: config.demo ? memoryCompanions() : storedCompanions(),
+        messageListeners: MESSAGE_LISTENERS,
+        publish: () => {},
+        publicOrigin: () => config.publicUrl?.origin ?? `http://localhost:${config.port}`,
+        ...overrides,
+    };
+    return {
+        services,
+        async close() {
+            await readers.close();
+            await storage.db.destroy();
+        },
+    };
+}

@@ -1,0 +1,52 @@
+import type { AddressInfo } from 'node:net';
+import { createApi, type Api } from '@/http/api';
+import { BUNDLED_WEB_APP } from '@/http/web-app';
+import { listenForMail } from '@/inbound/smtp';
+import type { Config } from '@/runtime/config';
+import { resolverFor } from '@/runtime/dns';
+import type { Services } from '@/runtime/services';
+import { startBackground, type Background } from './background';
+import { openServices, type Overrides } from './open-services';
+
+export interface RunningServer extends Pick<Background, 'settle'>, Pick<Api, 'routes'> {
+    services: Services;
+    port: number;
+    smtpPort: number;
+    /** Stops listening, lets what is under way finish, and closes the database. */
+    stop(): Promise<void>;
+}
+
+export async function startServer(
+    config: Config,
+    overrides: Overrides = {},
+    webRoot = BUNDLED_WEB_APP,
+): Promise<RunningServer> {
+    // The readers load the DNS records in their own threads. A fault in that file should stop start-up instead.
+    resolverFor(config);
+
+    const started: { api?: Api; background?: Background; port?: number } = {};
+    const { services, close } = await openServices(config, {
+        wake: (kind) => started.background?.wake(kind),
+        publish: (userId, change) => started.api?.live.publish(userId, change),
+        publicOrigin: () => config.publicUrl?.origin ?? `http://localhost:${started.port}`,
+        ...overrides,
+    });
+    const closers = [close];
+    async function stop(): Promise<void> {
+        for (const close of closers.splice(0).reverse()) await close();
+    }
+
+    try {
+        const api = (started.api = await createApi(services, webRoot));
+        const background = (started.background = await startBackground(services));
+        closers.push(background.stop);
+        const smtp = await listenForMail(services);
+        closers.push(smtp.close, () => api.app.close());
+        await api.app.listen({ port: config.port, host: config.demo === 'lan' ? '0.0.0.0' : config.host });
+        const port = (started.port = (api.app.server.address() as AddressInfo).port);
+        return { services, port, smtpPort: smtp.port, routes: api.routes, settle: background.settle, stop };
+    } catch (error) {
+        await stop();
+        throw error;
+    }
+}

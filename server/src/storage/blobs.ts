@@ -1,0 +1,79 @@
+/** A mailbox's sealed byte strings: raw mail, bodies, attachments, pictures. They are what its quota counts. */
+import { v7 as newId } from 'uuid';
+import { defineJob, enqueue } from './jobs';
+import { changeMailbox, type MailboxStorage } from './scope';
+
+export interface NewBlob {
+    id: string;
+    bytes: Uint8Array;
+}
+
+const rowOf = (id: string): string => `blobs/${id}`;
+
+/** The ids must be new: to replace a blob, delete it first. */
+export async function putBlobs(mailbox: MailboxStorage, blobs: NewBlob[]): Promise<void> {
+    if (blobs.length === 0) return;
+    const { userId, key, blobStore } = mailbox;
+    const rows = await Promise.all(
+        blobs.map(async ({ id, bytes }) => {
+            const sealed = key.seal(rowOf(id), bytes);
+            const location = sealed.length > blobStore.inlineBytes ? newId() : null;
+            if (location) await blobStore.write(location, sealed);
+            return { userId, id, sizeBytes: bytes.length, location, bytes: location ? null : sealed };
+        }),
+    );
+    await changeMailbox(mailbox, async (mailbox) => {
+        await mailbox.db.insertInto('blobs').values(rows).execute();
+        await countStored(mailbox, totalSize(rows));
+    });
+}
+
+export async function readBlob(mailbox: MailboxStorage, id: string): Promise<Buffer | undefined> {
+    const row = await mailbox.db
+        .selectFrom('blobs')
+        .select(['bytes', 'location'])
+        .where('userId', '=', mailbox.userId)
+        .where('id', '=', id)
+        .executeTakeFirst();
+    const sealed = row?.location ? await mailbox.blobStore.read(row.location) : row?.bytes;
+    return sealed ? mailbox.key.open(rowOf(id), sealed) : undefined;
+}
+
+export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await changeMailbox(mailbox, async (mailbox) => {
+        const rows = await mailbox.db
+            .deleteFrom('blobs')
+            .where('userId', '=', mailbox.userId)
+            .where('id', 'in', ids)
+            .returning(['sizeBytes', 'location'])
+            .execute();
+        await countStored(mailbox, -totalSize(rows));
+        const locations = rows.flatMap((row) => row.location ?? []);
+        if (locations.length > 0) await enqueue(mailbox, removeBlobsJob, locations);
+    });
+}
+
+export const removeBlobsJob = defineJob({
+    kind: 'remove-blobs',
+    async run({ blobStore }: MailboxStorage, locations: string[]) {
+        for (const location of locations) await blobStore.remove(location);
+    },
+});
+
+export async function storedBytes({ db, userId }: MailboxStorage): Promise<number> {
+    const user = await db.selectFrom('users').select('storedBytes').where('id', '=', userId).executeTakeFirstOrThrow();
+    return user.storedBytes;
+}
+
+function totalSize(rows: { sizeBytes: number }[]): number {
+    return rows.reduce((sum, row) => sum + row.sizeBytes, 0);
+}
+
+async function countStored({ db, userId }: MailboxStorage, bytes: number): Promise<void> {
+    await db
+        .updateTable('users')
+        .set((row) => ({ storedBytes: row('storedBytes', '+', bytes) }))
+        .where('id', '=', userId)
+        .execute();
+}

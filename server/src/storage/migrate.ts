@@ -1,0 +1,26 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database, Engine } from './database';
+import { accounts } from './migrations/0001-accounts';
+import { storage } from './migrations/0002-storage';
+import { messages } from './migrations/0003-messages';
+import type { MigrationStep } from './migrations/columns';
+
+/** A released step is never edited: a change is a new step. */
+const STEPS: Record<string, MigrationStep> = {
+    '0001-accounts': accounts,
+    '0002-storage': storage,
+    '0003-messages': messages,
+};
+
+export async function migrate(db: Database, engine: Engine): Promise<void> {
+    const bytes = engine === 'sqlite' ? 'blob' : 'bytea';
+    const migrations = Object.fromEntries(
+        Object.entries(STEPS).map(([name, step]): [string, Migration] => [name, { up: (db) => step(db, bytes) }]),
+    );
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+    // Kysely opens a transaction only on PostgreSQL, and a crash half-way through a step must leave nothing behind.
+    if (engine === 'sqlite') await sql`begin`.execute(db);
+    const { error } = await migrator.migrateToLatest();
+    if (engine === 'sqlite') await (error ? sql`rollback` : sql`commit`).execute(db);
+    if (error) throw error;
+}

@@ -1,0 +1,9 @@
+/**
+ * The tables as queries see them. Times are milliseconds since 1970, flags are 0 or 1, and a `sealed` column is JSON
+ * under the mailbox's key.
+ */
+import type { AccountTables } from './tables/accounts';
+import type { MessageTables } from './tables/messages';
+import type { StorageTables } from './tables/storage';
+
+export type Tables = AccountTables & MessageTables & StorageTables;

@@ -1,0 +1,27 @@
+export interface StorageTables {
+    installation: { name: string; value: string };
+    /** A small blob lies in `bytes`; a large one in the blob store, under `location`. */
+    blobs: { userId: string; id: string; sizeBytes: number; location: string | null; bytes: Buffer | null };
+    records: { userId: string; kind: string; id: string; createdAt: number; sealed: Buffer };
+    jobs: {
+        id: string;
+        userId: string;
+        kind: string;
+        /** When it is due or, while it is leased, when the lease ends. Null once it has failed for good. */
+        runAt: number | null;
+        lease: string | null;
+        attempts: number;
+        lastError: string | null;
+        sealed: Buffer;
+    };
+    spool: {
+        id: string;
+        userId: string;
+        receivedAt: number;
+        /** The node that is to deliver it. After `heldUntil`, any node may take it over. */
+        nodeId: string | null;
+        heldUntil: number;
+        attempts: number;
+        sealed: Buffer;
+    };
+}

@@ -1,0 +1,36 @@
+/** Programs from outside npm that some tests need. */
+import { accessSync, constants, existsSync, readdirSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+
+/** Debian keeps servers off PATH. */
+function folders() {
+    const postgres = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
+    const path = process.env.PATH?.split(delimiter) ?? [];
+    return [...postgres.map((version) => join(DEBIAN_POSTGRES, version, 'bin')), ...path, '/usr/sbin'];
+}
+
+function isExecutable(file: string) {
+    try {
+        accessSync(file, constants.X_OK);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** Says that tests are skipped for want of something, and how to get it. Under CI that is a failure. */
+export function reportMissing(what: string, howToGet: string): undefined {
+    const message = `${what} is missing, so the tests that need it are skipped. To get it: ${howToGet}`;
+    if (process.env.CI) throw new Error(message);
+    process.stderr.write(`${message}\n`);
+}
+
+/** The program's path, for `describe.skipIf(!path)`. */
+export function findProgram(name: string, howToGet: string) {
+    const path = folders()
+        .map((folder) => join(folder, name))
+        .find(isExecutable);
+    return path ?? reportMissing(name, howToGet);
+}

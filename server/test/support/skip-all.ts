@@ -1,0 +1,3 @@
+import { beforeEach } from 'vitest';
+
+beforeEach((test) => test.skip('PostgreSQL is not installed'));

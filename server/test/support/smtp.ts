@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
+import { createTransport } from 'nodemailer';
+
+/** Nodemailer's options. Give `raw` with an `envelope` to send exact bytes. */
+export type Mail = Parameters<ReturnType<typeof createTransport>['sendMail']>[0];
+
+export function sendOverSmtp(port: number, mail: Mail) {
+    const transport = createTransport({ host: '127.0.0.1', port, name: 'sender.example', ignoreTLS: true });
+    return transport.sendMail({ from: 'Tom Okafor <tom@okafor.example>', ...mail });
+}
+
+/** A bare connection, for saying exactly what a client would. `say` resolves with the server's whole reply. */
+export async function openSmtp(port: number) {
+    const socket = connect({ port, host: '127.0.0.1', noDelay: true });
+    const input = createInterface({ input: socket });
+    input.on('error', () => input.close());
+    const lines = input[Symbol.asyncIterator]();
+    await once(socket, 'connect');
+
+    async function reply(): Promise<string> {
+        const { value: line = '' } = await lines.next();
+        return line[3] === '-' ? `${line}\n${await reply()}` : line;
+    }
+    function say(text: string) {
+        socket.write(`${text}\r\n`);
+        return reply();
+    }
+    async function startData(to: string) {
+        await say('MAIL FROM:<tom@okafor.example>');
+        await say(`RCPT TO:<${to}>`);
+        return say('DATA');
+    }
+
+    await reply();
+    return { socket, say, startData, features: await say('EHLO sender.example') };
+}
