@@ -16,6 +16,7 @@ export type Routes = {
     Addresses: undefined;
     AddAddress: undefined;
     Address: { id: string };
+    BlockedSenders: undefined;
     Message: { id: string };
     AllCards: undefined;
     BillCorrection: { id: string };

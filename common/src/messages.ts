@@ -2,6 +2,7 @@ import { array, boolean, object, string, type InferType } from 'yup';
 import type { ActionItem } from './action-items';
 import { idSchema, type Instant } from './api';
 import type { Booking } from './bookings';
+import type { Unsubscribe } from './privacy';
 
 export const MESSAGE_STATES = ['inbox', 'archived', 'junk', 'trash', 'snoozed', 'sent', 'scheduled', 'draft'] as const;
 export type MessageState = (typeof MESSAGE_STATES)[number];
@@ -66,6 +67,9 @@ export interface Message extends MessageRow {
     trackersRemoved: number;
     authentication: Authentication | null;
     listUnsubscribe: string | null;
+    unsubscribe: Unsubscribe | null;
+    /** Remote pictures that show as placeholders. `POST /messages/:id/pictures` fetches them. */
+    picturesMissing: number;
     attachments: Attachment[];
     actionItems: ActionItem[];
     bookings: Booking[];

@@ -6,6 +6,7 @@ import { MessageListScreen } from '@/features/messages/screens/MessageListScreen
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
 import { BillCorrectionScreen } from '@/features/needs-you/screens/BillCorrectionScreen';
+import { BlockedSendersScreen } from '@/features/privacy/screens/BlockedSendersScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 type Screens = {
@@ -21,6 +22,7 @@ export const SCREENS: Screens = {
     Addresses: { component: AddressesScreen, path: 'addresses' },
     AddAddress: { component: AddAddressScreen, path: 'new-address' },
     Address: { component: AddressScreen, path: 'address/:id' },
+    BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
     Message: { component: MessageScreen, path: 'message/:id' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },

@@ -7,3 +7,4 @@ export { settings } from './settings';
 export { signIn } from './signIn';
 export { needsYou } from './needsYou';
 export { reminders } from './reminders';
+export { privacy } from './privacy';

@@ -1,8 +1,9 @@
 /** An opened message, put together from the features that each hold a part of it. */
 import { attachmentsOf } from '@/messages/attachments';
 import { getMessage, readBody } from '@/messages/store';
-import { fillPictures } from '@/reading/sanitising/picture-references';
+import { bodyWithPictures } from '@/pictures/proxy';
 import type { Mailbox } from '@/runtime/services';
+import { unsubscribeOf } from '@/unsubscribe/unsubscribe';
 import type { Message } from '@pfmail/common/messages';
 
 export async function messageView(mailbox: Mailbox, id: string): Promise<Message> {
@@ -12,9 +13,9 @@ export async function messageView(mailbox: Mailbox, id: string): Promise<Message
     return {
         ...row,
         ...details,
-        bodyHtmlSanitised: fillPictures(body.html, () => ''),
+        ...(await bodyWithPictures(mailbox, row, body, parts)),
         text: body.text,
-        trackersRemoved: body.trackersRemoved,
+        unsubscribe: await unsubscribeOf(mailbox, { ...row, details }),
         attachments: parts.filter((part) => !part.isInline),
         actionItems: [],
         bookings: [],

@@ -9,6 +9,9 @@ import { envelopeOf, oldestSpooled, postponeSpooled, rawBlobId, removeSpooled, t
 import { deliver } from './deliver';
 import { READING_CAPACITY } from './reader-pool';
 
+/** A DNS error holds a message back for 35 seconds at most. It is then delivered, and the error is no failure. */
+const DNS_RETRIES = 3;
+
 export function spoolLane(services: Services): Lane {
     const commit = groupCommit(services);
     const onError = (error: unknown): void => services.log.error({ error }, 'delivery failed and will be tried again');
@@ -22,6 +25,8 @@ export function spoolLane(services: Services): Lane {
         const envelope = envelopeOf(mailbox, entry);
         const smtp = envelope.client ? { ...envelope.client, mailFrom: envelope.mailFrom } : undefined;
         const reading = await services.read({ raw, receivedAt, smtp });
+        if (reading.authentication?.isInconclusive && entry.attempts < DNS_RETRIES)
+            return postponeSpooled(services, entry);
         const arrival = arrivalOf(mailbox, reading, { id, receivedAt, addressId: envelope.addressId, envelope });
         await deliver(services, commit, arrival, (mailbox) => removeSpooled(mailbox, id));
     }

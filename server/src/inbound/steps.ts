@@ -1,6 +1,9 @@
 /** The delivery steps, in order. */
+import { trashBlocked } from '@/junk/blocked-senders';
+import { sortJunk } from '@/junk/sorting';
 import type { FollowUpStep, SortingStep } from '@/messages/arrival';
+import { queuePictures } from '@/pictures/fetching';
 
-export const SORTING_STEPS: SortingStep[] = [];
+export const SORTING_STEPS: SortingStep[] = [trashBlocked, sortJunk];
 
-export const FOLLOW_UP_STEPS: FollowUpStep[] = [];
+export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures];

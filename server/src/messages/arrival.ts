@@ -61,6 +61,7 @@ export function arrivalOf(mailbox: Mailbox, reading: Reading, { id, addressId, e
             replyTo: heading.replyTo,
             references: heading.references,
             listUnsubscribe: heading.listUnsubscribe,
+            allowsOneClick: reading.authentication?.allowsOneClick,
             addressId,
             authentication,
         },

@@ -10,7 +10,7 @@ import { listOf, type Message, type MessageRow } from '@pfmail/common/messages';
 export type MessageDetails = Pick<
     Message,
     'messageIdHeader' | 'cc' | 'bcc' | 'replyTo' | 'addressId' | 'authentication' | 'listUnsubscribe'
-> & { references: string[] };
+> & { references: string[]; allowsOneClick?: boolean };
 
 export interface StoredMessage extends MessageRow {
     details: MessageDetails;

@@ -20,16 +20,15 @@ export interface AuthenticationReport extends Authentication {
     isPolicyEnforced: boolean;
     /** The From domain's own SPF record says that this client may not send for it. */
     isDisowned: boolean;
-    /** The organisational domains that SPF or DKIM passed for, whether or not they are the author's. */
-    verifiedDomains: string[];
-    /** A valid signature covers both unsubscribe headers (RFC 8058 §4). */
-    isUnsubscribeSigned: boolean;
+    /** It offers one-click unsubscribe, and a valid signature covers both headers (RFC 8058 §4). */
+    allowsOneClick: boolean;
     /** A DNS error may have hidden a pass, so the checks are worth running again later. */
     isInconclusive: boolean;
 }
 
 const MAX_SIGNATURES = 5;
 const UNSUBSCRIBE_HEADERS = ['list-unsubscribe', 'list-unsubscribe-post'];
+const ONE_CLICK = /^List-Unsubscribe-Post:\s*List-Unsubscribe=One-Click\s*$/i;
 
 /** Runs SPF, DKIM and DMARC. Results that the message itself carries are ignored: anyone can write them. */
 export async function authenticate(
@@ -73,8 +72,7 @@ export async function authenticate(
         hasAmbiguousAuthor: dmarcSkipReason === 'multiple-author-domains' || dkim.fromFields > 1,
         isPolicyEnforced: dmarc !== false && (dmarc.policy === 'reject' || dmarc.policy === 'quarantine'),
         isDisowned: spfResult === 'fail' && spfDomain === authorDomain,
-        verifiedDomains: [...verifiedDomains],
-        isUnsubscribeSigned: signatures.some((signature) => coversUnsubscribe(signature, dkim)),
+        allowsOneClick: signatures.some((signature) => signsOneClick(signature, dkim)),
         isInconclusive: hasDnsError && !isAligned,
     };
 }
@@ -102,9 +100,9 @@ function overallResultOf(signatures: DKIMResult[]): CheckResult {
 }
 
 /** A second copy of a header, added above the signed one, would be the one that is read. */
-function coversUnsubscribe({ signingHeaders }: DKIMResult, { headers }: AuthenticateResult['dkim']): boolean {
+function signsOneClick({ signingHeaders }: DKIMResult, { headers }: AuthenticateResult['dkim']): boolean {
     const signed = signingHeaders?.keys.toLowerCase().split(/\s*:\s*/) ?? [];
-    return UNSUBSCRIBE_HEADERS.every(
-        (name) => signed.includes(name) && headers?.parsed.filter(({ key }) => key === name).length === 1,
-    );
+    const isSignedOnce = (name: string): boolean =>
+        signed.includes(name) && headers?.parsed.filter(({ key }) => key === name).length === 1;
+    return UNSUBSCRIBE_HEADERS.every(isSignedOnce) && !!signingHeaders?.headers.some((line) => ONE_CLICK.test(line));
 }

@@ -6,6 +6,7 @@ import { afterCommit, type MailboxIdentity, type Storage } from '@/storage/scope
 import type { Change } from '@pfmail/common/api';
 import type { Config } from './config';
 import type { Log } from './log';
+import type { Network } from './network';
 
 export interface Services extends Storage {
     config: Config;
@@ -15,6 +16,7 @@ export interface Services extends Storage {
     /** The mailbox that belongs to no person: it holds the server's own secrets, and mail for the postmaster. */
     operatorId: string;
     read: Reader;
+    network: Network;
     companions: Companions;
     messageListeners: MessageListener[];
     publish(userId: string, change: Change): void;

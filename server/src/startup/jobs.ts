@@ -1,7 +1,8 @@
+import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
 import type { Mailbox } from '@/runtime/services';
 import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<Mailbox, never>[] = [announceJob, removeBlobsJob];
+export const JOBS: Job<Mailbox, never>[] = [announceJob, fetchPicturesJob, removeBlobsJob];

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { memoryCompanions, storedCompanions } from '@/companions/companions';
 import { createReaderPool } from '@/inbound/reader-pool';
 import type { Config } from '@/runtime/config';
+import { resolverFor } from '@/runtime/dns';
 import { createLog } from '@/runtime/log';
+import { connectDirectly } from '@/runtime/network';
 import type { Services } from '@/runtime/services';
 import { MESSAGE_LISTENERS } from './message-listeners';
 import { openStorage } from './open-storage';
@@ -26,6 +28,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
         log: createLog(config.logLevel),
         nodeId: randomUUID(),
         read: readers.read,
+        network: { resolve: resolverFor(config), connect: connectDirectly },
         companions: config.demo ? memoryCompanions() : storedCompanions(),
         messageListeners: MESSAGE_LISTENERS,
         publish: () => {},

@@ -39,6 +39,18 @@ export async function readBlob(mailbox: MailboxStorage, id: string): Promise<Buf
     return sealed ? mailbox.key.open(rowOf(id), sealed) : undefined;
 }
 
+/** The size of each of these that exists. */
+export async function blobSizes({ db, userId }: MailboxStorage, ids: string[]): Promise<Map<string, number>> {
+    if (ids.length === 0) return new Map();
+    const rows = await db
+        .selectFrom('blobs')
+        .select(['id', 'sizeBytes'])
+        .where('userId', '=', userId)
+        .where('id', 'in', ids)
+        .execute();
+    return new Map(rows.map(({ id, sizeBytes }) => [id, sizeBytes]));
+}
+
 export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     await changeMailbox(mailbox, async (mailbox) => {

@@ -2,14 +2,18 @@ import type { Routes } from '../requests';
 import { accountRoutes } from './account';
 import { addressRoutes } from './addresses';
 import { attachmentRoutes } from './attachments';
+import { blockedSenderRoutes } from './blocked-senders';
 import { companionRoutes } from './companions';
 import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
+import { pictureRoutes, proxyRoutes } from './pictures';
 import { signInRoutes } from './sign-in';
+import { unsubscribeRoutes } from './unsubscribe';
 
 /** These need no session. One that serves anything of a mailbox does so only for a URL that we signed. */
 export const PUBLIC_ROUTES: Routes[] = [
     healthRoutes,
+    proxyRoutes,
     // The app calls these before it has a session.
     signInRoutes,
 ];
@@ -18,6 +22,9 @@ export const MAILBOX_ROUTES: Routes[] = [
     accountRoutes,
     addressRoutes,
     attachmentRoutes,
+    blockedSenderRoutes,
     companionRoutes,
     messageRoutes,
+    pictureRoutes,
+    unsubscribeRoutes,
 ];

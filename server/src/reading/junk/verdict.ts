@@ -1,9 +1,15 @@
 import { domainToASCII } from 'node:url';
 import type { Brand, BrandSort } from '@pfmail/common/brands';
 import { organisationOf, type AuthenticationReport } from '../authenticate';
-import { headerOf, type ParsedMail } from '../parse';
 import { brandImitatedBy, isOpenDomain, ownersOf, regionalOwnersOf } from './brand-domains';
 import { brandsClaimedBy } from './display-name';
+
+/** The sender as the app will show them. */
+interface Author {
+    name: string;
+    address: string;
+    isFromList: boolean;
+}
 
 const SORTS: Record<BrandSort, string> = {
     bank: 'a bank',
@@ -21,14 +27,16 @@ const MAX_HOST_LENGTH = 253;
 const SENT_VIA = /\svia\s/i;
 
 /** Why a message from outside belongs in Junk, in words for the reader, or null if it does not. */
-export function junkReasonOf(mail: ParsedMail, report: AuthenticationReport, mailDomain: string): string | null {
-    const { name = '', address = '' } = mail.email.from ?? {};
+export function junkReasonOf(author: Author, checks: AuthenticationReport | null, mailDomain: string): string | null {
+    const { name, address, isFromList } = author;
+    const report: Partial<AuthenticationReport> = checks ?? {};
+    const { authors = [] } = report;
     const host = hostOf(address);
     // The checks and the app each read the From header themselves. Both must have seen the same author.
-    const wasChecked = report.authors.some((author) => hostOf(author) === host);
+    const wasChecked = authors.some((checked) => hostOf(checked) === host);
     const isAuthenticated = report.isAligned && wasChecked;
 
-    if (report.hasAmbiguousAuthor || (report.authors.length > 0 && host !== '' && !wasChecked)) {
+    if (report.hasAmbiguousAuthor || (authors.length > 0 && host !== '' && !wasChecked)) {
         return 'Names more than one sender, which is a way to hide who really sent it.';
     }
     if (!isAuthenticated && (host === mailDomain || host.endsWith(`.${mailDomain}`))) {
@@ -36,7 +44,6 @@ export function junkReasonOf(mail: ParsedMail, report: AuthenticationReport, mai
     }
     if (report.dmarc === 'fail' && report.isPolicyEnforced) return forgery(host);
 
-    const isFromList = ['list-id', 'list-post'].some((header) => headerOf(mail, header));
     const owners = [...ownersOf(host), ...(isAuthenticated ? regionalOwnersOf(host) : [])];
     if (owners.length > 0) {
         // Carriers write in a shop's name, and networks in a member's.

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { showMenu } from '@/components/dialogs';
+import { blockSender } from '@/features/privacy/blockSender';
 import { useMessageStore } from '@/stores/useMessageStore';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { deleteMessage, moveTo } from '../moving';
@@ -34,6 +35,18 @@ export function MessageActions({ row, onLeave }: MessageActionsProps): ReactNode
                 label: t('mail.markUnread'),
                 onPress: andLeave(() => change(row.id, { isRead: false })),
             },
+            !row.isOutgoing &&
+                row.state !== 'junk' && {
+                    icon: 'alert-circle-outline',
+                    label: t('privacy.markJunk'),
+                    onPress: andLeave(() => moveTo(row, 'junk')),
+                },
+            !row.isOutgoing &&
+                row.from !== '' && {
+                    icon: 'ban-outline',
+                    label: t('privacy.block'),
+                    onPress: async () => (await blockSender(row)) && onLeave(),
+                },
         ]);
 
     return (

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { MessageCards } from '@/features/needs-you/components/MessageCards';
+import { PrivacyBanners } from '@/features/privacy/components/PrivacyBanners';
 import { useTask } from '@/hooks/useTask';
 import { useMessage, useMessageStore } from '@/stores/useMessageStore';
 import type { Message } from '@pfmail/common/messages';
@@ -19,6 +20,7 @@ function MessageContent({ message }: { message: Message }): ReactNode {
     const { t } = useTranslation();
     return (
         <>
+            <PrivacyBanners message={message} />
             <MessageCards message={message} />
             {message.trackersRemoved > 0 && (
                 <View className="flex-row items-center gap-2 px-0.5">

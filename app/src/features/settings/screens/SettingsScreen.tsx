@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
@@ -61,6 +62,7 @@ function DeviceSection(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
+    const navigation = useNavigation();
     const { t } = useTranslation();
     return (
         <DetailFrame exit="none" title={t('mail.tabs.settings')}>
@@ -68,6 +70,11 @@ export function SettingsScreen(): ReactNode {
                 <AddressesRow />
                 <SettingSwitch name="groupCategories" icon="albums-outline" />
                 <SettingSwitch name="assistantEnabled" icon="sparkles-outline" />
+                <LinkRow
+                    icon="ban-outline"
+                    label={t('privacy.blockedSenders')}
+                    onPress={() => navigation.navigate('BlockedSenders')}
+                />
             </Section>
             <Section title={t('settings.links')} footer={t('settings.linksFooter')}>
                 <SettingSwitch name="linkCalendar" icon="calendar-outline" />

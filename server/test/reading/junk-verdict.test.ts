@@ -2,6 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { dkimSign } from 'mailauth';
 import { describe, expect, test } from 'vitest';
 import { authenticate, type DnsResolver } from '@/reading/authenticate';
+import { readHeading } from '@/reading/heading';
 import { junkReasonOf } from '@/reading/junk/verdict';
 import { parseMail } from '@/reading/parse';
 
@@ -31,7 +32,9 @@ const messageFrom = (from: string, headers: string[] = []): string =>
 async function judgeRaw(raw: string, mailFrom: string, records: Record<string, string>) {
     const envelope = { ip: '192.0.2.1', helo: 'client.example', mailFrom };
     const report = await authenticate(Buffer.from(raw), envelope, resolverOf(records));
-    return { report, reason: junkReasonOf(await parseMail(Buffer.from(raw)), report, 'mail.test') };
+    const { from, fromName, listId } = readHeading(await parseMail(Buffer.from(raw)));
+    const author = { name: fromName, address: from, isFromList: listId !== null };
+    return { report, reason: junkReasonOf(author, report, 'mail.test') };
 }
 
 function judge(from: string, { records = {}, headers, mailFrom = addressIn(from) }: Arrival = {}) {

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DetailFrame } from '@/components/Frames';
+import { Section } from '@/components/Section';
+import { EmptyState } from '@/components/States';
+import { Text } from '@/components/Text';
+import { useBlockedSenderStore } from '@/stores/useBlockedSenderStore';
+
+export function BlockedSendersScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { senders, unblock } = useBlockedSenderStore();
+    return (
+        <DetailFrame title={t('privacy.blockedSenders')}>
+            {senders.length === 0 ? (
+                <EmptyState
+                    icon="ban-outline"
+                    title={t('privacy.nobodyBlocked')}
+                    detail={t('privacy.nobodyBlockedDetail')}
+                />
+            ) : (
+                <Section footer={t('privacy.blockedFooter')}>
+                    {senders.map(({ id, address }) => (
+                        <View key={id} className="min-h-[52px] flex-row items-center gap-2 pl-4 pr-2">
+                            <Text numberOfLines={2} className="flex-1">
+                                {address}
+                            </Text>
+                            <Button
+                                variant="text"
+                                label={t('privacy.unblock')}
+                                accessibilityLabel={t('privacy.unblockAddress', { address })}
+                                onPress={() => unblock({ id, address })}
+                            />
+                        </View>
+                    ))}
+                </Section>
+            )}
+        </DetailFrame>
+    );
+}
