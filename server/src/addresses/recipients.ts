@@ -1,22 +1,41 @@
+/** Whose mailbox an address leads to. */
 import type { Services } from '@/runtime/services';
 import { foldLocalPart } from '@pfmail/common/addresses';
 
 export interface Recipient {
     userId: string;
+    /** Null for postmaster and abuse, which are nobody's own address. */
     addressId: string | null;
 }
+
+/** Every mail service must take these (RFC 5321 §4.5.1, RFC 2142 §4). */
+const OPERATOR_ROLES = ['postmaster', 'abuse'];
 
 export function isOurDomain({ config }: Services, email: string): boolean {
     return email.toLowerCase().endsWith(`@${config.mailDomain}`);
 }
 
-/** The mailbox that takes mail for this address, however it is spelled. */
-export async function findRecipient(services: Services, email: string): Promise<Recipient | undefined> {
+const keyOf = (email: string): string => foldLocalPart(email.slice(0, email.lastIndexOf('@')));
+
+async function findOwner(services: Services, email: string): Promise<Recipient | undefined> {
     if (!isOurDomain(services, email)) return undefined;
     return services.db
         .selectFrom('addresses')
         .select(['userId', 'id as addressId'])
-        .where('folded', '=', foldLocalPart(email.slice(0, email.lastIndexOf('@'))))
+        .where('folded', '=', keyOf(email))
         .where('disabled', '=', 0)
         .executeTakeFirst();
+}
+
+function isForOperator(services: Services, email: string): boolean {
+    // Postmaster alone may be written without a domain (RFC 5321 §4.1.1.3).
+    if (email.toLowerCase() === 'postmaster') return true;
+    return isOurDomain(services, email) && OPERATOR_ROLES.includes(keyOf(email));
+}
+
+/** The mailbox that takes mail for this address, however it is spelled. One that is turned off has none. */
+export async function findRecipient(services: Services, email: string): Promise<Recipient | undefined> {
+    if (!isForOperator(services, email)) return findOwner(services, email);
+    const ownMailbox = await findOwner(services, services.config.postmasterAddress ?? '');
+    return { userId: ownMailbox?.userId ?? services.operatorId, addressId: null };
 }

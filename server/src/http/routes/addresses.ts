@@ -1,27 +1,33 @@
-import { object, string } from 'yup';
-import { claimAddress, listAddresses } from '@/addresses/addresses';
-import { findRecipient } from '@/addresses/recipients';
-import type { AddressCheck } from '@pfmail/common/addresses';
-import { checked, mailboxOf, wholeList, type Routes } from '../requests';
+import type { FastifyRequest } from 'fastify';
+import { changeAddress, claimAddress, listAddresses } from '@/addresses/addresses';
+import { checkAddress } from '@/addresses/availability';
+import { addressChangeSchema, addressClaimSchema, addressQuerySchema } from '@pfmail/common/addresses';
+import { MINUTE_MS } from '@pfmail/common/time';
+import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
 
-const claimSchema = object({
-    local: string()
-        .required()
-        .matches(/^[a-z0-9.-]{3,30}$/),
-    displayName: string().max(100),
-    signature: string().max(2000),
-});
+/** The app asks at most four times a second, so no typing can reach this. A claim also tells what is taken. */
+const limited = {
+    config: {
+        rateLimit: {
+            max: 300,
+            timeWindow: MINUTE_MS,
+            keyGenerator: (request: FastifyRequest) => mailboxOf(request).userId,
+        },
+    },
+};
 
-export const addressRoutes: Routes = (app, { config }) => {
+export const addressRoutes: Routes = (app) => {
     app.get('/addresses', async (request) => wholeList(await listAddresses(mailboxOf(request))));
 
-    app.get('/addresses/check', async (request): Promise<AddressCheck> => {
-        const { local } = checked(claimSchema, request.query);
-        return {
-            available: !(await findRecipient(mailboxOf(request), `${local}@${config.mailDomain}`)),
-            suggestions: [],
-        };
-    });
+    app.get('/addresses/check', limited, (request) =>
+        checkAddress(mailboxOf(request), checked(addressQuerySchema, request.query)),
+    );
 
-    app.post('/addresses', (request) => claimAddress(mailboxOf(request), checked(claimSchema, request.body)));
+    app.post('/addresses', limited, (request) =>
+        claimAddress(mailboxOf(request), checked(addressClaimSchema, request.body)),
+    );
+
+    app.patch('/addresses/:id', (request) =>
+        changeAddress(mailboxOf(request), idOf(request), checked(addressChangeSchema, request.body)),
+    );
 };
