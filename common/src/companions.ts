@@ -14,7 +14,8 @@ export interface CalendarEntry {
     timeZone?: string;
     endTimeZone?: string;
     location?: string;
-    recurrenceRule?: string;
+    /** When a series meets again, for the same length of time. */
+    laterStarts?: (Instant | Day)[];
     answer?: 'yes' | 'maybe' | 'no';
     messageId: string;
     /** Opens the message. */

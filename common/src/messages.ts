@@ -54,7 +54,14 @@ export interface MessageRow {
     snoozedUntil: Instant | null;
 }
 
+export interface SendFailure {
+    recipient: string;
+    reason: string;
+}
+
 export interface Message extends MessageRow {
+    /** On mail that the user sent: the recipients that it did not reach. */
+    sendFailures?: SendFailure[];
     messageIdHeader: string;
     cc: string[];
     bcc: string[];

@@ -27,6 +27,16 @@ program
     .description('put .eml or mbox files into a mailbox, as mail that its owner trusts')
     .action(async (address: string, files: string[]) => (await import('./import')).importFiles(address, files));
 
+program
+    .command('outgoing')
+    .description('print the mail that waits to go outside, as one line of JSON a message')
+    .action(async () => (await import('./outgoing')).outgoing());
+
+program
+    .command('dns')
+    .description('print the DNS records to publish: MX, SPF, DKIM and DMARC')
+    .action(async () => (await import('./dns')).dnsRecords());
+
 // A reader such as `head` may stop listening before we have finished.
 process.stdout.on('error', () => process.exit());
 

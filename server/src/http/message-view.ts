@@ -1,4 +1,5 @@
 /** An opened message, put together from the features that each hold a part of it. */
+import { actionItemsOfMessage } from '@/action-items/queries';
 import { attachmentsOf } from '@/messages/attachments';
 import { getMessage, readBody } from '@/messages/store';
 import { bodyWithPictures } from '@/pictures/proxy';
@@ -17,7 +18,7 @@ export async function messageView(mailbox: Mailbox, id: string): Promise<Message
         text: body.text,
         unsubscribe: await unsubscribeOf(mailbox, { ...row, details }),
         attachments: parts.filter((part) => !part.isInline),
-        actionItems: [],
+        actionItems: await actionItemsOfMessage(mailbox, row),
         bookings: [],
     };
 }

@@ -1,9 +1,11 @@
 /** The delivery steps, in order. */
+import { noteActionItems } from '@/action-items/intake';
 import { trashBlocked } from '@/junk/blocked-senders';
 import { sortJunk } from '@/junk/sorting';
 import type { FollowUpStep, SortingStep } from '@/messages/arrival';
+import { forwardToOperator } from '@/outbound/operator-mail';
 import { queuePictures } from '@/pictures/fetching';
 
 export const SORTING_STEPS: SortingStep[] = [trashBlocked, sortJunk];
 
-export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures];
+export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures, noteActionItems, forwardToOperator];

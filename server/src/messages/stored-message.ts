@@ -9,7 +9,7 @@ import { listOf, type Message, type MessageRow } from '@pfmail/common/messages';
 /** What only an opened message shows. */
 export type MessageDetails = Pick<
     Message,
-    'messageIdHeader' | 'cc' | 'bcc' | 'replyTo' | 'addressId' | 'authentication' | 'listUnsubscribe'
+    'sendFailures' | 'messageIdHeader' | 'cc' | 'bcc' | 'replyTo' | 'addressId' | 'authentication' | 'listUnsubscribe'
 > & { references: string[]; allowsOneClick?: boolean };
 
 export interface StoredMessage extends MessageRow {
@@ -20,6 +20,8 @@ export interface StoredMessage extends MessageRow {
 export interface MessageListener {
     onStored?(mailbox: Mailbox, message: StoredMessage, body: SanitisedBody): Promise<void>;
     onChanged?(mailbox: Mailbox, before: StoredMessage, after: StoredMessage): Promise<void>;
+    /** Mail that the user sent has failed for good, for at least one recipient. */
+    onSendFailed?(mailbox: Mailbox, messageId: string): Promise<void>;
     /** Called first, while its body and attachments can still be read. */
     onDeleted?(mailbox: Mailbox, message: StoredMessage): Promise<void>;
 }

@@ -14,6 +14,12 @@ const MAX_PLAIN_BODY = 256 * 1024;
 
 const NO_FINDINGS: Findings = { actionItems: [], bookings: [], updates: [] };
 
+const NOTHING_CHECKED = {
+    authentication: null,
+    findings: NO_FINDINGS,
+    failures: [],
+};
+
 export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolve: DnsResolver): Promise<Reading> {
     const failures: Reading['failures'] = [];
     async function attempt<Result>(step: string, run: () => Result | Promise<Result>): Promise<Result | undefined> {
@@ -49,6 +55,11 @@ function readContent(mail: ParsedMail): Pick<Reading, 'heading' | 'body' | 'snip
     };
 }
 
+/** Mail that we wrote ourselves needs no checks, and gives no cards. */
+export async function readOwnMessage(raw: Uint8Array): Promise<Reading> {
+    return { ...readContent(await parseMail(raw)), ...NOTHING_CHECKED };
+}
+
 /** The last resort, in bounded time: the headers, the start of the body as it stands, and the original attached. */
 export async function readPlainly(raw: Uint8Array): Promise<Reading> {
     const source = Buffer.from(raw.subarray(0, MAX_PLAIN_HEADER + MAX_PLAIN_BODY));
@@ -59,8 +70,6 @@ export async function readPlainly(raw: Uint8Array): Promise<Reading> {
     return {
         ...readContent({ email: { ...email, text, html: undefined, attachments: [] }, html: undefined }),
         parts: [{ filename: 'original.eml', mime: 'message/rfc822', contentId: null, isInline: false, bytes: raw }],
-        authentication: null,
-        findings: NO_FINDINGS,
-        failures: [],
+        ...NOTHING_CHECKED,
     };
 }

@@ -1,3 +1,4 @@
+import { transferJob } from '@/outbound/transfers';
 import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
 import type { Mailbox } from '@/runtime/services';
@@ -5,4 +6,4 @@ import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<Mailbox, never>[] = [announceJob, fetchPicturesJob, removeBlobsJob];
+export const JOBS: Job<Mailbox, never>[] = [announceJob, fetchPicturesJob, removeBlobsJob, transferJob];

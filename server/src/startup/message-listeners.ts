@@ -1,7 +1,17 @@
+import { noteFailedReply } from '@/action-items/answering';
+import { actionItemListener } from '@/action-items/intake';
 import { junkListener } from '@/junk/sorting';
 import type { MessageListener } from '@/messages/stored-message';
 import { pictureListener } from '@/pictures/stored-pictures';
+import { reminderListener } from '@/reminders/reminders';
 import { unsubscribeListener } from '@/unsubscribe/unsubscribe';
 
 /** The features that follow a message's life. */
-export const MESSAGE_LISTENERS: MessageListener[] = [junkListener, pictureListener, unsubscribeListener];
+export const MESSAGE_LISTENERS: MessageListener[] = [
+    { onSendFailed: noteFailedReply },
+    junkListener,
+    pictureListener,
+    unsubscribeListener,
+    actionItemListener,
+    reminderListener,
+];

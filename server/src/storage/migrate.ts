@@ -3,6 +3,7 @@ import type { Database, Engine } from './database';
 import { accounts } from './migrations/0001-accounts';
 import { storage } from './migrations/0002-storage';
 import { messages } from './migrations/0003-messages';
+import { actionItems } from './migrations/0004-action-items';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -10,6 +11,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0001-accounts': accounts,
     '0002-storage': storage,
     '0003-messages': messages,
+    '0004-action-items': actionItems,
 };
 
 export async function migrate(db: Database, engine: Engine): Promise<void> {

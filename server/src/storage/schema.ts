@@ -3,7 +3,8 @@
  * under the mailbox's key.
  */
 import type { AccountTables } from './tables/accounts';
+import type { ActionItemTables } from './tables/action-items';
 import type { MessageTables } from './tables/messages';
 import type { StorageTables } from './tables/storage';
 
-export type Tables = AccountTables & MessageTables & StorageTables;
+export type Tables = AccountTables & ActionItemTables & MessageTables & StorageTables;

@@ -1,5 +1,6 @@
 import type { Routes } from '../requests';
 import { accountRoutes } from './account';
+import { actionItemRoutes } from './action-items';
 import { addressRoutes } from './addresses';
 import { attachmentRoutes } from './attachments';
 import { blockedSenderRoutes } from './blocked-senders';
@@ -7,6 +8,7 @@ import { companionRoutes } from './companions';
 import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
 import { pictureRoutes, proxyRoutes } from './pictures';
+import { reminderRoutes } from './reminders';
 import { signInRoutes } from './sign-in';
 import { unsubscribeRoutes } from './unsubscribe';
 
@@ -27,4 +29,6 @@ export const MAILBOX_ROUTES: Routes[] = [
     messageRoutes,
     pictureRoutes,
     unsubscribeRoutes,
+    actionItemRoutes,
+    reminderRoutes,
 ];
