@@ -23,7 +23,7 @@ export type NewBlockedSender = InferType<typeof newBlockedSenderSchema>;
 
 /** How the list that sent a message can be left. */
 export interface Unsubscribe {
-    /** The best way that the message offers. The server takes `one-click`; the others are the user's. */
+    /** The best way that the message offers. The server takes `one-click` and `mail`; `web` is the user's own visit. */
     method: 'one-click' | 'mail' | 'web';
     /** Who would be written to. */
     mailTo: string | null;

@@ -1,5 +1,6 @@
 export const mail = {
     tabs: { inbox: 'Inbox', search: 'Search', folders: 'Folders', settings: 'Settings' },
+    notDelivered: 'Not delivered to {{recipient}}. {{reason}}',
     lists: {
         inbox: 'Inbox',
         snoozed: 'Snoozed',

@@ -1,5 +1,7 @@
+import { listAddresses } from '@/addresses/addresses';
 import { getMessage } from '@/messages/store';
 import type { MessageListener, StoredMessage } from '@/messages/stored-message';
+import { queueMail } from '@/outbound/queue';
 import { postForm } from '@/outside/request';
 import { Refusal } from '@/runtime/errors';
 import { announce, type Mailbox } from '@/runtime/services';
@@ -17,7 +19,7 @@ export async function unsubscribeOf(mailbox: Mailbox, message: StoredMessage): P
     const { web, mail } = unsubscribeWaysOf(listUnsubscribe);
     if (!web && !mail) return null;
     return {
-        method: allowsOneClick && web?.protocol === 'https:' ? 'one-click' : web ? 'web' : 'mail',
+        method: allowsOneClick && web?.protocol === 'https:' ? 'one-click' : mail ? 'mail' : 'web',
         mailTo: mail?.to ?? null,
         webUrl: web?.href ?? null,
         isDone: (await requests.find(mailbox, message.id)) !== undefined,
@@ -25,16 +27,23 @@ export async function unsubscribeOf(mailbox: Mailbox, message: StoredMessage): P
 }
 
 export async function unsubscribe(mailbox: Mailbox, id: string): Promise<void> {
-    const offer = await unsubscribeOf(mailbox, await getMessage(mailbox, id));
+    const message = await getMessage(mailbox, id);
+    const offer = await unsubscribeOf(mailbox, message);
     if (offer?.isDone) return;
-    if (offer?.method !== 'one-click' || !offer.webUrl) {
+    const { web, mail } = unsubscribeWaysOf(message.details.listUnsubscribe ?? '');
+    if (offer?.method === 'one-click' && web) {
+        await postForm(mailbox, web, new URLSearchParams({ 'List-Unsubscribe': 'One-Click' })).catch(() => {
+            throw new Refusal(424, 'unsubscribe_failed', 'The sender did not accept the request.');
+        });
+    } else if (offer?.method === 'mail' && mail) {
+        const address = (await listAddresses(mailbox)).find(({ id }) => id === message.details.addressId);
+        if (!address || address.disabled) {
+            throw new Refusal(409, 'address_disabled', 'The address that this came to is turned off.');
+        }
+        await queueMail(mailbox, { address, ...mail });
+    } else {
         throw new Refusal(409, 'cannot_unsubscribe', 'This message offers no way for us to unsubscribe you.');
     }
-    await postForm(mailbox, new URL(offer.webUrl), new URLSearchParams({ 'List-Unsubscribe': 'One-Click' })).catch(
-        () => {
-            throw new Refusal(424, 'unsubscribe_failed', 'The sender did not accept the request.');
-        },
-    );
     await requests.put(mailbox, { id });
     announce(mailbox, { topic: 'messages', id });
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { DetailFrame } from '@/components/Frames';
 import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
@@ -20,6 +21,9 @@ function MessageContent({ message }: { message: Message }): ReactNode {
     const { t } = useTranslation();
     return (
         <>
+            {message.sendFailures?.map(({ recipient, reason }) => (
+                <Banner key={recipient} tone="error" text={t('mail.notDelivered', { recipient, reason })} />
+            ))}
             <PrivacyBanners message={message} />
             <MessageCards message={message} />
             {message.trackersRemoved > 0 && (

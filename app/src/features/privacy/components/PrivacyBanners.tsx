@@ -19,18 +19,23 @@ function UnsubscribeBar({ id, method, webUrl, mailTo, isDone }: Unsubscribe & { 
     const { t } = useTranslation();
     const { run, isBusy, error } = useTask();
     if (isDone) return <Banner tone="success" text={t('privacy.unsubscribed')} />;
-    if (!webUrl)
-        return <Banner tone="quiet" icon="newspaper-outline" text={t('privacy.writeTo', { address: mailTo ?? '' })} />;
 
     const visit = async (): Promise<void> => {
+        if (!webUrl) return;
         const title = t('privacy.visitTitle', { host: new URL(webUrl).hostname });
         if (await confirm({ title, detail: t('privacy.visitDetail'), confirmLabel: t('privacy.visit') }))
             await Linking.openURL(webUrl);
     };
-    const send = (): Promise<void> => (method === 'web' ? visit() : askServer(id, 'unsubscribe'));
-    const action = error
-        ? { label: t('privacy.visit'), onPress: () => run(visit) }
-        : { label: t('privacy.unsubscribe'), isBusy, onPress: () => run(send) };
+    const write = async (): Promise<void> => {
+        const detail = t('privacy.writeTo', { address: mailTo ?? '' });
+        if (await confirm({ title: t('privacy.writeTitle'), detail, confirmLabel: t('privacy.unsubscribe') }))
+            await askServer(id, 'unsubscribe');
+    };
+    const send = { web: visit, mail: write, 'one-click': () => askServer(id, 'unsubscribe') }[method];
+    const action =
+        error && webUrl
+            ? { label: t('privacy.visit'), onPress: () => run(visit) }
+            : { label: t('privacy.unsubscribe'), isBusy, onPress: () => run(send) };
     return (
         <Banner
             tone={error ? 'error' : 'quiet'}
