@@ -1,6 +1,10 @@
 import type { Document } from 'domhandler';
 import { parseDocument } from 'htmlparser2';
 import PostalMime, { type Email } from 'postal-mime';
+import { decodeSplitWords } from './split-words';
+import { repairWindows1252 } from './windows-1252';
+
+repairWindows1252();
 
 /** A message parsed once, for every reading step to share. No step may change it. */
 export interface ParsedMail {
@@ -10,7 +14,14 @@ export interface ParsedMail {
 
 export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
     const email = await PostalMime.parse(raw, { forceRfc822Attachments: true, maxNestingDepth: 50 });
-    return { email, html: email.html ? parseDocument(email.html) : undefined };
+    const mail = { email, html: email.html ? parseDocument(email.html) : undefined };
+    if (email.subject?.includes('\ufffd')) email.subject = decodeSplitWords(headerOf(mail, 'subject') ?? '');
+    return mail;
+}
+
+/** It announces parts and has no boundary line, so the parser drops its whole body as a preamble. */
+export function lacksItsParts(mail: ParsedMail, raw: Buffer): boolean {
+    return /^multipart\//i.test(headerOf(mail, 'content-type') ?? '') && !raw.includes('\n--');
 }
 
 export function headerOf({ email }: ParsedMail, lowerCaseName: string): string | undefined {

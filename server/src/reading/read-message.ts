@@ -3,7 +3,7 @@ import { authenticate, type DnsResolver } from './authenticate';
 import { extractFindings } from './extraction/extract';
 import type { Findings } from './extraction/findings';
 import { readHeading } from './heading';
-import { parseMail, type ParsedMail } from './parse';
+import { lacksItsParts, parseMail, type ParsedMail } from './parse';
 import { readParts } from './parts';
 import type { Reading, ReadingTask } from './reading';
 import { sanitiseBody } from './sanitising/sanitise';
@@ -33,7 +33,8 @@ export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolv
     const bytes = Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength);
     const authentication = smtp && (await attempt('authenticate', () => authenticate(bytes, smtp, resolve)));
     const mail = await attempt('parse', () => parseMail(bytes));
-    const content = mail && (await attempt('sanitise', () => readContent(mail)));
+    const isReadable = mail && !lacksItsParts(mail, bytes);
+    const content = isReadable ? await attempt('sanitise', () => readContent(mail)) : undefined;
     const onFailure = (error: unknown): void => void failures.push({ step: 'extract', error });
     const findings = mail && (await attempt('extract', () => extractFindings(mail, new Date(receivedAt), onFailure)));
     return {
