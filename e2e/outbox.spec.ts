@@ -106,3 +106,17 @@ test('sign-out asks before dropping unsent work, and then leaves no mail on the 
     await expect.poll(() => savedText(app)).not.toMatch(/Private matter|For your eyes|ann\.lee|okafor/);
     expect(await ann.list('archived')).toEqual([]);
 });
+
+test('work queued in one tab is sent by another, once the first is closed', async ({ app, server, ann, context }) => {
+    await server.deliver(ann, { subject: 'Archive me', text: 'Done with this.' });
+    const other = await context.newPage();
+    await other.goto('/app/');
+    await expect(row(other, 'Archive me')).toBeVisible();
+    await app.bringToFront();
+    await archiveOffline(app, 'Archive me');
+    await expect(other.getByText(/waiting to be sent/)).toBeVisible();
+
+    await app.close();
+    await context.setOffline(false);
+    await expect.poll(() => ann.list('archived')).toMatchObject([{ subject: 'Archive me' }]);
+});

@@ -1,8 +1,8 @@
 import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { savedStorage } from '@/services/savedStorage';
+import { savedStorage, whenSavedElsewhere } from '@/services/savedStorage';
 
-const restorers: (() => Promise<void> | void)[] = [];
+const restorers = new Map<string, () => Promise<void> | void>();
 
 /** A zustand store that outlives the app. `pick` chooses what is saved; without it, all the state is. */
 export function createSavedStore<Store>(
@@ -18,11 +18,16 @@ export function createSavedStore<Store>(
             skipHydration: true,
         }),
     );
-    restorers.push(store.persist.rehydrate);
+    restorers.set(name, store.persist.rehydrate);
     return store;
 }
 
 /** Reads every saved store back. The app shows nothing until this is done. */
 export async function restoreStores(): Promise<void> {
-    await Promise.all(restorers.map((restore) => restore()));
+    await Promise.all([...restorers.values()].map((restore) => restore()));
+}
+
+/** For a store that the server cannot give back: otherwise one tab would save over what another has added. */
+export function shareBetweenTabs(name: string): void {
+    whenSavedElsewhere(name, () => void restorers.get(name)?.());
 }

@@ -9,7 +9,7 @@ import { newId } from '@/services/ids';
 import type { Topic } from '@pfmail/common/api';
 import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
 import { refreshTopic, registerStore, watchMailbox } from './registry';
-import { createSavedStore } from './savedStore';
+import { createSavedStore, shareBetweenTabs } from './savedStore';
 import { hideToast, showNotice } from './useFeedbackStore';
 
 export interface QueuedCall<Input = unknown> {
@@ -48,6 +48,7 @@ const MAX_FAILURES = 5;
 const PASSING_REFUSALS = [408, 429];
 
 export const useOutboxStore = createSavedStore<{ calls: QueuedCall[] }>('outbox', () => ({ calls: [] }));
+shareBetweenTabs('outbox');
 registerStore(useOutboxStore, { refresh: flushOutbox, onWipe: () => clearTimeout(retryTimer) });
 
 const definitions = new Map<string, ActionDefinition<unknown, unknown>>();

@@ -1,5 +1,6 @@
 /** Cards for the Inbox, for a message, and one at a time. */
 import { readProfile } from '@/accounts/users';
+import { listBlockedSenders } from '@/junk/blocked-senders';
 import type { StoredMessage } from '@/messages/stored-message';
 import { orNotFound } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
@@ -40,7 +41,11 @@ async function forApp(mailbox: Mailbox, cards: Card[], present: Present, listed?
 
 export async function listActionItems(mailbox: Mailbox, includesAll: boolean): Promise<ActionItem[]> {
     const [present, listed] = [await presentOf(mailbox), await listedCards(mailbox)];
-    const items = await forApp(mailbox, listed.filter(isShown), present, listed);
+    const blocked = new Set((await listBlockedSenders(mailbox)).map(({ address }) => address.toLowerCase()));
+    const shown = listed.filter(
+        (card) => isShown(card) && card.notices.some(({ sender }) => !blocked.has(sender.address)),
+    );
+    const items = await forApp(mailbox, shown, present, listed);
     return includesAll ? inOrder(items, present) : needsYou(items, present);
 }
 

@@ -11,6 +11,11 @@ const blocks = sealedCollection<{ id: string; sender: BlockedSender }>('blocked-
 
 const keyOf = ({ key }: Mailbox, address: string): string => key.digest('blocked-sender', address.toLowerCase());
 
+/** A blocked sender's cards are hidden too. */
+function announceBlocks(mailbox: Mailbox): void {
+    for (const topic of ['blocked-senders', 'action-items'] as const) announce(mailbox, { topic });
+}
+
 export async function listBlockedSenders(mailbox: Mailbox): Promise<BlockedSender[]> {
     return (await blocks.list(mailbox)).map(({ sender }) => sender);
 }
@@ -30,7 +35,7 @@ export function blockSender(mailbox: Mailbox, { id = newId(), address }: NewBloc
         }
         const sender = { id, userId: mailbox.userId, address };
         await blocks.put(mailbox, { id: keyOf(mailbox, address), sender });
-        announce(mailbox, { topic: 'blocked-senders' });
+        announceBlocks(mailbox);
         return sender;
     });
 }
@@ -38,7 +43,7 @@ export function blockSender(mailbox: Mailbox, { id = newId(), address }: NewBloc
 export async function unblockSender(mailbox: Mailbox, id: string): Promise<void> {
     const block = (await blocks.list(mailbox)).find(({ sender }) => sender.id === id);
     await blocks.remove(mailbox, orNotFound(block, 'blocked sender').id);
-    announce(mailbox, { topic: 'blocked-senders' });
+    announceBlocks(mailbox);
 }
 
 export const trashBlocked: SortingStep = async (mailbox, { message, envelope }) =>
