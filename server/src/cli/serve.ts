@@ -21,11 +21,11 @@ async function start(config: Config): Promise<RunningServer> {
     return server;
 }
 
-function greet({ services: { config, publicOrigin }, port, smtpPort }: RunningServer): void {
+function greet({ services: { config, publicOrigin }, httpHost, port, smtpPort }: RunningServer): void {
     if (config.demo) print('Demo: a canned mailbox in memory. Nothing is kept, and nothing is sent outside.');
     if (config.demo === 'lan') print('Anyone on the local network can open this demo.');
     else if (config.mode === 'local') print('Local mode: this machine only, with a stand-in for sign-in.');
     print(`App:  ${publicOrigin()}/app/`);
-    print(`HTTP: ${config.host}:${port}`);
+    print(`HTTP: ${httpHost}:${port}`);
     print(`SMTP: ${config.host}:${smtpPort}, for @${config.mailDomain}`);
 }

@@ -10,6 +10,7 @@ import { openServices, type Overrides } from './open-services';
 
 export interface RunningServer extends Pick<Background, 'settle'>, Pick<Api, 'routes'> {
     services: Services;
+    httpHost: string;
     port: number;
     smtpPort: number;
     /** Stops listening, lets what is under way finish, and closes the database. */
@@ -42,9 +43,10 @@ export async function startServer(
         closers.push(background.stop);
         const smtp = await listenForMail(services);
         closers.push(smtp.close, () => api.app.close());
-        await api.app.listen({ port: config.port, host: config.demo === 'lan' ? '0.0.0.0' : config.host });
+        const httpHost = config.demo === 'lan' ? '0.0.0.0' : config.host;
+        await api.app.listen({ port: config.port, host: httpHost });
         const port = (started.port = (api.app.server.address() as AddressInfo).port);
-        return { services, port, smtpPort: smtp.port, routes: api.routes, settle: background.settle, stop };
+        return { services, httpHost, port, smtpPort: smtp.port, routes: api.routes, settle: background.settle, stop };
     } catch (error) {
         await stop();
         throw error;
