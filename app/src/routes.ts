@@ -17,6 +17,7 @@ export type Routes = {
     AddAddress: undefined;
     Address: { id: string };
     BlockedSenders: undefined;
+    Bookings: undefined;
     Message: { id: string };
     AllCards: undefined;
     BillCorrection: { id: string };

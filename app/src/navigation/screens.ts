@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { AddAddressScreen } from '@/features/addresses/screens/AddAddressScreen';
 import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
+import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
@@ -23,6 +24,7 @@ export const SCREENS: Screens = {
     AddAddress: { component: AddAddressScreen, path: 'new-address' },
     Address: { component: AddressScreen, path: 'address/:id' },
     BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
+    Bookings: { component: BookingsScreen, path: 'bookings' },
     Message: { component: MessageScreen, path: 'message/:id' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },

@@ -40,6 +40,8 @@ interface MessageActions {
 }
 
 const bodyFile = (id: string): string => `bodies/${id}`;
+/** The HTML with its pictures inside it, which is kept for an upcoming booking. */
+export const embeddedBodyFile = (id: string): string => `embedded-bodies/${id}`;
 const without = <Item extends { id: string }>(items: Item[], id: string): Item[] =>
     items.filter((item) => item.id !== id);
 
@@ -74,7 +76,9 @@ export const useMessageStore = createSavedStore<MessageState & MessageActions>(
         open: async (id) => {
             const isSameMailbox = watchMailbox();
             const saved = isOpen(id) ? null : await readText(bodyFile(id));
-            if (saved && isSameMailbox()) showOpened(JSON.parse(saved) as Message);
+            const html = saved && (await readText(embeddedBodyFile(id)));
+            if (saved && isSameMailbox())
+                showOpened({ ...(JSON.parse(saved) as Message), ...(html && { bodyHtmlSanitised: html }) });
             await loadMessage(id, true);
         },
 

@@ -28,6 +28,11 @@ program
     .action(async (address: string, files: string[]) => (await import('./import')).importFiles(address, files));
 
 program
+    .command('reread <address>')
+    .description("read a mailbox's mail again for cards, keeping what its owner did with them")
+    .action(async (address: string) => (await import('./reread')).reread(address));
+
+program
     .command('outgoing')
     .description('print the mail that waits to go outside, as one line of JSON a message')
     .action(async () => (await import('./outgoing')).outgoing());

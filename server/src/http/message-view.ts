@@ -1,5 +1,6 @@
 /** An opened message, put together from the features that each hold a part of it. */
 import { actionItemsOfMessage } from '@/action-items/queries';
+import { bookingsOfMessage } from '@/bookings/bookings';
 import { attachmentsOf } from '@/messages/attachments';
 import { getMessage, readBody } from '@/messages/store';
 import { bodyWithPictures } from '@/pictures/proxy';
@@ -19,6 +20,6 @@ export async function messageView(mailbox: Mailbox, id: string): Promise<Message
         unsubscribe: await unsubscribeOf(mailbox, { ...row, details }),
         attachments: parts.filter((part) => !part.isInline),
         actionItems: await actionItemsOfMessage(mailbox, row),
-        bookings: [],
+        bookings: await bookingsOfMessage(mailbox, id),
     };
 }

@@ -1,5 +1,6 @@
 /** The delivery steps, in order. */
 import { noteActionItems } from '@/action-items/intake';
+import { noteBookings } from '@/bookings/notes';
 import { trashBlocked } from '@/junk/blocked-senders';
 import { sortJunk } from '@/junk/sorting';
 import type { FollowUpStep, SortingStep } from '@/messages/arrival';
@@ -8,4 +9,4 @@ import { queuePictures } from '@/pictures/fetching';
 
 export const SORTING_STEPS: SortingStep[] = [trashBlocked, sortJunk];
 
-export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures, noteActionItems, forwardToOperator];
+export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures, noteActionItems, noteBookings, forwardToOperator];

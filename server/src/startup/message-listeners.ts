@@ -1,5 +1,6 @@
 import { noteFailedReply } from '@/action-items/answering';
 import { actionItemListener } from '@/action-items/intake';
+import { bookingListener } from '@/bookings/notes';
 import { junkListener } from '@/junk/sorting';
 import type { MessageListener } from '@/messages/stored-message';
 import { pictureListener } from '@/pictures/stored-pictures';
@@ -13,5 +14,6 @@ export const MESSAGE_LISTENERS: MessageListener[] = [
     pictureListener,
     unsubscribeListener,
     actionItemListener,
+    bookingListener,
     reminderListener,
 ];

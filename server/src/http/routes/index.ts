@@ -4,6 +4,7 @@ import { actionItemRoutes } from './action-items';
 import { addressRoutes } from './addresses';
 import { attachmentRoutes } from './attachments';
 import { blockedSenderRoutes } from './blocked-senders';
+import { bookingRoutes } from './bookings';
 import { companionRoutes } from './companions';
 import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
@@ -25,6 +26,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     addressRoutes,
     attachmentRoutes,
     blockedSenderRoutes,
+    bookingRoutes,
     companionRoutes,
     messageRoutes,
     pictureRoutes,

@@ -21,6 +21,11 @@ export function FoldersScreen(): ReactNode {
     return (
         <DetailFrame exit="none" title={t('mail.tabs.folders')}>
             <Section>
+                <LinkRow
+                    icon="ticket-outline"
+                    label={t('bookings.title')}
+                    onPress={() => navigation.navigate('Bookings')}
+                />
                 {BUILT_IN_LISTS.map(({ list, icon }) => (
                     <LinkRow
                         key={list}

@@ -4,10 +4,9 @@ import type { IconName } from '@/components/Icon';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { useTask } from '@/hooks/useTask';
-import { api } from '@/services/api';
-import { hasFile, openFile, writeFile } from '@/services/fileStore';
+import { openFile } from '@/services/fileStore';
 import { formatBytes } from '@/services/formatting';
-import { watchMailbox } from '@/stores/registry';
+import { saveAttachment } from '@/stores/attachmentFiles';
 import type { Attachment } from '@pfmail/common/messages';
 
 const ICONS: Record<string, IconName> = {
@@ -16,22 +15,13 @@ const ICONS: Record<string, IconName> = {
     video: 'videocam-outline',
     message: 'mail-outline',
 };
-const UNSAFE_IN_FILENAME = /^\.+|[^\p{L}\p{N} ._()-]/gu;
-const MAX_FILENAME_LENGTH = 80;
 
-async function openAttachment({ id, filename, mime }: Attachment): Promise<void> {
-    // The sender chose the name, so it must not be able to leave its folder. Its end holds the extension.
-    const name = `attachments/${id}/${filename.slice(-MAX_FILENAME_LENGTH).replace(UNSAFE_IN_FILENAME, '_') || id}`;
-    if (!(await hasFile(name))) {
-        const isSameMailbox = watchMailbox();
-        const { data } = await api.get<ArrayBuffer>(`/attachments/${id}`, { responseType: 'arraybuffer', timeout: 0 });
-        if (!isSameMailbox()) return;
-        await writeFile(name, new Uint8Array(data));
-    }
-    await openFile(name, mime);
+async function openAttachment(attachment: Attachment): Promise<void> {
+    const name = await saveAttachment(attachment);
+    if (name) await openFile(name, attachment.mime);
 }
 
-function AttachmentRow({ attachment }: { attachment: Attachment }): ReactNode {
+export function AttachmentRow({ attachment }: { attachment: Attachment }): ReactNode {
     const { t } = useTranslation();
     const { run, isBusy, error } = useTask();
     return (

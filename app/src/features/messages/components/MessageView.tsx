@@ -6,6 +6,7 @@ import { DetailFrame } from '@/components/Frames';
 import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { BookingCards } from '@/features/bookings/components/BookingCards';
 import { MessageCards } from '@/features/needs-you/components/MessageCards';
 import { PrivacyBanners } from '@/features/privacy/components/PrivacyBanners';
 import { useTask } from '@/hooks/useTask';
@@ -25,6 +26,7 @@ function MessageContent({ message }: { message: Message }): ReactNode {
                 <Banner key={recipient} tone="error" text={t('mail.notDelivered', { recipient, reason })} />
             ))}
             <PrivacyBanners message={message} />
+            <BookingCards message={message} />
             <MessageCards message={message} />
             {message.trackersRemoved > 0 && (
                 <View className="flex-row items-center gap-2 px-0.5">
