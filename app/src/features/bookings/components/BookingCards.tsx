@@ -78,7 +78,7 @@ function BookingCard({ group, message }: { group: Group; message: Message }): Re
                 <View className="flex-row items-center gap-2">
                     {!isLeg(first) && <Icon name={ICONS[first.kind]} tone="accent" />}
                     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-                        <Text size="large" weight="bold" className="shrink">
+                        <Text size="large" weight="bold" className="min-w-[50%] flex-1">
                             {title}
                         </Text>
                         {!next.outcome && group.some(({ was }) => was) ? (
