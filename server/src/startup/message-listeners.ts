@@ -3,12 +3,16 @@ import { actionItemListener } from '@/action-items/intake';
 import { bookingListener } from '@/bookings/notes';
 import { junkListener } from '@/junk/sorting';
 import type { MessageListener } from '@/messages/stored-message';
+import { filingListener } from '@/organising/filing';
+import { snoozeListener } from '@/organising/snoozing';
 import { pictureListener } from '@/pictures/stored-pictures';
 import { reminderListener } from '@/reminders/reminders';
 import { unsubscribeListener } from '@/unsubscribe/unsubscribe';
 
 /** The features that follow a message's life. */
 export const MESSAGE_LISTENERS: MessageListener[] = [
+    filingListener,
+    snoozeListener,
     { onSendFailed: noteFailedReply },
     junkListener,
     pictureListener,

@@ -8,6 +8,7 @@ import { bookingRoutes } from './bookings';
 import { companionRoutes } from './companions';
 import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
+import { organisingRoutes } from './organising';
 import { pictureRoutes, proxyRoutes } from './pictures';
 import { reminderRoutes } from './reminders';
 import { signInRoutes } from './sign-in';
@@ -28,6 +29,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     blockedSenderRoutes,
     bookingRoutes,
     companionRoutes,
+    organisingRoutes,
     messageRoutes,
     pictureRoutes,
     unsubscribeRoutes,
