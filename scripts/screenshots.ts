@@ -15,8 +15,14 @@ try {
     await page.getByRole('button', { name: 'Sign in' }).click();
     await page.getByText('Needs you').first().waitFor();
     await save('needs-you');
+    await page.getByRole('tab', { name: 'Folders' }).click();
+    await page.getByRole('button', { name: /^Bookings/ }).click();
+    await page
+        .getByRole('button', { name: /Lisbon/ })
+        .first()
+        .click();
     await page.emulateMedia({ colorScheme: 'dark' });
-    await save('needs-you-dark');
+    await save('booking');
 } finally {
     await browser.close();
     await server.stop();
