@@ -1,3 +1,4 @@
+import { releaseJob } from '@/outbound/sending';
 import { transferJob } from '@/outbound/transfers';
 import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
@@ -6,4 +7,4 @@ import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<Mailbox, never>[] = [announceJob, fetchPicturesJob, removeBlobsJob, transferJob];
+export const JOBS: Job<Mailbox, never>[] = [announceJob, fetchPicturesJob, releaseJob, removeBlobsJob, transferJob];

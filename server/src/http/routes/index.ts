@@ -9,6 +9,7 @@ import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
 import { pictureRoutes, proxyRoutes } from './pictures';
 import { reminderRoutes } from './reminders';
+import { sendingRoutes } from './sending';
 import { signInRoutes } from './sign-in';
 import { unsubscribeRoutes } from './unsubscribe';
 
@@ -27,6 +28,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     blockedSenderRoutes,
     companionRoutes,
     messageRoutes,
+    sendingRoutes,
     pictureRoutes,
     unsubscribeRoutes,
     actionItemRoutes,

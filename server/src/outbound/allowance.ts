@@ -1,0 +1,17 @@
+/** A mailbox's daily sending limit, so that one abuser cannot spoil delivery for all. */
+import { Refusal } from '@/runtime/errors';
+import type { Mailbox } from '@/runtime/services';
+import { sealedCollection } from '@/storage/collections';
+import { MAX_DAILY_RECIPIENTS } from '@pfmail/common/sending';
+
+const sendingDays = sealedCollection<{ id: string; recipients: number }>('sending-days');
+
+/** Counts against the UTC day on which the mail leaves, so scheduling cannot pile it up. A negative count gives back. */
+export async function countRecipients(mailbox: Mailbox, leavesAt: number, count: number): Promise<void> {
+    const id = new Date(leavesAt).toISOString().slice(0, 10);
+    const recipients = ((await sendingDays.find(mailbox, id))?.recipients ?? 0) + count;
+    if (recipients > MAX_DAILY_RECIPIENTS) {
+        throw new Refusal(403, 'sending_limit', `You can write to ${MAX_DAILY_RECIPIENTS} recipients a day.`);
+    }
+    await sendingDays.put(mailbox, { id, recipients });
+}
