@@ -9,6 +9,8 @@ export type TabRoutes = {
     Settings: undefined;
 };
 
+export type ComposeMode = 'reply' | 'replyAll' | 'forward' | 'draft';
+
 export type Routes = {
     SignIn: undefined;
     AddressSetup: undefined;
@@ -18,6 +20,7 @@ export type Routes = {
     Address: { id: string };
     BlockedSenders: undefined;
     Message: { id: string };
+    Compose: { mode: ComposeMode; id: string } | undefined;
     AllCards: undefined;
     BillCorrection: { id: string };
     /** `list` is a state or a folder's id. A state has a title of its own. */

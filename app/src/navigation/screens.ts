@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { AddAddressScreen } from '@/features/addresses/screens/AddAddressScreen';
 import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
+import { ComposeScreen } from '@/features/compose/screens/ComposeScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
@@ -24,6 +25,7 @@ export const SCREENS: Screens = {
     Address: { component: AddressScreen, path: 'address/:id' },
     BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
     Message: { component: MessageScreen, path: 'message/:id' },
+    Compose: { component: ComposeScreen, path: 'compose' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },

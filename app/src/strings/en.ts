@@ -8,3 +8,4 @@ export { signIn } from './signIn';
 export { needsYou } from './needsYou';
 export { reminders } from './reminders';
 export { privacy } from './privacy';
+export { compose } from './compose';

@@ -23,9 +23,9 @@ export function moveTo(message: MessageRow, state: 'inbox' | 'archived' | 'junk'
     moveWithUndo(message, { state }, t(`mail.moved.${state}`));
 }
 
-/** Moves a message to Trash or, from there, deletes it after asking. False if the user kept it. */
+/** Moves a message to Trash or, from there or Drafts, deletes it after asking. False if the user kept it. */
 export async function deleteMessage(message: MessageRow): Promise<boolean> {
-    if (message.state !== 'trash') {
+    if (message.state !== 'trash' && message.state !== 'draft') {
         moveTo(message, 'trash');
         return true;
     }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListFrame } from '@/components/Frames';
 import { NoMailYet } from '@/features/addresses/components/NoMailYet';
+import { ComposeButton } from '@/features/compose/components/ComposeButton';
 import { FolderMessages } from '@/features/messages/components/FolderMessages';
 import { WithReadingPane } from '@/features/messages/components/WithReadingPane';
 import { NeedsYou } from '@/features/needs-you/components/NeedsYou';
@@ -10,7 +11,7 @@ export function InboxScreen(): ReactNode {
     const { t } = useTranslation();
     return (
         <WithReadingPane>
-            <ListFrame exit="none" title={t('mail.tabs.inbox')}>
+            <ListFrame exit="none" title={t('mail.tabs.inbox')} actions={<ComposeButton />}>
                 <FolderMessages list="inbox" header={<NeedsYou />} empty={<NoMailYet />} />
             </ListFrame>
         </WithReadingPane>

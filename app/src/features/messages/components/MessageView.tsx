@@ -6,6 +6,7 @@ import { DetailFrame } from '@/components/Frames';
 import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { MessageFooter } from '@/features/compose/components/MessageFooter';
 import { MessageCards } from '@/features/needs-you/components/MessageCards';
 import { PrivacyBanners } from '@/features/privacy/components/PrivacyBanners';
 import { useTask } from '@/hooks/useTask';
@@ -67,6 +68,7 @@ export function MessageView({ id, isPane, onLeave }: MessageViewProps): ReactNod
         <DetailFrame
             exit={isPane ? 'none' : 'back'}
             hidesBanners={isPane}
+            footer={message && <MessageFooter message={message} onLeave={onLeave} />}
             actions={row && <MessageActions row={row} message={message} onLeave={onLeave} />}
         >
             {row && <MessageHeading row={row} message={message} />}
