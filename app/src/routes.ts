@@ -9,6 +9,8 @@ export type TabRoutes = {
     Settings: undefined;
 };
 
+export type ComposeMode = 'reply' | 'replyAll' | 'forward' | 'draft';
+
 export type Routes = {
     SignIn: undefined;
     AddressSetup: undefined;
@@ -19,6 +21,7 @@ export type Routes = {
     BlockedSenders: undefined;
     Bookings: undefined;
     Message: { id: string };
+    Compose: { mode: ComposeMode; id: string } | undefined;
     AllCards: undefined;
     BillCorrection: { id: string };
     /** `list` is a state or a folder's id. A state has a title of its own. */

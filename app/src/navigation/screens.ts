@@ -3,6 +3,7 @@ import { AddAddressScreen } from '@/features/addresses/screens/AddAddressScreen'
 import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
+import { ComposeScreen } from '@/features/compose/screens/ComposeScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
@@ -26,6 +27,7 @@ export const SCREENS: Screens = {
     BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
     Bookings: { component: BookingsScreen, path: 'bookings' },
     Message: { component: MessageScreen, path: 'message/:id' },
+    Compose: { component: ComposeScreen, path: 'compose' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },

@@ -9,3 +9,4 @@ export { needsYou } from './needsYou';
 export { reminders } from './reminders';
 export { privacy } from './privacy';
 export { bookings } from './bookings';
+export { compose } from './compose';

@@ -1,4 +1,5 @@
 import { endSnoozeJob } from '@/organising/snoozing';
+import { releaseJob } from '@/outbound/sending';
 import { transferJob } from '@/outbound/transfers';
 import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
@@ -7,4 +8,11 @@ import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<Mailbox, never>[] = [announceJob, endSnoozeJob, fetchPicturesJob, removeBlobsJob, transferJob];
+export const JOBS: Job<Mailbox, never>[] = [
+    announceJob,
+    endSnoozeJob,
+    fetchPicturesJob,
+    releaseJob,
+    removeBlobsJob,
+    transferJob,
+];

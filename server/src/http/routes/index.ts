@@ -11,6 +11,7 @@ import { messageRoutes } from './messages';
 import { organisingRoutes } from './organising';
 import { pictureRoutes, proxyRoutes } from './pictures';
 import { reminderRoutes } from './reminders';
+import { sendingRoutes } from './sending';
 import { signInRoutes } from './sign-in';
 import { unsubscribeRoutes } from './unsubscribe';
 
@@ -31,6 +32,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     companionRoutes,
     organisingRoutes,
     messageRoutes,
+    sendingRoutes,
     pictureRoutes,
     unsubscribeRoutes,
     actionItemRoutes,

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { BookingCards } from '@/features/bookings/components/BookingCards';
+import { MessageFooter } from '@/features/compose/components/MessageFooter';
 import { MessageCards } from '@/features/needs-you/components/MessageCards';
 import { PrivacyBanners } from '@/features/privacy/components/PrivacyBanners';
 import { useTask } from '@/hooks/useTask';
@@ -69,6 +70,7 @@ export function MessageView({ id, isPane, onLeave }: MessageViewProps): ReactNod
         <DetailFrame
             exit={isPane ? 'none' : 'back'}
             hidesBanners={isPane}
+            footer={message && <MessageFooter message={message} onLeave={onLeave} />}
             actions={row && <MessageActions row={row} message={message} onLeave={onLeave} />}
         >
             {row && <MessageHeading row={row} message={message} />}
