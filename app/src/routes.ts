@@ -20,6 +20,7 @@ export type Routes = {
     Address: { id: string };
     BlockedSenders: undefined;
     Bookings: undefined;
+    Export: undefined;
     Message: { id: string };
     Compose: { mode: ComposeMode; id: string } | undefined;
     AllCards: undefined;

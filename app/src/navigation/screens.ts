@@ -4,6 +4,7 @@ import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
 import { ComposeScreen } from '@/features/compose/screens/ComposeScreen';
+import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
@@ -27,6 +28,7 @@ export const SCREENS: Screens = {
     BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
     Bookings: { component: BookingsScreen, path: 'bookings' },
     Message: { component: MessageScreen, path: 'message/:id' },
+    Export: { component: ExportScreen, path: 'export' },
     Compose: { component: ComposeScreen, path: 'compose' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },

@@ -10,3 +10,4 @@ export { reminders } from './reminders';
 export { privacy } from './privacy';
 export { bookings } from './bookings';
 export { compose } from './compose';
+export { exporting } from './exporting';

@@ -1,3 +1,4 @@
+import { removeExportJob, writeExportJob } from '@/exports/exports';
 import { endSnoozeJob } from '@/organising/snoozing';
 import { releaseJob } from '@/outbound/sending';
 import { transferJob } from '@/outbound/transfers';
@@ -14,5 +15,7 @@ export const JOBS: Job<Mailbox, never>[] = [
     fetchPicturesJob,
     releaseJob,
     removeBlobsJob,
+    removeExportJob,
     transferJob,
+    writeExportJob,
 ];

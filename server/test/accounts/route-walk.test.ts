@@ -15,6 +15,7 @@ const PUBLIC_ROUTES = [
     'GET /auth/callback',
     'POST /auth/session',
     'GET /proxy',
+    'GET /export-file',
 ];
 const UNUSED_ID = '00000000-0000-7000-8000-000000000000';
 const PARAMETER = /:\w+|\*/g;

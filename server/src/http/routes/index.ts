@@ -6,6 +6,7 @@ import { attachmentRoutes } from './attachments';
 import { blockedSenderRoutes } from './blocked-senders';
 import { bookingRoutes } from './bookings';
 import { companionRoutes } from './companions';
+import { exportFileRoutes, exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { messageRoutes } from './messages';
 import { organisingRoutes } from './organising';
@@ -17,6 +18,7 @@ import { unsubscribeRoutes } from './unsubscribe';
 
 /** These need no session. One that serves anything of a mailbox does so only for a URL that we signed. */
 export const PUBLIC_ROUTES: Routes[] = [
+    exportFileRoutes,
     healthRoutes,
     proxyRoutes,
     // The app calls these before it has a session.
@@ -31,6 +33,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     bookingRoutes,
     companionRoutes,
     organisingRoutes,
+    exportRoutes,
     messageRoutes,
     sendingRoutes,
     pictureRoutes,

@@ -75,6 +75,11 @@ export function SettingsScreen(): ReactNode {
                     label={t('privacy.blockedSenders')}
                     onPress={() => navigation.navigate('BlockedSenders')}
                 />
+                <LinkRow
+                    icon="download-outline"
+                    label={t('exporting.title')}
+                    onPress={() => navigation.navigate('Export')}
+                />
             </Section>
             <Section title={t('settings.links')} footer={t('settings.linksFooter')}>
                 <SettingSwitch name="linkCalendar" icon="calendar-outline" />
