@@ -15,7 +15,8 @@ export function sendOverSmtp(port: number, mail: Mail) {
 export async function openSmtp(port: number) {
     const socket = connect({ port, host: '127.0.0.1', noDelay: true });
     const input = createInterface({ input: socket });
-    input.on('error', () => input.close());
+    // A server that has gone shows as an empty reply. The socket can still fail after its lines have ended.
+    for (const source of [socket, input]) source.on('error', () => input.close());
     const lines = input[Symbol.asyncIterator]();
     await once(socket, 'connect');
 
