@@ -1,5 +1,5 @@
 /** Yes, Maybe and No. The reply is queued in the transaction that records the answer, so neither is ever without the other. */
-import { listAddresses } from '@/addresses/addresses';
+import { sendingAddress } from '@/addresses/addresses';
 import { queueMail } from '@/outbound/queue';
 import { Refusal } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
@@ -20,10 +20,7 @@ export function answerInvitation(mailbox: Mailbox, id: string, rsvp: Rsvp): Prom
         if (item.rsvp === rsvp) return item;
 
         const invitedId = card.notices.findLast(({ recipient }) => recipient)?.recipient?.addressId;
-        const address = (await listAddresses(mailbox)).find(({ id }) => id === invitedId);
-        if (!address || address.disabled)
-            throw new Refusal(409, 'address_disabled', `Turn ${item.attendee} back on to answer from it.`);
-
+        const address = await sendingAddress(mailbox, invitedId);
         const stamp = nextStamp(mailbox.clock.now(), card.choices.answer?.stamp);
         const { subject, text, calendar } = replyTo(item, rsvp, address.displayName, stamp);
         const replyId = await queueMail(mailbox, { address, to: item.organiser, subject, text, calendar });

@@ -44,6 +44,14 @@ export async function listAddresses(mailbox: Mailbox): Promise<Address[]> {
     return rows.map((row) => toAddress(mailbox, row));
 }
 
+/** The address that mail is to leave from: the one named, or else the default. One that is turned off is refused. */
+export async function sendingAddress(mailbox: Mailbox, id?: string | null): Promise<Address> {
+    const chosen = (await listAddresses(mailbox)).find((address) => (id ? address.id === id : address.isDefault));
+    const address = orNotFound(chosen, 'address');
+    if (address.disabled) throw new Refusal(409, 'address_disabled', `Turn ${address.email} back on to send from it.`);
+    return address;
+}
+
 /** The only way in which an address comes to be. Claiming the same spelling again gives the same address. */
 export async function claimAddress(mailbox: Mailbox, claim: AddressClaim): Promise<Address> {
     const { mailDomain } = mailbox.config;

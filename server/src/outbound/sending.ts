@@ -1,6 +1,6 @@
 /** Mail that the user writes. It waits as `scheduled`, dated when it leaves, and ends as sent or as a draft. */
 import { readUser } from '@/accounts/users';
-import { listAddresses } from '@/addresses/addresses';
+import { listAddresses, sendingAddress } from '@/addresses/addresses';
 import { deleteMessage, findMessage, getMessage, updateMessage } from '@/messages/store';
 import type { StoredMessage } from '@/messages/stored-message';
 import { orNotFound, Refusal } from '@/runtime/errors';
@@ -10,7 +10,6 @@ import { sealedCollection } from '@/storage/collections';
 import { cancelJob, defineJob, enqueue } from '@/storage/jobs';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
-import type { Address } from '@pfmail/common/addresses';
 import type { SendFailure } from '@pfmail/common/messages';
 import { recipientsOf, SEND_LATER_MS, type SendRequest } from '@pfmail/common/sending';
 import { SECOND_MS } from '@pfmail/common/time';
@@ -85,14 +84,6 @@ async function returnToDrafts(mailbox: Mailbox, message: StoredMessage, sendFail
         isRead: !sendFailures,
         details: { ...details, sendFailures },
     }));
-}
-
-async function sendingAddress(mailbox: Mailbox, addressId?: string | null): Promise<Address> {
-    const addresses = await listAddresses(mailbox);
-    const chosen = addresses.find(({ id, isDefault }) => (addressId ? id === addressId : isDefault));
-    const address = orNotFound(chosen, 'address');
-    if (address.disabled) throw new Refusal(409, 'address_disabled', `Turn ${address.email} back on to send from it.`);
-    return address;
 }
 
 async function leavingTime(mailbox: Mailbox, { sendAt, undoSeconds }: SendRequest): Promise<number> {

@@ -1,4 +1,4 @@
-import { listAddresses } from '@/addresses/addresses';
+import { sendingAddress } from '@/addresses/addresses';
 import { getMessage } from '@/messages/store';
 import type { MessageListener, StoredMessage } from '@/messages/stored-message';
 import { queueMail } from '@/outbound/queue';
@@ -36,10 +36,7 @@ export async function unsubscribe(mailbox: Mailbox, id: string): Promise<void> {
             throw new Refusal(424, 'unsubscribe_failed', 'The sender did not accept the request.');
         });
     } else if (offer?.method === 'mail' && mail) {
-        const address = (await listAddresses(mailbox)).find(({ id }) => id === message.details.addressId);
-        if (!address || address.disabled) {
-            throw new Refusal(409, 'address_disabled', 'The address that this came to is turned off.');
-        }
+        const address = await sendingAddress(mailbox, message.details.addressId);
         await queueMail(mailbox, { address, ...mail });
     } else {
         throw new Refusal(409, 'cannot_unsubscribe', 'This message offers no way for us to unsubscribe you.');
