@@ -1,6 +1,7 @@
 /** Folders, labels and filters. A client may choose a new record's id, so that a repeated call adds it once. */
 import { boolean, number, object, string, type InferType } from 'yup';
 import { idSchema } from './api';
+import { recipientSchema } from './sending';
 
 /** Of each kind, in one mailbox. */
 export const MAX_ORGANISING_RECORDS = 500;
@@ -31,9 +32,7 @@ export const filterSchema = object({
         moveFolderId: idSchema.nullable(),
         archive: boolean().default(false),
         star: boolean().default(false),
-        forwardTo: string()
-            .nullable()
-            .test('none', 'Filters cannot forward mail.', (address) => !address),
+        forwardTo: recipientSchema.notRequired().transform((address: string | null) => address || null),
     }),
 });
 

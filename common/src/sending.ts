@@ -11,7 +11,7 @@ const MAX_TEXT_LENGTH = 200_000;
 export const SEND_LATER_MS = { min: MINUTE_MS, max: 366 * DAY_MS };
 
 // RFC 5321 §4.5.3.1.3 limits a path to 256 octets, with its angle brackets.
-const recipientSchema = string().trim().required().max(254).email('“${value}” is not an email address.');
+export const recipientSchema = string().trim().required().max(254).email('“${value}” is not an email address.');
 export const recipientsSchema = array(recipientSchema).default([]);
 
 /** The body of `POST /messages/send`. */

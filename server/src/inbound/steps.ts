@@ -5,9 +5,16 @@ import { trashBlocked } from '@/junk/blocked-senders';
 import { sortJunk } from '@/junk/sorting';
 import type { FollowUpStep, SortingStep } from '@/messages/arrival';
 import { runFilters } from '@/organising/filtering';
-import { forwardToOperator } from '@/outbound/operator-mail';
+import { noteBounce } from '@/outbound/failures';
+import { forwardToOperator } from '@/outbound/forwarding';
 import { queuePictures } from '@/pictures/fetching';
 
 export const SORTING_STEPS: SortingStep[] = [trashBlocked, sortJunk, runFilters];
 
-export const FOLLOW_UP_STEPS: FollowUpStep[] = [queuePictures, noteActionItems, noteBookings, forwardToOperator];
+export const FOLLOW_UP_STEPS: FollowUpStep[] = [
+    queuePictures,
+    noteActionItems,
+    noteBookings,
+    noteBounce,
+    forwardToOperator,
+];

@@ -1,5 +1,6 @@
 import type { SortingStep } from '@/messages/arrival';
 import type { StoredMessage } from '@/messages/stored-message';
+import { forwardMail } from '@/outbound/forwarding';
 import type { Filter } from '@pfmail/common/organising';
 import { filters, folders, labels } from './records';
 
@@ -21,7 +22,8 @@ function matches({ conditions }: Filter, message: StoredMessage, rcptTo: string)
 }
 
 /** Every matching filter acts, in order. A label or folder that has since been deleted is passed over. */
-export const runFilters: SortingStep = async (mailbox, { message, envelope }) => {
+export const runFilters: SortingStep = async (mailbox, arrival) => {
+    const { message, envelope } = arrival;
     if (!envelope || message.state !== 'inbox') return undefined;
     const matching = (await filters.list(mailbox)).filter((filter) => matches(filter, message, envelope.rcptTo));
     if (matching.length === 0) return undefined;
@@ -30,7 +32,9 @@ export const runFilters: SortingStep = async (mailbox, { message, envelope }) =>
     const ordered = matching.sort((a, b) => a.order - b.order).map(({ actions }) => actions);
     const kept = (id?: string | null): string[] => (id && existing.has(id) ? [id] : []);
     const folderId = ordered.flatMap(({ moveFolderId }) => kept(moveFolderId)).at(-1) ?? null;
+    const forwardTo = ordered.flatMap((actions) => actions.forwardTo ?? []);
     return {
+        ...(await forwardMail(mailbox, arrival, forwardTo)),
         folderId,
         state: folderId || ordered.some(({ archive }) => archive) ? 'archived' : 'inbox',
         isStarred: ordered.some(({ star }) => star),

@@ -9,6 +9,7 @@ import { putBlobs } from '@/storage/blobs';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
 import type { Address } from '@pfmail/common/addresses';
+import { countRecipients } from './allowance';
 import { queueTransfer } from './transfers';
 
 export interface ShortMail {
@@ -64,6 +65,7 @@ export function queueMail(mailbox: Mailbox, { to, ...mail }: ShortMail): Promise
     return changeMailbox(mailbox, async (mailbox) => {
         const id = newId();
         const leavesAt = mailbox.clock.now();
+        await countRecipients(mailbox, leavesAt, 1);
         const raw = await storeOwnMail(mailbox, { ...mail, id, state: 'sent', leavesAt, to: [to] });
         await queueTransfer(mailbox, raw, { messageId: id, mailFrom: mail.address.email, pending: [to] });
         return id;

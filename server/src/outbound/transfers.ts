@@ -2,24 +2,26 @@
 import { v7 as newId } from 'uuid';
 import { findRecipient, isOurDomain } from '@/addresses/recipients';
 import { hasRoomFor } from '@/messages/quota';
-import { findMessage, updateMessage } from '@/messages/store';
 import type { Mailbox } from '@/runtime/services';
 import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
 import { sealedCollection } from '@/storage/collections';
 import { defineJob, enqueue } from '@/storage/jobs';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { changeMailbox, transact } from '@/storage/scope';
-import { spoolMessage } from '@/storage/spool';
+import { spoolMessage, type Envelope } from '@/storage/spool';
 import type { SendFailure } from '@pfmail/common/messages';
+import { expectBounces, noteFailures } from './failures';
 import { handToRelay } from './relay';
 
 export interface Transfer {
     id: string;
-    /** The message on which a failure is shown. */
-    messageId: string;
+    /** The message on which a failure is shown. An automatic reply has none. */
+    messageId?: string;
     mailFrom: string;
     /** The recipients that neither have it nor have failed. */
     pending: string[];
+    /** For mail that is only passed on: how it came to us. We vouch for it no more than we could then. */
+    origin?: Pick<Envelope, 'mailFrom' | 'client'>;
 }
 
 export const TRANSFERS = 'transfers';
@@ -48,12 +50,8 @@ export const transferJob = defineJob({
             if (!isLast) throw error;
             const pending = (await transfers.find(mailbox, id))?.pending ?? [];
             const reason = 'It could not be handed on in four days of trying.';
-            await conclude(
-                mailbox,
-                id,
-                [],
-                pending.map((recipient) => ({ recipient, reason })),
-            );
+            const failures = pending.map((recipient) => ({ recipient, reason }));
+            await conclude(mailbox, id, [], failures);
         }
     },
 });
@@ -69,19 +67,26 @@ async function attempt(mailbox: Mailbox, id: string): Promise<void> {
     const outside = transfer.pending.filter((email) => !isOurDomain(mailbox, email));
     // Local mode may have no relay. The mail is then kept, and `pfmail outgoing` prints it.
     if (outside.length === 0 || !mailbox.config.relayUrl) return;
-    const { accepted, refused } = await handToRelay(mailbox, raw, transfer.mailFrom, outside);
+    if (transfer.messageId) await expectBounces(mailbox, transfer.messageId, outside);
+    const handover = { raw, from: transfer.mailFrom, to: outside, isSigned: !transfer.origin?.client };
+    const { accepted, refused } = await handToRelay(mailbox, handover);
     await conclude(mailbox, id, accepted, refused);
     if (accepted.length + refused.length < outside.length) throw new Error('The relay deferred a recipient');
 }
 
-function deliverLocally(mailbox: Mailbox, { id, mailFrom }: Transfer, raw: Buffer, rcptTo: string): Promise<void> {
+function deliverLocally(
+    mailbox: Mailbox,
+    { id, mailFrom, origin }: Transfer,
+    raw: Buffer,
+    rcptTo: string,
+): Promise<void> {
     return transact(mailbox, async (mailbox) => {
         const refuse = (reason: string): Promise<void> => conclude(mailbox, id, [], [{ recipient: rcptTo, reason }]);
         const recipient = await findRecipient(mailbox, rcptTo);
         if (!recipient) return refuse('There is no such mailbox.');
         const target = await openMailbox(mailbox, recipient.userId);
         if (!(await hasRoomFor(target, raw.length))) return refuse('Their mailbox is full.');
-        await spoolMessage(target, raw, { addressId: recipient.addressId, mailFrom, rcptTo, client: null });
+        await spoolMessage(target, raw, { addressId: recipient.addressId, mailFrom, rcptTo, client: null, ...origin });
         await conclude(mailbox, id, [rcptTo], []);
     });
 }
@@ -91,20 +96,11 @@ function conclude(mailbox: Mailbox, id: string, accepted: string[], refused: Sen
     return changeMailbox(mailbox, async (mailbox) => {
         const transfer = await transfers.find(mailbox, id);
         if (!transfer) return;
-        if (refused.length > 0) await noteFailures(mailbox, transfer.messageId, refused);
+        if (transfer.messageId && refused.length > 0) await noteFailures(mailbox, transfer.messageId, refused);
         const done = new Set([...accepted, ...refused.map(({ recipient }) => recipient)]);
         const pending = transfer.pending.filter((recipient) => !done.has(recipient));
         if (pending.length > 0) return transfers.put(mailbox, { ...transfer, pending });
         await transfers.remove(mailbox, id);
         await deleteBlobs(mailbox, [transferBlobId(id)]);
     });
-}
-
-async function noteFailures(mailbox: Mailbox, messageId: string, failures: SendFailure[]): Promise<void> {
-    for (const listener of mailbox.messageListeners) await listener.onSendFailed?.(mailbox, messageId);
-    if (!(await findMessage(mailbox, messageId))) return;
-    await updateMessage(mailbox, messageId, ({ details }) => ({
-        isRead: false,
-        details: { ...details, sendFailures: [...(details.sendFailures ?? []), ...failures] },
-    }));
 }

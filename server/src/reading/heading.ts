@@ -5,6 +5,13 @@ import { headerOf, type ParsedMail } from './parse';
 const MAX_LINE = 998;
 const MAX_LISTED = 200;
 
+/** The headers that mark automatic mail, each with the values that do. */
+const AUTOMATIC = new Map([
+    ['auto-submitted', /^(?!no\b)/i],
+    ['precedence', /^(bulk|list|junk|auto_reply)/i],
+    ['x-auto-response-suppress', /\b(all|oof|autoreply)\b/i],
+]);
+
 export interface Heading {
     from: string;
     fromName: string;
@@ -20,6 +27,10 @@ export interface Heading {
     writtenAt: number | null;
     listId: string | null;
     listUnsubscribe: string | null;
+    /** The addresses that have already received it and passed it on, latest first (RFC 9228). */
+    deliveredTo: string[];
+    /** Its headers say that a program or a list sent it, or that it wants no automatic answer (RFC 3834 §2). */
+    isAutomatic: boolean;
     /** Another mail program had marked it as read, in the Status header of an mbox. */
     wasRead: boolean;
 }
@@ -44,6 +55,11 @@ export function readHeading(mail: ParsedMail): Heading {
         writtenAt: Date.parse(email.date ?? '') || null,
         listId: optional('list-id'),
         listUnsubscribe: optional('list-unsubscribe'),
+        deliveredTo: email.headers
+            .filter(({ key }) => key === 'delivered-to')
+            .slice(0, MAX_LISTED)
+            .map(({ value }) => oneLine(value)),
+        isAutomatic: email.headers.some(({ key, value }) => key.startsWith('list-') || AUTOMATIC.get(key)?.test(value)),
         wasRead: /^O?RO?$/.test(headerOf(mail, 'status') ?? ''),
     };
 }

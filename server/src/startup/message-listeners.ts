@@ -5,6 +5,7 @@ import { junkListener } from '@/junk/sorting';
 import type { MessageListener } from '@/messages/stored-message';
 import { filingListener } from '@/organising/filing';
 import { snoozeListener } from '@/organising/snoozing';
+import { bounceListener } from '@/outbound/failures';
 import { pictureListener } from '@/pictures/stored-pictures';
 import { reminderListener } from '@/reminders/reminders';
 import { unsubscribeListener } from '@/unsubscribe/unsubscribe';
@@ -14,6 +15,7 @@ export const MESSAGE_LISTENERS: MessageListener[] = [
     filingListener,
     snoozeListener,
     { onSendFailed: noteFailedReply },
+    bounceListener,
     junkListener,
     pictureListener,
     unsubscribeListener,

@@ -1,34 +1,12 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { authenticate } from '@/reading/authenticate';
 import { recordsResolver } from '@/runtime/dns';
 import { invitationMail, ORGANISER } from '../support/card-mail';
 import { serverWithAnn } from '../support/fixtures';
 import { runPfmail } from '../support/process';
+import { startRelay } from '../support/relay';
 
 const NOW = '2027-03-10T09:00:00Z';
-
-async function startRelay() {
-    const relay = { url: '', refusesWith: 0, received: [] as { to: string[]; raw: Buffer }[] };
-    const smtp = new SMTPServer({
-        disabledCommands: ['AUTH', 'STARTTLS'],
-        disableReverseLookup: true,
-        closeTimeout: 100,
-        onRcptTo: (_to, _session, reply) =>
-            reply(relay.refusesWith ? Object.assign(new Error('Not here'), { responseCode: relay.refusesWith }) : null),
-        async onData(stream, { envelope }, reply) {
-            relay.received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await buffer(stream) });
-            reply(null);
-        },
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => smtp.close());
-    relay.url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
-    return relay;
-}
 
 async function answerInvitation(env) {
     const { server, ann } = await serverWithAnn({ now: NOW, env });

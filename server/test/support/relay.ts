@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** A relay that keeps what it is given, and stops when the test ends. It refuses everyone, or the addresses listed. */
+export async function startRelay() {
+    const relay = {
+        url: '',
+        refusesWith: 0,
+        refuses: {} as Record<string, number>,
+        received: [] as { from: string; to: string[]; raw: Buffer }[],
+        start: (port: number) => once(smtp.listen(port, '127.0.0.1'), 'listening'),
+        stop: () => once(smtp.server.close(), 'close'),
+    };
+    const smtp = new SMTPServer({
+        disabledCommands: ['AUTH', 'STARTTLS'],
+        disableReverseLookup: true,
+        closeTimeout: 100,
+        greetingDelay: 0,
+        onRcptTo({ address }, _session, reply) {
+            const responseCode = relay.refuses[address] ?? relay.refusesWith;
+            reply(responseCode ? Object.assign(new Error('Not here'), { responseCode }) : null);
+        },
+        async onData(stream, { envelope: { mailFrom, rcptTo } }, reply) {
+            const from = mailFrom ? mailFrom.address : '';
+            relay.received.push({ from, to: rcptTo.map(({ address }) => address), raw: await buffer(stream) });
+            reply(null);
+        },
+    });
+    await relay.start(0);
+    onTestFinished(() => smtp.close());
+    relay.url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
+    return relay;
+}
