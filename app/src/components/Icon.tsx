@@ -8,10 +8,12 @@ interface IconProps {
     name: IconName;
     size?: number;
     tone?: ColorRole;
+    /** A colour that the user chose, in place of the tone. */
+    colour?: string;
 }
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
+export function Icon({ name, size = 20, tone = 'ink', colour }: IconProps): ReactNode {
     const { colors } = usePalette();
-    return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
+    return <Ionicons aria-hidden name={name} size={size} color={colour ?? colors[tone]} />;
 }

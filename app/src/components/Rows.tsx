@@ -11,13 +11,14 @@ interface RowText {
     label: string;
     detail?: string;
     icon?: IconName;
+    iconColour?: string;
     isDestructive?: boolean;
 }
 
-function RowContent({ label, detail, icon, isDestructive }: RowText): ReactNode {
+function RowContent({ label, detail, icon, iconColour, isDestructive }: RowText): ReactNode {
     return (
         <>
-            {icon && <Icon name={icon} size={22} tone={isDestructive ? 'error' : 'accent'} />}
+            {icon && <Icon name={icon} size={22} tone={isDestructive ? 'error' : 'accent'} colour={iconColour} />}
             <View className="flex-1">
                 <Text weight="medium" tone={isDestructive ? 'error' : 'ink'}>
                     {label}

@@ -11,3 +11,6 @@ export { privacy } from './privacy';
 export { bookings } from './bookings';
 export { compose } from './compose';
 export { exporting } from './exporting';
+export { filters } from './filters';
+export { folders } from './folders';
+export { labels } from './labels';
