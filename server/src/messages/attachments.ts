@@ -24,8 +24,8 @@ export async function storeAttachment(
     mailbox: Mailbox,
     messageId: string | null,
     { bytes, ...description }: Part,
+    id = newId(),
 ): Promise<StoredAttachment> {
-    const id = newId();
     const sealed = mailbox.key.sealJson(rowOf(id), description);
     await putBlobs(mailbox, [{ id, bytes }]);
     await mailbox.db
@@ -46,15 +46,23 @@ export async function attachmentsOf(mailbox: Mailbox, messageId: string): Promis
     return records.map((record) => fromRecord(mailbox, record));
 }
 
-export async function readAttachment(mailbox: Mailbox, id: string): Promise<StoredAttachment & { bytes: Buffer }> {
+export async function findAttachment(mailbox: Mailbox, id: string): Promise<StoredAttachment | undefined> {
     const record = await mailbox.db
         .selectFrom('attachments')
         .selectAll()
         .where('id', '=', id)
         .where('userId', '=', mailbox.userId)
         .executeTakeFirst();
-    const attachment = fromRecord(mailbox, orNotFound(record, 'attachment'));
+    return record && fromRecord(mailbox, record);
+}
+
+export async function readAttachment(mailbox: Mailbox, id: string): Promise<StoredAttachment & { bytes: Buffer }> {
+    const attachment = orNotFound(await findAttachment(mailbox, id), 'attachment');
     return { ...attachment, bytes: orNotFound(await readBlob(mailbox, id), 'attachment') };
+}
+
+export async function moveAttachment({ db, userId }: Mailbox, id: string, messageId: string | null): Promise<void> {
+    await db.updateTable('attachments').set({ messageId }).where('id', '=', id).where('userId', '=', userId).execute();
 }
 
 export async function deleteAttachmentsOf(mailbox: Mailbox, messageId: string): Promise<void> {

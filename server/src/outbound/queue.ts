@@ -21,23 +21,27 @@ export interface ShortMail {
     calendar?: string;
 }
 
-interface OwnMail extends Omit<ShortMail, 'to'> {
+export interface OwnMail extends Omit<ShortMail, 'to'> {
     id: string;
-    state: 'sent' | 'scheduled';
+    state: 'sent' | 'scheduled' | 'draft';
     leavesAt: number;
     to: string[];
     cc?: string[];
     bcc?: string[];
     /** The thread's Message-IDs, ending with the one that this answers. */
     references?: string[];
+    files?: { filename: string; mime: string; bytes: Buffer }[];
 }
 
 const asMailbox = (address: string): { name: string; address: string } => ({ name: '', address });
 
-/** Resolves with the bytes to deliver. Bcc is kept beside them, never in them. */
-export async function storeOwnMail(mailbox: Mailbox, mail: OwnMail): Promise<Buffer> {
-    const { id, state, leavesAt, address, to, cc = [], bcc = [], references, subject, text, calendar } = mail;
-    const raw = await new MailComposer({
+/** RFC 2046 §5.1 and §5.2.1 bar base64 from composite types, and nothing else carries any file unchanged. */
+const COMPOSITE_TYPE = /^(message|multipart)\//;
+
+function writeOut(mail: OwnMail, messageId: string, files: OwnMail['files'] = []): Promise<Buffer> {
+    const { leavesAt, address, to, cc = [], references, subject, text, calendar } = mail;
+    return new MailComposer({
+        messageId,
         from: { name: oneLine(address.displayName), address: address.email },
         to: to.map(asMailbox),
         cc: cc.map(asMailbox),
@@ -47,16 +51,31 @@ export async function storeOwnMail(mailbox: Mailbox, mail: OwnMail): Promise<Buf
         subject: oneLine(subject),
         text,
         icalEvent: calendar ? { method: 'REPLY', content: calendar } : undefined,
+        attachments: files.map(({ filename, mime, bytes }) => ({
+            filename,
+            contentType: COMPOSITE_TYPE.test(mime) ? 'application/octet-stream' : mime,
+            content: bytes,
+        })),
     })
         .compile()
         .build();
+}
+
+/** Resolves with the bytes to deliver. Bcc is kept beside them, never in them. */
+export async function storeOwnMail(mailbox: Mailbox, mail: OwnMail): Promise<Buffer> {
+    const { id, state, leavesAt, address, to, cc = [], bcc = [], text, files = [] } = mail;
+    const messageId = `<${newId()}@${mailbox.config.mailDomain}>`;
+    const hasAttachments = files.length > 0;
+    const withoutFiles = await writeOut(mail, messageId);
+    const raw = hasAttachments ? await writeOut(mail, messageId, files) : withoutFiles;
     // The caller's transaction is open, so this small message of our own does not queue for a reader thread.
-    const reading = await (await import('@/reading/read-message')).readOwnMessage(raw);
+    const reading = await (await import('@/reading/read-message')).readOwnMessage(withoutFiles);
     const origin = { id, receivedAt: leavesAt, addressId: address.id, envelope: null };
     const { message } = arrivalOf(mailbox, reading, origin);
     await putBlobs(mailbox, [{ id: rawBlobId(id), bytes: raw }]);
-    const own = { state, isOutgoing: true, isRead: true, hasAttachments: false, details: { ...message.details, bcc } };
-    await storeMessage(mailbox, { ...message, ...own }, reading.body);
+    // The recipients and text are kept as they were typed, since a draft must open as it was left.
+    const own = { state, to, hasAttachments, isOutgoing: true, isRead: true, details: { ...message.details, cc, bcc } };
+    await storeMessage(mailbox, { ...message, ...own }, { ...reading.body, text });
     return raw;
 }
 

@@ -1,7 +1,7 @@
 /** Mail that the user writes. It waits as `scheduled`, dated when it leaves, and ends as sent or as a draft. */
 import { readUser } from '@/accounts/users';
 import { listAddresses, sendingAddress } from '@/addresses/addresses';
-import { deleteMessage, findMessage, getMessage, updateMessage } from '@/messages/store';
+import { findMessage, updateMessage } from '@/messages/store';
 import type { StoredMessage } from '@/messages/stored-message';
 import { orNotFound, Refusal } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
@@ -11,10 +11,10 @@ import { cancelJob, defineJob, enqueue } from '@/storage/jobs';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
 import type { SendFailure } from '@pfmail/common/messages';
-import { recipientsOf, SEND_LATER_MS, type SendRequest } from '@pfmail/common/sending';
+import { recipientsOf, sendLaterRange, type SendRequest } from '@pfmail/common/sending';
 import { SECOND_MS } from '@pfmail/common/time';
 import { countRecipients } from './allowance';
-import { storeOwnMail } from './queue';
+import { originOf, storeLetter } from './letters';
 import { queueTransfer } from './transfers';
 
 /** These outlive their messages, so that a late repeat of a call sends nothing. */
@@ -24,33 +24,31 @@ const recipientsOfMessage = ({ to, details }: StoredMessage): string[] => recipi
 
 export function sendMessage(mailbox: Mailbox, request: SendRequest): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
-        const { id, draftId, replyToId } = request;
-        if (await usedIds.find(mailbox, id)) return;
-        if (await mailbox.db.selectFrom('messages').select('id').where('id', '=', id).executeTakeFirst()) {
-            throw new Refusal(409, 'id_taken', 'Each send needs a new id.');
+        const { id } = request;
+        if (await usedIds.find(mailbox, id)) {
+            if (await findMessage(mailbox, id)) return;
+            throw new Refusal(409, 'id_used', 'That send was cancelled, or its message has since been removed.');
         }
-        const draft = draftId ? await findMessage(mailbox, draftId) : undefined;
-        if (draft && draft.state !== 'draft') throw new Refusal(409, 'not_a_draft', 'That message is not a draft.');
-        const answered = replyToId ? await findMessage(mailbox, replyToId) : undefined;
-        const references = answered
-            ? [...answered.details.references, answered.details.messageIdHeader].filter(Boolean)
-            : draft?.details.references;
-        const address = await sendingAddress(mailbox, request.addressId ?? (draft ?? answered)?.details.addressId);
+        const origin = await originOf(mailbox, request.draftId, request.replyToId);
+        const address = await sendingAddress(mailbox, request.addressId ?? origin.addressId);
         const leavesAt = await leavingTime(mailbox, request);
 
         await countRecipients(mailbox, leavesAt, recipientsOf(request).length);
-        await storeOwnMail(mailbox, { ...request, state: 'scheduled', leavesAt, address, references });
-        if (draft) await deleteMessage(mailbox, draft.id);
+        await storeLetter(mailbox, origin, { ...request, state: 'scheduled', leavesAt, address });
         await usedIds.put(mailbox, { id });
         await enqueue(mailbox, releaseJob, id, { runAt: leavesAt, subject: id });
     });
 }
 
+/** An Undo can overtake its Send, so an id that is not known yet is used up, and that send is refused when it comes. */
 export function cancelSend(mailbox: Mailbox, id: string): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
-        const message = await getMessage(mailbox, id);
+        const message = await findMessage(mailbox, id);
+        if (!message) return usedIds.put(mailbox, { id });
         if (message.state === 'draft') return;
-        if (message.state !== 'scheduled') throw new Refusal(409, 'too_late', 'Too late: it has already been sent.');
+        if (message.state !== 'scheduled' || mailbox.clock.now() >= Date.parse(message.receivedAt)) {
+            throw new Refusal(409, 'too_late', 'Too late: it has already been sent.');
+        }
         await cancelJob(mailbox, releaseJob, id);
         await returnToDrafts(mailbox, message);
     });
@@ -58,6 +56,8 @@ export function cancelSend(mailbox: Mailbox, id: string): Promise<void> {
 
 export const releaseJob = defineJob({
     kind: 'release',
+    // Past its time a message can no longer be cancelled, so giving up would strand it.
+    maxAttempts: Infinity,
     run: (mailbox: Mailbox, id: string) =>
         changeMailbox(mailbox, async (mailbox) => {
             const message = await findMessage(mailbox, id);
@@ -89,7 +89,9 @@ async function returnToDrafts(mailbox: Mailbox, message: StoredMessage, sendFail
 async function leavingTime(mailbox: Mailbox, { sendAt, undoSeconds }: SendRequest): Promise<number> {
     const now = mailbox.clock.now();
     if (!sendAt) return now + (undoSeconds ?? (await readUser(mailbox)).settings.undoSeconds) * SECOND_MS;
-    const wait = Date.parse(sendAt) - now;
-    if (wait >= SEND_LATER_MS.min && wait <= SEND_LATER_MS.max) return now + wait;
-    throw new Refusal(400, 'invalid', 'Choose a time between one minute and one year ahead.');
+    const leavesAt = Date.parse(sendAt);
+    const { earliest, latest } = sendLaterRange(now);
+    if (leavesAt >= earliest && leavesAt <= latest) return leavesAt;
+    const code = leavesAt < earliest ? 'too_soon' : 'too_far';
+    throw new Refusal(400, code, 'Choose a time between one minute and one year ahead.');
 }

@@ -2,6 +2,7 @@ import { removeExportJob, writeExportJob } from '@/exports/exports';
 import { endSnoozeJob } from '@/organising/snoozing';
 import { releaseJob } from '@/outbound/sending';
 import { transferJob } from '@/outbound/transfers';
+import { removeUploadJob } from '@/outbound/uploads';
 import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
 import type { Mailbox } from '@/runtime/services';
@@ -16,6 +17,7 @@ export const JOBS: Job<Mailbox, never>[] = [
     releaseJob,
     removeBlobsJob,
     removeExportJob,
+    removeUploadJob,
     transferJob,
     writeExportJob,
 ];

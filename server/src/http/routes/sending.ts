@@ -1,9 +1,17 @@
+import { listCorrespondents } from '@/outbound/correspondents';
+import { saveDraft } from '@/outbound/letters';
 import { cancelSend, sendMessage } from '@/outbound/sending';
-import { sendSchema } from '@pfmail/common/sending';
+import { draftSchema, sendSchema } from '@pfmail/common/sending';
 import { messageView } from '../message-view';
-import { checked, idOf, mailboxOf, type Routes } from '../requests';
+import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
 
 export const sendingRoutes: Routes = (app) => {
+    app.put('/drafts/:id', async (request) => {
+        const id = idOf(request).toLowerCase();
+        await saveDraft(mailboxOf(request), id, checked(draftSchema, request.body));
+        return messageView(mailboxOf(request), id);
+    });
+
     app.post('/messages/send', async (request) => {
         const send = checked(sendSchema, request.body);
         await sendMessage(mailboxOf(request), send);
@@ -11,7 +19,10 @@ export const sendingRoutes: Routes = (app) => {
     });
 
     app.post('/messages/:id/cancel', async (request) => {
-        await cancelSend(mailboxOf(request), idOf(request));
-        return messageView(mailboxOf(request), idOf(request));
+        const id = idOf(request).toLowerCase();
+        await cancelSend(mailboxOf(request), id);
+        return messageView(mailboxOf(request), id);
     });
+
+    app.get('/correspondents', async (request) => wholeList(await listCorrespondents(mailboxOf(request))));
 };

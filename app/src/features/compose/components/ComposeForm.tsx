@@ -11,7 +11,7 @@ import { formatMoment } from '@/services/formatting';
 import { newId } from '@/services/ids';
 import { useSettings } from '@/stores/useAccountStore';
 import { useAddressStore } from '@/stores/useAddressStore';
-import { MAX_SUBJECT_LENGTH, recipientsOf, recipientsSchema, SEND_LATER_MS } from '@pfmail/common/sending';
+import { MAX_SUBJECT_LENGTH, recipientsOf, recipientSchema, sendLaterRange } from '@pfmail/common/sending';
 import { HOUR_MS } from '@pfmail/common/time';
 import { splitRecipients, startLetter, withSender, type Letter, type Source } from '../letter';
 import { send } from '../sending';
@@ -20,7 +20,7 @@ const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'] as const;
 
 function problemWith(recipients: string[]): string | undefined {
     try {
-        recipientsSchema.validateSync(recipients);
+        for (const recipient of recipients) recipientSchema.validateSync(recipient);
         return undefined;
     } catch (error) {
         if (error instanceof ValidationError) return error.message;
@@ -51,7 +51,7 @@ export function ComposeForm({ source }: { source?: Source }): ReactNode {
         if (RECIPIENT_FIELDS.some(problemOf)) return false;
         const link = source?.mode === 'draft' ? 'draftId' : 'replyToId';
         const origin = source && source.mode !== 'forward' ? { [link]: source.message.id } : {};
-        await send({ ...letter, ...lists, ...origin, undoSeconds });
+        await send({ ...letter, ...lists, ...origin, undoSeconds, attachmentIds: [] });
         return true;
     };
 
@@ -62,8 +62,8 @@ export function ComposeForm({ source }: { source?: Source }): ReactNode {
             confirmLabel: t('compose.useTime'),
             initial: after(HOUR_MS),
             presets: [{ label: t('compose.inAnHour'), value: after(HOUR_MS) }],
-            earliest: after(SEND_LATER_MS.min),
-            latest: after(SEND_LATER_MS.max),
+            earliest: new Date(sendLaterRange(Date.now()).earliest),
+            latest: new Date(sendLaterRange(Date.now()).latest),
         });
         if (moment) edit({ sendAt: moment.toISOString() });
     };
