@@ -4,6 +4,7 @@ import { accounts } from './migrations/0001-accounts';
 import { storage } from './migrations/0002-storage';
 import { messages } from './migrations/0003-messages';
 import { actionItems } from './migrations/0004-action-items';
+import { organising } from './migrations/0005-organising';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -12,6 +13,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0002-storage': storage,
     '0003-messages': messages,
     '0004-action-items': actionItems,
+    '0005-organising': organising,
 };
 
 export async function migrate(db: Database, engine: Engine): Promise<void> {
