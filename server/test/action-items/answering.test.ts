@@ -1,16 +1,13 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { expect, it } from 'vitest';
 import { noteFailedReply } from '@/action-items/answering';
 import { findCard } from '@/action-items/store';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { invitationMail } from '../support/card-mail';
 import { serverWithAnn } from '../support/fixtures';
-import { reportMissing } from '../support/programs';
+import { findPythonWith } from '../support/programs';
 
-const PYTHON = '/usr/bin/python3';
-const hasIcalendar =
-    spawnSync(PYTHON, ['-c', 'import icalendar']).status === 0 ||
-    reportMissing("Python's icalendar", 'apt-get install python3-icalendar');
+const python = findPythonWith('icalendar');
 
 const READ_REPLY = `
 import icalendar, json, sys
@@ -50,7 +47,7 @@ async function start() {
     return { server, ann, priya, invite, answer, replies, list };
 }
 
-it.skipIf(!hasIcalendar)("sends a reply that Python's icalendar reads", async () => {
+it.skipIf(!python)("sends a reply that Python's icalendar reads", async () => {
     const { ann, priya, invite, answer, replies } = await start();
     const title = `Käse; Brot, und ${'süße '.repeat(20)}Äpfel`;
     const { email } = await ann.post('/addresses', { local: 'zoe.lee', displayName: 'Lee, Ann; Dr: Zoë' });
@@ -61,7 +58,7 @@ it.skipIf(!hasIcalendar)("sends a reply that Python's icalendar reads", async ()
     );
 
     const [input] = await replies();
-    expect(JSON.parse(String(execFileSync(PYTHON, ['-c', READ_REPLY], { input })))).toEqual({
+    expect(JSON.parse(String(execFileSync(python!, ['-c', READ_REPLY], { input })))).toEqual({
         errors: [],
         METHOD: 'REPLY',
         UID: 'committee@plots.example',

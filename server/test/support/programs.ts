@@ -1,4 +1,5 @@
 /** Programs from outside npm that some tests need. */
+import { spawnSync } from 'node:child_process';
 import { accessSync, constants, existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
@@ -33,4 +34,11 @@ export function findProgram(name: string, howToGet: string) {
         .map((folder) => join(folder, name))
         .find(isExecutable);
     return path ?? reportMissing(name, howToGet);
+}
+
+/** The system's Python, if it has this module. Another Python on PATH would not see Debian's packages. */
+export function findPythonWith(module: string) {
+    const python = '/usr/bin/python3';
+    const hasModule = spawnSync(python, ['-c', `import ${module}`]).status === 0;
+    return hasModule ? python : reportMissing(`Python's ${module}`, `apt-get install python3-${module}`);
 }

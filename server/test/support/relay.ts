@@ -4,24 +4,26 @@ import { buffer } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
+const refusal = (responseCode: number) => Object.assign(new Error('Not here'), { responseCode });
+
 /** A relay that keeps what it is given, and stops when the test ends. It refuses everyone, or the addresses listed. */
 export async function startRelay() {
     const relay = {
         url: '',
+        isDown: false,
         refusesWith: 0,
         refuses: {} as Record<string, number>,
         received: [] as { from: string; to: string[]; raw: Buffer }[],
-        start: (port: number) => once(smtp.listen(port, '127.0.0.1'), 'listening'),
-        stop: () => once(smtp.server.close(), 'close'),
     };
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 100,
         greetingDelay: 0,
+        onConnect: (_session, reply) => reply(relay.isDown ? refusal(421) : null),
         onRcptTo({ address }, _session, reply) {
             const responseCode = relay.refuses[address] ?? relay.refusesWith;
-            reply(responseCode ? Object.assign(new Error('Not here'), { responseCode }) : null);
+            reply(responseCode ? refusal(responseCode) : null);
         },
         async onData(stream, { envelope: { mailFrom, rcptTo } }, reply) {
             const from = mailFrom ? mailFrom.address : '';
@@ -29,7 +31,7 @@ export async function startRelay() {
             reply(null);
         },
     });
-    await relay.start(0);
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => smtp.close());
     relay.url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
     return relay;
