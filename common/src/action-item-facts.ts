@@ -16,6 +16,8 @@ export interface InvitationFacts extends Occurrence {
     uid: string;
     sequence: number;
     recurrenceId?: string;
+    /** What it says of that occurrence holds for all the later ones too. */
+    includesLater?: boolean;
     organiser: string;
     organiserName?: string;
     attendees?: string[];
@@ -62,11 +64,17 @@ export interface ParcelFacts {
 
 export type ActionItemFacts = InvitationFacts | BillFacts | ParcelFacts;
 
+/** News of a parcel that names no day. It makes no card, but adds its numbers to the card that a day makes. */
+export type ParcelUpdate = { kind: 'parcel'; status: 'shipped' | 'delayed' } & Pick<
+    ParcelFacts,
+    'shop' | 'carrier' | 'trackingNumber' | 'orderNumber'
+>;
+
 /** News that only ends an earlier card. It carries whatever identifies that card. */
 export type ActionItemUpdate =
     | ({ kind: 'invitation'; status: 'cancelled' } & Pick<
           InvitationFacts,
-          'uid' | 'sequence' | 'recurrenceId' | 'organiser'
+          'uid' | 'sequence' | 'recurrenceId' | 'includesLater' | 'organiser'
       >)
     | ({ kind: 'bill'; status: 'paid' } & Pick<
           BillFacts,

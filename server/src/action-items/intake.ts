@@ -28,9 +28,14 @@ function noticesOf(messageId: string, cards: Card[]): Notice[] {
 }
 
 function newsIn({ actionItems, updates }: Findings): News[] {
-    const isNews = (update: Findings['updates'][number]): update is Extract<News, { status: string }> =>
-        ['invitation', 'bill', 'parcel'].includes(update.kind);
-    return [...actionItems, ...updates.filter(isNews)].slice(0, MAX_NOTICES_A_MESSAGE);
+    const changes = updates.flatMap((update): News | [] => {
+        if (update.kind === 'invitation' || update.kind === 'bill') return update;
+        if (update.kind !== 'parcel') return [];
+        if (update.status === 'delivered') return update;
+        const { status, ...facts } = update;
+        return { ...facts, progress: status };
+    });
+    return [...actionItems, ...changes].slice(0, MAX_NOTICES_A_MESSAGE);
 }
 
 /** Whichever of the user's addresses is invited, or else the one that the message came to. */

@@ -12,8 +12,12 @@ export interface ParsedMail {
     html: Document | undefined;
 }
 
+const [CR, LF] = [0x0d, 0x0a];
+
 export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
-    const email = await PostalMime.parse(raw, { forceRfc822Attachments: true, maxNestingDepth: 50 });
+    // Old Mac programs saved messages with a bare CR after each line.
+    const lines = raw.includes(LF) ? raw : raw.map((byte) => (byte === CR ? LF : byte));
+    const email = await PostalMime.parse(lines, { forceRfc822Attachments: true, maxNestingDepth: 50 });
     const mail = { email, html: email.html ? parseDocument(email.html) : undefined };
     if (email.subject?.includes('\ufffd')) email.subject = decodeSplitWords(headerOf(mail, 'subject') ?? '');
     return mail;

@@ -148,6 +148,13 @@ describe('bills', () => {
 });
 
 describe('parcels', () => {
+    const shipped = parcel(0, { shop: 'Inkwell', orderNumber: '77', trackingNumber: 'AB1', progress: 'shipped' });
+    inAnyOrder('news without a day makes no card', [shipped], []);
+    inAnyOrder(
+        "news without a day names the shop on the carrier's card",
+        [shipped, parcel(1, { trackingNumber: 'AB1', arrivalDate: '2027-03-03' }, 'a@carrier.example')],
+        [{ shop: 'Inkwell', orderNumber: '77', arrivalDate: '2027-03-03' }],
+    );
     const CARRIER = 'news@swiftpost.example';
     const journey = [
         parcel(0, { shop: 'Northwind', orderNumber: 'N-1', arrivalFrom: '2027-03-03', arrivalDate: '2027-03-06' }),
@@ -248,6 +255,18 @@ describe('invitations', () => {
         [{ eventStart: SECOND, laterOccurrences: [{ eventStart: THIRD }], outcome: 'none' }],
     );
 
+    inAnyOrder(
+        'cancelling an occurrence and those after it shortens the series',
+        [
+            series,
+            {
+                day: 1,
+                news: { ...MEETING, status: 'cancelled', sequence: 1, recurrenceId: SECOND, includesLater: true },
+            },
+        ],
+        [{ eventStart: FIRST, laterOccurrences: undefined, outcome: 'none' }],
+    );
+
     const movedOne = invitation(1, { recurrenceId: SECOND, eventStart: '2027-03-16T10:00:00Z' });
     inAnyOrder(
         'so does moving one',
@@ -269,7 +288,7 @@ describe('invitations', () => {
 
 describe('who may change a card', () => {
     const STRANGER = 'x@stranger.example';
-    const tracked = parcel(0, { trackingNumber: 'T' });
+    const tracked = parcel(0, { trackingNumber: 'T', arrivalDate: '2027-03-03' });
 
     it.each<[string, Mail, Mail, string]>([
         ['another part of the same domain', bill(0), { ...receipt(1), from: 'b@pay.sender.example' }, 'paid'],

@@ -147,6 +147,10 @@ it.each([
     expect(first(event(lines))).toMatchObject({ eventStart: '2027-07-05', eventEnd: '2027-07-07', isAllDay: true });
 });
 
+it.each(['', 'DTEND;VALUE=DATE:20270705'])('gives a whole day its length when the end is "%s"', (end) => {
+    expect(first(event(`DTSTART;VALUE=DATE:20270705\n${end}`))).toMatchObject({ eventEnd: '2027-07-06' });
+});
+
 describe('a series', () => {
     it.each([
         ['20270104', 'FREQ=WEEKLY;BYDAY=TU, TH', ['03-02', '03-04', '03-09']],
@@ -159,6 +163,9 @@ describe('a series', () => {
         ['20270301', 'FREQ=DAILY;UNTIL=20270303T095959Z;', ['03-01', '03-02']],
         ['20200609', 'FREQ=YEARLY;COUNT=8', ['06-09']],
         ['20270401', 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30', ['04-01']],
+        ['20260101', 'FREQ=YEARLY;BYYEARDAY=100,200,-1', ['04-10', '07-19', '12-31']],
+        ['20260511', 'FREQ=YEARLY;BYWEEKNO=20,21,-1', ['05-17', '05-24', '12-27']],
+        ['20260511', 'FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO,WE,SU', ['05-17', '05-19', '05-23']],
         ['20270401', 'FREQ=SECONDLY', ['04-01']],
     ])('from %s by %s starts at its next occurrence', (day, rule, expected) => {
         const found = starts(event(`DTSTART:${day}T100000Z\nRRULE:${rule}`));
@@ -171,6 +178,15 @@ describe('a series', () => {
         const body = `${event(`RECURRENCE-ID${at('0315')}\nDTSTART${at('0316', '15')}`)}\n${series}`;
         expect(read(calendar(body)).actionItems).toHaveLength(1);
         expect(starts(body)).toEqual(['2027-03-16T14:00:00Z', '2027-03-22T09:00:00Z', '2027-03-29T08:00:00Z']);
+    });
+
+    it.each([
+        ['DTSTART:20270316T150000Z', ['03-08T10', '03-16T15', '03-23T15']],
+        ['DTSTART:20270315T100000Z\nSTATUS:CANCELLED', ['03-08T10']],
+    ])('follows a change to this and all later occurrences: %s', (change, expected) => {
+        const series = event('DTSTART:20270308T100000Z\nRRULE:FREQ=WEEKLY;COUNT=3');
+        const body = `${series}\n${event(`RECURRENCE-ID;RANGE=THISANDFUTURE:20270315T100000Z\n${change}`)}`;
+        expect(starts(body)).toEqual(expected.map((time) => `2027-${time}:00:00Z`));
     });
 
     it('may be a list of periods', () => {
@@ -226,6 +242,10 @@ describe('sloppy files', () => {
         ['indentation', GOOD.replaceAll('\n', '\n    ')],
         ['no END lines', GOOD.replace(/^END:.*\r\n/gm, '')],
         ['unescaped prose', GOOD.replace('UID', 'DESCRIPTION:Bring\r\nyour own; "seeds\r\nUID')],
+        ['prose that looks like a property', GOOD.replace('UID', 'Organizer: see tom@plots.example\r\nUID')],
+        ['a name in the address', GOOD.replace('mailto:priya@plots.example', 'MAILTO:Priya <priya@plots.example>')],
+        ['the zone on a line of its own', GOOD.replace('DTSTART;TZID=Here:', 'TZID:Europe/Rome\r\nDTSTART:')],
+        ['offsets without a sign', GOOD.replaceAll(':+0', ':0')],
         ['an unclosed quote', GOOD.replace('CN=', 'CN="')],
         ['ISO punctuation', GOOD.replace('20270705T120000', '2027-07-05T12:00')],
     ])('%s', (_, text) => {

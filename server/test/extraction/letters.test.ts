@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Letter } from '@/reading/extraction/documents/letter';
 import { lettersOf } from '@/reading/extraction/documents/letters';
+import { parseMail } from '@/reading/parse';
 import { type Draft, findingsIn, parsedMessage, rawMessage, table } from './messages';
 
 async function letters(draft: Draft): Promise<Letter[]> {
@@ -9,6 +10,12 @@ async function letters(draft: Draft): Promise<Letter[]> {
 }
 
 const linesOf = (letter: Letter | undefined): string[] => letter?.sheets[0]?.rows.map((row) => row.text) ?? [];
+
+it('reads a message whose lines end in a bare carriage return', async () => {
+    const raw = rawMessage({ subject: 'Seeds', body: 'Beans\nPeas' }).replaceAll('\n', '\r');
+    const [letter] = await lettersOf(await parseMail(Buffer.from(raw)), new Date(), () => undefined);
+    expect([letter?.subject, ...linesOf(letter)]).toEqual(['Seeds', 'Beans', 'Peas']);
+});
 
 describe('the rows of a body', () => {
     it.each([

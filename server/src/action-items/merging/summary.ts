@@ -2,6 +2,7 @@
 import type { BillFacts, InvitationFacts, ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Bill, Invitation, Outcome, Parcel } from '@pfmail/common/action-items';
 import { occurrencesOf } from '@pfmail/common/needs-you';
+import { withoutExceptions } from '@pfmail/common/series';
 import {
     factsIn,
     isBill,
@@ -89,8 +90,12 @@ function summariseInvitation(group: InvitationNotice[], related: InvitationNotic
             outcome: isUpdate(newest.news) || isSeriesOff ? 'cancelled' : undefined,
         };
     }
-    const takenOut = new Set(others.map(({ news }) => news.recurrenceId));
-    const [next, ...later] = occurrencesOf(facts).filter(({ eventStart }) => !takenOut.has(eventStart));
+    // A change that brings a rule of its own lists its later occurrences itself.
+    const exceptions = others.map(({ news }) => ({
+        ...news,
+        movedTo: isUpdate(news) || news.laterOccurrences ? undefined : news,
+    }));
+    const [next, ...later] = withoutExceptions(occurrencesOf(facts), exceptions);
     return {
         facts: { ...facts, ...next, laterOccurrences: later.length > 0 ? later : undefined, previous },
         changedIn,
@@ -152,6 +157,7 @@ function foldParcel(notices: ParcelNotice[]): ParcelFacts {
 
 function summariseParcel(group: ParcelNotice[]): Summary | undefined {
     const steps = stepsOf(group, foldParcel);
+    if (steps.every(({ facts }) => !facts.arrivalDate)) return undefined;
     const facts = steps.at(-1)?.facts;
     const { previous } = lastChange(steps, ({ arrivalDate }, after) =>
         arrivalDate && arrivalDate < (after.arrivalDate ?? '~') ? { arrivalDate } : undefined,
@@ -159,7 +165,7 @@ function summariseParcel(group: ParcelNotice[]): Summary | undefined {
     return facts && { facts: { ...facts, previous }, outcome: steps.length < group.length ? 'delivered' : undefined };
 }
 
-/** Undefined while the group has only news of an end, such as a receipt that came before its bill. */
+/** Undefined while the group has only a receipt that came before its bill, or news of a parcel without a day. */
 export function summarise(group: Notice[], allGroups: Notice[][]): Summary | undefined {
     const kind = group[0]?.news.kind;
     if (kind === 'bill') return summariseBill(group.filter(isBill));

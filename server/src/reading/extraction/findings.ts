@@ -1,9 +1,9 @@
-import type { ActionItemFacts, ActionItemUpdate } from '@pfmail/common/action-item-facts';
+import type { ActionItemFacts, ActionItemUpdate, ParcelUpdate } from '@pfmail/common/action-item-facts';
 import type { BookingFacts, BookingUpdate } from '@pfmail/common/booking-facts';
 
 /** All that a message says about cards. `pfmail inspect` prints it as it is. */
 export interface Findings {
     actionItems: ActionItemFacts[];
     bookings: BookingFacts[];
-    updates: (ActionItemUpdate | BookingUpdate)[];
+    updates: (ActionItemUpdate | ParcelUpdate | BookingUpdate)[];
 }

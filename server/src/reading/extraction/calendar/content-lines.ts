@@ -5,6 +5,7 @@
 
 export interface Property {
     name: string;
+    isInCapitals: boolean;
     parameters: Map<string, string>;
     value: string;
 }
@@ -37,12 +38,16 @@ function readProperty(line: string): Property | undefined {
         parameters.set(key.trim().toUpperCase(), value.join('=').replaceAll('"', '').trim());
         start = at + 1;
     }
-    return { name: name.toUpperCase(), parameters, value: line.slice(at + 1).trim() };
+    const capitals = name.toUpperCase();
+    return { name: capitals, isInCapitals: name === capitals, parameters, value: line.slice(at + 1).trim() };
 }
 
 /** Some writers leave a zone such as `(UTC+01:00) Berlin` unquoted. There, the value starts only where a year does. */
 function isInsideZoneName(line: string, parameterStart: number, colon: number): boolean {
-    return line.startsWith('TZID=', parameterStart) && !/^: ?\d{4}/.test(line.slice(colon, colon + 6));
+    return (
+        /^TZID=/i.test(line.slice(parameterStart, parameterStart + 5)) &&
+        !/^: ?\d{4}/.test(line.slice(colon, colon + 6))
+    );
 }
 
 /** Every VCALENDAR of a text as one component, whatever BEGIN and END lines are missing. */
@@ -76,8 +81,10 @@ export function propertiesOf(component: Component, name: string): Property[] {
     return component.properties.filter((property) => property.name === name && property.value !== '');
 }
 
+/** Unescaped prose has lines such as "Location: upstairs", so the name in capitals is believed first. */
 export function propertyOf(component: Component, name: string): Property | undefined {
-    return component.properties.find((property) => property.name === name && property.value !== '');
+    const found = propertiesOf(component, name);
+    return found.find((property) => property.isInCapitals) ?? found[0];
 }
 
 /** A TEXT value without its escapes (RFC 5545 §3.3.11). */

@@ -10,13 +10,13 @@ export interface DateValue {
 
 /** RFC 5545 §3.3.5, and the ISO 8601 punctuation and offsets that some writers add. */
 const DATE_TIME = /^([12]\d{3})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d))?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/i;
-const OFFSET = /^([+-])(\d\d?):?(\d\d)?/;
+const OFFSET = /^([+-]?)(\d\d?):?(\d\d)?/;
 const DURATION = /^\+?P(?:(\d+)W)?(?:(\d+)D)?T?(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/i;
 
 /** Minutes east of UTC. */
 export function readOffset(text: string): number | undefined {
     const [, sign, hours, minutes = 0] = OFFSET.exec(text) ?? [];
-    return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) : undefined;
+    return hours ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) : undefined;
 }
 
 export function readDateValue(text: string): DateValue | undefined {

@@ -16,6 +16,7 @@ import { fixedZone, zoneFinder, type Zone } from './zones';
 
 const MAX_CALENDAR_CHARACTERS = 1_000_000;
 const MAX_EVENTS = 200;
+const MAX_ADDRESS_LENGTH = 260;
 const MAX_LISTED_DATES = 1000;
 const MAX_RECURRENCE_DAYS = 100_000;
 const SERIES_HORIZON_MS = 5 * 366 * DAY_MS;
@@ -34,6 +35,8 @@ export interface EventTime {
 export interface Person {
     address: string;
     name?: string;
+    /** Who acts for them, such as an assistant or a calendar service. */
+    sentBy?: string;
     isAskedToReply: boolean;
 }
 
@@ -41,6 +44,7 @@ export interface CalendarEvent {
     uid?: string;
     sequence: number;
     recurrenceId?: Instant | Day;
+    includesLater: boolean;
     isCancelled: boolean;
     summary?: string;
     description?: string;
@@ -110,6 +114,9 @@ function valuesOf(event: Component, name: string, reading: Reading, fallback = r
 function endOf(event: Component, start: ZonedValue, reading: Reading): ZonedValue | undefined {
     const [written] = valuesOf(event, 'DTEND', reading, start.zone);
     const duration = readDuration(propertyOf(event, 'DURATION')?.value ?? '');
+    // With neither, a whole day lasts that day (RFC 5545 §3.6.1). Some writers end it on the day that it starts.
+    const isOneDay = start.isDate && (written ? written.wall === start.wall : !duration);
+    if (isOneDay) return { ...start, wall: start.wall + DAY_MS };
     if (written || !duration) return written;
     const wall = start.wall + duration.wall + duration.elapsed;
     const { zone } = start;
@@ -117,21 +124,20 @@ function endOf(event: Component, start: ZonedValue, reading: Reading): ZonedValu
     return { ...start, wall: wall + (start.isDate ? 0 : clockChange * MINUTE_MS) };
 }
 
+/** Writers double the `mailto:`, leave it out, or put a name before the address. */
+function addressIn(text = ''): string | undefined {
+    return text.length < MAX_ADDRESS_LENGTH ? /[^\s@:,;"<>]+@[^\s@:,;"<>?]+/.exec(text)?.[0] : undefined;
+}
+
 function personOf({ value, parameters }: Property): Person | undefined {
     // Apple writes an opaque URI as the value, and the address in EMAIL.
-    const address = [value, parameters.get('EMAIL') ?? '']
-        .map((text) =>
-            text
-                .replace(/^mailto:/i, '')
-                .replace(/["<>]/g, '')
-                .trim(),
-        )
-        .find((text) => text.length < 255 && /^[^\s@:,;]+@[^\s@:,;]+$/.test(text));
+    const address = (value.startsWith('/') ? undefined : addressIn(value)) ?? addressIn(parameters.get('EMAIL'));
     if (!address) return undefined;
-    const name = parameters.get('CN')?.replaceAll('\\', '');
+    const name = parameters.get('CN')?.replaceAll('\\', '').replaceAll("^'", '"');
     return {
         address,
         name: name && name.toLowerCase() !== address.toLowerCase() ? name : undefined,
+        sentBy: addressIn(parameters.get('SENT-BY')),
         isAskedToReply: parameters.get('RSVP')?.toUpperCase() === 'TRUE',
     };
 }
@@ -167,7 +173,9 @@ function startsOf(
 }
 
 function readEvent(event: Component, reading: Reading): CalendarEvent {
-    const [first] = valuesOf(event, 'DTSTART', reading);
+    // Some video call services name the zone on a line of its own.
+    const ownZone = reading.zoneOf(textOf(event, 'TZID') ?? '');
+    const [first] = valuesOf(event, 'DTSTART', reading, ownZone ?? reading.defaultZone);
     // Outlook writes a whole day as midnight to midnight in the organiser's zone.
     const isMarkedAllDay = textOf(event, 'X-MICROSOFT-CDO-ALLDAYEVENT')?.toUpperCase() === 'TRUE';
     const isAllDay = first !== undefined && (first.isDate || (isMarkedAllDay && first.wall % DAY_MS === 0));
@@ -175,15 +183,18 @@ function readEvent(event: Component, reading: Reading): CalendarEvent {
     const last = start && endOf(event, start, reading);
     const end = last && { ...last, isDate: isAllDay };
     const [recurrenceId] = valuesOf(event, 'RECURRENCE-ID', reading, start?.zone);
+    const organiser = propertyOf(event, 'ORGANIZER');
     return {
         uid: textOf(event, 'UID'),
         sequence: Math.min(Math.max(0, parseInt(textOf(event, 'SEQUENCE') ?? '') || 0), 2 ** 31 - 1),
         recurrenceId: recurrenceId && atOf(recurrenceId),
-        isCancelled: textOf(event, 'STATUS')?.toUpperCase() === 'CANCELLED',
+        includesLater: propertyOf(event, 'RECURRENCE-ID')?.parameters.get('RANGE')?.toUpperCase() === 'THISANDFUTURE',
+        isCancelled: /^cancell?ed$/i.test(textOf(event, 'STATUS') ?? ''),
         summary: textOf(event, 'SUMMARY'),
         description: textOf(event, 'DESCRIPTION'),
-        location: textOf(event, 'LOCATION'),
-        organiser: propertiesOf(event, 'ORGANIZER').map(personOf).find(Boolean),
+        location:
+            textOf(event, 'LOCATION') ?? propertyOf(event, 'X-APPLE-STRUCTURED-LOCATION')?.parameters.get('X-TITLE'),
+        organiser: organiser && personOf(organiser),
         attendees: propertiesOf(event, 'ATTENDEE').flatMap((property) => personOf(property) ?? []),
         start: start && timeOf(start),
         end: start && end && millisecondsOf(end) >= millisecondsOf(start) ? timeOf(end) : undefined,

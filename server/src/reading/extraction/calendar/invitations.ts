@@ -1,6 +1,7 @@
 /** Which calendar events ask for an answer, and which take an invitation back (RFC 5546 §3.2). */
 import { createHash } from 'node:crypto';
 import type { ActionItemUpdate, InvitationFacts, Occurrence } from '@pfmail/common/action-item-facts';
+import { withoutExceptions } from '@pfmail/common/series';
 import { shiftedBy } from '@pfmail/common/time';
 import type { Letter } from '../documents/letter';
 import type { Findings } from '../findings';
@@ -11,7 +12,8 @@ const MAX_CALENDARS = 5;
 const MAX_INVITATIONS = 10;
 const MAX_OCCURRENCES = 100;
 const MAX_ATTENDEES = 1000;
-const MAX_TEXT_LENGTH = 300;
+/** A place may be a long link to a video call. */
+const MAX_TEXT_LENGTH = 1000;
 
 const oneLine = (text: string | undefined): string | undefined =>
     text
@@ -24,13 +26,14 @@ const oneLine = (text: string | undefined): string | undefined =>
 function identityOf(
     event: CalendarEvent,
     letter: Letter,
-): Pick<InvitationFacts, 'uid' | 'sequence' | 'recurrenceId' | 'organiser'> {
+): Pick<InvitationFacts, 'uid' | 'sequence' | 'recurrenceId' | 'includesLater' | 'organiser'> {
     return {
         uid:
             event.uid?.slice(0, 1000) ??
             createHash('sha256').update(`${event.summary} ${event.start?.at}`).digest('hex'),
         sequence: event.sequence,
         recurrenceId: event.recurrenceId,
+        includesLater: event.includesLater || undefined,
         organiser: event.organiser?.address ?? letter.from.address,
     };
 }
@@ -43,15 +46,15 @@ function occurrencesOf(
     writtenAt: Date,
 ): Occurrence[] {
     const length = event.end && Date.parse(event.end.at) - Date.parse(start.at);
-    const replaced = new Set(exceptions.map((exception) => exception.recurrenceId));
     const regular = event
         .startsFrom(writtenAt, MAX_OCCURRENCES)
-        .filter((at) => !replaced.has(at))
         .map((at) => ({ eventStart: at, eventEnd: length === undefined ? undefined : shiftedBy(at, length) }));
-    const moved = exceptions.flatMap(({ start, end, isCancelled }) =>
-        start && !isCancelled ? { eventStart: start.at, eventEnd: end?.at } : [],
-    );
-    return [...regular, ...moved]
+    const changes = exceptions.map(({ start, end, isCancelled, recurrenceId, includesLater }) => ({
+        recurrenceId,
+        includesLater,
+        movedTo: start && !isCancelled ? { eventStart: start.at, eventEnd: end?.at } : undefined,
+    }));
+    return [...withoutExceptions(regular, changes), ...changes.flatMap(({ movedTo }) => movedTo ?? [])]
         .filter(({ eventStart, eventEnd }) => Date.parse(eventEnd ?? eventStart) >= writtenAt.getTime())
         .sort((a, b) => a.eventStart.localeCompare(b.eventStart));
 }
@@ -88,7 +91,8 @@ function invitationOf(
 /** Without a METHOD, an event is a request only if its organiser sent it and asks for an answer. */
 function isRequest(method: string | undefined, event: CalendarEvent, letter: Letter): boolean {
     if (method) return method === 'REQUEST';
-    const isFromOrganiser = event.organiser?.address.toLowerCase() === letter.from.address.toLowerCase();
+    const { address, sentBy } = event.organiser ?? {};
+    const isFromOrganiser = [address, sentBy].some((each) => each?.toLowerCase() === letter.from.address.toLowerCase());
     return isFromOrganiser && event.attendees.some((attendee) => attendee.isAskedToReply);
 }
 

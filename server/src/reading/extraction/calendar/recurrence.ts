@@ -18,12 +18,14 @@ export interface Rule {
     weekStart: number;
     months: Set<number>;
     monthDays: Set<number>;
+    yearDays: Set<number>;
+    weeks: Set<number>;
     /** `TU` or `-1SU`, without a plus sign. */
     weekdays: Set<string>;
     positions: Set<number>;
 }
 
-/** Rules finer than a day, or by week number or day of the year, are not read: such an event keeps its first date. */
+/** Rules finer than a day are not read: such an event keeps its first date. */
 export function readRule(text: string): Rule | undefined {
     const pairs = text
         .toUpperCase()
@@ -33,7 +35,7 @@ export function readRule(text: string): Rule | undefined {
     const list = (name: string): string[] => parts.get(name)?.split(',').filter(Boolean) ?? [];
     const numbers = (name: string): Set<number> => new Set(list(name).map(Number));
     const frequency = FREQUENCIES.find((known) => known === parts.get('FREQ'));
-    if (!frequency || parts.has('BYWEEKNO') || parts.has('BYYEARDAY')) return undefined;
+    if (!frequency) return undefined;
     return {
         frequency,
         interval: Math.max(1, parseInt(parts.get('INTERVAL') ?? '') || 1),
@@ -42,7 +44,9 @@ export function readRule(text: string): Rule | undefined {
         weekStart: Math.abs(WEEKDAYS.indexOf(parts.get('WKST') ?? 'MO')),
         months: numbers('BYMONTH'),
         monthDays: numbers('BYMONTHDAY'),
-        weekdays: new Set(list('BYDAY')),
+        yearDays: numbers('BYYEARDAY'),
+        weeks: numbers('BYWEEKNO'),
+        weekdays: new Set(list('BYDAY').map((day) => day.replace(/^(-?)0/, '$1'))),
         positions: numbers('BYSETPOS'),
     };
 }
@@ -66,17 +70,32 @@ function isOnWeekday(rule: Rule, day: Date): boolean {
     return rule.weekdays.has(`${fromStart}${weekday}`) || rule.weekdays.has(`${fromEnd}${weekday}`);
 }
 
+/** Whether the list holds the day's place in its year, counted from either end in steps of `days`. */
+function isAtPlaceInYear(places: Set<number>, day: Date, days: number): boolean {
+    const stepsTo = (year: number): number => (Date.UTC(year, 0) - day.getTime()) / (days * DAY_MS);
+    const year = day.getUTCFullYear();
+    return places.has(Math.floor(-stepsTo(year)) + 1) || places.has(-Math.ceil(stepsTo(year + 1)));
+}
+
+/** A week belongs to the year that holds its fourth day. */
+function isInListedWeek(rule: Rule, day: Date): boolean {
+    const fourthDay = new Date(periodStart({ ...rule, frequency: 'WEEKLY' }, day, 0) + 3 * DAY_MS);
+    return isAtPlaceInYear(rule.weeks, fourthDay, 7);
+}
+
 function matches(rule: Rule, start: Date, day: Date): boolean {
-    const { frequency, months, monthDays, weekdays } = rule;
+    const { frequency, months, monthDays, weekdays, yearDays, weeks } = rule;
+    if (yearDays.size > 0 && !isAtPlaceInYear(yearDays, day, 1)) return false;
+    if (weeks.size > 0 && !isInListedWeek(rule, day)) return false;
     if (months.size > 0 && !months.has(day.getUTCMonth() + 1)) return false;
     if (weekdays.size > 0 && !isOnWeekday(rule, day)) return false;
     if (monthDays.size > 0) {
         const monthLength = new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 1, 0)).getUTCDate();
         return monthDays.has(day.getUTCDate()) || monthDays.has(day.getUTCDate() - monthLength - 1);
     }
-    if (weekdays.size > 0 || frequency === 'DAILY') return true;
+    if (weekdays.size > 0 || yearDays.size > 0 || frequency === 'DAILY') return true;
     // What the rule leaves open comes from its first date.
-    if (frequency === 'WEEKLY') return day.getUTCDay() === start.getUTCDay();
+    if (frequency === 'WEEKLY' || weeks.size > 0) return day.getUTCDay() === start.getUTCDay();
     const isInMonth = frequency === 'MONTHLY' || months.size > 0 || day.getUTCMonth() === start.getUTCMonth();
     return isInMonth && day.getUTCDate() === start.getUTCDate();
 }

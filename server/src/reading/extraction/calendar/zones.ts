@@ -104,7 +104,7 @@ export function zoneFinder(calendar: Component, budget: Budget): (id: string) =>
 
     return (id) => {
         const key = keyOf(id);
-        if (!zones.has(key) && zones.size < MAX_ZONES) zones.set(key, resolve(key));
+        if (key && !zones.has(key) && zones.size < MAX_ZONES) zones.set(key, resolve(key));
         return zones.get(key);
     };
 }
