@@ -39,7 +39,7 @@ async function file(mailbox: Mailbox, arrival: Arrival, runStep: StepRunner): Pr
         message = { ...message, ...(await runStep(mailbox, () => step(mailbox, { ...arrival, message }))) };
     }
     for (const part of arrival.reading.parts) await storeAttachment(mailbox, message.id, part);
-    await storeMessage(mailbox, message, arrival.reading.body);
+    await storeMessage(mailbox, message, arrival.reading);
     for (const step of FOLLOW_UP_STEPS) await runStep(mailbox, () => step(mailbox, { ...arrival, message }));
 }
 

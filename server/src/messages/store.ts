@@ -1,4 +1,5 @@
 /** Every write to a message goes through here, so that its listeners and the user's apps always hear of it. */
+import type { Reading } from '@/reading/reading';
 import type { SanitisedBody } from '@/reading/sanitising/sanitise';
 import { orNotFound } from '@/runtime/errors';
 import { announce, type Mailbox } from '@/runtime/services';
@@ -11,11 +12,15 @@ import { fromRecord, toRecord, type StoredMessage } from './stored-message';
 const bodyBlobId = (messageId: string): string => `${messageId}/body`;
 
 /** Its raw bytes, under `rawBlobId`, and its attachments are the caller's to store first. */
-export function storeMessage(mailbox: Mailbox, message: StoredMessage, body: SanitisedBody): Promise<void> {
+export function storeMessage(
+    mailbox: Mailbox,
+    message: StoredMessage,
+    { body, terms }: Pick<Reading, 'body' | 'terms'>,
+): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
         await putBlobs(mailbox, [{ id: bodyBlobId(message.id), bytes: Buffer.from(JSON.stringify(body)) }]);
         await mailbox.db.insertInto('messages').values(toRecord(mailbox, message)).execute();
-        for (const listener of mailbox.messageListeners) await listener.onStored?.(mailbox, message, body);
+        for (const listener of mailbox.messageListeners) await listener.onStored?.(mailbox, message, terms);
         announce(mailbox, { topic: 'messages' });
     });
 }

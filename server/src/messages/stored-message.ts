@@ -1,10 +1,10 @@
 /** A message as the server holds it, and its row in the `messages` table. */
 import type { Selectable } from 'kysely';
-import type { SanitisedBody } from '@/reading/sanitising/sanitise';
 import type { Mailbox } from '@/runtime/services';
 import type { Tables } from '@/storage/schema';
 import { flag } from '@/storage/tables/flag';
 import { listOf, type Message, type MessageRow } from '@pfmail/common/messages';
+import type { Terms } from '@pfmail/common/search-terms';
 
 /** What only an opened message shows. */
 export type MessageDetails = Pick<
@@ -18,7 +18,7 @@ export interface StoredMessage extends MessageRow {
 
 /** How other features follow a message's life. Each call is inside the transaction that makes the change. */
 export interface MessageListener {
-    onStored?(mailbox: Mailbox, message: StoredMessage, body: SanitisedBody): Promise<void>;
+    onStored?(mailbox: Mailbox, message: StoredMessage, terms: Terms): Promise<void>;
     onChanged?(mailbox: Mailbox, before: StoredMessage, after: StoredMessage): Promise<void>;
     /** Mail that the user sent has failed for good, for at least one recipient. */
     onSendFailed?(mailbox: Mailbox, messageId: string): Promise<void>;

@@ -9,6 +9,7 @@ import { putBlobs } from '@/storage/blobs';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
 import type { Address } from '@pfmail/common/addresses';
+import { termsOf } from '@pfmail/common/search-terms';
 import { countRecipients } from './allowance';
 import { queueTransfer } from './transfers';
 
@@ -75,7 +76,8 @@ export async function storeOwnMail(mailbox: Mailbox, mail: OwnMail): Promise<Buf
     await putBlobs(mailbox, [{ id: rawBlobId(id), bytes: raw }]);
     // The recipients and text are kept as they were typed, since a draft must open as it was left.
     const own = { state, to, hasAttachments, isOutgoing: true, isRead: true, details: { ...message.details, cc, bcc } };
-    await storeMessage(mailbox, { ...message, ...own }, { ...reading.body, text });
+    const terms = reading.terms + termsOf(files.map((file) => file.filename));
+    await storeMessage(mailbox, { ...message, ...own }, { body: { ...reading.body, text }, terms });
     return raw;
 }
 

@@ -8,6 +8,7 @@ import { readParts } from './parts';
 import type { Reading, ReadingTask } from './reading';
 import { sanitiseBody } from './sanitising/sanitise';
 import { snippetOf } from './snippet';
+import { readTerms } from './terms';
 
 const MAX_PLAIN_HEADER = 64 * 1024;
 const MAX_PLAIN_BODY = 256 * 1024;
@@ -45,13 +46,13 @@ export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolv
     };
 }
 
-function readContent(mail: ParsedMail): Pick<Reading, 'heading' | 'body' | 'snippet' | 'parts' | 'category'> {
+function readContent(mail: ParsedMail): Omit<Reading, keyof typeof NOTHING_CHECKED> {
     const body = sanitiseBody(mail);
+    const content = { heading: readHeading(mail), body, parts: readParts(mail, body.pictures) };
     return {
-        heading: readHeading(mail),
-        body,
+        ...content,
         snippet: snippetOf(body.text),
-        parts: readParts(mail, body.pictures),
+        terms: readTerms(mail, content),
         category: 'none',
     };
 }

@@ -1,5 +1,6 @@
 /** What reading a message gives: all that delivery needs, as plain data that can cross from a worker thread. */
 import type { Category } from '@pfmail/common/messages';
+import type { Terms } from '@pfmail/common/search-terms';
 import type { AuthenticationReport } from './authenticate';
 import type { Findings } from './extraction/findings';
 import type { Heading } from './heading';
@@ -18,6 +19,7 @@ export interface Reading {
     body: SanitisedBody;
     snippet: string;
     parts: Part[];
+    terms: Terms;
     /** Null when the task had no `smtp`, or the check itself failed. */
     authentication: AuthenticationReport | null;
     category: Category;
