@@ -25,8 +25,11 @@ export type Routes = {
     Compose: { mode: ComposeMode; id: string } | undefined;
     AllCards: undefined;
     BillCorrection: { id: string };
-    /** `list` is a state or a folder's id. A state has a title of its own. */
-    MessageList: { list: string; title?: string };
+    /** `list` is a list's name in the API. */
+    MessageList: { list: string };
+    Filters: undefined;
+    NewFilter: undefined;
+    Filter: { id: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

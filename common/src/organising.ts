@@ -1,15 +1,17 @@
 /** Folders, labels and filters. A client may choose a new record's id, so that a repeated call adds it once. */
 import { boolean, number, object, string, type InferType } from 'yup';
 import { idSchema } from './api';
+import { MAX_NAME_LENGTH } from './record-names';
 import { recipientSchema } from './sending';
 
 /** Of each kind, in one mailbox. */
 export const MAX_ORGANISING_RECORDS = 500;
+export const MAX_CONDITION_LENGTH = 320;
 
-const nameSchema = string().trim().required().max(60);
+const nameSchema = string().trim().required().max(MAX_NAME_LENGTH);
 const conditionSchema = string()
     .trim()
-    .max(320)
+    .max(MAX_CONDITION_LENGTH)
     .transform((text: string) => text || undefined);
 
 export const folderSchema = object({ id: idSchema, name: nameSchema });
@@ -18,7 +20,7 @@ export const labelSchema = object({ id: idSchema, name: nameSchema, colour: stri
 
 export const filterSchema = object({
     id: idSchema,
-    order: number().integer().min(0).max(1_000_000).default(0),
+    order: number().integer().min(0).max(Number.MAX_SAFE_INTEGER),
     conditions: object({
         from: conditionSchema,
         to: conditionSchema,
@@ -33,11 +35,16 @@ export const filterSchema = object({
         archive: boolean().default(false),
         star: boolean().default(false),
         forwardTo: recipientSchema.notRequired().transform((address: string | null) => address || null),
-    }),
+    }).test('some', 'A filter needs at least one action.', (all) => Object.values(all).some(Boolean)),
 });
 
 type Stored<Fields> = Fields & { id: string; userId: string };
 
 export type Folder = Stored<InferType<typeof folderSchema>>;
 export type Label = Stored<InferType<typeof labelSchema>>;
-export type Filter = Stored<InferType<typeof filterSchema>>;
+export type Filter = Stored<InferType<typeof filterSchema>> & { order: number };
+
+/** The order that puts a new filter last. */
+export function orderAfter(filters: { order: number }[]): number {
+    return Math.max(-1, ...filters.map(({ order }) => order)) + 1;
+}

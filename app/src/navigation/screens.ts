@@ -5,6 +5,8 @@ import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
 import { ComposeScreen } from '@/features/compose/screens/ComposeScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
+import { FilterScreen, NewFilterScreen } from '@/features/filters/screens/FilterScreen';
+import { FiltersScreen } from '@/features/filters/screens/FiltersScreen';
 import { MessageListScreen } from '@/features/messages/screens/MessageListScreen';
 import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
@@ -33,4 +35,7 @@ export const SCREENS: Screens = {
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },
+    Filters: { component: FiltersScreen, path: 'filters' },
+    NewFilter: { component: NewFilterScreen, path: 'new-filter' },
+    Filter: { component: FilterScreen, path: 'filter/:id' },
 };

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { api, deleteOnce, statusOf } from '@/services/api';
 import { readText, removeFile, writeFile } from '@/services/fileStore';
-import type { Page } from '@pfmail/common/api';
+import type { MessagePage } from '@pfmail/common/message-lists';
 import { placementAfter, type Message, type MessageChange, type MessageRow } from '@pfmail/common/messages';
 import { byId, extentOf, newestFirst, rowOf, rowsOfList, withPage, type ListExtent, type Rows } from './messageLists';
 import { registerStore, watchMailbox } from './registry';
@@ -16,7 +17,7 @@ const BODIES_AHEAD = 15;
 
 interface MessageState {
     rows: Rows;
-    /** The lists loaded since the app started, by state or folder id. */
+    /** The lists on screen that have been loaded, by their names in the API. */
     lists: Record<string, ListExtent>;
     /** Whole messages, the last opened first. Their rows may be newer: read them through `useMessage`. */
     opened: Message[];
@@ -54,22 +55,22 @@ export const useMessageStore = createSavedStore<MessageState & MessageActions>(
         savedBodyIds: [],
 
         loadList: (list) =>
-            loadInto<Page<MessageRow>>('messages', { url: '/messages', params: { folder: list } }, (page) => {
+            loadInto<MessagePage>('messages', { url: '/messages', params: { folder: list } }, (page) => {
                 const { rows, lists } = get();
                 const last = page.items.at(-1);
                 // Older pages stay while the first still joins up with them, so the reader keeps their place.
                 const known = page.nextCursor && last && rows[last.id] ? lists[list] : undefined;
-                set({ rows: withPage(rows, list, page), lists: { ...lists, [list]: known ?? extentOf(page) } });
+                showPage(list, page, withPage(rows, list, page), known ?? extentOf(page));
             }),
 
         loadMore: async (list) => {
             const previous = get().lists[list];
             if (!previous?.nextCursor) return;
             const request = { url: '/messages', params: { folder: list, cursor: previous.nextCursor } };
-            await loadInto<Page<MessageRow>>('messages', request, (page) => {
+            await loadInto<MessagePage>('messages', request, (page) => {
                 const { rows, lists } = get();
-                if (lists[list] !== previous) return;
-                set({ rows: withPage(rows, list, page, previous), lists: { ...lists, [list]: extentOf(page) } });
+                if (lists[list]?.nextCursor !== previous.nextCursor) return;
+                showPage(list, page, withPage(rows, list, page, previous), extentOf(page));
             });
         },
 
@@ -111,25 +112,45 @@ export const useMessageStore = createSavedStore<MessageState & MessageActions>(
 
 const messages = useMessageStore.getState;
 const isOpen = (id: string): boolean => messages().opened.some((message) => message.id === id);
+/** The lists on screen, once for each screen that shows them. */
+const watchedLists: string[] = [];
 let downloadingAhead: Promise<void> | undefined;
 
 registerStore(useMessageStore, {
     topics: ['messages'],
     refresh: async (changedIds) => {
-        const { lists, rows, loadList, download } = messages();
-        const loadedLists = [...new Set(['inbox', ...Object.keys(lists)])];
-        await Promise.allSettled([...loadedLists.map(loadList), ...changedIds.filter((id) => rows[id]).map(download)]);
+        const { rows, loadList, download } = messages();
+        const lists = watchedLists.length > 0 ? [...new Set(watchedLists)] : ['inbox'];
+        await Promise.allSettled([...lists.map(loadList), ...changedIds.filter((id) => rows[id]).map(download)]);
         downloadingAhead ??= downloadAhead()
             .catch(() => undefined)
             .finally(() => (downloadingAhead = undefined));
     },
 });
 
+/** Keeps a list fresh until the function returned is called. */
+export function watchList(list: string): () => void {
+    watchedLists.push(list);
+    return () => {
+        watchedLists.splice(watchedLists.indexOf(list), 1);
+        if (watchedLists.includes(list)) return;
+        // Its pages are about to go stale, so it starts from the first when it is next shown.
+        const { [list]: stale, ...lists } = messages().lists;
+        useMessageStore.setState({ lists });
+    };
+}
+
+/** A group's size is kept as what has not been loaded, so that it follows the changes made to its rows, even offline. */
+function showPage(list: string, { total }: MessagePage, rows: Rows, extent: ListExtent): void {
+    const unloaded = total && extent.nextCursor ? Math.max(0, total - rowsOfList(rows, list, extent).length) : 0;
+    useMessageStore.setState(({ lists }) => ({ rows, lists: { ...lists, [list]: { ...extent, unloaded } } }));
+}
+
 /** One at a time and in the background, so that it never holds up a list. */
 async function downloadAhead(): Promise<void> {
     for (let count = 0; count < BODIES_AHEAD; count += 1) {
-        const { rows, lists, savedBodyIds, download } = messages();
-        const newest = rowsOfList(rows, 'inbox', lists.inbox).slice(0, BODIES_AHEAD);
+        const { rows, savedBodyIds, download } = messages();
+        const newest = rowsOfList(rows, 'inbox').slice(0, BODIES_AHEAD);
         const missing = newest.find(({ id }) => !savedBodyIds.includes(id));
         if (!missing) return;
         await download(missing.id);
@@ -171,9 +192,12 @@ const queueChange = defineQueuedAction<{ before: MessageRow; change: MessageChan
     topics: ['messages'],
     send: ({ before, change }) => api.patch(`/messages/${before.id}`, change),
     apply: ({ before, change }) => {
-        const row = messages().rows[before.id] ?? before;
+        const cached = messages().rows[before.id];
+        const row = cached ?? before;
         const { isRead = row.isRead, isStarred = row.isStarred, labelIds = row.labelIds } = change;
-        messages().putRows([{ ...row, isRead, isStarred, labelIds, ...placementAfter(row, change) }]);
+        const after = { ...row, isRead, isStarred, labelIds, ...placementAfter(row, change) };
+        // Every waiting change is shown again after each call that is sent, and each write saves the whole cache.
+        if (!shallow(cached, after)) messages().putRows([after]);
     },
     revert: ({ before }) => messages().putRows([before]),
 });
@@ -186,7 +210,7 @@ const queueDeletion = defineQueuedAction<MessageRow>({
     revert: (row) => messages().putRows([row]),
 });
 
-/** The cached rows of a state or folder, newest first. */
+/** The cached rows of a list, newest first. */
 export function useListRows(list: string): MessageRow[] {
     const rows = useMessageStore((store) => store.rows);
     const extent = useMessageStore((store) => store.lists[list]);

@@ -11,6 +11,9 @@ export const mail = {
         junk: 'Junk',
         trash: 'Trash',
     },
+    groups: { newsletter: 'Newsletters', notification: 'Notifications', receipt: 'Receipts' },
+    groupSize_one: '{{count}} message',
+    groupSize_other: '{{count}} messages',
     emptyList: 'Nothing here',
     chooseMessage: 'Choose a message to read',
 

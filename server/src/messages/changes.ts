@@ -2,6 +2,7 @@
 import { Refusal } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
 import { changeMailbox } from '@/storage/scope';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import { listOf, placementAfter, type MessageChange } from '@pfmail/common/messages';
 import { deleteMessage, getMessage, updateMessage } from './store';
 import type { StoredMessage } from './stored-message';
@@ -23,8 +24,8 @@ export function changeMessage(mailbox: Mailbox, id: string, change: MessageChang
             ...placement,
             isRead: change.isRead ?? before.isRead,
             isStarred: change.isStarred ?? before.isStarred,
-            labelIds: change.labelIds ?? before.labelIds,
-            junkReason: placement.state === 'junk' ? before.junkReason : null,
+            labelIds: [...new Set(change.labelIds ?? before.labelIds)],
+            junkReason: isDiscarded(placement) ? before.junkReason : null,
         };
     });
 }
@@ -32,8 +33,8 @@ export function changeMessage(mailbox: Mailbox, id: string, change: MessageChang
 /** Only what the owner has already set aside can be deleted for good. */
 export function discardMessage(mailbox: Mailbox, id: string): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
-        const { state } = await getMessage(mailbox, id);
-        if (state !== 'trash' && state !== 'junk' && state !== 'draft') {
+        const message = await getMessage(mailbox, id);
+        if (!isDiscarded(message) && message.state !== 'draft') {
             throw new Refusal(409, 'not_in_trash', 'Move a message to Trash before deleting it for good.');
         }
         await deleteMessage(mailbox, id);

@@ -7,6 +7,7 @@ import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
 import { deleteAttachmentsOf } from './attachments';
+import { reindex } from './list-indexes';
 import { fromRecord, toRecord, type StoredMessage } from './stored-message';
 
 const bodyBlobId = (messageId: string): string => `${messageId}/body`;
@@ -20,6 +21,7 @@ export function storeMessage(
     return changeMailbox(mailbox, async (mailbox) => {
         await putBlobs(mailbox, [{ id: bodyBlobId(message.id), bytes: Buffer.from(JSON.stringify(body)) }]);
         await mailbox.db.insertInto('messages').values(toRecord(mailbox, message)).execute();
+        await reindex(mailbox, undefined, message);
         for (const listener of mailbox.messageListeners) await listener.onStored?.(mailbox, message, terms);
         announce(mailbox, { topic: 'messages' });
     });
@@ -54,10 +56,24 @@ export function updateMessage(
         const after = { ...before, ...changesFor(before) };
         const { id: _id, userId: _userId, ...columns } = toRecord(mailbox, after);
         await mailbox.db.updateTable('messages').set(columns).where('id', '=', id).execute();
+        await reindex(mailbox, before, after);
         for (const listener of mailbox.messageListeners) await listener.onChanged?.(mailbox, before, after);
         announce(mailbox, { topic: 'messages', id });
         return after;
     });
+}
+
+/** Resolves with how many it moved. Their state is `archived` already, so listeners have nothing to hear. */
+export async function archiveFromFolder(mailbox: Mailbox, folderId: string, limit: number): Promise<number> {
+    const { db, userId } = mailbox;
+    const held = db.selectFrom('messages').select('id').where('userId', '=', userId).where('list', '=', folderId);
+    const { numUpdatedRows } = await db
+        .updateTable('messages')
+        .set({ list: 'archived' })
+        .where('id', 'in', held.limit(limit))
+        .executeTakeFirstOrThrow();
+    announce(mailbox, { topic: 'messages' });
+    return Number(numUpdatedRows);
 }
 
 /** For good, with its blobs. */
@@ -69,6 +85,7 @@ export function deleteMessage(mailbox: Mailbox, id: string): Promise<void> {
         await deleteBlobs(mailbox, [rawBlobId(id), bodyBlobId(id)]);
         await mailbox.db.deleteFrom('importedMessages').where('messageId', '=', id).execute();
         await mailbox.db.deleteFrom('messages').where('id', '=', id).execute();
+        await reindex(mailbox, message, undefined);
         announce(mailbox, { topic: 'messages', id });
     });
 }

@@ -31,7 +31,8 @@ export type MessageRecord = Selectable<Tables['messages']>;
 const rowOf = (id: string): string => `messages/${id}`;
 
 export function toRecord({ key }: Mailbox, message: StoredMessage): MessageRecord {
-    const { id, userId, state, category, receivedAt, listedAt, snoozedUntil, isRead, isStarred, ...secret } = message;
+    const { id, userId, state, folderId, category, receivedAt, listedAt, snoozedUntil, isRead, isStarred, ...secret } =
+        message;
     return {
         id,
         userId,
@@ -49,16 +50,17 @@ export function toRecord({ key }: Mailbox, message: StoredMessage): MessageRecor
 
 export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessage {
     return {
+        ...key.openJson<Omit<StoredMessage, keyof MessageRecord | 'folderId'>>(rowOf(record.id), record.sealed),
         id: record.id,
         userId: record.userId,
         state: record.state,
+        folderId: record.list === record.state ? null : record.list,
         category: record.category,
         receivedAt: new Date(record.receivedAt).toISOString(),
         listedAt: new Date(record.listedAt).toISOString(),
         snoozedUntil: record.snoozedUntil === null ? null : new Date(record.snoozedUntil).toISOString(),
         isRead: record.isRead === 1,
         isStarred: record.isStarred === 1,
-        ...key.openJson<Omit<StoredMessage, keyof MessageRecord>>(rowOf(record.id), record.sealed),
     };
 }
 

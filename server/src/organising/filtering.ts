@@ -29,7 +29,7 @@ export const runFilters: SortingStep = async (mailbox, arrival) => {
     if (matching.length === 0) return undefined;
 
     const existing = new Set([...(await folders.list(mailbox)), ...(await labels.list(mailbox))].map(({ id }) => id));
-    const ordered = matching.sort((a, b) => a.order - b.order).map(({ actions }) => actions);
+    const ordered = matching.map(({ actions }) => actions);
     const kept = (id?: string | null): string[] => (id && existing.has(id) ? [id] : []);
     const folderId = ordered.flatMap(({ moveFolderId }) => kept(moveFolderId)).at(-1) ?? null;
     const forwardTo = ordered.flatMap((actions) => actions.forwardTo ?? []);

@@ -1,7 +1,7 @@
 import { findMessage, updateMessage } from '@/messages/store';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Mailbox } from '@/runtime/services';
-import { defineJob, enqueue } from '@/storage/jobs';
+import { cancelJob, defineJob, enqueue } from '@/storage/jobs';
 import { changeMailbox } from '@/storage/scope';
 
 /** Returns a snoozed message to the top of the Inbox, unread, unless it has been moved or snoozed again since. */
@@ -19,7 +19,8 @@ export const endSnoozeJob = defineJob({
 
 export const snoozeListener: MessageListener = {
     async onChanged(mailbox, before, { id, snoozedUntil }) {
-        if (!snoozedUntil || snoozedUntil === before.snoozedUntil) return;
-        await enqueue(mailbox, endSnoozeJob, id, { runAt: Date.parse(snoozedUntil), subject: id });
+        if (snoozedUntil === before.snoozedUntil) return;
+        if (snoozedUntil) await enqueue(mailbox, endSnoozeJob, id, { runAt: Date.parse(snoozedUntil), subject: id });
+        else await cancelJob(mailbox, endSnoozeJob, id);
     },
 };

@@ -1,5 +1,6 @@
 /** Raw bytes in, facts out. A step that throws is noted and left out, so every message can still be delivered. */
 import { authenticate, type DnsResolver } from './authenticate';
+import { categoryOf } from './category';
 import { extractFindings } from './extraction/extract';
 import type { Findings } from './extraction/findings';
 import { readHeading } from './heading';
@@ -38,8 +39,11 @@ export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolv
     const content = isReadable ? await attempt('sanitise', () => readContent(mail)) : undefined;
     const onFailure = (error: unknown): void => void failures.push({ step: 'extract', error });
     const findings = mail && (await attempt('extract', () => extractFindings(mail, new Date(receivedAt), onFailure)));
+    const hasCards = findings && findings.actionItems.length + findings.bookings.length > 0;
     return {
         ...(content ?? (await readPlainly(bytes))),
+        // Mail with a card keeps a row of its own.
+        ...(hasCards && { category: 'none' }),
         authentication: authentication ?? null,
         findings: findings ?? NO_FINDINGS,
         failures,
@@ -53,7 +57,7 @@ function readContent(mail: ParsedMail): Omit<Reading, keyof typeof NOTHING_CHECK
         ...content,
         snippet: snippetOf(body.text),
         terms: readTerms(mail, content),
-        category: 'none',
+        category: categoryOf(mail, content.heading),
     };
 }
 

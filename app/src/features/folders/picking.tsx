@@ -7,7 +7,7 @@ import { editFolder } from './editing';
 import { STATE_ICONS } from './icons';
 
 /** Asks for one of the states, or a folder's id, which may be a new folder's. Undefined if the user gave up. */
-export async function pickList(states: MessageState[], present: string): Promise<string | undefined> {
+export async function pickList(states: MessageState[], present?: string): Promise<string | undefined> {
     const places = [
         ...states.map((state) => ({ id: state, name: t(`mail.lists.${state}`), icon: STATE_ICONS[state] })),
         ...useFolderStore.getState().items.map((folder) => ({ ...folder, icon: 'folder-outline' as const })),

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { STATE_ICONS } from '@/features/folders/icons';
 import { blockSender } from '@/features/privacy/blockSender';
 import { useMessageStore } from '@/stores/useMessageStore';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import type { MessageChange, MessageRow } from '@pfmail/common/messages';
 import { toggleLabel } from './labelling';
 import { deleteMessage, moveElsewhere, moveTo } from './moving';
@@ -21,7 +22,6 @@ type ActionName = 'shelve' | 'delete' | 'star' | 'read' | 'snooze' | 'label' | '
 export function actionsFor(row: MessageRow, onLeave?: () => void): Record<ActionName, MessageAction | false> {
     const { state, isOutgoing, isRead, isStarred } = row;
     const isUnsent = state === 'draft' || state === 'scheduled';
-    const isDiscarded = state === 'junk' || state === 'trash';
     const change = (change: MessageChange): void => useMessageStore.getState().change(row.id, change);
     const thenLeave = (action: () => Promise<boolean> | void) => async (): Promise<void> => {
         if ((await action()) !== false) onLeave?.();
@@ -51,7 +51,11 @@ export function actionsFor(row: MessageRow, onLeave?: () => void): Record<Action
             onPress: thenLeave(() => change({ isRead: !isRead })),
         },
         snooze: !isOutgoing &&
-            !isDiscarded && { icon: 'time-outline', label: t('mail.snooze'), onPress: thenLeave(() => snooze(row)) },
+            !isDiscarded(row) && {
+                icon: 'time-outline',
+                label: t('mail.snooze'),
+                onPress: thenLeave(() => snooze(row)),
+            },
         label: !isUnsent && { icon: 'pricetag-outline', label: t('mail.label'), onPress: () => toggleLabel(row) },
         move: !isUnsent && {
             icon: 'folder-outline',

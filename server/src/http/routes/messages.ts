@@ -2,7 +2,7 @@ import { object, string } from 'yup';
 import { changeMessage, discardMessage } from '@/messages/changes';
 import { listMessages } from '@/messages/lists';
 import { toMessageRow } from '@/messages/stored-message';
-import { idSchema } from '@pfmail/common/api';
+import { isListName } from '@pfmail/common/message-lists';
 import { MESSAGE_STATES, messageChangeSchema } from '@pfmail/common/messages';
 import { messageView } from '../message-view';
 import { checked, idOf, mailboxOf, type Routes } from '../requests';
@@ -13,8 +13,8 @@ const listSchema = object({
         .default('inbox')
         .test(
             'list',
-            `folder must be a folder's id or one of: ${MESSAGE_STATES.join(', ')}`,
-            (folder) => MESSAGE_STATES.some((state) => state === folder) || idSchema.isValidSync(folder),
+            `folder must be a folder's id, label:ID, inbox:CATEGORY or one of: ${MESSAGE_STATES.join(', ')}`,
+            isListName,
         ),
     cursor: string(),
 });

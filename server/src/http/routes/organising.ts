@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Schema } from 'yup';
-import { removeFolder } from '@/organising/filing';
+import { removeFolder, removeLabel } from '@/organising/filing';
 import { filters, folders, labels, type Records } from '@/organising/records';
 import { filterSchema, folderSchema, labelSchema } from '@pfmail/common/organising';
 import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
@@ -26,6 +26,6 @@ function addRecordRoutes<Item>(app: FastifyInstance, records: Records<Item>, sch
 
 export const organisingRoutes: Routes = (app) => {
     addRecordRoutes(app, { ...folders, remove: removeFolder }, folderSchema);
-    addRecordRoutes(app, labels, labelSchema);
+    addRecordRoutes(app, { ...labels, remove: removeLabel }, labelSchema);
     addRecordRoutes(app, filters, filterSchema);
 };

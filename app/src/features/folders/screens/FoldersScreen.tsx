@@ -2,22 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
+import { IconButton } from '@/components/IconButton';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
+import { showMenu } from '@/components/dialogs';
+import { deleteLabel, editLabel } from '@/features/labels/editing';
+import { useFolderStore } from '@/stores/useFolderStore';
+import { useLabelStore } from '@/stores/useLabelStore';
+import { labelList } from '@pfmail/common/message-lists';
+import { deleteFolder, editFolder } from '../editing';
+import { STATE_ICONS } from '../icons';
 
-const BUILT_IN_LISTS = [
-    { list: 'snoozed', icon: 'time-outline' },
-    { list: 'draft', icon: 'document-outline' },
-    { list: 'scheduled', icon: 'calendar-outline' },
-    { list: 'sent', icon: 'paper-plane-outline' },
-    { list: 'archived', icon: 'archive-outline' },
-    { list: 'junk', icon: 'warning-outline' },
-    { list: 'trash', icon: 'trash-outline' },
-] as const;
+const BUILT_IN_LISTS = ['snoozed', 'draft', 'scheduled', 'sent', 'archived', 'junk', 'trash'] as const;
+
+interface OptionsProps {
+    name: string;
+    onRename: () => void;
+    onDelete: () => void;
+}
+
+function Options({ name, onRename, onDelete }: OptionsProps): ReactNode {
+    const { t } = useTranslation();
+    const open = (): void =>
+        showMenu(name, [
+            { icon: 'pencil-outline', label: t('folders.rename'), onPress: onRename },
+            { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: onDelete },
+        ]);
+    return <IconButton icon="ellipsis-horizontal" tone="quiet" label={t('folders.options', { name })} onPress={open} />;
+}
 
 export function FoldersScreen(): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const folders = useFolderStore((store) => store.items);
+    const labels = useLabelStore((store) => store.items);
+    const open = (list: string): void => navigation.navigate('MessageList', { list });
     return (
         <DetailFrame exit="none" title={t('mail.tabs.folders')}>
             <Section>
@@ -26,14 +45,51 @@ export function FoldersScreen(): ReactNode {
                     label={t('bookings.title')}
                     onPress={() => navigation.navigate('Bookings')}
                 />
-                {BUILT_IN_LISTS.map(({ list, icon }) => (
+                {BUILT_IN_LISTS.map((list) => (
                     <LinkRow
                         key={list}
-                        icon={icon}
+                        icon={STATE_ICONS[list]}
                         label={t(`mail.lists.${list}`)}
-                        onPress={() => navigation.navigate('MessageList', { list })}
+                        onPress={() => open(list)}
                     />
                 ))}
+            </Section>
+            <Section title={t('folders.title')}>
+                {folders.map((folder) => (
+                    <LinkRow
+                        key={folder.id}
+                        icon="folder-outline"
+                        label={folder.name}
+                        onPress={() => open(folder.id)}
+                        accessory={
+                            <Options
+                                name={folder.name}
+                                onRename={() => editFolder(folder)}
+                                onDelete={() => deleteFolder(folder)}
+                            />
+                        }
+                    />
+                ))}
+                <LinkRow icon="add" label={t('folders.new')} endIcon={null} onPress={editFolder} />
+            </Section>
+            <Section title={t('labels.title')}>
+                {labels.map((label) => (
+                    <LinkRow
+                        key={label.id}
+                        icon="pricetag"
+                        iconColour={label.colour}
+                        label={label.name}
+                        onPress={() => open(labelList(label.id))}
+                        accessory={
+                            <Options
+                                name={label.name}
+                                onRename={() => editLabel(label)}
+                                onDelete={() => deleteLabel(label)}
+                            />
+                        }
+                    />
+                ))}
+                <LinkRow icon="add" label={t('labels.new')} endIcon={null} onPress={editLabel} />
             </Section>
         </DetailFrame>
     );

@@ -1,28 +1,25 @@
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { ErrorState, LoadingState } from '@/components/States';
 import { useTask } from '@/hooks/useTask';
-import { useListRows, useMessageStore } from '@/stores/useMessageStore';
+import { useMessageStore } from '@/stores/useMessageStore';
+import { useList } from '../hooks/useList';
 import { MessageList } from './MessageList';
 
 interface FolderMessagesProps {
-    /** A state, or a folder's id. */
+    /** Its name in the API. */
     list: string;
     header?: ReactNode;
-    empty: ReactElement;
+    empty?: ReactElement;
 }
 
-/** The mail of one state or folder: from the cache at once, then from the server a page at a time. */
+/** The mail of one list: from the cache at once, then from the server a page at a time. */
 export function FolderMessages({ list, header, empty }: FolderMessagesProps): ReactNode {
     const { t } = useTranslation();
-    const rows = useListRows(list);
-    const extent = useMessageStore((store) => store.lists[list]);
-    const { run: runFirst, error } = useTask();
+    const { rows, extent, error, load } = useList(list);
     const more = useTask();
 
-    const load = useCallback(() => void runFirst(() => useMessageStore.getState().loadList(list)), [runFirst, list]);
-    useEffect(load, [load]);
     const loadMore = (): void => {
         if (extent?.nextCursor && !more.isBusy) void more.run(() => useMessageStore.getState().loadMore(list));
     };

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { DeliveredTo } from '@/features/addresses/components/DeliveredTo';
+import { LabelTags } from '@/features/labels/components/LabelTags';
 import { formatListDay, formatMoment } from '@/services/formatting';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { correspondentOf, subjectOf } from '../wording';
@@ -77,6 +78,7 @@ export function MessageHeading({ row, message }: HeadingProps): ReactNode {
                     {formatListDay(row.receivedAt)}
                 </Text>
             </Pressable>
+            <LabelTags labelIds={row.labelIds} className="pb-3" />
             {message && <DeliveredTo message={message} />}
             {showsDetails && <Details row={row} message={message} />}
         </View>

@@ -13,7 +13,7 @@ interface MessageListProps {
     /** Scrolls with the rows, inside their margins. */
     header?: ReactNode;
     footer?: ReactNode;
-    empty: ReactElement;
+    empty?: ReactElement;
     onEndReached?: () => void;
 }
 

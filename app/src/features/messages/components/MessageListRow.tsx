@@ -1,53 +1,92 @@
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { formatListDay } from '@/services/formatting';
+import { showMenu } from '@/components/dialogs';
+import { LabelTags } from '@/features/labels/components/LabelTags';
+import { formatListDay, formatMoment } from '@/services/formatting';
+import { useLabelsAmong } from '@/stores/useLabelStore';
 import type { MessageRow } from '@pfmail/common/messages';
+import { actionsFor } from '../actions';
 import { ReadingPaneContext, useOpenMessage } from '../hooks/useOpenMessage';
 import { correspondentOf, subjectOf } from '../wording';
+import { SwipeActions } from './SwipeActions';
 
-export function MessageListRow({ row }: { row: MessageRow }): ReactNode {
-    const { t } = useTranslation();
-    const open = useOpenMessage();
-    const isShown = useContext(ReadingPaneContext)?.shownId === row.id;
-    const [who, subject, day] = [correspondentOf(row), subjectOf(row), formatListDay(row.receivedAt)];
-    const spoken = [
-        !row.isRead && t('mail.unread'),
-        who,
-        subject,
-        day,
-        row.isStarred && t('mail.starred'),
-        row.hasAttachments && t('mail.hasAttachments'),
-        row.snippet,
-    ];
+/** A snoozed row says when it returns, and a scheduled one when it leaves. */
+function whenOf({ state, snoozedUntil, receivedAt }: MessageRow): string {
+    if (snoozedUntil) return formatMoment(snoozedUntil);
+    return state === 'scheduled' ? formatMoment(receivedAt) : formatListDay(receivedAt);
+}
+
+function RowLines({ row, when }: { row: MessageRow; when: string }): ReactNode {
     return (
-        <Pressable
-            role="button"
-            aria-label={spoken.filter(Boolean).join(', ')}
-            onPress={() => open(row.id)}
-            className={`gap-px px-4 py-3 active:bg-accent-tint ${isShown ? 'bg-accent-tint' : 'bg-surface'}`}
-        >
+        <>
             <View className="flex-row items-center gap-1.5">
                 {!row.isRead && <View className="h-2.5 w-2.5 rounded-full bg-accent-fill" />}
                 <Text weight={row.isRead ? 'medium' : 'bold'} numberOfLines={1} className="flex-1">
-                    {who}
+                    {correspondentOf(row)}
                 </Text>
                 {row.hasAttachments && <Icon name="attach" size={16} tone="quiet" />}
                 {row.isStarred && <Icon name="star" size={14} tone="warning" />}
+                {row.snoozedUntil && <Icon name="time-outline" size={14} tone="quiet" />}
                 <Text size="small" tone="quiet">
-                    {day}
+                    {when}
                 </Text>
             </View>
             <Text size="detail" weight={row.isRead ? 'regular' : 'semibold'} numberOfLines={1}>
-                {subject}
+                {subjectOf(row)}
             </Text>
             {row.snippet !== '' && (
                 <Text size="small" tone="quiet" numberOfLines={1}>
                     {row.snippet}
                 </Text>
             )}
-        </Pressable>
+            <LabelTags labelIds={row.labelIds} className="pt-1" />
+        </>
     );
 }
+
+/** Whatever a swipe does is also in the menu that a long press opens, and among a screen reader's actions. */
+export const MessageListRow = memo(function MessageListRow({ row }: { row: MessageRow }): ReactNode {
+    const { t } = useTranslation();
+    const open = useOpenMessage();
+    const isShown = useContext(ReadingPaneContext)?.shownId === row.id;
+    const labels = useLabelsAmong(row.labelIds);
+    const when = whenOf(row);
+    const spoken = [
+        !row.isRead && t('mail.unread'),
+        correspondentOf(row),
+        subjectOf(row),
+        row.snoozedUntil ? t('mail.snoozedUntil', { moment: when }) : when,
+        row.isStarred && t('mail.starred'),
+        row.hasAttachments && t('mail.hasAttachments'),
+        ...labels.map(({ name }) => t('labels.added', { name })),
+        row.snippet,
+    ];
+    const { shelve, snooze, label, star, read, move, delete: remove } = actionsFor(row);
+    const menu = [shelve, snooze, label, star, read, move, remove].filter((action) => action !== false);
+    const trailing = [
+        snooze && { ...snooze, tone: 'warning' as const },
+        label && { ...label, tone: 'accent' as const },
+    ];
+    return (
+        <SwipeActions id={row.id} leading={shelve} trailing={trailing.filter((action) => action !== false)}>
+            {(isSwiped) => (
+                <Pressable
+                    role="button"
+                    aria-label={spoken.filter(Boolean).join(', ')}
+                    accessibilityActions={menu.map(({ label }) => ({ name: label, label }))}
+                    onAccessibilityAction={({ nativeEvent }) =>
+                        menu.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                    }
+                    onPress={() => isSwiped || open(row.id)}
+                    onLongPress={() => isSwiped || showMenu(subjectOf(row), menu)}
+                    className={`select-none gap-px px-4 py-3 active:bg-accent-tint ${isShown ? 'bg-accent-tint' : 'bg-surface'}`}
+                >
+                    <RowLines row={row} when={when} />
+                </Pressable>
+            )}
+        </SwipeActions>
+    );
+});

@@ -71,6 +71,11 @@ export function SettingsScreen(): ReactNode {
                 <SettingSwitch name="groupCategories" icon="albums-outline" />
                 <SettingSwitch name="assistantEnabled" icon="sparkles-outline" />
                 <LinkRow
+                    icon="funnel-outline"
+                    label={t('filters.title')}
+                    onPress={() => navigation.navigate('Filters')}
+                />
+                <LinkRow
                     icon="ban-outline"
                     label={t('privacy.blockedSenders')}
                     onPress={() => navigation.navigate('BlockedSenders')}

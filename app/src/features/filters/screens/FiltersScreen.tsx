@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailFrame } from '@/components/Frames';
+import { IconButton } from '@/components/IconButton';
+import { LinkRow } from '@/components/Rows';
+import { Section } from '@/components/Section';
+import { EmptyState } from '@/components/States';
+import { confirm, showMenu } from '@/components/dialogs';
+import type { ScreenProps } from '@/routes';
+import { swapFilters, useFilterStore, type SavedFilter } from '@/stores/useFilterStore';
+import { useFolderStore } from '@/stores/useFolderStore';
+import { useLabelStore } from '@/stores/useLabelStore';
+import { describeActions, describeConditions } from '../wording';
+
+export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode {
+    const { t } = useTranslation();
+    const { items: filters, remove } = useFilterStore();
+    const known = [...useLabelStore((store) => store.items), ...useFolderStore((store) => store.items)];
+    const add = { label: t('filters.new'), onPress: () => navigation.navigate('NewFilter') };
+
+    const confirmDeletion = async (filter: SavedFilter): Promise<void> => {
+        const question = { title: t('filters.deleteTitle'), detail: t('filters.deleteDetail'), isDestructive: true };
+        if (await confirm({ ...question, confirmLabel: t('common.delete') })) remove(filter);
+    };
+    const showOptions = (filter: SavedFilter, index: number): void =>
+        showMenu(describeConditions(filter), [
+            index > 0 && { icon: 'arrow-up', label: t('filters.moveUp'), onPress: () => swapFilters(index, index - 1) },
+            index < filters.length - 1 && {
+                icon: 'arrow-down',
+                label: t('filters.moveDown'),
+                onPress: () => swapFilters(index, index + 1),
+            },
+            {
+                icon: 'trash-outline',
+                label: t('common.delete'),
+                isDestructive: true,
+                onPress: () => confirmDeletion(filter),
+            },
+        ]);
+
+    if (filters.length === 0) {
+        return (
+            <DetailFrame title={t('filters.title')}>
+                <EmptyState
+                    icon="funnel-outline"
+                    title={t('filters.none')}
+                    detail={t('filters.noneDetail')}
+                    action={add}
+                />
+            </DetailFrame>
+        );
+    }
+    return (
+        <DetailFrame title={t('filters.title')} actions={<IconButton icon="add" tone="accent" {...add} />}>
+            <Section footer={t('filters.footer')}>
+                {filters.map((filter, index) => (
+                    <LinkRow
+                        key={filter.id}
+                        label={describeConditions(filter)}
+                        detail={describeActions(filter, known)}
+                        onPress={() => navigation.navigate('Filter', { id: filter.id })}
+                        accessory={
+                            <IconButton
+                                icon="ellipsis-horizontal"
+                                tone="quiet"
+                                label={t('filters.options', { position: index + 1 })}
+                                onPress={() => showOptions(filter, index)}
+                            />
+                        }
+                    />
+                ))}
+            </Section>
+        </DetailFrame>
+    );
+}

@@ -1,0 +1,24 @@
+import { useCallback, useEffect } from 'react';
+import { useTask } from '@/hooks/useTask';
+import type { ListExtent } from '@/stores/messageLists';
+import { useListRows, useMessageStore, watchList } from '@/stores/useMessageStore';
+import type { MessageRow } from '@pfmail/common/messages';
+
+interface List {
+    rows: MessageRow[];
+    /** Undefined until the server has answered. */
+    extent: ListExtent | undefined;
+    error: string | null;
+    load: () => void;
+}
+
+/** A list from the cache at once, then from the server, and kept fresh for as long as it is shown. */
+export function useList(list: string): List {
+    const rows = useListRows(list);
+    const extent = useMessageStore((store) => store.lists[list]);
+    const { run, error } = useTask();
+    const load = useCallback(() => void run(() => useMessageStore.getState().loadList(list)), [run, list]);
+    useEffect(load, [load]);
+    useEffect(() => watchList(list), [list]);
+    return { rows, extent, error, load };
+}
