@@ -62,6 +62,8 @@ export interface Bill extends BillFacts, CardState {
 }
 
 export interface Parcel extends ParcelFacts, CardState {
+    /** When its newest message was written. A parcel with no day expires by this. */
+    lastNewsAt: Instant;
     previous?: { arrivalDate?: Day };
 }
 

@@ -1,15 +1,15 @@
 /** What this app hands to its companion apps: calendar, notes and documents. */
 import type { Settings } from './accounts';
-import type { Day, Instant } from './api';
+import type { Day, Instant, WallClock } from './api';
 
 export type CompanionLink = keyof Pick<Settings, 'linkCalendar' | 'linkNotes' | 'linkDocs'>;
 
 export interface CalendarEntry {
     id: string;
     title: string;
-    /** Days for an all-day entry. */
-    start: Instant | Day;
-    end?: Instant | Day;
+    /** As in iCalendar: an all-day entry has Days and ends the day after its last, and a WallClock floats. */
+    start: Instant | Day | WallClock;
+    end?: Instant | Day | WallClock;
     /** The IANA zones to show its start and end in. */
     timeZone?: string;
     endTimeZone?: string;

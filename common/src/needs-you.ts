@@ -2,11 +2,12 @@
 import type { Occurrence } from './action-item-facts';
 import type { ActionItem, ActionItemKind, ActionItemStatus, Invitation } from './action-items';
 import type { Day } from './api';
-import { dayIn, daysBetween, isDay, momentAt } from './time';
+import { addDays, dayIn, daysBetween, isDay, momentAt } from './time';
 
 const BILL_DAYS_AHEAD = 7;
 const BILL_DAYS_OVERDUE = 3;
 const PARCEL_DAYS_AHEAD = 3;
+const UNDATED_PARCEL_DAYS = 14;
 
 export const KINDS_IN_ORDER: ActionItemKind[] = ['invitation', 'bill', 'parcel'];
 
@@ -40,7 +41,8 @@ function atNextOccurrence(invitation: Invitation, present: Present): Invitation 
 
 export function hasPassed(item: ActionItem, present: Present): boolean {
     if (item.kind === 'invitation') return !isAhead(item, present);
-    if (item.kind === 'parcel') return item.arrivalDate !== undefined && item.arrivalDate < present.today;
+    if (item.kind === 'parcel')
+        return (item.arrivalDate ?? addDays(item.lastNewsAt.slice(0, 10), UNDATED_PARCEL_DAYS)) < present.today;
     return item.dueDate !== undefined && daysBetween(item.dueDate, present.today) > BILL_DAYS_OVERDUE;
 }
 

@@ -17,6 +17,7 @@ const parcel = (arrivalDate?: string, more?: Partial<Parcel>): Parcel => ({
     ...CARD,
     kind: 'parcel',
     arrivalDate,
+    lastNewsAt: '2027-03-09T12:00:00Z',
     ...more,
 });
 const invitation = (eventStart: string, more?: Partial<Invitation>): Invitation => ({
@@ -52,6 +53,12 @@ describe('windows', () => {
         ["today's parcel", parcel('2027-03-10'), 'now'],
         ['a parcel in 3 days', parcel('2027-03-13'), 'now'],
         ['a parcel in 4 days', parcel('2027-03-14'), 'later'],
+        ['a parcel with no day', parcel(), 'undated'],
+        [
+            'a parcel with no day and no news for weeks',
+            parcel(undefined, { lastNewsAt: '2027-02-20T12:00:00Z' }),
+            undefined,
+        ],
         ['a range that starts in the window', parcel('2027-03-20', { arrivalFrom: '2027-03-13' }), 'now'],
         ['a range that spans it', parcel('2027-03-20', { arrivalFrom: '2027-03-01' }), 'now'],
         ['an invitation a minute away', invitation('2027-03-10T23:31:00Z'), 'now'],

@@ -23,6 +23,8 @@ export interface Card {
     choices: Choices;
 }
 
+export const lastWrittenAt = ({ notices }: Card): number => Math.max(...notices.map(({ writtenAt }) => writtenAt));
+
 export function currentRevision({ notices }: Card): string {
     return notices.map(revisionOf).at(-1) ?? '';
 }

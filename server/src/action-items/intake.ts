@@ -5,8 +5,8 @@ import type { Arrival, FollowUpStep } from '@/messages/arrival';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Findings } from '@/reading/extraction/findings';
 import type { Mailbox } from '@/runtime/services';
+import { isMutedIn, isSetAside, provenanceOf } from '@/senders/provenance';
 import { senderOf } from '@/senders/sender';
-import type { MessageState } from '@pfmail/common/messages';
 import type { Card } from './card';
 import { isFirstFrom, rememberSender } from './known-senders';
 import { isUpdate, type News, type Notice } from './merging/notice';
@@ -16,12 +16,6 @@ import { cardsOfMessage } from './store';
 
 const MAX_NOTICES_A_MESSAGE = 20;
 const MAX_ATTENDEES_LOOKED_UP = 50;
-
-const isSetAside = (state: MessageState): boolean => state === 'junk' || state === 'trash';
-
-/** Tidying a receipt into Trash does not reopen its bill. Calling it junk does. */
-const isMutedIn = (state: MessageState, wasMuted: boolean): boolean =>
-    state === 'junk' || (state === 'trash' && wasMuted);
 
 function noticesOf(messageId: string, cards: Card[]): Notice[] {
     return cards.flatMap(({ notices }) => notices).filter((notice) => notice.messageId === messageId);
@@ -61,15 +55,11 @@ export const noteActionItems: FollowUpStep = async (mailbox, arrival) => {
     const cards = envelope ? [] : await cardsOfMessage(mailbox, message.id);
     if (allNews.length === 0 && cards.length === 0) return;
 
-    const receivedAt = Date.parse(message.receivedAt);
     const shared = {
+        ...provenanceOf(arrival, noticesOf(message.id, cards)[0]),
         messageId: message.id,
-        sender,
         isFirstFromSender: await isFirstFrom(mailbox, sender, message.id),
-        writtenAt: Math.min(reading.heading.writtenAt ?? receivedAt, receivedAt),
-        receivedAt,
         isFollowUp: isFollowUp(message.subject),
-        isMuted: isMutedIn(message.state, noticesOf(message.id, cards)[0]?.isMuted ?? true),
         state: message.state,
         snoozedUntil: message.snoozedUntil,
     };
@@ -107,6 +97,6 @@ export const actionItemListener: MessageListener = {
 
     async onDeleted(mailbox, { id }) {
         const cards = await cardsOfMessage(mailbox, id);
-        if (cards.length > 0) await replaceNotices(mailbox, { messageId: id, cards, notices: [] });
+        if (cards.length > 0) await replaceNotices(mailbox, { messageId: id, cards, notices: [], isDeleted: true });
     },
 };

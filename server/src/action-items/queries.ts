@@ -4,6 +4,7 @@ import { listBlockedSenders } from '@/junk/blocked-senders';
 import type { StoredMessage } from '@/messages/stored-message';
 import { orNotFound } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
+import { isSetAside } from '@/senders/provenance';
 import type { ActionItem } from '@pfmail/common/action-items';
 import { inOrder, needsYou, presentIn, type Present } from '@pfmail/common/needs-you';
 import type { Card } from './card';
@@ -53,7 +54,7 @@ export async function actionItemsOfMessage(
     mailbox: Mailbox,
     message: Pick<StoredMessage, 'id' | 'state' | 'isOutgoing'>,
 ): Promise<ActionItem[]> {
-    if (message.isOutgoing || message.state === 'junk' || message.state === 'trash') return [];
+    if (message.isOutgoing || isSetAside(message.state)) return [];
     const cards = await cardsOfMessage(mailbox, message.id);
     return cards.length > 0 ? forApp(mailbox, cards, await presentOf(mailbox)) : [];
 }

@@ -41,11 +41,13 @@ interface Replacement {
     messageId: string;
     /** The cards that the message is in now. */
     cards: Card[];
-    /** What it says from here on; nothing, when it is deleted. */
+    /** What it says from here on. */
     notices: Notice[];
+    isDeleted?: boolean;
 }
 
-export async function replaceNotices(mailbox: Mailbox, { messageId, cards, notices }: Replacement): Promise<void> {
+export async function replaceNotices(mailbox: Mailbox, replacement: Replacement): Promise<void> {
+    const { messageId, cards, notices, isDeleted } = replacement;
     const former = cards.flatMap((card) => card.notices).filter((notice) => notice.messageId === messageId);
     const near = await cardsNear(mailbox, [...former, ...notices]);
     const before = [...new Map([...cards, ...near].map((card) => [card.id, card])).values()];
@@ -65,7 +67,7 @@ export async function replaceNotices(mailbox: Mailbox, { messageId, cards, notic
             summary: summarise(group, groups),
             choices: Object.assign({}, ...forebears.map(({ choices }) => choices).reverse()),
         };
-        const card = notices.length === 0 ? keptClosed(regrouped, kept) : regrouped;
+        const card = isDeleted ? keptClosed(regrouped, kept) : regrouped;
         if (kept) gone.delete(kept);
         if (JSON.stringify(card) === JSON.stringify(kept)) continue;
         await saveCard(mailbox, card);

@@ -2,9 +2,10 @@
 import { announce, type Mailbox } from '@/runtime/services';
 import { occurrencesOf } from '@pfmail/common/needs-you';
 import { DAY_MS } from '@pfmail/common/time';
-import type { Card } from './card';
+import { lastWrittenAt, type Card } from './card';
 import { lookupKeysOf } from './merging/grouping';
 import type { Notice } from './merging/notice';
+import { isShown } from './view';
 
 const MAX_LISTED = 1000;
 /** For each key, how many cards on either side in time a new notice is compared with. */
@@ -15,11 +16,11 @@ const DAYS_LISTED_AFTER = { invitation: 7, bill: 60, parcel: 14 };
 const rowOf = (id: string): string => `action-items/${id}`;
 const digestOf = ({ key }: Mailbox, lookupKey: string): string => key.digest('action-item', lookupKey);
 const messageKey = (messageId: string): string => `message ${messageId}`;
-const lastWrittenAt = ({ notices }: Card): number => Math.max(...notices.map(({ writtenAt }) => writtenAt));
 
 function listedUntil(card: Card): number {
     const facts = card.summary?.facts;
-    if (!facts) return 0;
+    // Junk must not crowd the list. What the user answered or asked to be reminded of still counts from Trash.
+    if (!facts || !(isShown(card) || card.choices.answer || card.choices.reminder)) return 0;
     const last =
         facts.kind === 'invitation'
             ? occurrencesOf(facts).at(-1)?.eventStart
@@ -51,7 +52,7 @@ export async function findCard(mailbox: Mailbox, id: string): Promise<Card | und
 
 /** What is ahead, and what passed not long ago. */
 export async function listedCards(mailbox: Mailbox): Promise<Card[]> {
-    const query = selectCards(mailbox).where('listedUntil', '>', mailbox.clock.now()).orderBy('id', 'desc');
+    const query = selectCards(mailbox).where('listedUntil', '>', mailbox.clock.now()).orderBy('listedUntil');
     return opened(mailbox, await query.limit(MAX_LISTED).execute());
 }
 

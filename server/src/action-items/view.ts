@@ -1,12 +1,13 @@
 /** A stored card as the API shows it. */
+import { isSetAside } from '@/senders/provenance';
 import type { InvitationFacts, Occurrence } from '@pfmail/common/action-item-facts';
 import type { ActionItem, Invitation } from '@pfmail/common/action-items';
 import { asOf, occurrencesOf, type Present } from '@pfmail/common/needs-you';
 import { instantOf, momentAt } from '@pfmail/common/time';
-import { stillHolding, type Card } from './card';
+import { lastWrittenAt, stillHolding, type Card } from './card';
 import { byArrival, isUpdate, type Notice } from './merging/notice';
 
-const isKept = ({ state }: Notice): boolean => state !== 'junk' && state !== 'trash';
+const isKept = ({ state }: Notice): boolean => !isSetAside(state);
 
 /** Junk and Trash give no cards, so one of the messages that gave its facts must be elsewhere. */
 export function isShown({ notices }: Card): boolean {
@@ -53,8 +54,10 @@ export function toActionItem(card: Card, present: Present): ActionItem | undefin
     };
     const senderName = name || domain;
 
-    if (facts.kind === 'parcel')
-        return asOf({ ...facts, ...state, title: facts.shop ?? facts.carrier ?? senderName }, present);
+    if (facts.kind === 'parcel') {
+        const title = facts.shop ?? facts.carrier ?? senderName;
+        return asOf({ ...facts, ...state, title, lastNewsAt: instantOf(lastWrittenAt(card)) }, present);
+    }
     if (facts.kind === 'bill') {
         const correction = stillHolding(card, choices.correction)?.values;
         const bill = { ...facts, ...(correction && { ...correction, isCorrected: true, previous: undefined }) };

@@ -1,6 +1,6 @@
 /** Reads stored mail with today's extractor. Only cards change, and they keep what the user did with them. */
 import { noteActionItems } from '@/action-items/intake';
-import { noteBookings } from '@/bookings/notes';
+import { noteBookings } from '@/bookings/intake';
 import { findMessage } from '@/messages/store';
 import type { Mailbox } from '@/runtime/services';
 import { senderOf } from '@/senders/sender';

@@ -1,6 +1,6 @@
 /** The delivery steps, in order. */
 import { noteActionItems } from '@/action-items/intake';
-import { noteBookings } from '@/bookings/notes';
+import { noteBookings } from '@/bookings/intake';
 import { trashBlocked } from '@/junk/blocked-senders';
 import { sortJunk } from '@/junk/sorting';
 import type { FollowUpStep, SortingStep } from '@/messages/arrival';

@@ -1,6 +1,6 @@
 import { noteFailedReply } from '@/action-items/answering';
 import { actionItemListener } from '@/action-items/intake';
-import { bookingListener } from '@/bookings/notes';
+import { bookingListener } from '@/bookings/intake';
 import { junkListener } from '@/junk/sorting';
 import type { MessageListener } from '@/messages/stored-message';
 import { filingListener } from '@/organising/filing';

@@ -5,6 +5,7 @@ import { storage } from './migrations/0002-storage';
 import { messages } from './migrations/0003-messages';
 import { actionItems } from './migrations/0004-action-items';
 import { organising } from './migrations/0005-organising';
+import { bookings } from './migrations/0006-bookings';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -14,6 +15,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0003-messages': messages,
     '0004-action-items': actionItems,
     '0005-organising': organising,
+    '0006-bookings': bookings,
 };
 
 export async function migrate(db: Database, engine: Engine): Promise<void> {

@@ -4,7 +4,8 @@
  */
 import type { AccountTables } from './tables/accounts';
 import type { ActionItemTables } from './tables/action-items';
+import type { BookingTables } from './tables/bookings';
 import type { MessageTables } from './tables/messages';
 import type { StorageTables } from './tables/storage';
 
-export type Tables = AccountTables & ActionItemTables & MessageTables & StorageTables;
+export type Tables = AccountTables & ActionItemTables & BookingTables & MessageTables & StorageTables;

@@ -1,8 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { expect, it } from 'vitest';
-import { noteFailedReply } from '@/action-items/answering';
-import { findCard } from '@/action-items/store';
-import { openMailbox } from '@/storage/mailbox-keys';
 import { invitationMail } from '../support/card-mail';
 import { serverWithAnn } from '../support/fixtures';
 import { findPythonWith } from '../support/programs';
@@ -99,13 +96,14 @@ it.each([
 });
 
 it('brings the card back when its reply is given up, and lets the same answer be sent again', async () => {
-    const { server, ann, invite, answer, replies, list } = await start();
-    const item = await answer(await invite(FRIDAY), 'yes');
-    const mailbox = await openMailbox(server.running.services, ann.user.id);
-    await noteFailedReply(mailbox, (await findCard(mailbox, item.id))!.choices.answer!.replyId);
+    const { server, invite, answer, list } = await start();
+    const item = await answer(await invite([...FRIDAY, 'ORGANIZER:mailto:hal.brandt@mail.test']), 'yes');
     expect(await list('/action-items')).toMatchObject([{ status: 'open', failedRsvp: 'yes' }]);
+
+    const hal = await server.newUser('hal.brandt');
     expect(await answer(item, 'yes')).not.toHaveProperty('failedRsvp');
-    expect(await replies()).toHaveLength(2);
+    expect(await hal.list()).toMatchObject([{ subject: 'Accepted: Allotment committee' }]);
+    expect(await list('/action-items')).toEqual([]);
 });
 
 it('sends nothing when a card is removed without replying', async () => {

@@ -178,6 +178,24 @@ describe('parcels', () => {
     ];
     const ORDER = { orderNumber: 'N-1', arrivalDate: '2027-03-04' };
 
+    inAnyOrder(
+        'news with a tracking number and no day joins the card, and leaves its day',
+        [
+            parcel(0, ORDER),
+            parcel(1, { orderNumber: 'N-1', trackingNumber: 'SP100', progress: 'shipped' }),
+            parcel(2, { carrier: 'SwiftPost', trackingNumber: 'SP100' }, CARRIER),
+        ],
+        [{ ...ORDER, carrier: 'SwiftPost', trackingNumber: 'SP100', previous: undefined }],
+    );
+    inAnyOrder(
+        'a tracking number that is used again months later is another parcel',
+        [
+            parcel(0, { trackingNumber: 'SP100', arrivalDate: '2027-03-04' }),
+            delivered(3, { trackingNumber: 'SP100' }),
+            parcel(150, { trackingNumber: 'SP100', arrivalDate: '2027-08-02' }),
+        ],
+        [{ outcome: 'delivered' }, { arrivalDate: '2027-08-02', outcome: 'none' }],
+    );
     inAnyOrder('ordered, shipped, delayed and out for delivery are one card across shop and carrier', journey, [
         {
             shop: 'Northwind',

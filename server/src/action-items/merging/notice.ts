@@ -1,25 +1,20 @@
 /** A notice is what one message says about one thing. A card is a group of notices, and shows what they add up to. */
-import type { Sender } from '@/senders/sender';
+import type { Provenance } from '@/senders/provenance';
 import type { ActionItemFacts, ActionItemUpdate } from '@pfmail/common/action-item-facts';
 import type { MessageRow } from '@pfmail/common/messages';
 
 export type News = ActionItemFacts | ActionItemUpdate;
 
-export interface Notice<Said extends News = News> extends Pick<MessageRow, 'state' | 'snoozedUntil'> {
+export interface Notice<Said extends News = News> extends Provenance, Pick<MessageRow, 'state' | 'snoozedUntil'> {
     /** The same when the message is read again. */
     id: string;
     messageId: string;
     news: Said;
-    sender: Sender;
     isFirstFromSender: boolean;
     /** The user's address that is invited, as the organiser spelt it. */
     recipient?: { addressId: string | null; address: string };
-    writtenAt: number;
-    receivedAt: number;
     /** Its subject says that it chases or corrects an earlier bill. */
     isFollowUp: boolean;
-    /** It is in Junk or went straight to Trash, so it has no say in any other message's card. */
-    isMuted: boolean;
 }
 
 export type InvitationNotice = Notice<Extract<News, { kind: 'invitation' }>>;

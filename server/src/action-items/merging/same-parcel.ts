@@ -4,11 +4,16 @@ import { agree, factsIn, isUpdate, latest, type ParcelNotice } from './notice';
 
 /** How long news without any number may still be about the sender's last parcel. */
 const UNNUMBERED_DAYS = 10;
+/** Carriers use a number again, so news this long after a parcel's last day is about another. */
+const REUSE_DAYS = 60;
 
 /** How surely `notice` belongs with the earlier `group`; 0 when it does not. */
 export function parcelMatch(group: ParcelNotice[], notice: ParcelNotice): number {
     const { news } = notice;
     const known = group.map((each) => each.news);
+    const arrival = Date.parse(latest(factsIn(group), 'arrivalDate') ?? '') || 0;
+    if (notice.writtenAt > Math.max(arrival, group.at(-1)?.writtenAt ?? 0) + REUSE_DAYS * DAY_MS) return 0;
+
     const sameTracking = agree(news.trackingNumber, latest(known, 'trackingNumber'));
     if (sameTracking !== undefined) return sameTracking ? 5 : 0;
 

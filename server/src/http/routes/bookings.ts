@@ -1,4 +1,5 @@
-import { addBookingsToCalendar, hideBookings, upcomingBookings } from '@/bookings/bookings';
+import { hideBookings, upcomingBookings } from '@/bookings/bookings';
+import { addBookingsToCalendar } from '@/bookings/calendar-entries';
 import { bookingChoiceSchema, bookingHidingSchema } from '@pfmail/common/bookings';
 import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
 

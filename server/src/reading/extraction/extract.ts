@@ -33,6 +33,8 @@ export async function extractFindings(
                 findings.actionItems.push(...actionItems);
                 findings.bookings.push(...bookings);
                 findings.updates.push(...updates);
+                if (letter.isForwarded && actionItems.length + bookings.length + updates.length > 0)
+                    findings.forwarded ??= { from: letter.from.address, writtenAt: letter.writtenAt.toISOString() };
             } catch (error) {
                 onFailure(error);
             }

@@ -1,0 +1,123 @@
+/** Whether two messages speak of the same leg, stay or table, and what differs between them. */
+import type { BookingFacts, BookingUpdate, Stop } from '@pfmail/common/booking-facts';
+import { isLeg, type ChangeableDetail, type FormerDetails } from '@pfmail/common/bookings';
+import { daysBetween, isDay } from '@pfmail/common/time';
+import type { Mention, Note } from './note';
+
+const compact = (text = ''): string => text.replace(/[\s-]/g, '').toUpperCase();
+const isSame = (one?: string, other?: string): boolean => compact(one) !== '' && compact(one) === compact(other);
+const isSameStop = (one?: Stop, other?: Stop): boolean =>
+    isSame(one?.code, other?.code) || isSame(one?.name, other?.name);
+const dayOf = (time: string): string => time.slice(0, 10);
+const daysApart = (one: BookingFacts, other: BookingFacts): number =>
+    Math.abs(daysBetween(dayOf(one.startLocal), dayOf(other.startLocal)));
+
+/** Two notes can bear on each other only if they share one of these. */
+export function lookupKeysOf({ sender, forwardedParty, bookings, cancellations }: Note): string[] {
+    const clues = [...bookings, ...cancellations].flatMap(({ reference, startLocal }) => [
+        ...(reference ? [`reference ${compact(reference)}`] : []),
+        ...(startLocal ? [`day ${dayOf(startLocal)}`] : []),
+    ]);
+    const parties = forwardedParty ? [sender.party, forwardedParty] : [sender.party];
+    return [...new Set(parties.flatMap((party) => clues.map((clue) => `${party} ${clue}`)))];
+}
+
+/** Without a reference on both, only the very same start shows that two are one. */
+function isSameBooking(one: BookingFacts, other: BookingFacts): boolean {
+    if (one.kind !== other.kind) return false;
+    if (one.reference && other.reference) return isSame(one.reference, other.reference);
+    const isOtherVenue = !isLeg(one) && !isLeg(other) && one.name && other.name && !isSame(one.name, other.name);
+    return one.startLocal === other.startLocal && !isOtherVenue;
+}
+
+/** Zero for two different things. A leg that is rerouted keeps one of its ends, and about its day. */
+function likeness(one: BookingFacts, other: BookingFacts): number {
+    if (!isSameBooking(one, other)) return 0;
+    const days = daysApart(one, other);
+    const nearness = 1 / (1 + days);
+    if (!isLeg(one) || !isLeg(other)) return nearness;
+    const shared = [isSameStop(one.from, other.from), isSameStop(one.to, other.to), isSame(one.number, other.number)];
+    const count = shared.filter(Boolean).length;
+    return count >= 2 || (count === 1 && days <= 1) ? count + nearness : 0;
+}
+
+function best(candidates: BookingFacts[], scoreOf: (candidate: BookingFacts) => number): BookingFacts | undefined {
+    const scores = candidates.map(scoreOf);
+    const top = Math.max(...scores);
+    return top > 0 ? candidates[scores.indexOf(top)] : undefined;
+}
+
+const likest = (facts: BookingFacts, { bookings }: Note): BookingFacts | undefined =>
+    best(bookings, (candidate) => likeness(facts, candidate));
+
+/** Each must be the other's best match, so that news of one leg leaves a like leg alone. */
+export function counterpartIn(other: Note, { note, facts }: Mention): Mention | undefined {
+    const found = likest(facts, other);
+    return found && likest(found, note) === facts ? { note: other, facts: found } : undefined;
+}
+
+/** A direct leg that replaces a connection is the counterpart of one of its legs, and ends the others too. */
+export function isReplacedIn(other: Note, { note, facts }: Mention): boolean {
+    const direct = isLeg(facts) && likest(facts, other);
+    const rival = direct && likest(direct, note);
+    if (!direct || !rival || !isLeg(direct) || !isLeg(rival)) return false;
+    const spans = (first: typeof rival, last: typeof rival): boolean =>
+        isSameStop(direct.from, first.from) && isSameStop(direct.to, last.to) && !isSameStop(first.to, last.to);
+    return spans(facts, rival) || spans(rival, facts);
+}
+
+/** The same booking in another reading of one message, where any of its fields may have been put right. */
+export function rereadIn(other: Note, { note, facts }: Mention): Mention | undefined {
+    const ofItsKind = ({ bookings }: Note): BookingFacts[] => bookings.filter(({ kind }) => kind === facts.kind);
+    const isOnlyOne = ofItsKind(note).length === 1 && ofItsKind(other).length === 1;
+    const found = best(ofItsKind(other), (candidate) => {
+        const clues = [
+            candidate.startLocal === facts.startLocal,
+            daysApart(candidate, facts) === 0,
+            isSame(candidate.reference, facts.reference),
+            isOnlyOne,
+        ];
+        return clues.filter(Boolean).length + likeness(candidate, facts);
+    });
+    return found && { note: other, facts: found };
+}
+
+export function cancels({ kind, reference, number, startLocal }: BookingUpdate, facts: BookingFacts): boolean {
+    const isNamed = reference && facts.reference ? isSame(reference, facts.reference) : startLocal === facts.startLocal;
+    return (
+        isNamed &&
+        (kind === 'booking' || kind === facts.kind) &&
+        (!number || !isLeg(facts) || !facts.number || isSame(number, facts.number)) &&
+        (!startLocal || dayOf(startLocal) === dayOf(facts.startLocal))
+    );
+}
+
+function detailsOf(facts: BookingFacts): FormerDetails {
+    const times = { startLocal: facts.startLocal, endLocal: facts.endLocal };
+    if (facts.kind === 'hotel') return { ...times, guests: facts.guests?.toString(), room: facts.room };
+    if (facts.kind === 'restaurant') return { ...times, partySize: facts.partySize?.toString() };
+    const { number, from, to, coach, seats } = facts;
+    return {
+        ...times,
+        number,
+        from: from?.code ?? from?.name,
+        to: to?.code ?? to?.name,
+        terminal: from?.terminal,
+        gate: from?.gate,
+        platform: from?.platform,
+        coach,
+        seats: seats?.toSorted().join(', '),
+    };
+}
+
+/** The old values. A detail that only one of them gives has not changed, and nor has a day that gains a time. */
+export function differences(before: BookingFacts, after: BookingFacts): FormerDetails | undefined {
+    const current = detailsOf(after);
+    const changed = Object.entries(detailsOf(before)).filter(([detail, old]) => {
+        const value = current[detail as ChangeableDetail];
+        if (!old || !value) return false;
+        const isByDay = detail.endsWith('Local') && (isDay(old) || isDay(value));
+        return isByDay ? dayOf(old) !== dayOf(value) : !isSame(old, value);
+    });
+    return changed.length > 0 ? Object.fromEntries(changed) : undefined;
+}

@@ -1,0 +1,46 @@
+/** A note's bookings as the API shows them. */
+import type { BookingFacts } from '@pfmail/common/booking-facts';
+import { isLeg, momentsOf, type Booking } from '@pfmail/common/bookings';
+import { instantOf } from '@pfmail/common/time';
+import { cancelledBy, historyOf, type History } from './history';
+import { idOf, mentionsIn, type Mention, type Note } from './note';
+
+export function titleOf({ note: { sender }, facts }: Mention): string {
+    const route = isLeg(facts) && [facts.from, facts.to].flatMap((stop) => stop?.name ?? []).join(' → ');
+    const title = isLeg(facts) ? [facts.number, route].filter(Boolean).join(' ') : facts.name;
+    return title || sender.name || sender.domain;
+}
+
+export const placeOf = (facts: BookingFacts): string | undefined => (isLeg(facts) ? facts.from?.name : facts.address);
+
+export function toBooking(mention: Mention, history: Omit<History, 'later'>, userZone: string): Booking {
+    const { note, facts } = mention;
+    const [start, end] = momentsOf(facts, userZone);
+    const id = idOf(mention);
+    return {
+        ...facts,
+        id,
+        messageId: note.id,
+        title: titleOf(mention),
+        start: instantOf(start),
+        end: end && instantOf(end),
+        place: placeOf(facts),
+        isHidden: note.hiddenIds.includes(id),
+        was: history.was,
+        outcome: history.outcome,
+        earlierMessageIds: history.earlier.map((each) => each.note.id),
+    };
+}
+
+/** A cancellation often gives only a reference, so its message shows the bookings that it ends. */
+export function bookingsOf(note: Note, related: Note[], userZone: string): Booking[] {
+    if (note.isSetAside) return [];
+    if (note.bookings.length > 0)
+        return mentionsIn(note).map((mention) => toBooking(mention, historyOf(mention, related), userZone));
+
+    const ended = cancelledBy(note, related);
+    const shown = { ...note, bookings: ended.map(({ mention }) => mention.facts) };
+    return ended.map(({ mention, history: { earlier, outcome } }) =>
+        toBooking({ note: shown, facts: mention.facts }, { earlier: [...earlier, mention], outcome }, userZone),
+    );
+}
