@@ -37,6 +37,7 @@ export type Topic =
     | 'labels'
     | 'filters'
     | 'blocked-senders'
+    | 'vacation'
     | 'exports';
 
 /** Sent over the socket as `changed`. It names what to load again and carries no mail content. */

@@ -1,11 +1,12 @@
 /** What every route needs from a request: its mailbox, and its input checked. */
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { object, ValidationError, type InferType, type Schema } from 'yup';
 import { userIdOfSession } from '@/accounts/sessions';
 import { Refusal } from '@/runtime/errors';
 import type { Mailbox, Services } from '@/runtime/services';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { idSchema, type Page } from '@pfmail/common/api';
+import { MINUTE_MS } from '@pfmail/common/time';
 
 export type Routes = (app: FastifyInstance, services: Services) => void | Promise<void>;
 
@@ -23,6 +24,12 @@ export function mailboxOf(request: FastifyRequest): Mailbox {
     const mailbox = mailboxes.get(request);
     if (!mailbox) throw new Error('This route is not behind requireSession');
     return mailbox;
+}
+
+/** Options for a route that one mailbox may call only so often. */
+export function limitedPerMailbox(callsAMinute: number): RouteShorthandOptions {
+    const keyGenerator = (request: FastifyRequest): string => mailboxOf(request).userId;
+    return { config: { rateLimit: { max: callsAMinute, timeWindow: MINUTE_MS, keyGenerator } } };
 }
 
 /** The input as the schema casts it, without unknown fields. */

@@ -8,6 +8,7 @@ import { runFilters } from '@/organising/filtering';
 import { noteBounce } from '@/outbound/failures';
 import { forwardToOperator } from '@/outbound/forwarding';
 import { queuePictures } from '@/pictures/fetching';
+import { sendVacationReply } from '@/vacation/replying';
 
 export const SORTING_STEPS: SortingStep[] = [trashBlocked, sortJunk, runFilters];
 
@@ -17,4 +18,5 @@ export const FOLLOW_UP_STEPS: FollowUpStep[] = [
     noteBookings,
     noteBounce,
     forwardToOperator,
+    sendVacationReply,
 ];

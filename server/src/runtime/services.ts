@@ -1,4 +1,5 @@
 /** What features are handed. It is put together in `startup/`, and tests swap the parts that reach outside. */
+import type { Assistant } from '@/assistant/assistant';
 import type { Companions } from '@/companions/companions';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Reader } from '@/reading/reading';
@@ -17,6 +18,7 @@ export interface Services extends Storage {
     operatorId: string;
     read: Reader;
     network: Network;
+    assistant: Assistant;
     companions: Companions;
     messageListeners: MessageListener[];
     publish(userId: string, change: Change): void;

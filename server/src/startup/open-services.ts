@@ -1,5 +1,6 @@
 /** Puts the services together, for the server and for the commands that work on its data. */
 import { randomUUID } from 'node:crypto';
+import { threadedAssistant } from '@/assistant/assistant';
 import { memoryCompanions, storedCompanions } from '@/companions/companions';
 import { createReaderPool } from '@/inbound/reader-pool';
 import type { Config } from '@/runtime/config';
@@ -22,6 +23,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
     const { clock = Date, wake = () => {} } = overrides;
     const storage = await openStorage(config, { clock, wake });
     const readers = createReaderPool(config);
+    const assistant = threadedAssistant();
     const services: Services = {
         ...storage,
         config,
@@ -29,6 +31,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
         nodeId: randomUUID(),
         read: readers.read,
         network: { resolve: resolverFor(config), connect: connectDirectly },
+        assistant,
         companions: config.demo ? memoryCompanions() : storedCompanions(),
         messageListeners: MESSAGE_LISTENERS,
         publish: () => {},
@@ -38,7 +41,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
     return {
         services,
         async close() {
-            await readers.close();
+            await Promise.all([readers.close(), assistant.close()]);
             await storage.db.destroy();
         },
     };

@@ -1,20 +1,10 @@
-import type { FastifyRequest } from 'fastify';
 import { changeAddress, claimAddress, listAddresses } from '@/addresses/addresses';
 import { checkAddress } from '@/addresses/availability';
 import { addressChangeSchema, addressClaimSchema, addressQuerySchema } from '@pfmail/common/addresses';
-import { MINUTE_MS } from '@pfmail/common/time';
-import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
+import { checked, idOf, limitedPerMailbox, mailboxOf, wholeList, type Routes } from '../requests';
 
 /** The app asks at most four times a second, so no typing can reach this. A claim also tells what is taken. */
-const limited = {
-    config: {
-        rateLimit: {
-            max: 300,
-            timeWindow: MINUTE_MS,
-            keyGenerator: (request: FastifyRequest) => mailboxOf(request).userId,
-        },
-    },
-};
+const limited = limitedPerMailbox(300);
 
 export const addressRoutes: Routes = (app) => {
     app.get('/addresses', async (request) => wholeList(await listAddresses(mailboxOf(request))));

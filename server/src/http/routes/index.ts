@@ -2,6 +2,7 @@ import type { Routes } from '../requests';
 import { accountRoutes } from './account';
 import { actionItemRoutes } from './action-items';
 import { addressRoutes } from './addresses';
+import { assistantRoutes } from './assistant';
 import { attachmentRoutes } from './attachments';
 import { blockedSenderRoutes } from './blocked-senders';
 import { bookingRoutes } from './bookings';
@@ -15,6 +16,7 @@ import { reminderRoutes } from './reminders';
 import { sendingRoutes } from './sending';
 import { signInRoutes } from './sign-in';
 import { unsubscribeRoutes } from './unsubscribe';
+import { vacationRoutes } from './vacation';
 
 /** These need no session. One that serves anything of a mailbox does so only for a URL that we signed. */
 export const PUBLIC_ROUTES: Routes[] = [
@@ -28,6 +30,7 @@ export const PUBLIC_ROUTES: Routes[] = [
 export const MAILBOX_ROUTES: Routes[] = [
     accountRoutes,
     addressRoutes,
+    assistantRoutes,
     attachmentRoutes,
     blockedSenderRoutes,
     bookingRoutes,
@@ -38,6 +41,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     sendingRoutes,
     pictureRoutes,
     unsubscribeRoutes,
+    vacationRoutes,
     actionItemRoutes,
     reminderRoutes,
 ];
