@@ -1,6 +1,7 @@
 import { createImporter } from '@/inbound/import';
 import { READING_CAPACITY } from '@/inbound/reader-pool';
 import { announceJob } from '@/runtime/announce-job';
+import { tidyIndex } from '@/search/tidying';
 import { enqueue } from '@/storage/jobs';
 import { SECOND_MS } from '@pfmail/common/time';
 import { messagesIn } from './mail-files';
@@ -38,6 +39,7 @@ export function importFiles(address: string, files: string[]): Promise<void> {
         for (const file of files) await importFile(file).catch((error: unknown) => noteFailure(error, file));
         await Promise.all(running);
         clearInterval(progress);
+        await tidyIndex(mailbox);
         await enqueue(mailbox, announceJob, ['messages', 'action-items', 'bookings']);
         print(summary());
     });

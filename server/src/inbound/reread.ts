@@ -1,8 +1,9 @@
-/** Reads stored mail with today's extractor. Only cards change, and they keep what the user did with them. */
+/** Reads stored mail with today's extractor. Cards keep what the user did with them, and search gains what it lacks. */
 import { noteActionItems } from '@/action-items/intake';
 import { noteBookings } from '@/bookings/intake';
 import { findMessage } from '@/messages/store';
 import type { Mailbox } from '@/runtime/services';
+import { indexIfMissing } from '@/search/indexing';
 import { senderOf } from '@/senders/sender';
 import { readBlob } from '@/storage/blobs';
 import { changeMailbox } from '@/storage/scope';
@@ -32,6 +33,7 @@ export async function rereadMail(mailbox: Mailbox): Promise<number> {
             const arrival = { message, reading, sender, envelope: null };
             await noteActionItems(mailbox, arrival);
             await noteBookings(mailbox, arrival);
+            await indexIfMissing(mailbox, message, reading.terms);
             count += 1;
         });
     }

@@ -1,15 +1,13 @@
-/** A page of one list, newest first. A cursor names the last row, so a page costs the same however deep it lies. */
-import { Refusal } from '@/runtime/errors';
+/** A page of one list, newest first. */
 import type { Mailbox } from '@/runtime/services';
 import { PAGE_SIZE } from '@pfmail/common/limits';
 import { scopeOf, type MessagePage } from '@pfmail/common/message-lists';
 import type { Category } from '@pfmail/common/messages';
+import { readCursor, writeCursor, type Position } from './cursor';
 import { groupTotal } from './list-indexes';
 import { fromRecord, toMessageRow, type MessageRecord } from './stored-message';
 
-type Position = Pick<MessageRecord, 'listedAt' | 'id'>;
-
-const START: Position = { listedAt: Number.MAX_SAFE_INTEGER, id: '' };
+const START: Position = { time: Number.MAX_SAFE_INTEGER, id: '' };
 
 export async function listMessages(mailbox: Mailbox, list: string, cursor?: string): Promise<MessagePage> {
     const scope = scopeOf(list);
@@ -31,7 +29,7 @@ function placed(
         .selectAll()
         .where('userId', '=', userId)
         .where('list', '=', place)
-        .where((row) => row(row.refTuple('listedAt', 'id'), '<', row.tuple(after.listedAt, after.id)))
+        .where((row) => row(row.refTuple('listedAt', 'id'), '<', row.tuple(after.time, after.id)))
         .orderBy('listedAt', 'desc')
         .orderBy('id', 'desc')
         .limit(PAGE_SIZE + 1);
@@ -46,9 +44,7 @@ function labelled({ db, userId }: Mailbox, labelId: string, after: Position): Pr
         .where('label.userId', '=', userId)
         .where('label.labelId', '=', labelId)
         .where('label.isShown', '=', 1)
-        .where((row) =>
-            row(row.refTuple('label.listedAt', 'label.messageId'), '<', row.tuple(after.listedAt, after.id)),
-        )
+        .where((row) => row(row.refTuple('label.listedAt', 'label.messageId'), '<', row.tuple(after.time, after.id)))
         .orderBy('label.listedAt', 'desc')
         .orderBy('label.messageId', 'desc')
         .limit(PAGE_SIZE + 1)
@@ -60,12 +56,6 @@ function pageOf(mailbox: Mailbox, records: MessageRecord[]): MessagePage {
     const last = records.length > PAGE_SIZE ? records[PAGE_SIZE - 1] : undefined;
     return {
         items: records.slice(0, PAGE_SIZE).map((record) => toMessageRow(fromRecord(mailbox, record))),
-        nextCursor: last ? `${last.listedAt}_${last.id}` : null,
+        nextCursor: last ? writeCursor(last.listedAt, last.id) : null,
     };
-}
-
-function readCursor(cursor: string): Position {
-    const [, listedAt, id] = /^(-?\d{1,15})_([\w-]{36})$/.exec(cursor) ?? [];
-    if (!id) throw new Refusal(400, 'invalid', 'cursor must be a nextCursor from an earlier page.');
-    return { listedAt: Number(listedAt), id };
 }

@@ -6,6 +6,7 @@ import { removeUploadJob } from '@/outbound/uploads';
 import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
 import type { Mailbox } from '@/runtime/services';
+import { tidyIndexJob } from '@/search/tidying';
 import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
 
@@ -18,6 +19,7 @@ export const JOBS: Job<Mailbox, never>[] = [
     removeBlobsJob,
     removeExportJob,
     removeUploadJob,
+    tidyIndexJob,
     transferJob,
     writeExportJob,
 ];

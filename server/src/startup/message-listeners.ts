@@ -8,6 +8,7 @@ import { snoozeListener } from '@/organising/snoozing';
 import { bounceListener } from '@/outbound/failures';
 import { pictureListener } from '@/pictures/stored-pictures';
 import { reminderListener } from '@/reminders/reminders';
+import { searchListener } from '@/search/indexing';
 import { unsubscribeListener } from '@/unsubscribe/unsubscribe';
 
 /** The features that follow a message's life. */
@@ -22,4 +23,5 @@ export const MESSAGE_LISTENERS: MessageListener[] = [
     actionItemListener,
     bookingListener,
     reminderListener,
+    searchListener,
 ];

@@ -6,6 +6,7 @@ import { messages } from './migrations/0003-messages';
 import { actionItems } from './migrations/0004-action-items';
 import { organising } from './migrations/0005-organising';
 import { bookings } from './migrations/0006-bookings';
+import { search } from './migrations/0007-search';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -16,6 +17,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0004-action-items': actionItems,
     '0005-organising': organising,
     '0006-bookings': bookings,
+    '0007-search': search,
 };
 
 export async function migrate(db: Database, engine: Engine): Promise<void> {

@@ -6,6 +6,7 @@ import type { AccountTables } from './tables/accounts';
 import type { ActionItemTables } from './tables/action-items';
 import type { BookingTables } from './tables/bookings';
 import type { MessageTables } from './tables/messages';
+import type { SearchTables } from './tables/search';
 import type { StorageTables } from './tables/storage';
 
-export type Tables = AccountTables & ActionItemTables & BookingTables & MessageTables & StorageTables;
+export type Tables = AccountTables & ActionItemTables & BookingTables & MessageTables & SearchTables & StorageTables;

@@ -13,6 +13,7 @@ import { messageRoutes } from './messages';
 import { organisingRoutes } from './organising';
 import { pictureRoutes, proxyRoutes } from './pictures';
 import { reminderRoutes } from './reminders';
+import { searchRoutes } from './search';
 import { sendingRoutes } from './sending';
 import { signInRoutes } from './sign-in';
 import { unsubscribeRoutes } from './unsubscribe';
@@ -38,6 +39,7 @@ export const MAILBOX_ROUTES: Routes[] = [
     organisingRoutes,
     exportRoutes,
     messageRoutes,
+    searchRoutes,
     sendingRoutes,
     pictureRoutes,
     unsubscribeRoutes,
