@@ -1,4 +1,5 @@
 import { removeExportJob, writeExportJob } from '@/exports/exports';
+import { releaseMailJob } from '@/organising/filing';
 import { endSnoozeJob } from '@/organising/snoozing';
 import { releaseJob } from '@/outbound/sending';
 import { transferJob } from '@/outbound/transfers';
@@ -16,6 +17,7 @@ export const JOBS: Job<Mailbox, never>[] = [
     endSnoozeJob,
     fetchPicturesJob,
     releaseJob,
+    releaseMailJob,
     removeBlobsJob,
     removeExportJob,
     removeUploadJob,
