@@ -69,3 +69,8 @@ export function formatBytes(bytes: number): string {
     if (kilobytes < 1024) return t('common.kilobytes', { size: kilobytes.toLocaleString() });
     return t('common.megabytes', { size: (kilobytes / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 }) });
 }
+
+/** The parts that are known, on one line: `Sat 9 Jan · Village hall`. */
+export function joined(...parts: (string | false | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ');
+}

@@ -77,9 +77,10 @@ export const useMessageStore = createSavedStore<MessageState & MessageActions>(
         open: async (id) => {
             const isSameMailbox = watchMailbox();
             const saved = isOpen(id) ? null : await readText(bodyFile(id));
-            const html = saved && (await readText(embeddedBodyFile(id)));
-            if (saved && isSameMailbox())
-                showOpened({ ...(JSON.parse(saved) as Message), ...(html && { bodyHtmlSanitised: html }) });
+            // A copy in memory needs this too: the signal may have gone since it was loaded.
+            const html = await readText(embeddedBodyFile(id));
+            const known = saved ? (JSON.parse(saved) as Message) : get().opened.find((opened) => opened.id === id);
+            if (known && isSameMailbox()) showOpened({ ...known, ...(html && { bodyHtmlSanitised: html }) });
             await loadMessage(id, true);
         },
 

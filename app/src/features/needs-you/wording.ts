@@ -8,13 +8,12 @@ import {
     formatMoney,
     formatNearDay,
     formatTime,
+    joined,
 } from '@/services/formatting';
 import type { Occurrence } from '@pfmail/common/action-item-facts';
 import type { Bill, Invitation, Parcel } from '@pfmail/common/action-items';
 import type { Day } from '@pfmail/common/api';
 import { addDays, daysBetween, isDay, isTimeZone, wallClockIn } from '@pfmail/common/time';
-
-export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 export function whenOf({ eventStart, eventEnd }: Occurrence): string {
     if (isDay(eventStart)) {

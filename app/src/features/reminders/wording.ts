@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { dueOf, joined } from '@/features/needs-you/wording';
-import { dayOf, formatMoney } from '@/services/formatting';
+import { dueOf } from '@/features/needs-you/wording';
+import { dayOf, formatMoney, joined } from '@/services/formatting';
 import type { LocalNotification } from '@/services/localNotification';
 import type { Day } from '@pfmail/common/api';
 import type { Reminder } from '@pfmail/common/reminders';

@@ -7,13 +7,14 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { showMenu } from '@/components/dialogs';
 import { describeError } from '@/services/api';
+import { joined } from '@/services/formatting';
 import { useActionItemStore } from '@/stores/useActionItemStore';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { showNotice, showToast } from '@/stores/useFeedbackStore';
 import { RSVPS, type Invitation, type Rsvp } from '@pfmail/common/action-items';
 import { hasPassed } from '@pfmail/common/needs-you';
 import { dismiss } from '../dismissing';
-import { joined, moveOf, organiserTimeOf, repetitionOf, whenOf } from '../wording';
+import { moveOf, organiserTimeOf, repetitionOf, whenOf } from '../wording';
 import { CardFrame, Line, Note, type CardProps } from './CardFrame';
 
 function Answers({ item }: { item: Invitation }): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { CopyButton } from '@/components/CopyButton';
-import { formatDay } from '@/services/formatting';
+import { formatDay, joined } from '@/services/formatting';
 import type { Parcel } from '@pfmail/common/action-items';
 import { dismiss } from '../dismissing';
-import { arrivalOf, joined, slotOf } from '../wording';
+import { arrivalOf, slotOf } from '../wording';
 import { CardFrame, Fact, Line, Note, type CardProps } from './CardFrame';
 
 export function ParcelCard({ item, present, onOpen }: CardProps<Parcel>): ReactNode {
