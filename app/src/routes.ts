@@ -9,7 +9,13 @@ export type TabRoutes = {
     Settings: undefined;
 };
 
-export type ComposeMode = 'reply' | 'replyAll' | 'forward' | 'draft';
+/** The message that Compose starts from. */
+export interface ComposeSource {
+    mode: 'reply' | 'replyAll' | 'forward' | 'draft';
+    id: string;
+    /** When a draft was due, if it was taken out of Scheduled. */
+    sendAt?: string;
+}
 
 export type Routes = {
     SignIn: undefined;
@@ -22,7 +28,8 @@ export type Routes = {
     Bookings: undefined;
     Export: undefined;
     Message: { id: string };
-    Compose: { mode: ComposeMode; id: string } | undefined;
+    Compose: ComposeSource | undefined;
+    Outbox: undefined;
     AllCards: undefined;
     BillCorrection: { id: string };
     /** `list` is a list's name in the API. */

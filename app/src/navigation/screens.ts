@@ -4,6 +4,7 @@ import { AddressScreen } from '@/features/addresses/screens/AddressScreen';
 import { AddressesScreen } from '@/features/addresses/screens/AddressesScreen';
 import { BookingsScreen } from '@/features/bookings/screens/BookingsScreen';
 import { ComposeScreen } from '@/features/compose/screens/ComposeScreen';
+import { OutboxScreen } from '@/features/compose/screens/OutboxScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { FilterScreen, NewFilterScreen } from '@/features/filters/screens/FilterScreen';
 import { FiltersScreen } from '@/features/filters/screens/FiltersScreen';
@@ -32,6 +33,7 @@ export const SCREENS: Screens = {
     Message: { component: MessageScreen, path: 'message/:id' },
     Export: { component: ExportScreen, path: 'export' },
     Compose: { component: ComposeScreen, path: 'compose' },
+    Outbox: { component: OutboxScreen, path: 'outbox' },
     AllCards: { component: AllCardsScreen, path: 'cards' },
     BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
     MessageList: { component: MessageListScreen, path: 'list/:list' },

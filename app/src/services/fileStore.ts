@@ -1,4 +1,5 @@
 /** Large things, such as bodies and attachments. A name may hold folders: `bodies/<id>`. Sign-out wipes it. */
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -9,6 +10,19 @@ export async function writeFile(name: string, content: string | Uint8Array): Pro
     const file = fileNamed(name);
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
+}
+
+/** Takes over the picker's copy, which lies in a cache that the system may empty. */
+export async function keepPickedFile(name: string, { uri }: DocumentPickerAsset): Promise<void> {
+    const file = fileNamed(name);
+    file.create({ intermediates: true, overwrite: true });
+    await new File(uri).move(file, { overwrite: true });
+}
+
+/** A stored file for a FormData. React Native streams it from its URI, where the DOM's types know only a Blob. */
+export async function formPartOf(name: string, mime: string): Promise<Blob | null> {
+    const file = fileNamed(name);
+    return file.exists ? ({ uri: file.uri, name: 'file', type: mime } as unknown as Blob) : null;
 }
 
 export async function hasFile(name: string): Promise<boolean> {

@@ -1,3 +1,4 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import { MINUTE_MS } from '@pfmail/common/time';
 
@@ -6,6 +7,17 @@ const readBlob = (name: string): Promise<Blob | undefined> => get<Blob>(name, fi
 
 export function writeFile(name: string, content: string | Uint8Array<ArrayBuffer>): Promise<void> {
     return set(name, new Blob([content], { type: 'application/octet-stream' }), files);
+}
+
+/** Its bytes are copied, since a stored File only points at the disk, where it may be moved or changed. */
+export async function keepPickedFile(name: string, { file }: DocumentPickerAsset): Promise<void> {
+    if (!file) throw new Error('The picker gave no file');
+    await writeFile(name, new Uint8Array(await file.arrayBuffer()));
+}
+
+export async function formPartOf(name: string, mime: string): Promise<Blob | null> {
+    const blob = await readBlob(name);
+    return blob ? new Blob([blob], { type: mime }) : null;
 }
 
 export async function hasFile(name: string): Promise<boolean> {

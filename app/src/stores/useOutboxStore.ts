@@ -25,8 +25,8 @@ interface ActionDefinition<Input, Answer> {
     name: string;
     /** The topics of the stores that it changes. */
     topics: Topic[];
-    /** May run more than once, so the server must treat a repeat as one call. */
-    send: (input: Input) => Promise<Answer>;
+    /** May run more than once, so the server must treat a repeat as one call. `withdrawCall` aborts the signal. */
+    send: (input: Input, signal: AbortSignal) => Promise<Answer>;
     /** Shows the change. It runs again after each load, so it sets values and never adds or toggles. */
     apply: (input: Input) => void;
     /** Takes the change back. Keep what it needs in the input. */
@@ -56,6 +56,7 @@ const definitions = new Map<string, ActionDefinition<unknown, unknown>>();
 const sentDuringLoads = new Set<QueuedCall[]>();
 let flushing: Promise<void> | undefined;
 let callInFlight: QueuedCall | undefined;
+let attempt: AbortController | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let retryDelayMs = SECOND_MS;
 
@@ -111,12 +112,10 @@ function settle(call: QueuedCall, outcome: (definition: ActionDefinition<unknown
     applyAgain(waitingCalls(), definition.topics);
 }
 
-/** Takes back a call that still waits. False when it is on its way or gone. */
-export function withdrawCall(callId: string): boolean {
-    const call = waitingCalls().find(({ id }) => id === callId);
-    if (!call || call.id === callInFlight?.id) return false;
+/** Takes a call back, even one that is on its way. An earlier try may have reached the server all the same. */
+export function withdrawCall(call: QueuedCall): void {
+    if (call.id === callInFlight?.id) attempt?.abort();
     settle(call, ({ revert }) => revert(call.input));
-    return true;
 }
 
 function refuse(call: QueuedCall, error: unknown): void {
@@ -159,14 +158,16 @@ async function sendWaitingCalls(): Promise<void> {
     clearTimeout(retryTimer);
     while ((callInFlight = waitingCalls()[0])) {
         const call = callInFlight;
+        const { signal } = (attempt = new AbortController());
         let answer: unknown;
         try {
-            answer = await definitions.get(call.name)?.send(call.input);
+            answer = await definitions.get(call.name)?.send(call.input, signal);
         } catch (error) {
-            if (isSameMailbox() && handleFailure(call, error)) continue;
+            if (isSameMailbox() && (signal.aborted || handleFailure(call, error))) continue;
             return;
         }
         if (!isSameMailbox()) return;
+        if (signal.aborted) continue;
         retryDelayMs = SECOND_MS;
         for (const sent of sentDuringLoads) sent.push(call);
         settle(call, ({ onSent }) => onSent?.(answer, call.input));

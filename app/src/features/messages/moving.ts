@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { confirm } from '@/components/dialogs';
 import { pickList } from '@/features/folders/picking';
+import { discardDraft } from '@/stores/useDraftStore';
 import { showToast } from '@/stores/useFeedbackStore';
 import { useFolderStore } from '@/stores/useFolderStore';
 import { useMessageStore } from '@/stores/useMessageStore';
@@ -55,6 +56,7 @@ export async function deleteMessage(message: MessageRow): Promise<boolean> {
         confirmLabel: t('mail.deleteForever'),
         isDestructive: true,
     });
-    if (isConfirmed) useMessageStore.getState().deleteForever(message.id);
+    const remove = message.state === 'draft' ? discardDraft : useMessageStore.getState().deleteForever;
+    if (isConfirmed) remove(message.id);
     return isConfirmed;
 }

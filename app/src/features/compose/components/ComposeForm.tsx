@@ -1,87 +1,77 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ValidationError } from 'yup';
-import { Banner } from '@/components/Banner';
 import { Chip } from '@/components/Chip';
-import { FormFrame } from '@/components/Frames';
+import { DetailFrame } from '@/components/Frames';
+import { IconButton } from '@/components/IconButton';
 import { Field, TextField } from '@/components/TextField';
-import { pickDateTime } from '@/components/pickDateTime';
-import { formatMoment } from '@/services/formatting';
-import { newId } from '@/services/ids';
+import { confirm } from '@/components/dialogs';
 import { useSettings } from '@/stores/useAccountStore';
 import { useAddressStore } from '@/stores/useAddressStore';
-import { MAX_SUBJECT_LENGTH, recipientsOf, recipientSchema, sendLaterRange } from '@pfmail/common/sending';
-import { HOUR_MS } from '@pfmail/common/time';
-import { splitRecipients, startLetter, withSender, type Letter, type Source } from '../letter';
+import { discardDraft, type Draft } from '@/stores/useDraftStore';
+import type { Address } from '@pfmail/common/addresses';
+import { MAX_SUBJECT_LENGTH } from '@pfmail/common/sending';
+import { useAttaching } from '../hooks/useAttaching';
+import { useDraft } from '../hooks/useDraft';
+import { draftProblem, RECIPIENT_FIELDS, recipientProblem, type RecipientFieldName } from '../problems';
 import { send } from '../sending';
+import { withSignatureSwapped } from '../signature';
+import { AttachedFiles } from './AttachedFiles';
+import { BodyField } from './BodyField';
+import { RecipientField } from './RecipientField';
+import { SendBar } from './SendBar';
 
-const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'] as const;
-
-function problemWith(recipients: string[]): string | undefined {
-    try {
-        for (const recipient of recipients) recipientSchema.validateSync(recipient);
-        return undefined;
-    } catch (error) {
-        if (error instanceof ValidationError) return error.message;
-        throw error;
-    }
-}
-
-export function ComposeForm({ source }: { source?: Source }): ReactNode {
+export function ComposeForm({ start }: { start: Draft }): ReactNode {
     const { t } = useTranslation();
     const addresses = useAddressStore((store) => store.addresses);
-    const { undoSeconds } = useSettings();
-    const start = useMemo(() => startLetter(addresses, source), [addresses, source]);
-    // Each edit takes a new id, so trying the same letter again after a lost answer sends it once.
-    const [edited, setEdited] = useState<(Letter & { id: string; sendAt?: string }) | null>(null);
-    const [firstId] = useState(newId);
-    const [showsCopies, setShowsCopies] = useState(Boolean(start.cc || start.bcc));
-    const [showsProblems, setShowsProblems] = useState(false);
-    const letter = edited ?? { ...start, id: firstId, sendAt: undefined };
-    const edit = (change: Partial<typeof letter>): void => setEdited({ ...letter, ...change, id: newId() });
+    const { undoSeconds, linkDocs } = useSettings();
+    const { draft, edit, finish } = useDraft(start);
+    const attaching = useAttaching(draft, edit);
+    const [showsCopies, setShowsCopies] = useState(start.cc.length + start.bcc.length > 0);
+    /** The draft as Send last refused it. Its problems show until it is changed. */
+    const [refused, setRefused] = useState<{ draft: Draft; problem?: string }>();
+    const fields = useRef<Partial<Record<RecipientFieldName, { focus: () => void } | null>>>({});
+    const isRefused = refused?.draft === draft;
 
-    const sender = addresses.find(({ id }) => id === letter.addressId);
-    const lists = { to: splitRecipients(letter.to), cc: splitRecipients(letter.cc), bcc: splitRecipients(letter.bcc) };
-    const problemOf = (field: keyof typeof lists): string | undefined =>
-        field === 'to' && recipientsOf(lists).length === 0 ? t('compose.needsRecipient') : problemWith(lists[field]);
+    const sender = addresses.find(({ id }) => id === draft.addressId);
+    const chooseSender = (address: Address): void =>
+        edit({ addressId: address.id, text: withSignatureSwapped(draft.text, sender, address) });
 
-    const submit = async (): Promise<boolean> => {
-        setShowsProblems(true);
-        if (RECIPIENT_FIELDS.some(problemOf)) return false;
-        const link = source?.mode === 'draft' ? 'draftId' : 'replyToId';
-        const origin = source && source.mode !== 'forward' ? { [link]: source.message.id } : {};
-        await send({ ...letter, ...lists, ...origin, undoSeconds, attachmentIds: [] });
-        return true;
+    const submit = (): void => {
+        const wrongField = RECIPIENT_FIELDS.find((field) => recipientProblem(draft, field));
+        const problem = wrongField ? undefined : draftProblem(draft, sender);
+        if (!wrongField && !problem) return finish((draft) => send(draft, undoSeconds));
+        setRefused({ draft, problem });
+        if (wrongField) fields.current[wrongField]?.focus();
     };
 
-    const chooseTime = async (): Promise<void> => {
-        const after = (ms: number): Date => new Date(Date.now() + ms);
-        const moment = await pickDateTime({
-            title: t('compose.sendLater'),
-            confirmLabel: t('compose.useTime'),
-            initial: after(HOUR_MS),
-            presets: [{ label: t('compose.inAnHour'), value: after(HOUR_MS) }],
-            earliest: new Date(sendLaterRange(Date.now()).earliest),
-            latest: new Date(sendLaterRange(Date.now()).latest),
+    const discard = async (): Promise<void> => {
+        const isConfirmed = await confirm({
+            title: t('compose.discardTitle'),
+            confirmLabel: t('common.discard'),
+            cancelLabel: t('common.keepEditing'),
+            isDestructive: true,
         });
-        if (moment) edit({ sendAt: moment.toISOString() });
+        if (isConfirmed) finish(({ id }) => discardDraft(id));
     };
 
     return (
-        <FormFrame
+        <DetailFrame
+            exit="close"
             title={t('compose.title')}
-            isDirty={edited !== null}
-            submitLabel={
-                letter.sendAt ? t('compose.scheduleFor', { moment: formatMoment(letter.sendAt) }) : t('compose.send')
+            actions={<IconButton icon="trash-outline" label={t('compose.discard')} onPress={discard} />}
+            footer={
+                <SendBar
+                    sendAt={draft.sendAt}
+                    problem={(isRefused && refused.problem) || attaching.problem}
+                    isBusy={attaching.isBusy}
+                    onChangeTime={(sendAt) => edit({ sendAt })}
+                    onSend={submit}
+                />
             }
-            onSubmit={submit}
         >
-            {source?.mode === 'forward' && source.message.hasAttachments && (
-                <Banner tone="warning" text={t('compose.withoutAttachments')} />
-            )}
             <Field label={t('compose.from')}>
-                <View className="flex-row flex-wrap gap-2">
+                <View className="-my-1 flex-row flex-wrap gap-x-2">
                     {addresses
                         .filter((address) => !address.disabled || address === sender)
                         .map((address) => (
@@ -89,46 +79,42 @@ export function ComposeForm({ source }: { source?: Source }): ReactNode {
                                 key={address.id}
                                 label={address.email}
                                 isSelected={address === sender}
-                                onPress={() => edit(withSender(letter, sender, address))}
+                                onPress={() => chooseSender(address)}
                             />
                         ))}
                 </View>
             </Field>
             {RECIPIENT_FIELDS.filter((field) => field === 'to' || showsCopies).map((field) => (
-                <TextField
+                <RecipientField
                     key={field}
+                    ref={(control) => void (fields.current[field] = control)}
                     label={t(`compose.${field}`)}
-                    inputMode="email"
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                    value={letter[field]}
-                    error={showsProblems ? problemOf(field) : undefined}
-                    onChangeText={(value) => edit({ [field]: value })}
+                    initial={start[field]}
+                    error={isRefused ? recipientProblem(draft, field) : undefined}
+                    onChange={(recipients) => edit({ [field]: recipients })}
                 />
             ))}
             <TextField
                 label={t('compose.subject')}
                 maxLength={MAX_SUBJECT_LENGTH}
-                value={letter.subject}
+                value={draft.subject}
                 onChangeText={(subject) => edit({ subject })}
             />
-            <TextField
-                multiline
-                className="h-56"
-                label={t('compose.body')}
-                value={letter.text}
-                onChangeText={(text) => edit({ text })}
-            />
-            <View className="flex-row flex-wrap gap-2">
+            <BodyField text={draft.text} onChange={(text) => edit({ text })} />
+            <View className="flex-row flex-wrap gap-x-2">
+                <Chip icon="attach" label={t('compose.attach')} onPress={attaching.fromDevice} />
+                {linkDocs && (
+                    <Chip
+                        icon="folder-open-outline"
+                        label={t('compose.fromDocuments')}
+                        onPress={attaching.fromDocuments}
+                    />
+                )}
                 {!showsCopies && (
                     <Chip icon="people-outline" label={t('compose.addCopies')} onPress={() => setShowsCopies(true)} />
                 )}
-                <Chip
-                    icon="time-outline"
-                    label={t(letter.sendAt ? 'compose.sendNow' : 'compose.sendLater')}
-                    onPress={letter.sendAt ? () => edit({ sendAt: undefined }) : chooseTime}
-                />
             </View>
-        </FormFrame>
+            <AttachedFiles files={draft.attachments} onChange={(attachments) => edit({ attachments })} />
+        </DetailFrame>
     );
 }

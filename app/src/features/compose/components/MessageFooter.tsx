@@ -2,41 +2,75 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import type { ComposeMode } from '@/routes';
+import { useTask } from '@/hooks/useTask';
+import type { ComposeSource } from '@/routes';
 import { formatMoment } from '@/services/formatting';
+import { useAddressStore } from '@/stores/useAddressStore';
+import type { Instant } from '@pfmail/common/api';
 import type { Message } from '@pfmail/common/messages';
 import { cancelSend } from '../sending';
+import { replyRecipients } from '../starting';
 
 export function MessageFooter({ message, onLeave }: { message: Message; onLeave: () => void }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { id, state, to, cc } = message;
-    const compose = (mode: ComposeMode): void => navigation.navigate('Compose', { mode, id });
+    const addresses = useAddressStore((store) => store.addresses);
+    const { run, isBusy } = useTask();
+    const { id, state, receivedAt } = message;
+    const compose = (mode: ComposeSource['mode'], sendAt?: Instant): void =>
+        navigation.navigate('Compose', { mode, id, sendAt });
+    // Sending replaces the draft, so its view must not be left underneath.
+    const edit = (sendAt?: Instant): void => {
+        onLeave();
+        compose('draft', sendAt);
+    };
 
     if (state === 'scheduled') {
+        // It is taken back first, so that it cannot leave while it is being changed.
+        const takeBackAndEdit = async (): Promise<void> => {
+            if (await cancelSend(id)) edit(receivedAt);
+        };
         return (
             <>
-                <Text tone="quiet">{t('compose.scheduled', { moment: formatMoment(message.receivedAt) })}</Text>
-                <Button label={t('compose.cancelSend')} onPress={() => cancelSend(id)} />
+                <Banner icon="time-outline" text={t('compose.scheduled', { moment: formatMoment(receivedAt) })} />
+                <View className="flex-row flex-wrap gap-2">
+                    <Button
+                        className="grow"
+                        label={t('compose.cancelSend')}
+                        disabled={isBusy}
+                        onPress={() => run(() => cancelSend(id))}
+                    />
+                    <Button
+                        className="grow"
+                        label={t('compose.edit')}
+                        disabled={isBusy}
+                        onPress={() => run(takeBackAndEdit)}
+                    />
+                </View>
             </>
         );
     }
     if (state === 'draft') {
-        // Sending replaces the draft, so its view must not be left underneath.
-        const edit = (): void => {
-            onLeave();
-            compose('draft');
-        };
         return <Button variant="filled" icon="create-outline" label={t('compose.edit')} onPress={edit} />;
     }
-    const hasOthers = to.length + cc.length > 1;
+    const hasOthers = replyRecipients(message, addresses).cc.length > 0;
     return (
         <View className="flex-row flex-wrap gap-2">
-            <Button className="grow" label={t('compose.reply')} onPress={() => compose('reply')} />
+            <Button
+                className="grow"
+                icon="arrow-undo-outline"
+                label={t('compose.reply')}
+                onPress={() => compose('reply')}
+            />
             {hasOthers && <Button className="grow" label={t('compose.replyAll')} onPress={() => compose('replyAll')} />}
-            <Button className="grow" label={t('compose.forward')} onPress={() => compose('forward')} />
+            <Button
+                className="grow"
+                icon="arrow-redo-outline"
+                label={t('compose.forward')}
+                onPress={() => compose('forward')}
+            />
         </View>
     );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListFrame } from '@/components/Frames';
 import { NoMailYet } from '@/features/addresses/components/NoMailYet';
 import { ComposeButton } from '@/features/compose/components/ComposeButton';
+import { OutboxBanner } from '@/features/compose/components/OutboxBanner';
 import { FolderMessages } from '@/features/messages/components/FolderMessages';
 import { WithReadingPane } from '@/features/messages/components/WithReadingPane';
 import { NeedsYou } from '@/features/needs-you/components/NeedsYou';
@@ -15,6 +16,7 @@ export function InboxScreen(): ReactNode {
     return (
         <WithReadingPane>
             <ListFrame exit="none" title={t('mail.tabs.inbox')} actions={<ComposeButton />}>
+                <OutboxBanner />
                 {groupCategories ? (
                     <GroupedInbox />
                 ) : (

@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { useWithUnsavedDrafts } from '@/features/compose/hooks/useWithUnsavedDrafts';
 import { useTask } from '@/hooks/useTask';
 import type { ListExtent } from '@/stores/messageLists';
 import { useListRows, useMessageStore, watchList } from '@/stores/useMessageStore';
@@ -14,7 +15,7 @@ interface List {
 
 /** A list from the cache at once, then from the server, and kept fresh for as long as it is shown. */
 export function useList(list: string): List {
-    const rows = useListRows(list);
+    const rows = useWithUnsavedDrafts(list, useListRows(list));
     const extent = useMessageStore((store) => store.lists[list]);
     const { run, error } = useTask();
     const load = useCallback(() => void run(() => useMessageStore.getState().loadList(list)), [run, list]);

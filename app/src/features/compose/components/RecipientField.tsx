@@ -1,0 +1,89 @@
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { LinkRow } from '@/components/Rows';
+import { Section } from '@/components/Section';
+import { Field, TextField } from '@/components/TextField';
+import { useCorrespondentStore } from '@/stores/useCorrespondentStore';
+import { distinctEmails, recipientSchema } from '@pfmail/common/sending';
+import { completionsOf, endsEntry, splitRecipients } from '../recipients';
+
+interface RecipientFieldProps {
+    label: string;
+    initial: string[];
+    error?: string;
+    /** Gets the chips and what is still in the box. */
+    onChange: (recipients: string[]) => void;
+    ref: Ref<{ focus: () => void }>;
+}
+
+/** Finished recipients are chips, over a box for the next. */
+export function RecipientField({ label, initial, error, onChange, ref }: RecipientFieldProps): ReactNode {
+    const { t } = useTranslation();
+    const correspondents = useCorrespondentStore((store) => store.correspondents);
+    const [{ chips, typed }, setEntry] = useState({ chips: distinctEmails(initial), typed: '' });
+    const box = useRef<TextInput>(null);
+    const focus = (): void => box.current?.focus();
+    useImperativeHandle(ref, () => ({ focus }));
+
+    const change = (chips: string[], typed: string): void => {
+        setEntry({ chips: distinctEmails(chips), typed });
+        onChange(distinctEmails([...chips, ...splitRecipients(typed)]));
+    };
+    const finish = (entry: string): void => change([...chips, ...splitRecipients(entry)], '');
+    const remove = (email: string): void =>
+        change(
+            chips.filter((other) => other !== email),
+            typed,
+        );
+    const complete = (email: string): void => {
+        change([...chips, email], '');
+        focus();
+    };
+    const completions = completionsOf(typed, correspondents, chips);
+
+    return (
+        <Field label={label} error={error}>
+            {chips.length > 0 && (
+                <View className="-my-1 flex-row flex-wrap gap-x-2">
+                    {chips.map((email) => (
+                        <Chip
+                            key={email}
+                            icon={recipientSchema.isValidSync(email) ? 'close' : 'alert-circle'}
+                            label={email}
+                            accessibilityLabel={t('compose.remove', { name: email })}
+                            onPress={() => remove(email)}
+                        />
+                    ))}
+                </View>
+            )}
+            <TextField
+                ref={box}
+                isLabelHidden
+                isInvalid={Boolean(error)}
+                label={label}
+                inputMode="email"
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                value={typed}
+                onChangeText={(text) => (endsEntry(typed, text) ? finish(text) : change(chips, text))}
+                onSubmitEditing={() => typed !== '' && finish(typed)}
+            />
+            {completions.length > 0 && (
+                <Section>
+                    {completions.map(({ email, name }) => (
+                        <LinkRow
+                            key={email}
+                            label={name || email}
+                            detail={name ? email : undefined}
+                            endIcon="add"
+                            onPress={() => complete(email)}
+                        />
+                    ))}
+                </Section>
+            )}
+        </Field>
+    );
+}
