@@ -235,9 +235,27 @@ describe('a delivered parcel is no longer arriving', () => {
     });
 });
 
+describe('news of a parcel without a day makes no card, but is passed on', () => {
+    it.each<[string, string, string, Parcel]>([
+        [
+            'Order 5512 has shipped',
+            `Sent on March 1. Tracking: ${POSTAL}`,
+            'shipped',
+            { trackingNumber: POSTAL, orderNumber: '5512' },
+        ],
+        ['Your parcel', `Your parcel ${POSTAL} has arrived at our depot.`, 'shipped', { trackingNumber: POSTAL }],
+        ['Your order 5512 is delayed', 'We will write when we know more.', 'delayed', { orderNumber: '5512' }],
+    ])('"%s"', async (subject, body, status, identity) => {
+        expect(await findingsIn({ subject, body })).toEqual({
+            actionItems: [],
+            bookings: [],
+            updates: [{ kind: 'parcel', status, shop: 'Acme', ...identity }],
+        });
+    });
+});
+
 describe('mail about parcels that announces none', () => {
     it.each([
-        ['Your order has shipped', `Shipped on March 1, 2027. Tracking number: ${UPS}`],
         [
             'Order #1043 confirmed',
             "We'll tell you when your order is out for delivery. Our spring range arrives March 15.",
@@ -246,7 +264,6 @@ describe('mail about parcels that announces none', () => {
             'Order 551234 received',
             'We expect to ship your order on March 4. Once it has been delivered, you can review it.',
         ],
-        ['Your parcel', `Your parcel ${POSTAL} has arrived at our depot.`],
         ['Last chance for delivery', 'Order by midnight and your order will arrive by Sunday 7 March.'],
         ['your parcel', 'Hi love, I posted your parcel this morning, it should arrive on Wednesday.'],
         ['Your return', `Estimated arrival: March 25. Tracking number: ${UPS}`],

@@ -44,12 +44,14 @@ export function readParcels(letter: Letter): Partial<Findings> {
             : written;
 
     const findings: Pick<Findings, 'actionItems' | 'updates'> = { actionItems: [], updates: [] };
-    for (const { isDelivered, facts } of readings.filter(isNews)) {
-        const { carrier, trackingNumber, orderNumber } = facts;
-        if (!isDelivered) findings.actionItems.push(known({ kind: 'parcel', ...facts }));
-        else if (trackingNumber ?? orderNumber) {
-            findings.updates.push(known({ kind: 'parcel', status: 'delivered', carrier, trackingNumber, orderNumber }));
-        }
+    for (const { isDelivered, facts } of readings) {
+        const { shop, carrier, trackingNumber, orderNumber, arrivalDate, progress } = facts;
+        const identity = { kind: 'parcel' as const, carrier, trackingNumber, orderNumber };
+        if (!isDelivered && arrivalDate) findings.actionItems.push(known({ kind: 'parcel', ...facts }));
+        else if (!trackingNumber && !orderNumber) continue;
+        else if (isDelivered) findings.updates.push(known({ ...identity, status: 'delivered' }));
+        else if (progress === 'delayed') findings.updates.push(known({ ...identity, shop, status: progress }));
+        else if (trackingNumber) findings.updates.push(known({ ...identity, shop, status: 'shipped' }));
     }
     return findings;
 }

@@ -10,3 +10,19 @@ export function senderName({ from }: Letter): string | undefined {
     const domain = getDomainWithoutSuffix(from.address.split('@').at(-1) ?? '') ?? '';
     return name || domain.charAt(0).toUpperCase() + domain.slice(1) || undefined;
 }
+
+export type SenderKind = 'billing' | 'marketing';
+
+const SENDER_KINDS: [SenderKind, RegExp][] = [
+    ['marketing', /news|offer|deal|promo|market|editor|angebot|nieuwsbrief/],
+    [
+        'billing',
+        /bill|invoic|statement|payment|account|renew|rechnung|buchhalt|fa[ckt]?tu[ur]|compta|no.?reply|not.?reply/,
+    ],
+];
+
+/** What the name of the sender's mailbox says that it is for. */
+export function senderKindOf({ from }: Letter): SenderKind | undefined {
+    const [mailbox = ''] = from.address.split('@');
+    return SENDER_KINDS.find(([, stems]) => stems.test(mailbox))?.[0];
+}

@@ -38,8 +38,8 @@ export interface Letter {
     isForwarded: boolean;
     /** It has List-Id, List-Unsubscribe or Precedence: bulk. */
     isBulk: boolean;
-    /** It is a reply, or a post to a list that its readers write to. */
-    isDiscussion?: boolean;
+    /** It came through a list that its readers write to. */
+    isListPost?: boolean;
     sheets: Sheet[];
     markup: MarkupItem[];
     /** The text of each distinct iCalendar part. */

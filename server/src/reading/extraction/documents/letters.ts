@@ -21,7 +21,7 @@ const MAX_XML_BYTES = 2_000_000;
 
 export type FailureListener = (error: unknown) => void;
 
-type Heading = Pick<Letter, 'from' | 'subject' | 'writtenAt' | 'writtenOn' | 'isForwarded' | 'isBulk' | 'isDiscussion'>;
+type Heading = Pick<Letter, 'from' | 'subject' | 'writtenAt' | 'writtenOn' | 'isForwarded' | 'isBulk' | 'isListPost'>;
 type Body = Omit<Sheet, 'rows'> & { rows: DraftRow[] };
 
 interface Opening {
@@ -40,6 +40,13 @@ function isOfType({ mimeType, filename }: Attachment, subtype: string, extension
     return mimeType.endsWith(`/${subtype}`) || (filename?.toLowerCase().endsWith(extension) ?? false);
 }
 
+/** Newsletters have a List-Id too, but no tag in the subject and no address to post to. */
+function isListPost(mail: ParsedMail): boolean {
+    if (/mailto:/i.test(headerOf(mail, 'list-post') ?? '')) return true;
+    const list = headerOf(mail, 'list-id') ?? headerOf(mail, 'mailing-list') ?? headerOf(mail, 'x-mailing-list');
+    return list !== undefined && /^(?:\w{1,3}: ?)*\[/.test(mail.email.subject ?? '');
+}
+
 function headingOf(mail: ParsedMail, receivedAt: Date, isForwarded: boolean): Heading {
     const { from, subject, date } = mail.email;
     const writtenAt = new Date(Date.parse(date ?? '') || receivedAt);
@@ -54,7 +61,7 @@ function headingOf(mail: ParsedMail, receivedAt: Date, isForwarded: boolean): He
         isBulk:
             (headerOf(mail, 'list-id') ?? headerOf(mail, 'list-unsubscribe')) !== undefined ||
             /bulk|list/i.test(headerOf(mail, 'precedence') ?? ''),
-        isDiscussion: isReply(subject ?? '') || /mailto:/i.test(headerOf(mail, 'list-post') ?? ''),
+        isListPost: isListPost(mail),
     };
 }
 

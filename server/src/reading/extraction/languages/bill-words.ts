@@ -15,7 +15,7 @@ export interface BillWords {
     charges: string[];
     /** In a subject or heading, these say that it is not, whatever else it says. */
     otherTitles: string[];
-    /** In a subject, these take away a title's weight. */
+    /** An advert or a scam says these, and a bill seldom does. */
     adverts: string[];
     /** An order or a booking has totals too, so it is a bill only with both an amount and a day due. */
     purchases: string[];
@@ -29,11 +29,12 @@ export interface BillWords {
     /** Standing alone, these are a stamp. */
     paidStamps: string[];
 
-    /** Labels of the amount, surest first: what is left after payments, what is due, the bill's total, any total. */
+    /** Labels of the amount, surest first: what is left after payments, what is due, the bill's total, a total, a price. */
     balanceLabels: string[];
     amountDueLabels: string[];
     billTotalLabels: string[];
     totalLabels: string[];
+    amountLabels: string[];
     /** Only a part of what is due, so they count when no total is given. */
     arrearsLabels: string[];
     amountPaidLabels: string[];
@@ -44,14 +45,14 @@ export interface BillWords {
     minimums: string[];
     /** Beside a label or in a sentence, these make an amount something else than the total. */
     otherAmounts: string[];
-    /** In a sentence, the word before the amount. */
-    amountLeads: string[];
 
     dueDateLabels: string[];
     collectionDateLabels: string[];
     /** A receipt has these too, so only a day still to come counts. */
     paymentDateLabels: string[];
     issueDateLabels: string[];
+    /** These speak of a charge that is still to be billed. */
+    renewals: string[];
     /** Just before a label or a day, these make it another day than the one due. */
     otherDays: string[];
     /** In a sentence, the word before the day. */
@@ -66,6 +67,8 @@ export interface BillWords {
     /** A sentence with these asks for payment, or announces that it will be taken. */
     demands: string[];
     collections: string[];
+    /** Any word of paying, which counts beside a day to come or the bill's own name. */
+    paying: string[];
 
     referenceLabels: string[];
     accountLabels: string[];

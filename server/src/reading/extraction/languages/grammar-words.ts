@@ -16,6 +16,8 @@ export interface GrammarWords {
     negations: string[];
     /** Before "paid" or "delivered", these put it in the future. */
     futures: string[];
+    /** In a label, what follows these is part of the amount. */
+    inclusions: string[];
     possessives: string[];
     /** A person writes so, and a company does not. */
     personal: string[];

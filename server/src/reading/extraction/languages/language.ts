@@ -9,7 +9,7 @@ const TELLING_WORDS: Record<Language, string> = {
     en: 'the and your you for with from this please have will is of our at thank dear booking departure due',
     de:
         'der die und ihre ihr sie fur mit von ist wir nach uhr bitte zum wird vom ihnen dank buchung rechnung deine ' +
-        'dein datum abfahrt ankunft paket sendung betrag bestellung',
+        'zahlbar gesamt zustellung lieferung am den bis auf dein datum abfahrt ankunft paket sendung betrag bestellung',
     fr:
         'votre vous vos les et pour est nous du au avec sur merci bonjour une depart arrivee facture sera ' +
         'le la de des colis commande montant livraison paiement',
@@ -37,6 +37,13 @@ for (const language of LANGUAGES) {
     }
 }
 
+const LANGUAGES_BY_COUNTRY = new Map<string, Language>([
+    ...LANGUAGES.map((language) => [language, language] as const),
+    ['at', 'de'],
+    ['br', 'pt'],
+    ['mx', 'es'],
+]);
+
 const SAMPLE_LENGTH = 3000;
 const LINK_OR_ADDRESS = /[/@]|\.[a-z]/;
 
@@ -51,7 +58,9 @@ function sampleOf(letter: Letter): string {
 
 /** The language that most of a letter's opening is in; English when nothing tells. */
 export function languageOf(letter: Letter): Language {
-    const counts = new Map<Language, number>();
+    // In a few terse lines, the sender's country may be all that tells.
+    const home = LANGUAGES_BY_COUNTRY.get(letter.from.address.slice(letter.from.address.lastIndexOf('.') + 1));
+    const counts = new Map<Language, number>(home && [[home, 0.5]]);
     for (const word of fold(sampleOf(letter)).split(/[\s,:;!?()']+/)) {
         if (LINK_OR_ADDRESS.test(word)) continue;
         for (const language of languagesByWord.get(word) ?? []) counts.set(language, (counts.get(language) ?? 0) + 1);

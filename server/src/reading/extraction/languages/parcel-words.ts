@@ -15,6 +15,8 @@ export interface ParcelWords {
     otherTitles: string[];
     /** A sentence with these is an advert's promise. */
     offers: string[];
+    /** A day in a sentence with these is for something else: a choice, a return, a sale, a help desk. */
+    asides: string[];
     /** Travellers and money arrive too. */
     journeys: string[];
 

@@ -1,153 +1,104 @@
 /** Finds when a parcel arrives: a day or a range of days, and a time slot. */
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import { daysBetween } from '@pfmail/common/time';
-import type { ParcelWords } from '../languages/parcel-words';
-import type { Span, WordMatcher } from '../languages/words';
-import { findDayRanges, findDays } from './dates';
-import { findLabelled } from './labels';
-import { endsWith, isLabelTail, isOnlyLinks, type Notice, reports, type Sentence, states } from './notice';
+import type { DaysFigure } from './figures';
+import { isConditional, type Mention, mentionsOf } from './mentions';
+import { endsWith, type Sentence, states, wordsOf } from './notice';
+import { outForDelivery, type ParcelNotice } from './parcel-status';
 import { findTimeRanges, findTimes } from './times';
-import type { Vocabulary } from './vocabulary';
-
-export interface ParcelNotice extends Notice {
-    words: Vocabulary<ParcelWords>;
-}
 
 type Days = Required<Pick<ParcelFacts, 'arrivalDate'>> & Pick<ParcelFacts, 'arrivalFrom'>;
 type Slot = Pick<ParcelFacts, 'slotStart' | 'slotEnd'>;
+type DayMention = Mention<DaysFigure, 'other' | 'arrival' | 'vague'>;
+
+/** What a day may stand as, surest first. */
+const STANDINGS = ['labelled', 'told', 'outForDelivery', 'vague', 'unnamed'] as const;
+type Standing = (typeof STANDINGS)[number];
 
 export interface Arrival extends Sentence {
     days: Days;
+    standing: Standing;
     /** The label that it stood beside. Under the same label twice stand two parcels. */
     label?: string;
 }
 
-interface Mention extends Span {
-    days: Days;
-    isRelative: boolean;
-}
-
 const MAX_DAYS_AHEAD = 180;
+const MAX_UNNAMED_DAYS_AHEAD = 14;
 const MAX_PRONOUN_WORDS = 2;
 const MAX_SLOT_LINE_LENGTH = 60;
 
-function mentionsIn(text: string, { dates }: Notice): Mention[] {
-    const ranges = findDayRanges(text, dates);
-    const single = findDays(text, dates).filter(
-        ({ start }) => !ranges.some((range) => range.start <= start && start < range.end),
-    );
-    return [
-        ...ranges.map(({ first, last, ...span }) => ({
-            ...span,
-            days: { arrivalFrom: first, arrivalDate: last },
-            isRelative: false,
-        })),
-        ...single.map(({ day, form, ...span }) => ({
-            ...span,
-            days: { arrivalDate: day },
-            isRelative: form === 'relative',
-        })),
-    ].sort((one, other) => one.start - other.start);
-}
-
-function withoutTimes(text: string, { dates }: Notice): string {
-    const [first] = [...findTimeRanges(text, dates), ...findTimes(text, dates)];
-    return first ? text.slice(0, first.start) + text.slice(first.end) : text;
-}
-
-function leadingMention(text: string, notice: Notice): Mention | undefined {
-    const [mention] = mentionsIn(text, notice);
-    return mention && isOnlyLinks(withoutTimes(text.slice(0, mention.start), notice), notice) ? mention : undefined;
-}
-
-/** A notice sent just after midnight may still speak of yesterday. */
-function isAhead({ arrivalDate }: Days, { dates }: Notice): boolean {
-    const days = daysBetween(dates.today, arrivalDate);
-    return days >= -1 && days <= MAX_DAYS_AHEAD;
-}
+const clauseBefore = (text: string, end: number): string =>
+    text
+        .slice(0, end)
+        .split(/[,:!–—] /)
+        .at(-1) ?? '';
 
 /** "Our spring range arrives in May" is about something else. A subject as short as "It" or "We" is taken on trust. */
-function isAboutParcel(sentence: string, beforeVerb: string, notice: ParcelNotice): boolean {
+function isAboutParcel({ text, row }: Sentence, verbStart: number, notice: ParcelNotice): boolean {
     const { words, grammar } = notice;
-    const subject = beforeVerb.split(/[,:!–—] /).at(-1) ?? '';
-    return (
-        subject.trim().split(' ').length <= MAX_PRONOUN_WORDS ||
-        words.things.test(sentence) ||
-        grammar.possessives.test(sentence)
-    );
+    const isShort = wordsOf(clauseBefore(text, verbStart), notice).split(' ').length <= MAX_PRONOUN_WORDS;
+    return row < 0 || isShort || words.things.test(text) || grammar.possessives.test(text);
 }
 
-function labelledArrivals(notice: ParcelNotice, labels: WordMatcher, mustStartCell: boolean): Arrival[] {
-    const { rows, words, grammar } = notice;
-    const isTail = (after: string): boolean => isLabelTail(after, notice);
-    return findLabelled(rows, labels, (text) => leadingMention(text, notice), isTail)
-        .filter(({ before, label, after, row, value }) => {
-            const clause = before.split(/[.!?] /).at(-1) ?? '';
-            const isPromise = words.offers.test(clause + after.split(/[.!?] /)[0]) || grammar.conditions.test(clause);
-            const isOther = endsWith(clause, words.otherDays, notice) || endsWith(clause, grammar.negations, notice);
-            const isEmptyList = [1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
-            return (
-                !(mustStartCell && before) &&
-                isAboutParcel(clause + label, clause, notice) &&
-                !isPromise &&
-                !isOther &&
-                !isEmptyList &&
-                isAhead(value.days, notice)
-            );
-        })
-        .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
-        .map(({ value, text, row, place, before, label }) => ({
-            days: value.days,
-            text,
-            row: row + Number(place === 'below'),
-            label: before ? undefined : label,
-        }));
+/** An advert's promise, a choice still to be made, or the heading of an empty list. */
+function isSetAside(mention: DayMention, notice: ParcelNotice): boolean {
+    const { words, rows } = notice;
+    const { text, row, cues } = mention;
+    const isEmptyList = [0, 1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
+    return cues.includes('other') || words.offers.test(text) || isConditional(mention, notice) || isEmptyList;
 }
 
-/** "Wir stellen Ihr Paket morgen zu": a sentence about the parcel's coming, and the day nearest after that word. */
-function arrivalsInSentences(notice: ParcelNotice, sentences: Sentence[]): Arrival[] {
-    const { words } = notice;
-    return sentences.flatMap((sentence) => {
-        const { text, row } = sentence;
-        const verb = states(text, words.arrivals, notice) ? words.arrivals.find(text) : undefined;
-        if (!verb || words.offers.test(text) || endsWith(text.slice(0, verb.start), words.otherDays, notice)) return [];
-        const mentions = mentionsIn(text, notice).filter(
-            ({ start, days }) => isAhead(days, notice) && !endsWith(text.slice(0, start), words.otherDays, notice),
-        );
-        const mention = mentions.find(({ start }) => start >= verb.start) ?? mentions.at(-1);
-        const isDenied = notice.grammar.negations.test(text.slice(Math.max(0, verb.start - 20), verb.end));
-        return mention && (row < 0 || isAboutParcel(text, text.slice(0, verb.start), notice)) && !isDenied
-            ? { ...sentence, days: mention.days }
-            : [];
-    });
+/** Nothing names it, but it stands where a notice gives its news: by itself, with a time, or with the parcel. */
+function mayBeArrival({ text, value, lead, trail, cell }: DayMention, notice: ParcelNotice): boolean {
+    const { words, news, dates } = notice;
+    const ahead = daysBetween(dates.today, value.first ?? value.last);
+    const isNews = news.some((sentence) => sentence.text === text && sentence.cell === cell);
+    if (!isNews || ahead > MAX_UNNAMED_DAYS_AHEAD || words.otherDays.test(lead)) return false;
+    // A notice prints its own date, and says "today" of what has happened.
+    if (ahead < 1) return ahead === 0 && findTimeRanges(text, dates).length > 0;
+    return !value.isRelative || !value.first || words.things.test(lead + trail);
 }
 
-/** Shops draw every step of the journey in one row, so a bare "Out for delivery" counts only in the subject. */
-export function outForDelivery(notice: ParcelNotice): Sentence | undefined {
-    const { sentences, words } = notice;
-    return sentences.find(
-        ({ text, row }) =>
-            reports(text, words.outForDelivery, notice) &&
-            (row < 0 || words.things.test(text.slice(0, words.outForDelivery.find(text)?.start))),
-    );
+function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undefined {
+    const { words, grammar, dates } = notice;
+    const { text, value, cues, setting, lead } = mention;
+    // A notice sent just after midnight may still speak of yesterday.
+    const ahead = daysBetween(dates.today, value.last);
+    if (ahead < -1 || ahead > MAX_DAYS_AHEAD || isSetAside(mention, notice)) return undefined;
+
+    const label = cues.includes('arrival') ? (words.arrivalLabels.find(text) ?? { start: 0, end: 0 }) : undefined;
+    const verb = label ?? words.arrivals.find(text);
+    if (verb && grammar.negations.test(text.slice(Math.max(0, verb.start - 20), verb.end))) return undefined;
+    if (verb && !isAboutParcel(mention, verb.start, notice)) return undefined;
+    // An instalment is "due on Friday" too.
+    const hasPrice = notice.figuresIn(text).some(({ kind }) => kind === 'money');
+    if (label && !hasPrice) return 'labelled';
+    if (words.asides.test(text.slice(0, value.start)) || grammar.negations.test(lead)) return undefined;
+    if (verb) return endsWith(clauseBefore(text, verb.start), words.otherDays, notice) ? undefined : 'told';
+    if (cues.includes('vague')) return setting === 'prose' ? 'unnamed' : 'vague';
+    return mayBeArrival(mention, notice) && !words.asides.test(text) ? 'unnamed' : undefined;
 }
 
-/** The arrivals of the surest kind that the notice has, best first. */
+/** The arrivals with the surest standing, best first. */
 export function findArrivals(notice: ParcelNotice): Arrival[] {
-    const { words, sentences, dates } = notice;
-    const today = (): Arrival[] =>
-        [outForDelivery(notice) ?? []].flat().map((sentence) => ({ ...sentence, days: { arrivalDate: dates.today } }));
-    const searches = [
-        () => labelledArrivals(notice, words.arrivalLabels, false),
-        () => arrivalsInSentences(notice, sentences).slice(0, 1),
-        today,
-        () => labelledArrivals(notice, words.vagueArrivalLabels, true),
-    ];
-    for (const search of searches) {
-        const arrivals = search();
-        if (arrivals.length > 0) return arrivals;
-    }
-    return [];
+    const { words, dates } = notice;
+    const lists = { other: words.otherDays, arrival: words.arrivalLabels, vague: words.vagueArrivalLabels };
+    const arrivals = mentionsOf(notice, 'days', lists)
+        .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
+        .flatMap((mention): Arrival | [] => {
+            const { text, row, value, label, setting } = mention;
+            const standing = standingOf(mention, notice);
+            const days = { arrivalFrom: value.first, arrivalDate: value.last };
+            const isListed = standing === 'labelled' && setting !== 'prose' && row >= 0;
+            return standing ? { text, row, days, standing, label: isListed ? label : undefined } : [];
+        });
+    const onVan = outForDelivery(notice);
+    if (onVan) arrivals.push({ ...onVan, days: { arrivalDate: dates.today }, standing: 'outForDelivery' });
+
+    const surest = STANDINGS.find((standing) => arrivals.some((arrival) => arrival.standing === standing));
+    const rivals = arrivals.filter(({ standing }) => standing === surest);
+    const areAgreed = new Set(rivals.map(({ days }) => days.arrivalDate)).size === 1;
+    return surest !== 'unnamed' || areAgreed ? rivals : [];
 }
 
 function slotIn(text: string, notice: ParcelNotice): Slot | undefined {

@@ -1,12 +1,9 @@
 /** Finds what a bill asks for: the total or what is left of it, never a minimum, a fee or a net sum. */
 import type { BillWords } from '../languages/bill-words';
-import type { WordMatcher } from '../languages/words';
-import { type CurrencyClues, currencyOf, findUnits, withoutUnits, withUsualPlaces } from './currencies';
-import { findDays } from './dates';
-import { findLabelled, type Labelled } from './labels';
-import { findMoney, isZero, type Money, moneyFilling } from './money';
-import { mostFrequent } from './most-frequent';
-import { endsWith, isOnlyLinks, isYours, type Notice, states } from './notice';
+import { type CurrencyClues, currencyOf, withUsualPlaces } from './currencies';
+import type { MoneyFigure } from './figures';
+import { cuesIn, isConditional, type Mention, mentionsOf } from './mentions';
+import { isYours, type Notice, reports, states } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface BillNotice extends Notice {
@@ -14,180 +11,168 @@ export interface BillNotice extends Notice {
     clues: CurrencyClues;
 }
 
+/** What an amount may stand as, surest first. */
+const STANDINGS = [
+    'balance',
+    'due',
+    'statement',
+    'demanded',
+    'billTotal',
+    'total',
+    'amount',
+    'arrears',
+    'mentioned',
+    'unnamed',
+] as const;
+type Standing = (typeof STANDINGS)[number];
+
 export interface Sum {
     amount: string;
     currency?: string;
-    isNegative: boolean;
-    /** Its label starts a cell, as in a form and unlike in prose. */
-    isLabelled?: boolean;
+    /** In thousandths, and negative for a credit. Only for checking the sheet's own arithmetic. */
+    size: number;
+    standing: Standing | 'debt' | 'paid' | 'other';
+    /** It stands beside its label as in a form, and not in prose. */
+    isField: boolean;
+    row: number;
 }
 
-/** What a sum was found as, surest first. */
-type Standing = 'balance' | 'due' | 'statement' | 'demanded' | 'bill-total' | 'total' | 'alone';
+const QUALIFIER_WORDS_BEFORE = 4;
+const QUALIFIER_WORDS_AFTER = 2;
+const MAX_ADJUSTMENTS = 6;
 
-export interface BillSum {
-    sum: Sum | undefined;
-    standing: Standing;
+/** Where a label has words of several lists, the first of these says what it is. */
+function labelsOf({ words }: BillNotice) {
+    return {
+        other: words.otherAmounts,
+        arrears: words.arrearsLabels,
+        paid: words.amountPaidLabels,
+        statement: words.statementLabels,
+        debt: words.debtLabels,
+        balance: words.balanceLabels,
+        due: words.amountDueLabels,
+        billTotal: words.billTotalLabels,
+        total: words.totalLabels,
+        amount: words.amountLabels,
+    };
 }
 
-const MAX_CAPTION_LENGTH = 60;
-const MAX_QUALIFIER_LENGTH = 28;
-/** A rate of tax, or a note in brackets that holds no amount. */
-const ASIDE = /\d+(?:[.,]\d+)? ?%|\([^()]{0,40}\)(?=.*\d|\W*$)/g;
+type Cue = keyof ReturnType<typeof labelsOf>;
 
-const isPositive = (sum: Sum): boolean => !isZero(sum.amount);
-
-/** A bare number takes the currency of its label, or the one that the sheet uses most. */
-function sumOf(money: Money, label: string, { sender, clues }: BillNotice): Sum {
-    const unit = money.unit ?? findUnits(label)[0] ?? clues.usualUnit;
-    const currency = unit && currencyOf(unit, sender, clues);
-    return { amount: withUsualPlaces(money.amount, currency), currency, isNegative: money.isNegative };
+function standingInSentence({ text }: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
+    const { words } = notice;
+    if (reports(text, words.receipts, notice)) return 'paid';
+    const isAboutBill = words.titles.test(text) || isYours(text, words.charges, notice);
+    const isAsking = [words.demands, words.collections, words.paying].some((list) => states(text, list, notice));
+    // Small print asks for money too, but names neither a day nor the bill.
+    const hasDay = notice.figuresIn(text).some(({ kind }) => kind === 'days');
+    if (isAsking && (hasDay || isAboutBill)) return 'demanded';
+    return isAsking || isAboutBill ? 'mentioned' : 'unnamed';
 }
 
-/** Nothing here says more than the label did: only links, a currency, a day or a rate of tax. */
-function addsNothing(text: string, notice: Notice): boolean {
-    let rest = text;
-    for (const { start, end } of findDays(text, notice.dates).reverse()) rest = rest.slice(0, start) + rest.slice(end);
-    return isOnlyLinks(withoutUnits(rest.replace(/\d+\/\d+\/\d+/, '').replace(ASIDE, '')), notice);
+function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
+    const { cues, setting, lead, trail, value } = mention;
+    const labels = labelsOf(notice);
+    const before = setting === 'prose' ? lead.split(' ').slice(-QUALIFIER_WORDS_BEFORE).join(' ') : '';
+    const after = notice.grammar.inclusions.test(trail) ? [] : trail.split(' ', QUALIFIER_WORDS_AFTER);
+    if ([before, after.join(' ')].some((text) => cuesIn(text, labels).some(({ cue }) => cue === 'other')))
+        return 'other';
+
+    const cue = (Object.keys(labels) as Cue[]).find((each) => cues.includes(each));
+    if (cue === 'other') return cue;
+    if (isConditional(mention, notice)) return 'unnamed';
+    const isPlain = cue === 'total' || cue === 'amount' || cue === 'billTotal';
+    if (isPlain && setting === 'column') return cue === 'billTotal' ? cue : 'unnamed';
+    if (cue && !(isPlain && setting === 'prose')) return cue;
+    const standing = value.unit ? standingInSentence(mention, notice) : 'unnamed';
+    return cue && (standing === 'unnamed' || standing === 'mentioned') ? cue : standing;
 }
 
-function leadingMoney(text: string, notice: Notice): Money | undefined {
-    const [money] = findMoney(text);
-    return money && addsNothing(text.slice(0, money.index), notice) ? money : undefined;
-}
-
-/** The words that belong to a label's phrase: back to the last figure or stop before it, and on to its value. */
-function qualifiers({ before, after, place, value }: Labelled<Money>): [string, string] {
-    const opening = /[^\d.,;:!?]*$/.exec(before.slice(-MAX_QUALIFIER_LENGTH))?.[0] ?? '';
-    return [opening, place === 'same-cell' ? after.slice(0, value.index + 1) : after];
-}
-
-/** A row of net, tax and gross gives its gross. */
-function grossOfRow(found: Labelled<Money>, notice: Notice): Money {
-    if (found.place !== 'next-cell') return found.value;
-    const cells = notice.rows[found.row]?.cells ?? [];
-    const sums = cells
-        .slice(cells.findIndex((cell) => cell.text === found.text))
-        .map((cell) => leadingMoney(cell.text, notice));
-    if (sums.includes(undefined)) return found.value;
-    return sums.reduce<Money>(
-        (most, next) => (Number(next?.amount) > Number(most.amount) ? (next ?? most) : most),
-        found.value,
-    );
-}
-
-/** A plain "Total" must fill its cell. Under a table's heading "Amount" stands one line's price, not the total. */
-function isPlainTotal(found: Labelled<Money>, notice: Notice): boolean {
-    const cellsInRow = notice.rows[found.row]?.cells.length ?? 0;
-    const rowAfterValue = notice.rows[found.row + 2];
-    const headsList = found.place === 'below' && cellsInRow > 1 && rowAfterValue?.cells.length === cellsInRow;
-    return isOnlyLinks(qualifiers(found)[0], notice) && !headsList;
-}
-
-export function labelledSums(notice: BillNotice, labels: WordMatcher, isPlain = false): Sum[] {
-    const { rows, words, grammar } = notice;
-    return findLabelled(
-        rows,
-        labels,
-        (text) => leadingMoney(text, notice),
-        (after) => addsNothing(after, notice),
-    )
-        .filter((found) => !qualifiers(found).some((text) => words.otherAmounts.test(text)))
-        .filter((found) => !grammar.conditions.test(found.before.split('. ').at(-1) ?? ''))
-        .filter((found) => !isPlain || isPlainTotal(found, notice))
-        .map((found) => ({
-            ...sumOf(isPlain ? grossOfRow(found, notice) : found.value, found.label + found.after, notice),
-            isLabelled: found.before === '',
-        }));
-}
-
-/** "Your bill of $42 is due on Friday": the one amount in a sentence about the bill or its payment. */
-export function sumsInSentences(notice: BillNotice, topics: WordMatcher[]): Sum[] {
-    const { words, sentences } = notice;
-    return sentences.flatMap(({ text }) => {
-        if (!/\d/.test(text) || !topics.some((topic) => states(text, topic, notice))) return [];
-        const sums = findMoney(text).filter((money, index, all) => {
-            const before = text.slice(
-                Math.max(all[index - 1]?.end ?? 0, money.index - 2 * MAX_QUALIFIER_LENGTH),
-                money.index,
-            );
-            const after = text.slice(money.end, money.end + MAX_QUALIFIER_LENGTH).split(/[,.;(]/)[0] ?? '';
-            const isLed = /(?:^|[:(,–-] ?)$/.test(before) || endsWith(before, words.amountLeads, notice);
-            const isOther =
-                words.otherAmounts.test(before.slice(-MAX_QUALIFIER_LENGTH).split(', ').at(-1) ?? '') ||
-                words.otherAmounts.test(after.split(' ', 3).join(' '));
-            return money.unit !== undefined && isLed && !isOther;
-        });
-        return sums.length === 1 ? sums.map((money) => sumOf(money, '', notice)) : [];
+/** Every amount of the notice. A bare number takes the currency that the sheet uses most. */
+export function findSums(notice: BillNotice): Sum[] {
+    const { sender, clues, words, text } = notice;
+    const sums = mentionsOf(notice, 'money', labelsOf(notice)).map((mention): Sum => {
+        const { amount, unit = clues.usualUnit, isNegative } = mention.value;
+        const currency = unit && currencyOf(unit, sender, clues);
+        return {
+            amount: withUsualPlaces(amount, currency),
+            currency,
+            size: Math.round(Number(amount) * (isNegative ? -1000 : 1000)),
+            standing: standingOf(mention, notice),
+            isField: mention.setting !== 'prose' && mention.cues.length > 0,
+            row: mention.row,
+        };
+    });
+    // Where a minimum is named, the statement's balance is the whole. Beside a much smaller instalment, a debt is a loan.
+    const isCard = words.minimums.test(text) && sums.some(({ standing }) => standing === 'statement');
+    const asked = sums.filter(({ standing, size }) => size > 0 && (standing === 'due' || standing === 'demanded'));
+    const isLoan = (debt: Sum): boolean => asked.some(({ size }) => debt.size >= 2 * size);
+    return sums.map((sum) => {
+        if (isCard && (sum.standing === 'due' || sum.standing === 'balance')) return { ...sum, standing: 'mentioned' };
+        return sum.standing === 'debt' ? { ...sum, standing: isLoan(sum) ? 'other' : 'balance' } : sum;
     });
 }
 
-/** The only amount that has a cell to itself, with no label or an unknown one. */
-function sumsAlone(notice: BillNotice): Sum[] {
-    const { rows, words } = notice;
-    const sums = rows.flatMap(({ cells }, index) => {
-        const filling = cells.flatMap(({ text }) => moneyFilling(text.replace(/^[^:]{1,40}: /, '')) ?? []);
-        const neighbours = filling.length > 0 ? rows.slice(Math.max(0, index - 1), index + 2) : [];
-        const isOther = neighbours.some(
-            ({ text }) => text.length < MAX_CAPTION_LENGTH && words.otherAmounts.test(text),
-        );
-        return isOther ? [] : filling.map((money) => sumOf(money, '', notice));
+const isTotal = ({ standing }: Sum): boolean => ['billTotal', 'total', 'amount'].includes(standing);
+
+/** Two of the other amounts, or a run of them, add up to it. */
+function isSumOfOthers(whole: Sum, sums: Sum[]): boolean {
+    const parts = sums.map(({ size }) => size).filter((size) => size !== 0 && size < whole.size);
+    const [seen, runningTotals] = [new Set<number>(), new Set([0])];
+    let total = 0;
+    return parts.some((size) => {
+        const completes = seen.has(whole.size - size) || runningTotals.has((total += size) - whole.size);
+        seen.add(size);
+        runningTotals.add(total);
+        return completes;
     });
-    return new Set(sums.map((sum) => sum.amount)).size === 1 ? sums : [];
 }
 
-function debtsDueInFull(notice: BillNotice): Sum[] {
-    const { debtLabels, amountDueLabels, demands, collections } = notice.words;
-    const debts = labelledSums(notice, debtLabels);
-    if (debts.length === 0) return [];
-    const asked = [...labelledSums(notice, amountDueLabels), ...sumsInSentences(notice, [demands, collections])];
-    const smallest = Math.min(...asked.filter(isPositive).map((sum) => Number(sum.amount)));
-    return debts.filter((debt) => Number(debt.amount) < 2 * smallest);
+/** One of the rivals for a standing, if the rest of the sheet speaks for it. */
+function chosen(rivals: Sum[], sums: Sum[]): Sum | undefined {
+    const largest = rivals.reduce((most, next) => (next.size >= most.size ? next : most));
+    if (rivals.every(({ size }) => size === largest.size)) return rivals.findLast(({ isField }) => isField) ?? largest;
+    if (isSumOfOthers(largest, largest.standing === 'unnamed' ? sums : rivals)) return largest;
+    // Totals of sections come before the total of all, as net and tax come before gross in one row.
+    if (isTotal(largest) && largest.standing !== 'amount' && largest.row === rivals.at(-1)?.row) return largest;
+    // A table of one line has its total under the heading.
+    if (largest.standing === 'unnamed' && rivals.every((sum) => sum.isField === (sum === largest))) return largest;
+
+    const named = sums.filter(({ standing }) => standing !== 'unnamed' && standing !== 'other');
+    const support = ({ size }: Sum): number =>
+        named.reduce((votes, other) => votes + (other.size === size ? 1 + Number(other.isField) : 0), 0);
+    const best = rivals.reduce((most, next) => (support(next) > support(most) ? next : most));
+    return rivals.some((other) => other.size !== best.size && support(other) === support(best)) ? undefined : best;
 }
 
-function agreed(sums: Sum[]): Sum | undefined {
-    const amount = mostFrequent(sums.map((sum) => sum.amount));
-    return sums.find((sum) => sum.amount === amount);
+/**
+ * Follows a total down the page: tax may be added to it and payments taken off, under labels that no list has.
+ * Once part is paid, the total says nothing unless the sheet shows what is left.
+ */
+function carriedDown(total: Sum, sums: Sum[]): Sum | undefined {
+    let [current, running, isPartPaid] = [total, total.size, false];
+    for (const sum of sums.slice(sums.indexOf(total) + 1).slice(0, MAX_ADJUSTMENTS)) {
+        const { size, standing } = sum;
+        if (standing === 'paid' || size < 0) {
+            running -= Math.abs(size);
+            isPartPaid ||= standing === 'paid' && size !== 0 && running > 0;
+        } else if (standing === 'other') running += size;
+        else if (size === running && size !== current.size && (isTotal(total) || standing !== 'unnamed')) {
+            current = { ...sum, standing: size < current.size ? 'balance' : total.standing, isField: true };
+            isPartPaid = false;
+        }
+    }
+    return isPartPaid && isTotal(total) ? undefined : current;
 }
 
-/** Totals of sections come before the total of all, which is the largest unless a discount follows. */
-function lastTotal(sums: Sum[]): Sum | undefined {
-    const last = sums.at(-1);
-    return sums.every((sum) => Number(sum.amount) <= Number(last?.amount)) ? last : agreed(sums);
-}
-
-/** Where the surest labels disagree, the amount stays unknown. */
-export function findBillSum(notice: BillNotice): BillSum | undefined {
-    const { words, text } = notice;
-    const sentences = notice.sentences.filter((sentence) => isYours(sentence.text, words.charges, notice));
-    const searches: [Standing, () => Sum[], choose?: typeof agreed][] = [
-        ['statement', () => (words.minimums.test(text) ? labelledSums(notice, words.statementLabels) : [])],
-        ['balance', () => labelledSums(notice, words.balanceLabels)],
-        ['balance', () => debtsDueInFull(notice)],
-        ['due', () => labelledSums(notice, words.amountDueLabels)],
-        ['statement', () => labelledSums(notice, words.statementLabels)],
-        ['demanded', () => sumsInSentences(notice, [words.demands, words.collections]).filter(isPositive)],
-        ['bill-total', () => labelledSums(notice, words.billTotalLabels)],
-        ['total', () => labelledSums(notice, words.totalLabels, true), lastTotal],
-        ['due', () => labelledSums(notice, words.arrearsLabels).filter(isPositive)],
-        ['bill-total', () => sumsInSentences(notice, [words.titles, words.billTotalLabels]).filter(isPositive)],
-        ['total', () => sumsInSentences({ ...notice, sentences }, [words.charges])],
-        ['total', () => sumsInSentences(notice, [words.amountDueLabels, words.totalLabels]).filter(isPositive)],
-        ['alone', () => sumsAlone(notice).filter(isPositive)],
-    ];
-    for (const [standing, search, choose = agreed] of searches) {
-        const sums = search();
-        if (sums.length > 0) return { sum: choose(sums), standing };
+/** The amount with the surest standing. Where rivals for it disagree, the amount stays unknown. */
+export function sumAskedFor(sums: Sum[]): Sum | undefined {
+    for (const standing of STANDINGS) {
+        const mayBeNothing = ['balance', 'due', 'statement', 'billTotal', 'total'].includes(standing);
+        const rivals = sums.filter((sum) => sum.standing === standing && (mayBeNothing || sum.size > 0));
+        if (rivals.length === 0) continue;
+        const sum = chosen(rivals, sums);
+        return sum?.isField ? carriedDown(sum, sums) : sum;
     }
     return undefined;
-}
-
-/** A total says nothing of what is left once part of it is paid, unless the sheet also shows the difference. */
-export function remainderOf(total: Sum, paid: Sum, notice: Notice): Sum | undefined {
-    const minorUnits = (amount: string): bigint => BigInt(withUsualPlaces(amount, total.currency).replace('.', ''));
-    const left = minorUnits(total.amount) - minorUnits(paid.amount);
-    // More than the total was a payment for an earlier bill.
-    if (left < 0n) return total;
-    const shown = findMoney(notice.text).find((money) => minorUnits(money.amount) === left);
-    return shown && { ...total, amount: withUsualPlaces(shown.amount, total.currency) };
 }

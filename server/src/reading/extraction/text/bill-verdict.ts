@@ -1,26 +1,23 @@
 /** Weighs the evidence that a sheet is a bill, a receipt or neither. */
-import { type BillNotice, type BillSum, labelledSums, type Sum, sumsInSentences } from './bill-amount';
-import type { DueDay } from './due-date';
-import { findMoney, isZero } from './money';
-import { affirms, isYours, reports, states } from './notice';
+import type { BillNotice, Sum } from './bill-amount';
+import { type DueDay, isWritten } from './due-date';
+import { affirms, isYours, reports, states, wordsOf } from './notice';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
 
-export interface Evidence extends Partial<BillSum> {
+export interface Evidence {
     title: Title;
+    sum: Sum | undefined;
     due: DueDay | undefined;
     paid: Sum | undefined;
-    isCollected: boolean;
     hasReference: boolean;
     hasAccount: boolean;
 }
 
 const HEADING_ROWS = { html: 12, text: 12, pdf: 40 };
 const MAX_HEADING_LENGTH = 60;
-const MAX_BRIEF_LENGTH = 1200;
 const OPENING_SENTENCES = 8;
-/** A bill that is not titled as one says what it is early, unlike an article that mentions one. */
-const NEWS_SENTENCES = 25;
+const WEIGHT_OF_A_BILL = 5;
 
 /** "Due on receipt" is no receipt, and in some languages a receipt that is ready is a bill. */
 function isTitledReceipt(text: string, notice: BillNotice): boolean {
@@ -49,23 +46,19 @@ export function titleOf(notice: BillNotice): Title {
     return 'none';
 }
 
-export function sumPaid(notice: BillNotice): Sum | undefined {
-    const { words } = notice;
-    const sums = [...labelledSums(notice, words.amountPaidLabels, true), ...sumsInSentences(notice, [words.receipts])];
-    return sums.find((sum) => !isZero(sum.amount));
-}
-
-function hasPaidStamp({ rows, words }: BillNotice): boolean {
-    return rows.some(({ cells, text }) => {
-        if (cells.length > 2 || !words.paidStamps.test(text)) return false;
-        const [money] = findMoney(text);
-        if (money) return money.index === 0 && cells.length === 1 && words.paidStamps.isExactly(text.slice(money.end));
-        return cells.some((cell) => words.paidStamps.isExactly(cell.text));
+function hasPaidStamp(notice: BillNotice): boolean {
+    const { paidStamps } = notice.words;
+    return notice.rows.some(({ cells, text }) => {
+        if (cells.length > 2 || !paidStamps.test(text)) return false;
+        // "Paid" before an amount only lists a payment.
+        const money = notice.figuresIn(text).find(({ kind }) => kind === 'money');
+        if (money) return money.start === 0 && cells.length === 1 && paidStamps.isExactly(text.slice(money.end));
+        return cells.some((cell) => paidStamps.isExactly(wordsOf(cell.text, notice)));
     });
 }
 
-/** A sentence says that this very bill is paid. A few words with a sum beside them only list a payment. */
-function saysSettled(notice: BillNotice): boolean {
+/** A sentence says that this very bill is paid. With another amount, or in a few words, it only lists a payment. */
+function saysSettled(notice: BillNotice, sum: Sum | undefined): boolean {
     const { rows, sentences, words } = notice;
     return sentences.some(({ text, row }) => {
         if (!reports(text, words.settled, notice)) return false;
@@ -73,76 +66,80 @@ function saysSettled(notice: BillNotice): boolean {
         // "Paid in full" reports only at the start: goods also stay the seller's "until paid in full".
         if (start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
         const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
-        const listsPayment = text.length < 30 && findMoney(rows[row]?.text ?? '').length > 0;
-        return !isEarlierBill && !listsPayment;
+        const listed = notice.figuresIn(text.length < 30 ? (rows[row]?.text ?? '') : text);
+        const amounts = listed.flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
+        const isWhole = text.length >= 30 && amounts.includes(Number(sum?.amount ?? amounts[0]));
+        return !isEarlierBill && (amounts.length === 0 || isWhole);
     });
 }
 
-export function isAskedFor({ standing }: Evidence): boolean {
-    return standing === 'balance' || standing === 'due' || standing === 'statement' || standing === 'demanded';
+function isAskedFor(sum: Sum | undefined): boolean {
+    return ['balance', 'due', 'statement', 'demanded'].includes(sum?.standing ?? '');
 }
 
-export function hasBalanceLeft({ standing, sum, paid }: Evidence): boolean {
-    return standing === 'balance' && sum !== undefined && !isZero(sum.amount) && paid?.amount !== sum.amount;
+export function hasBalanceLeft({ sum, paid }: Evidence): boolean {
+    return sum?.standing === 'balance' && sum.size > 0 && paid?.amount !== sum.amount;
 }
 
 export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
     const { title, sum, paid, due } = evidence;
     if (hasBalanceLeft(evidence)) return false;
-    if (title === 'receipt' || (sum && isZero(sum.amount))) return true;
-    if (paid && paid.amount === sum?.amount && !(isAskedFor(evidence) && due?.isWritten)) return true;
+    if (title === 'receipt' || sum?.size === 0) return true;
+    if (paid && paid.amount === sum?.amount && !(isAskedFor(sum) && isWritten(due))) return true;
     // A statement thanks for the last payment and then asks for the next.
-    const thanking = isAskedFor(evidence) ? notice.sentences.slice(0, OPENING_SENTENCES) : notice.sentences;
+    const thanking = isAskedFor(sum) ? notice.sentences.slice(0, OPENING_SENTENCES) : notice.sentences;
     const thanks = thanking.some(({ text }) => reports(text, notice.words.receipts, notice));
-    return (thanks && !due?.isWritten) || hasPaidStamp(notice) || saysSettled(notice);
-}
-
-/** The opening sentences about "your bill" or "your subscription", unless a person wrote them. */
-function aboutYourBill(notice: BillNotice): string[] {
-    const { sentences, words } = notice;
-    if (notice.isPersonal) return [];
-    return sentences
-        .slice(0, NEWS_SENTENCES)
-        .map((sentence) => sentence.text)
-        .filter((text) => isYours(text, words.titles, notice) || isYours(text, words.charges, notice));
+    return (thanks && !isWritten(due)) || hasPaidStamp(notice) || saysSettled(notice, sum);
 }
 
 function asksForPayment(text: string, notice: BillNotice): boolean {
     return states(text, notice.words.demands, notice) || states(text, notice.words.collections, notice);
 }
 
-/** Without a title, it takes both an amount and a day, set out as a form or tied to the reader's own bill. */
-function isOwedUntitled(evidence: Evidence, notice: BillNotice): boolean {
-    const { title, sum, due, hasReference } = evidence;
-    if (!sum || !due) return false;
-    if (title === 'purchase') return due.isWritten && hasReference;
-    if (hasReference || (due.isLabelled && sum.isLabelled && (isAskedFor(evidence) || evidence.hasAccount)))
-        return true;
-    const isComing = due.isWritten && due.day > notice.dates.today;
-    return isComing && aboutYourBill(notice).some((text) => asksForPayment(text, notice));
+/** An invoice that names no day and asks for nothing is usually the record of a purchase. */
+function wantsPaying({ title, sum, due }: Evidence, notice: BillNotice): boolean {
+    const { sentences, words, source, text } = notice;
+    const isDue = due?.standing === 'dueField' || due?.standing === 'due';
+    if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
+    if (title === 'purchase') return sum !== undefined && isDue;
+    if (title !== 'bill' && !(sum && due)) return false;
+    if (!sum) return isWritten(due);
+    if (due) return true;
+    // A bank statement has a balance too, but no day due.
+    if (sum.standing === 'statement') return false;
+    const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
+    return isAsking || isAskedFor(sum) || (sum.standing !== 'total' && source !== 'pdf' && !words.purchases.test(text));
 }
 
-/** The less of amount and day is known, and the less it is labelled, the more else must say "bill". */
+/** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
+function weightOf(evidence: Evidence, notice: BillNotice): number {
+    const { title, sum, due, hasReference, hasAccount } = evidence;
+    const { news, words, subject } = notice;
+    const isReaders = (text: string): boolean =>
+        isYours(text, words.titles, notice) || isYours(text, words.charges, notice);
+    const isSetOut = hasReference || hasAccount || (sum?.isField === true && due?.isField === true);
+    const signs: [isSeen: boolean | undefined, weight: number][] = [
+        [title === 'bill', 2],
+        [title === 'purchase', -1],
+        [hasReference, 2],
+        [hasAccount, 1],
+        [!notice.isPersonal && news.some(({ text }) => isReaders(text)), 2],
+        [news.some(({ text }) => asksForPayment(text, notice)), 1],
+        [sum && sum.standing !== 'unnamed' && sum.standing !== 'mentioned', 1],
+        [sum?.isField && isAskedFor(sum), 1],
+        [isWritten(due), 1],
+        [due?.isField, 1],
+        [notice.senderKind === 'billing', 1],
+        [notice.senderKind === 'marketing' && !isSetOut, -2],
+        [!sum || !due, isSetOut || sum?.isField ? -1 : -2],
+        [!isSetOut && news.some(({ text }) => words.adverts.test(text)), -2],
+        [notice.isPersonal && !isSetOut, -2],
+        [notice.isBulk && !isSetOut, -2],
+        [words.adverts.test(subject), -2],
+    ];
+    return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);
+}
+
 export function isOwed(evidence: Evidence, notice: BillNotice): boolean {
-    const { title, sum, standing, due, hasReference, hasAccount } = evidence;
-    const { subject, sentences, words, source, text } = notice;
-    if (!due?.isWritten && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
-    if (title !== 'bill') return isOwedUntitled(evidence, notice);
-
-    const isNumbered = hasReference || hasAccount;
-    const aboutYours = aboutYourBill(notice);
-    if (!sum)
-        return (
-            due?.isWritten === true &&
-            (isNumbered || aboutYours.some((line) => due.isLabelled || asksForPayment(line, notice)))
-        );
-    const isBriefNotice = text.length < MAX_BRIEF_LENGTH && !notice.isPersonal;
-    if (due) return isNumbered || aboutYours.length > 0 || sum.isLabelled || due.isLabelled || isBriefNotice;
-
-    // A bank statement has a balance too, but no day due.
-    if (standing === 'statement') return false;
-    if (sum.isLabelled && isAskedFor(evidence)) return true;
-    if (!isNumbered && source !== 'pdf' && !isYours(subject, words.titles, notice)) return false;
-    if (evidence.isCollected || sentences.some((sentence) => asksForPayment(sentence.text, notice))) return true;
-    return standing === 'bill-total' && source !== 'pdf' && !words.purchases.test(text);
+    return wantsPaying(evidence, notice) && weightOf(evidence, notice) >= WEIGHT_OF_A_BILL;
 }

@@ -3,12 +3,11 @@ import type { BillFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { BILL_WORDS } from '../languages/bill-words';
 import { wordMatcher } from '../languages/words';
-import { type BillNotice, findBillSum, remainderOf } from './bill-amount';
-import { type Evidence, hasBalanceLeft, isAskedFor, isOwed, isPaid, sumPaid, titleOf } from './bill-verdict';
+import { type BillNotice, findSums, sumAskedFor } from './bill-amount';
+import { type Evidence, hasBalanceLeft, isOwed, isPaid, titleOf } from './bill-verdict';
 import { currencyCluesIn } from './currencies';
 import { findDueDay, isCollected } from './due-date';
 import { findIdentifier } from './identifiers';
-import { isZero } from './money';
 import { noticeOf, openingOf } from './notice';
 import { vocabularies } from './vocabulary';
 
@@ -18,9 +17,10 @@ export interface BillReading {
     facts: Omit<BillFacts, 'kind'>;
 }
 
+const VOID: BillReading = { verdict: 'void', facts: {} };
 const HORIZON = { back: 120, ahead: 92 };
 
-const wordsOf = vocabularies(BILL_WORDS);
+const vocabularyOf = vocabularies(BILL_WORDS);
 const ANY_LANGUAGE = Object.values(BILL_WORDS);
 const SUBJECT_HINTS = wordMatcher(
     ANY_LANGUAGE.flatMap((words) => [...words.titles, ...words.receiptTitles, ...words.receipts, ...words.settled]),
@@ -32,6 +32,7 @@ const BODY_HINTS = wordMatcher(
 );
 
 export function mayBeBill(letter: Letter): boolean {
+    if (letter.isListPost) return false;
     return (
         letter.sheets.some((sheet) => sheet.source === 'pdf') ||
         SUBJECT_HINTS.test(letter.subject) ||
@@ -46,52 +47,47 @@ function payeeInSubject({ subject, words }: BillNotice): string | undefined {
     return name && !/\d/.test(subject.slice(lead?.end).split(' ', 3).join('').replace(/#.*/, '')) ? name : undefined;
 }
 
-/** Some designs set each figure large, with its label as a caption below. Those are read from the bottom up. */
-function findFigures(notice: BillNotice): Pick<Evidence, 'sum' | 'standing' | 'due'> {
-    const found = findBillSum(notice);
-    const upsideDown = { ...notice, rows: notice.rows.toReversed() };
-    const captioned = !found || found.standing === 'alone' ? findBillSum(upsideDown) : undefined;
-    if (captioned?.standing !== 'due' && captioned?.standing !== 'balance')
-        return { ...found, due: findDueDay(notice) };
-    return { ...captioned, due: findDueDay(upsideDown) ?? findDueDay(notice) };
+export function billNoticeOf(letter: Letter, sheet: Sheet): BillNotice {
+    const notice = noticeOf(letter, sheet, HORIZON);
+    return { ...notice, words: vocabularyOf(notice.dates.language), clues: currencyCluesIn(notice.text) };
 }
 
 export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
-    const plain = noticeOf(letter, sheet, HORIZON);
-    const words = wordsOf(plain.dates.language);
-    const notice = { ...plain, words, clues: currencyCluesIn(plain.text) };
+    const notice = billNoticeOf(letter, sheet);
+    const { words } = notice;
     const ownTitle = titleOf(notice);
     // The invoice attached to an order or a ticket is usually paid, without saying so.
     const isWithPurchase = words.purchases.test(letter.subject) && !words.titles.test(letter.subject);
     const title = ownTitle === 'bill' && isWithPurchase ? 'purchase' : ownTitle;
-    if (title === 'other') return { verdict: 'void', facts: {} };
+    if (title === 'other') return VOID;
 
     const identity = {
         payee: payeeInSubject(notice),
         reference: findIdentifier(notice, words.referenceLabels),
         accountNumber: findIdentifier(notice, words.accountLabels),
     };
+    const sums = findSums(notice);
+    const sum = sumAskedFor(sums);
+    const paid = sums.find(({ standing, size }) => standing === 'paid' && size !== 0);
+    const due = findDueDay(notice, sum);
     const evidence: Evidence = {
         title,
-        ...findFigures(notice),
-        paid: sumPaid(notice),
-        isCollected: isCollected(notice),
+        sum,
+        paid,
+        due,
         hasReference: identity.reference !== undefined,
         hasAccount: identity.accountNumber !== undefined,
     };
-    const { sum, paid, due } = evidence;
     // The receipt for part of a bill neither closes it nor is a bill.
-    if (sum?.isNegative || (title === 'receipt' && hasBalanceLeft(evidence))) return { verdict: 'void', facts: {} };
+    if ((sum && sum.size < 0) || (title === 'receipt' && hasBalanceLeft(evidence))) return VOID;
     if (isPaid(evidence, notice)) {
-        if (title === 'purchase' && !evidence.hasReference) return { verdict: 'void', facts: {} };
-        const { amount, currency } = paid ?? (sum && !isZero(sum.amount) ? sum : undefined) ?? {};
+        if (title === 'purchase' && !evidence.hasReference) return VOID;
+        const { amount, currency } = paid ?? (sum?.size ? sum : undefined) ?? {};
         return { verdict: 'paid', facts: { ...identity, amount, currency } };
     }
-
-    const owed = sum && paid && !isAskedFor(evidence) ? remainderOf(sum, paid, notice) : sum;
-    const { amount, currency } = owed ?? {};
+    const { amount, currency } = sum ?? {};
     return {
-        verdict: isOwed({ ...evidence, sum: owed }, notice) ? 'owed' : 'unsure',
-        facts: { ...identity, amount, currency, dueDate: due?.day, isCollected: evidence.isCollected || undefined },
+        verdict: isOwed(evidence, notice) ? 'owed' : 'unsure',
+        facts: { ...identity, amount, currency, dueDate: due?.day, isCollected: isCollected(notice, due) || undefined },
     };
 }

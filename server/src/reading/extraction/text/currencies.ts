@@ -10,6 +10,12 @@ const SIGNS: Record<string, string> = {
     euro: 'EUR',
     euros: 'EUR',
     eur: 'EUR',
+    yen: 'JPY',
+    ft: 'HUF',
+    lei: 'RON',
+    rm: 'MYR',
+    fr: 'CHF',
+    rp: 'IDR',
     '£': 'GBP',
     '₹': 'INR',
     '₩': 'KRW',
@@ -52,12 +58,18 @@ const SHARED_SIGNS: Record<string, { byCountry: Record<string, string>; otherwis
     rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
 };
 
-/** Tax numbers that only one country's businesses print. */
-const COUNTRY_MARKS = { au: /\bABN:? ?\d\d ?\d{3}/, ca: /\b(?:GST\/HST|HST|QST|TVQ)\b/ };
+/** Names of a dollar, taxes and postal addresses that only one country's businesses print. */
+const COUNTRY_MARKS = {
+    us: /\bU\.?S\.? [Dd]ollars/,
+    au: /Australian [Dd]ollars|\bABN:? ?\d\d ?\d{3}|\bBPAY\b|\b(?:NSW|VIC|QLD|TAS) \d{4}\b/,
+    nz: /New Zealand [Dd]ollars/,
+    ca: /Canadian [Dd]ollars|\b(?:HST|QST|TVQ)\b|\b(?:ON|QC|BC|AB|MB|SK|NS|NB),? [A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
+    mx: /pesos mexicanos|\bCFDI\b|\bCLABE\b|\bM\.N\./,
+};
 
 const CODE = CODES.replaceAll(' ', '|');
 const DOLLAR = String.raw`(?:US|CA|AU|NZ|HK|MX|NT|[RCAS])\$|\$US`;
-const WORD = String.raw`[Ee]uros?|Eur|EURO|z[łl]|Kč|[Kk]r\.?|Rs\.?|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
+const WORD = String.raw`[Ee]uros?|Eur|EURO|z[łl]|Kč|[Kk]r\.?|Rs\.?|yen|Ft|lei|RM|Fr\.(?= ?[\d']+\.(?:\d\d(?!\.)|[-–]))|Rp|dollars|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
 export const UNIT = `(?<![A-Za-z])(?:${CODE}|${DOLLAR}|${WORD})(?![A-Za-z])|[€£$¥￥₹₩₺₪₴₱₦฿₫円]`;
 const ANY_UNIT = new RegExp(UNIT, 'g');
 
@@ -87,7 +99,7 @@ export function currencyCluesIn(text: string): CurrencyClues {
 
 /** The ISO 4217 code of a unit. A shared sign is settled by a code in the text, then by the sender's country. */
 export function currencyOf(unit: string, senderAddress: string, clues?: CurrencyClues): string | undefined {
-    const sign = unit.toLowerCase().replace('.', '').replace('￥', '¥').replace('zl', 'zł');
+    const sign = unit.toLowerCase().replace('.', '').replace('￥', '¥').replace('zl', 'zł').replace('dollars', '$');
     if (Object.hasOwn(SIGNS, sign)) return SIGNS[sign];
     const shared = Object.hasOwn(SHARED_SIGNS, sign) ? SHARED_SIGNS[sign] : undefined;
     if (!shared) return /^[a-z]{3}$/.test(sign) ? sign.toUpperCase() : undefined;
@@ -95,7 +107,9 @@ export function currencyOf(unit: string, senderAddress: string, clues?: Currency
     const countries = Object.entries(shared.byCountry);
     const named = countries.filter(([, code]) => clues?.codes.has(code));
     if (named.length === 1) return named[0]?.[1];
-    const home = countries.find(([country]) => senderAddress.endsWith(`.${country}`) || country === clues?.country);
+    const home =
+        countries.find(([country]) => country === clues?.country) ??
+        countries.find(([country]) => senderAddress.endsWith(`.${country}`));
     return home?.[1] ?? shared.otherwise;
 }
 

@@ -2,9 +2,7 @@
 import type { Row } from '../documents/letter';
 import { rowOf } from '../documents/rows';
 import type { WordMatcher } from '../languages/words';
-import { findDays } from './dates';
 import { findLabelled } from './labels';
-import { findMoney } from './money';
 import type { Notice } from './notice';
 
 const IDENTIFIER =
@@ -18,8 +16,8 @@ export function rowsWithSubject({ subject, rows }: Notice): Row[] {
 function readIdentifier(text: string, notice: Notice): string | undefined {
     const [, first = '', groups = ''] = IDENTIFIER.exec(text) ?? [];
     if (!/\d/.test(first) || first.length < 2) return undefined;
-    const [day] = findDays(text, notice.dates);
-    if ((day?.start === 0 && day.end >= first.length) || findMoney(text)[0]?.index === 0) return undefined;
+    const [figure] = notice.figuresIn(text);
+    if (figure?.start === 0 && figure.end >= first.length) return undefined;
     return /^\d{2,5}$/.test(first) ? first + groups : first;
 }
 

@@ -1,14 +1,13 @@
 /** Reads amounts of money exactly, as decimal text. */
+import type { Span } from '../languages/words';
 import { UNIT } from './currencies';
 
-export interface Money {
+export interface Money extends Span {
     /** Unsigned, with a point, and as many places as were written. */
     amount: string;
     /** A sign or an ISO 4217 code, as written. */
     unit?: string;
     isNegative: boolean;
-    index: number;
-    end: number;
 }
 
 /** 1,234.56 and the Indian 1,23,456.00; 1.234,56; 1 234,56 and the Swiss 1'234.56. */
@@ -22,7 +21,7 @@ const NUMBER = String.raw`(?<!\d[.,/:]?)(?:${GROUPED}|\d{1,9}(?:[.,]\d\d?)?)(?![
 const MINUS = '[-−–]';
 const MONEY = new RegExp(
     `(?<minus>${MINUS}|\\()?(?:(?<lead>${UNIT}) ?(?:\\$ ?)?(?<innerMinus>${MINUS} ?)?)?(?<number>${NUMBER})` +
-        `(?:[.,]${MINUS}{1,2})?(?:€(?<cents>\\d\\d)\\b|(?<credit>-(?!\\S)| ?CR\\b)| ?(?<trail>${UNIT})(?! ?\\d+[.,]\\d))?`,
+        `(?:[.,]${MINUS}{1,2})?(?:€(?<cents>\\d\\d)\\b|(?<credit>-(?!\\S)| ?CR\\b)| ?(?<trail>${UNIT})(?!\\d| \\d+[.,]\\d))?`,
     'g',
 );
 const NOT_AN_AMOUNT = /^(?: ?(?:%|[mb]illion|bn\b|kWh|kg\b|GB\b)|[kKmM]\b)/;
@@ -44,23 +43,19 @@ export function findMoney(text: string): Money[] {
         const unit = cents ? '€' : trail && (!lead || trail.length === 3) ? trail : lead;
         if ((!unit && !/[.,]\d\d$/.test(number)) || NOT_AN_AMOUNT.test(text.slice(end, end + 9))) continue;
         // Accountants bracket a negative amount that stands alone; prose brackets any amount.
-        const hasMinus = minus === '(' ? match.index === 0 && text.slice(end) === ')' : minus !== undefined;
+        const isBracketed = text.slice(0, match.index).replace(/.*: $/, '') === '' && text.slice(end) === ')';
+        const hasMinus =
+            minus === '(' ? isBracketed : minus !== undefined && !/\p{L}$/u.test(text.charAt(match.index - 1));
         const isNegative = hasMinus || innerMinus !== undefined || credit !== undefined;
         found.push({
             amount: decimalOf(cents ? `${number},${cents}` : number),
             unit,
             isNegative,
-            index: match.index,
+            start: match.index,
             end,
         });
     }
     return found;
-}
-
-/** The text is an amount with its currency, and nothing else. */
-export function moneyFilling(text: string): Money | undefined {
-    const [money] = text.length < 20 ? findMoney(text) : [];
-    return money?.unit && money.index === 0 && money.end === text.length ? money : undefined;
 }
 
 export function isZero(amount: string): boolean {

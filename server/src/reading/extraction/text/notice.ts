@@ -1,27 +1,34 @@
 /** One sheet of a letter, made ready for reading a bill or a parcel from it. */
 import { daysBetween } from '@pfmail/common/time';
-import type { Letter, Row, Sheet } from '../documents/letter';
+import { isReply } from '../documents/forwards';
+import type { Cell, Letter, Row, Sheet } from '../documents/letter';
 import { GRAMMAR_WORDS, type GrammarWords } from '../languages/grammar-words';
 import type { WordMatcher } from '../languages/words';
+import { type SenderKind, senderKindOf } from '../sender-name';
+import { withoutUnits } from './currencies';
 import { type DateContext, dateContextOf } from './date-context';
 import { findDays } from './dates';
+import { blanked, type Figure, findFigures } from './figures';
 import { vocabularies, type Vocabulary } from './vocabulary';
 
 /** What a notice has to say, it says before its small print. */
 const MAX_NOTICE_LENGTH = 20_000;
 const MAX_SENTENCE_LENGTH = 500;
 const MAX_NOUN_PHRASE_WORDS = 5;
+const NEWS_SENTENCES = 25;
 const OPENING_LENGTH = 2500;
-const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]|[!?]|[€)]\.`;
+const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]| (?:i[nst]|u[sp]|o[np]|me|[dt]o|a[bfn]|zu)\.|[!?]|[€)]\.`;
 const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
 /** Not the full stop in "7. Mai" or "Thu. March 5". */
 const SENTENCE_END = new RegExp(`(?<=${AFTER_WORD}|${AFTER_FIGURE}) (?=[A-ZÀ-ÞĄ-Ż¡¿])`);
+const RATE = /\d+(?:[.,]\d+)? ?%/g;
 const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
 
 export interface Sentence {
     text: string;
     /** The index of its row. The subject is row -1. */
     row: number;
+    cell?: Cell;
 }
 
 export interface Notice extends Sheet {
@@ -30,10 +37,15 @@ export interface Notice extends Sheet {
     sender: string;
     text: string;
     sentences: Sentence[];
+    /** The first sentences. A notice says early what it is, unlike an article that mentions one. */
+    news: Sentence[];
     /** It reads as one person writing to others, so its sentences alone make no card. */
     isPersonal: boolean;
+    isBulk: boolean;
+    senderKind: SenderKind | undefined;
     dates: DateContext;
     grammar: Vocabulary<GrammarWords>;
+    figuresIn(text: string): Figure[];
 }
 
 /** How many days before and after its writing a notice's dates lie. */
@@ -76,10 +88,14 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     const rows = firstRows(sheet.rows, MAX_NOTICE_LENGTH);
     const subject = sheet.source === 'pdf' ? '' : letter.subject;
     // An attachment need not be in the language of its covering note.
-    const dates = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
-    const sentences = rows.flatMap(({ cells }, row) =>
-        cells.flatMap((cell) => cell.text.split(SENTENCE_END).map((text) => ({ text, row }))),
+    const context = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
+    const dates = { ...context, order: context.order ?? likelyOrder(rows, context, horizon) };
+    const figures = new Map<string, Figure[]>();
+    const inBody = rows.flatMap(({ cells }, row) =>
+        cells.flatMap((cell) => cell.text.split(SENTENCE_END).map((text) => ({ text, row, cell }))),
     );
+    const sentences = [{ text: subject, row: -1 }, ...inBody].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH);
+    const news = sentences.slice(0, NEWS_SENTENCES);
     const text = [subject, ...rows.map((row) => row.text)].join('\n');
     const grammar = grammarOf(dates.language);
     return {
@@ -88,10 +104,18 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
         subject,
         sender: letter.from.address,
         text,
-        isPersonal: letter.isDiscussion === true || grammar.personal.test(text),
-        sentences: [{ text: subject, row: -1 }, ...sentences].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH),
-        dates: { ...dates, order: dates.order ?? likelyOrder(rows, dates, horizon) },
+        isPersonal: isReply(letter.subject) || news.some(({ text }) => states(text, grammar.personal, { grammar })),
+        sentences,
+        news,
+        isBulk: letter.isBulk,
+        senderKind: senderKindOf(letter),
+        dates,
         grammar,
+        figuresIn(line) {
+            const found = figures.get(line) ?? findFigures(line, dates);
+            figures.set(line, found);
+            return found;
+        },
     };
 }
 
@@ -102,9 +126,12 @@ export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
     return !/[\p{L}\d]/u.test(rest.replace(/[º°]/g, ''));
 }
 
-/** Nothing follows a label in its cell but links, and perhaps a note in brackets. */
-export function isLabelTail(after: string, notice: Notice): boolean {
-    return isOnlyLinks(after.replace(/\([^)]*\)/, ''), notice);
+/** The text without its figures, currencies and rates of tax. */
+export function wordsOf(text: string, notice: Notice): string {
+    return withoutUnits(blanked(text, notice.figuresIn(text)))
+        .replace(RATE, '')
+        .replace(/ {2,}/g, ' ')
+        .trim();
 }
 
 /** One of the words ends the text, or is followed only by links. */
@@ -115,7 +142,7 @@ export function endsWith(text: string, words: WordMatcher, notice: Notice): bool
 }
 
 /** The sentence says one of the words outright, and not after an "if". */
-export function states(text: string, words: WordMatcher, { grammar }: Notice): boolean {
+export function states(text: string, words: WordMatcher, { grammar }: Pick<Notice, 'grammar'>): boolean {
     const found = words.find(text);
     return found !== undefined && !grammar.conditions.test(text.slice(0, found.end));
 }

@@ -4,11 +4,12 @@ import type { Letter, Sheet } from '../documents/letter';
 import { PARCEL_WORDS, type ParcelWords } from '../languages/parcel-words';
 import { wordMatcher } from '../languages/words';
 import { senderName } from '../sender-name';
-import { type Arrival, findArrivals, findSlot, outForDelivery, type ParcelNotice } from './arrival';
+import { type Arrival, findArrivals, findSlot } from './arrival';
 import { carrierIn, carrierOfSender } from './carriers';
 import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
-import { affirms, isYours, noticeOf, openingOf, reports } from './notice';
+import { affirms, isYours, noticeOf, openingOf } from './notice';
+import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { vocabularies } from './vocabulary';
 
@@ -17,17 +18,26 @@ export interface ParcelReading {
     facts: Omit<ParcelFacts, 'kind'>;
 }
 
+interface Evidence {
+    hasTracking: boolean;
+    hasOrder: boolean;
+    arrival: Arrival | undefined;
+}
+
 const HORIZON = { back: 14, ahead: 21 };
-/** The news comes first; what follows is small print and adverts. */
-const NEWS_SENTENCES = 25;
+const WEIGHT_OF_A_PARCEL = 4;
 /** Not the count, year or free phone number that follows "order" in an advert. */
 const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 const NAME = /^[\p{Lu}\d][^\s,:!]*(?: (?:&|[\p{Lu}\d][^\s,:!]*))*/u;
 
-const wordsOf = vocabularies(PARCEL_WORDS);
+const vocabularyOf = vocabularies(PARCEL_WORDS);
 const ANY_LANGUAGE = Object.values(PARCEL_WORDS);
 const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => [...titlesIn(words), words.arrivals].flat()));
-const BODY_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => words.trackingLabels));
+const BODY_HINTS = wordMatcher(
+    ANY_LANGUAGE.flatMap((words) =>
+        [words.trackingLabels, words.orderLabels, words.outForDelivery, words.vagueTrackingLabels].flat(),
+    ),
+);
 
 function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
     return [words.things, words.shipped, words.outForDelivery, words.deliveredLabels, words.arrivalLabels];
@@ -35,31 +45,11 @@ function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
 
 export function mayBeParcel(letter: Letter): boolean {
     return (
-        SUBJECT_HINTS.test(letter.subject) ||
-        carrierOfSender(letter.from) !== undefined ||
-        BODY_HINTS.test(openingOf(letter))
+        !letter.isListPost &&
+        (SUBJECT_HINTS.test(letter.subject) ||
+            carrierOfSender(letter.from) !== undefined ||
+            BODY_HINTS.test(openingOf(letter)))
     );
-}
-
-function isDelivered(notice: ParcelNotice, arrival: Arrival | undefined): boolean {
-    const { subject, sentences, words, dates } = notice;
-    const label = words.deliveredLabels.find(subject);
-    if (label && !/\p{L}/u.test(subject.slice(0, label.start))) return !words.depots.test(subject);
-    // One part of an order may be delivered while the rest is still to come.
-    const isToCome =
-        arrival !== undefined && (arrival.days.arrivalDate > dates.today || outForDelivery(notice) !== undefined);
-    return sentences.slice(0, isToCome ? 1 : NEWS_SENTENCES).some(({ text }) => {
-        const verb = reports(text, words.delivered, notice) ? words.delivered.find(text) : undefined;
-        return verb !== undefined && !words.depots.test(text.slice(verb.end, verb.end + 50));
-    });
-}
-
-function progressOf(notice: ParcelNotice, arrival: Arrival): ParcelFacts['progress'] {
-    const { sentences, words, dates } = notice;
-    const news = sentences.slice(0, NEWS_SENTENCES);
-    if (outForDelivery(notice) && arrival.days.arrivalDate === dates.today) return 'out-for-delivery';
-    if (news.slice(0, 8).some(({ text }) => affirms(text, words.delayed, notice))) return 'delayed';
-    return news.some(({ text }) => reports(text, words.shipped, notice)) ? 'shipped' : undefined;
 }
 
 function shopInCarrierNotice(notice: ParcelNotice): string | undefined {
@@ -101,61 +91,77 @@ function separateArrivals(arrivals: Arrival[]): Arrival[] {
         .sort((one, other) => one.row - other.row);
 }
 
-/** An advert promises delivery too, and a friend posts parcels. The fewer numbers there are, the more the words must say. */
-function isShipment(
-    notice: ParcelNotice,
-    number: 'tracking' | 'order' | undefined,
-    arrival: Arrival | undefined,
-): boolean {
-    const { subject, sentences, words, text } = notice;
-    if (words.otherTitles.test(subject) && !words.shipped.test(subject) && !words.arrivals.test(subject)) return false;
-    const isTitled = titlesIn(words).some((title) => title.test(subject));
-    const aboutYours = sentences
-        .slice(0, NEWS_SENTENCES)
+/** An advert promises delivery too, and a friend posts parcels, but seldom with many of these signs. */
+function weightOf({ hasTracking, hasOrder, arrival }: Evidence, notice: ParcelNotice): number {
+    const { subject, news, words, text, grammar } = notice;
+    const aboutYours = news
         .map((sentence) => sentence.text)
         .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
-    if (number === 'tracking') return isTitled || aboutYours.length > 0 || arrival?.label !== undefined;
-    if (words.journeys.test(text) || words.offers.test(subject)) return false;
-    if (number === 'order') return isTitled || aboutYours.some((line) => words.arrivals.test(line));
-    if (!isTitled || notice.isPersonal) return false;
     const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
-    const isNews = aboutYours.some(
-        (line) => !notice.grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice)),
-    );
-    return isNews || (aboutYours.includes(subject) && arrival?.label !== undefined);
+    const isNews = (line: string): boolean =>
+        !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
+    const isNumbered = hasTracking || hasOrder;
+    const signs: [isSeen: boolean | undefined, weight: number][] = [
+        [hasTracking, 3],
+        [hasOrder && !hasTracking, 2],
+        [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
+        [titlesIn(words).some((title) => title.test(subject)), 1],
+        [aboutYours.length > 0, 1],
+        [aboutYours.some(isNews), 2],
+        [arrival && arrival.standing !== 'unnamed', 1],
+        [notice.senderKind === 'marketing' && !hasOrder, -2],
+        [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
+        [!isNumbered && notice.isPersonal, -3],
+        [!isNumbered && notice.isBulk, -1],
+        [!isNumbered && news.some((sentence) => words.offers.test(sentence.text)), -1],
+        [!hasTracking && (words.journeys.test(text) || words.offers.test(subject)), -4],
+    ];
+    return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);
 }
 
 export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const plain = noticeOf(letter, sheet, HORIZON);
-    const notice = { ...plain, subject: letter.subject, words: wordsOf(plain.dates.language) };
+    const words = vocabularyOf(plain.dates.language);
+    const notice = { ...plain, subject: letter.subject, words };
+    const { subject, dates } = notice;
+    if (words.otherTitles.test(subject) && !words.shipped.test(subject) && !words.arrivals.test(subject)) return [];
+
     const sendingCarrier = carrierOfSender(letter.from);
     const namedCarrier = sendingCarrier ?? carrierIn(notice.text);
-    const orderNumber = findIdentifier(notice, notice.words.orderLabels);
+    const orderNumber = findIdentifier(notice, words.orderLabels);
     const numbers = findTrackingNumbers(notice, namedCarrier, orderNumber);
     const arrivals = findArrivals(notice);
-    const surestNumber = numbers.length > 0 ? 'tracking' : ORDER_NUMBER.test(orderNumber ?? '') ? 'order' : undefined;
-    if (!isShipment(notice, surestNumber, arrivals[0])) return [];
+    const evidence = {
+        hasTracking: numbers.length > 0,
+        hasOrder: ORDER_NUMBER.test(orderNumber ?? ''),
+        arrival: arrivals[0],
+    };
+    if (weightOf(evidence, notice) < WEIGHT_OF_A_PARCEL) return [];
 
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),
         trackingNumber,
         orderNumber: orderNumber === trackingNumber ? undefined : orderNumber,
     });
-    if (isDelivered(notice, arrivals[0])) {
+    const isOnVan = outForDelivery(notice) !== undefined;
+    const isLater = arrivals.some(({ days, standing }) => standing !== 'unnamed' && days.arrivalDate > dates.today);
+    if (isDelivered(notice, isOnVan || isLater)) {
         const delivered = numbers.length > 0 ? numbers.map(({ number }) => identify(number)) : [identify()];
         return delivered.map((facts) => ({ isDelivered: true, facts }));
     }
+    const days = arrivals.length > 0 ? separateArrivals(arrivals) : [undefined];
     const parcels =
         numbers.length > 0
             ? numbers.map((found) => ({ number: found.number, arrival: arrivalOf(found, numbers, arrivals, notice) }))
-            : separateArrivals(arrivals).map((arrival) => ({ number: undefined, arrival }));
+            : days.map((arrival) => ({ number: undefined, arrival }));
     const shop = sendingCarrier ? shopInCarrierNotice(notice) : senderName(letter);
     return parcels.map(({ number, arrival }) => ({
         isDelivered: false,
         facts: {
             shop,
             ...identify(number),
-            ...(arrival && { ...arrival.days, ...findSlot(arrival, notice), progress: progressOf(notice, arrival) }),
+            ...(arrival && { ...arrival.days, ...findSlot(arrival, notice) }),
+            progress: isOnVan && arrival?.days.arrivalDate === dates.today ? 'out-for-delivery' : stageOf(notice),
         },
     }));
 }

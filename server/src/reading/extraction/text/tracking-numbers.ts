@@ -1,10 +1,10 @@
 /** Finds tracking numbers: by their label, or else by a format that nothing else has. */
 import type { WordMatcher } from '../languages/words';
-import type { ParcelNotice } from './arrival';
 import { carrierIn } from './carriers';
 import { rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
 import { isOnlyLinks, type Notice } from './notice';
+import type { ParcelNotice } from './parcel-status';
 import { formatsOf } from './tracking-formats';
 
 export interface FoundNumber {
@@ -21,9 +21,8 @@ const WRITTEN_NUMBER =
 const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
 const SPACED_TOKEN = /\b[A-Z\d]{2,4}(?: [A-Z\d]{1,4}\b){3,8}/g;
 /** UPS and postal numbers look like nothing else, even where the check digit was mistyped. */
-const UNMISTAKABLE_SHAPE = /^(?:1Z[A-Z\d]{16}|[A-Z]{2}\d{9}[A-Z]{2})$/;
-const TRACKING_PARAMETER =
-    /[?&](?:track(?:ing)?[_-]?(?:num(?:ber)?s?|no|code)|tlabels|piececode|parcelnumber)=([A-Z\d]{10,34})(?![^&])/i;
+const UNMISTAKABLE_SHAPE = /^(?:1Z[A-Z\d]{16}|[A-Z]{2}\d{9}[A-Z]{2}|9[2-5]\d{20}(?:\d{4})?|0034\d{16})$/;
+const TRACKING_LINK = /track|trace|parcel|piececode|sendung|suivi|seguimiento|rastre/i;
 /** A carrier's own number for a shipment of several pieces, which no piece carries. */
 const MASTER = /master $/i;
 
@@ -55,15 +54,19 @@ function isUnmistakable(number: string): boolean {
     return UNMISTAKABLE_SHAPE.test(number) || formatsOf(number).some((format) => format.isDistinctive);
 }
 
+function fitsCarrier(number: string, carrier: string | undefined): boolean {
+    return (
+        carrier !== undefined && number.length >= 12 && formatsOf(number).some((format) => format.carrier === carrier)
+    );
+}
+
 function unlabelledNumbers(notice: Notice, carrier: string | undefined): FoundNumber[] {
-    const fitsCarrier = (number: string): boolean =>
-        carrier !== undefined && number.length >= 12 && formatsOf(number).some((format) => format.carrier === carrier);
     return rowsWithSubject(notice).flatMap(({ text }, row) =>
         [
             ...(text.match(LONG_TOKEN) ?? []),
             ...(text.match(SPACED_TOKEN) ?? []).map((token) => token.replaceAll(' ', '')),
         ]
-            .filter((number) => isUnmistakable(number) || fitsCarrier(number))
+            .filter((number) => isUnmistakable(number) || fitsCarrier(number, carrier))
             .map((number) => ({ number, row: row - SUBJECT_ROWS })),
     );
 }
@@ -73,11 +76,15 @@ function vaguelyLabelledNumbers(notice: ParcelNotice): FoundNumber[] {
     return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{10,}$/.test(number));
 }
 
-function linkedNumbers({ links }: Notice): FoundNumber[] {
-    return links
-        .flatMap((link) => TRACKING_PARAMETER.exec(link)?.[1] ?? [])
-        .filter((number) => formatsOf(number).length > 0)
-        .map((number) => ({ number, row: -1 }));
+/** Links are full of ids, so a number counts only as a whole step or value, and with a format that a carrier has. */
+function linkedNumbers({ links }: Notice, carrier: string | undefined): FoundNumber[] {
+    return links.flatMap((link) =>
+        link
+            .split(/[/=&?#]/)
+            .filter((part) => /^[A-Z\d]{10,34}$/.test(part))
+            .filter((part) => isUnmistakable(part) || (TRACKING_LINK.test(link) && fitsCarrier(part, carrier)))
+            .map((number) => ({ number, row: -1 })),
+    );
 }
 
 /** Each number once, at its first place in the body. */
@@ -90,7 +97,7 @@ export function findTrackingNumbers(
         () => labelledNumbers(notice, notice.words.trackingLabels),
         () => unlabelledNumbers(notice, carrier),
         () => vaguelyLabelledNumbers(notice),
-        () => linkedNumbers(notice),
+        () => linkedNumbers(notice, carrier),
     ];
     const numbers = new Map<string, FoundNumber>();
     for (const search of searches) {

@@ -9,7 +9,7 @@ export const charges = phrases(`zahlung, *beitrag, abo, abonnement, mitgliedscha
 export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
     lieferschein, {gehalts|lohn}abrechnung`);
-export const adverts = phrases(`sparen, spare, rabatt, gewinnen`);
+export const adverts = phrases(`sparen, spare, rabatt, gewinnen, wechseln, nur heute, ab nur`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
     fahrkarte, reise, newsletter, versandbestätigung`);
@@ -36,18 +36,16 @@ export const statementLabels = phrases(`neuer saldo`);
 export const minimums = phrases(`mindest*`);
 export const billTotalLabels = phrases(`
     {rechnungs|rechnungsend|rechnungsgesamt}betrag, rechnungssumme, rechnungstotal`);
-export const totalLabels = phrases(`
-    {gesamt|end|brutto}{betrag|summe|preis}, gesamt, summe, betrag, {jahres|monats|}beitrag, abschlag`);
+export const totalLabels = phrases(`{gesamt|end|brutto}{betrag|summe|preis}, gesamt, summe, brutto`);
+export const amountLabels = phrases(`betrag, {jahres|monats|}beitrag, abschlag, preis`);
 export const arrearsLabels = phrases(`rückstand, zahlungsrückstand`);
 export const amountPaidLabels = phrases(`
     {bereits|} {gezahlt|bezahlt}, {gezahlter|bezahlter} betrag, anzahlung*, erhaltene zahlungen`);
 export const otherAmounts = phrases(`
     netto, nettobetrag, ohne {mwst|ust}, exkl, zzgl, mindest*, zwischensumme, *gebühr, *gebühren, *zinsen, rabatt,
-    skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen,
-    ursprüngliche*`);
-export const amountLeads = phrases(`
-    von, über, beträgt, betrag, *betrag, sie, wir, werden, für, auf, die, offenen, bitte, sind, bezahle, zahle,
-    überweise, mit`);
+    skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen, ursprüngliche*,
+    mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, zuschläge, abschläge, positionssumme, einzelpreis, übertrag,
+    stammkapital`);
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist,
     zahlungstermin, zu zahlen bis, zahlung bis`);
@@ -55,9 +53,10 @@ export const collectionDateLabels = phrases(`
     abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum`);
 export const paymentDateLabels = phrases(`zahlungsdatum, nächste zahlung, zahlung`);
 export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungsdatum, datum, vom`);
+export const renewals = phrases(`verlänger*, testphase, probe*, nächste {abrechnung|zahlung|abbuchung}`);
 export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
-    zahlungseingänge, kündigen, nächste rechnung`);
+    zahlungseingänge, kündigen, nächste rechnung, {bestell|liefer|leistungs|auftrags}datum`);
 export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
 export const termLeads = phrases(`
     innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
@@ -73,6 +72,7 @@ export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
     wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug},
     abbuchung erfolgt, verlängert sich`);
+export const paying = phrases(`zahl*, bezahl*, überweis*, abbuch*, bucht, buchen, einzug`);
 export const referenceLabels = phrases(`
     rechnungs{nummer|nr|-nr|-nummer}, rechnung {nr|nummer}, beleg{nummer|nr}, rechnung`);
 export const accountLabels = phrases(`

@@ -4,9 +4,10 @@ export const links = phrases(`
     ist, war, beträgt, lautet, von, in höhe von, über, am, bis, zum, zur, spätestens, der, den, dem, die, das, ab,
     zwischen, vom, voraussichtlich, für, ihre, ihrer, ihr, deine, dein, sendung, paket, bestellung, rechnung, jetzt,
     nun, ca, nr, nummer, {inkl|inklusive|mit} {mwst|ust}, inkl. {mwst|ust}, brutto, in, ohne abzug, netto, erfolgt,
-    diese, dieser, datum`);
+    diese, dieser, datum, frühestens, etwa, sind`);
 export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
 export const futures = phrases(`wird, werden, kann, muss`);
+export const inclusions = phrases(`inkl, inklusive, einschließlich, einschl`);
 export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine, deinen, deiner, deinem`);
 export const personal = phrases(`ich`);

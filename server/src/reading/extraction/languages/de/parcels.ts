@@ -10,6 +10,9 @@ export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise`
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
     versandkostenfrei`);
+export const asides = phrases(`
+    wählen, wähle, ändern, änderung*, umleiten, abholen, stornieren, widerruf*, rückgabe, gültig, aktion, erreichbar,
+    erreichen {sie|uns}, kundenservice, zahlung, zahlbar, fällig, abgebucht`);
 export const arrivalLabels = phrases(`
     {voraussichtliche|geplante|erwartete|neue} {lieferung|zustellung|ankunft},
     {liefer|zustell|ankunfts}{termin|datum|tag},

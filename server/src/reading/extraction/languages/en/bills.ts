@@ -8,8 +8,8 @@ export const titles = phrases(`
     bill {for|from|due|ready|available|reminder|notification|notice|alert|summary|payment|statement|amount|overdue|has
     arrived},
     e-bill, ebill, billing {statement|notice|notification|reminder|summary|alert},
-    {your|new|monthly|card|account|loan|mortgage|latest|annual} statement,
-    statement {is|ready|available|of account}, e-statement, estatement,
+    {your|new|monthly|card|account|loan|mortgage|latest|annual} statement, statement {is|ready|available|of account},
+    e-statement, estatement,
     payment {due|is due|reminder|request|notice|overdue|is overdue|required|is scheduled|scheduled|is coming up|coming
     up|schedule},
     {upcoming|scheduled|automatic|overdue|outstanding|missed|late|next|requested a|request for}
@@ -18,7 +18,8 @@ export const titles = phrases(`
     overdue, direct debit, autopay, auto pay, auto-pay,
     {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
     {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
-    due for renewal, trial {ends|is ending|will end|expires}, outstanding, unpaid`);
+    due for renewal, trial {ends|is ending|will end|expires}, outstanding, unpaid, billing amount,
+    payment {failed|declined|unsuccessful}, {charge|bill} your {card|account}`);
 export const charges = phrases(`
     payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment,
     installment, fees, loan, mortgage, domain`);
@@ -26,9 +27,11 @@ export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
-    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast,
-    replied, commented`);
-export const adverts = phrases(`save, saving, offer, discount, deal, deals, % off, win`);
+    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast, replied,
+    commented, viewed, {your|a} {client|customer}, changes to your`);
+export const adverts = phrases(`
+    save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
+    lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
@@ -68,43 +71,49 @@ export const billTotalLabels = phrases(`
     {invoice|bill|statement|billing} {total|amount|value}, {invoice|bill} balance,
     total {invoice|bill|billed|charges|invoiced} {amount|value|}, total for this {invoice|bill},
     amount {billed|invoiced}, {billed|invoiced} amount, {your|this month's} {latest|new|monthly|} bill,
-    renewal {price|premium}`);
+    renewal {price|premium}, billing amount`);
 export const totalLabels = phrases(`
-    {grand|gross|} total, total {amount|cost|price|gross|premium}, amount, {account|current|total|} balance,
-    monthly {premium|rent|charge}, price, cost`);
+    {grand|gross|} total, total {amount|cost|price|gross|premium}, {account|current|total|} balance,
+    total after {tax|vat|discount|discounts}, gross amount`);
+export const amountLabels = phrases(`
+    amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges`);
 export const arrearsLabels = phrases(`
-    {overdue|past due|past-due} {amount|balance}, amount {overdue|past due}, arrears`);
+    {overdue|past due|past-due} {amount|balance}, amount {overdue|past due}, arrears, past due, past-due, overdue`);
 export const amountPaidLabels = phrases(`
     {amount|total} {paid|received|charged}, paid amount, paid to date, paid,
     {payments|payment|deposit} {received|made|applied}, less {payments|deposit}, payments,
     {deposit|already|previously} paid, deposit`);
 export const otherAmounts = phrases(`
-    minimum, min, previous, prior, last, opening, original, late, penalty, interest, after, sub, subtotal, net,
-    excl, excluding, ex, before {tax|vat}, tax amount, {total|of} {tax|vat|gst}, discount, save, saving, savings,
-    saved, credit limit, available, reward*, cashback, bonus, refund*, brought forward, average, estimated annual,
-    per year, a year, up to, at least, as low as, over, more than, or more,
-    {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, deposit,
-    next month, million, billion, past`);
-export const amountLeads = phrases(`
-    amounting {in|to}, of, for, is, be, was, at, to, pay, owe, owes, totals, totalling, totaling, total, amount,
-    balance, collect, take, debit, debited, charge, charged, billed, bill, you, card, account, withdraw, deduct,
-    transfer, remit, outstanding, remaining, the, payment, your`);
+    minimum, min, previous, prior, last, opening, original, late, penalty, interest, sub, subtotal, net, excl,
+    excluding, ex, before {tax|vat}, tax amount, {total|of} {tax|vat|gst}, discount, save, saving, savings, saved,
+    credit limit, available, reward*, cashback, bonus, refund*, brought forward, average, estimated annual, up to,
+    at least, as low as, over, more than, or more,
+    {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, next month,
+    million, billion, vat, tax, taxes, gst, hst, after {due|the due|this|that},
+    {due|pay|paid|payable|amount|total} after, each, {higher|lower|more|less} than, higher, lower, increase,
+    {up|down|increase|increases|rise|rises|decrease} by, off, untaxed, taxable, limit, fine, surcharge,
+    {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, estimated, estimate,
+    usage, year to date`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
-    {payment|invoice|bill|balance} due {on|by|}, {be|is not|isn't|not} {settled|received|made|paid} by`);
+    {payment|invoice|bill|balance} due {on|by|}, {be|is not|isn't|not} {settled|received|made|paid} by, when, deadline,
+    {settle|settled} {by|before}, {pay|paid|settled|payable|payment} no later than, {will be|is} due`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
-    {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled`);
+    {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
+    trial {ends|will end|expires}`);
 export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}, payment`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
     date`);
+export const renewals = phrases(`renew*, auto-renew*, trial, upcoming, next {billing|payment|charge}`);
 export const otherDays = phrases(`
     previous, last, prior, original, originally, following, next {bill|invoice|statement}, dated, issued, generated,
     created, sent, raised, invoiced, billed, placed, posted, received, made, period, ending, ended, since, as of,
     as at, expires, expire, expiry, valid, {suspended|disconnected|cancelled|canceled|terminated}, cancel, read,
-    reading`);
+    reading, {order|ship|delivery|service|start|end|transaction|closing|purchase|supply|sale} date, effective, closes,
+    dividend, interest`);
 export const dayLeads = phrases(`on, by, before, until, for, around, about, after, than, due, is, from, renews, renew`);
 export const termLeads = phrases(`within, within the next, net, in, terms, terms:, due`);
 export const termUnits = phrases(`{calendar|} days, day`);
@@ -128,7 +137,10 @@ export const collections = phrases(`
     scheduled {payment|for payment|to be paid|to be processed}, automatic payment {of|is|will|for},
     {autopay|auto pay|auto-pay} {payment|is scheduled|is on|will}, you're {enrolled in|on} {autopay|auto pay},
     you are enrolled in {autopay|auto pay}, {your|method|method:} direct debit,
-    {you pay|paying|collected} by direct debit, will be paid automatically`);
+    {you pay|paying|collected} by direct debit, will be paid automatically,
+    will be {charging|collecting|debiting|taking}`);
+export const paying = phrases(`
+    pay, pays, paying, payment, settle, settled, charge, charging, bill you, debit, collect`);
 export const referenceLabels = phrases(`
     {invoice|bill|statement|document} {number|no|nr|num|id|ref|reference|#}, invoice#, invoice`);
 export const accountLabels = phrases(`

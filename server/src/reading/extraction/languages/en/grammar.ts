@@ -1,11 +1,12 @@
 import { phrases } from '../words';
 
 export const links = phrases(`
-    is, was, are, of, on, by, for, the, now, at, to, be, will be, has been, comes to, before, between, from, or,
-    about, around, approximately, currently, still, later, sometime, no later than, this, this month, your, our,
-    date, day, number, no, {order|package|parcel|shipment|item|items|delivery|bill|invoice|account}, in full,
-    as follows, new, updated, changed, rescheduled, moved, set, scheduled, estimated, expected,
-    {incl|inc|including|with} {vat|tax|taxes|gst}, end of day, due, supposed, meant`);
+    is, was, are, of, on, by, for, the, now, at, to, be, will be, has been, comes to, before, between, from, or, about,
+    around, approximately, currently, still, later, sometime, no later than, this, this month, your, our, date, day,
+    number, no, {order|package|parcel|shipment|item|items|delivery|bill|invoice|account}, in full, as follows, new,
+    updated, changed, rescheduled, moved, set, scheduled, estimated, expected,
+    {incl|inc|including|with} {vat|tax|taxes|gst}, end of day, due, supposed, meant, it's, approx, just, shortly,
+    on or after, on or {just|shortly} after, on or before, only, expected to be`);
 export const conditions = phrases(`
     if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your,
     until your, may have, might, until {it|the|this|payment}`);
@@ -13,8 +14,10 @@ export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);
 export const futures = phrases(`be, being, get, gets`);
+export const inclusions = phrases(`incl, inc, including, includes, inclusive, included`);
 export const possessives = phrases(`your, you have a`);
 export const personal = phrases(`
     i'm, i've, i'll, i'd,
     i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want},
-    my {*|} bill, my {order|parcel|package} {is|was|has}`);
+    my {order|parcel|package} {is|was|has}, {send|pay|owe|tell|give} me, my {*|} bill {is|was|came|has|for},
+    {does|has|can} anyone, anyone {know|else}`);

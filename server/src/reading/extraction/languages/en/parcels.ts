@@ -14,6 +14,10 @@ export const journeys = phrases(`
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
     free {delivery|shipping}, next order, guaranteed delivery for`);
+export const asides = phrases(`
+    change, choose, select, reschedule, cancel, collect, pick up, return, returns, sale, offer, expire, expires, ends,
+    valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge},
+    charged, payment, due date, warranty, review, generated, stock, backorder, instalment, installment, invoice, bill`);
 export const arrivalLabels = phrases(`
     arriving, arrives, arrive,
     {estimated|expected|scheduled|anticipated|guaranteed|planned|projected|promised|new|revised|updated|rescheduled|est|est.}
@@ -31,24 +35,28 @@ export const arrivals = phrases(`
     {should|will|to|*'ll} {receive|get|have} {it|them|your order|your package|your parcel|your items},
     expect {it|delivery|your order|your package|your parcel}, is {now|} {expected|due},
     {try|attempt} {again|delivery|to deliver}, redeliver*, {on its|on the} way to you for, be {there|at your door},
-    {should|will} be with you, {is|are} expected to arrive`);
+    {should|will} be with you, {is|are} expected to arrive, look for it, be with you, {have|get} it {with|to} you,
+    see you`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
     {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
     order date, ship date, until, since, return, returns, hold, held, missed, tried, attempted`);
-export const undated = phrases(`{arriving|expected|coming} soon, awaiting from sender, outbound`);
-export const noParcels = phrases(`no {packages|parcels|deliveries|shipments}`);
+export const undated = phrases(`
+    {arriving|expected|coming} soon, awaiting from sender, outbound, expected {1-2 days|this week|later}`);
+export const noParcels = phrases(`no {packages|parcels|deliveries|shipments}, 0 {item|items|packages|parcels}`);
 export const slotLabels = phrases(`
     {delivery|arrival} {time|window|slot}, time {slot|window}, timeslot, estimated time`);
 export const slotEndLeads = phrases(`by, before, until`);
 export const shipped = phrases(`
     shipped, dispatched, despatched, on {its|the|their} way, in transit, has been sent, we've sent, we've got your,
-    en route`);
+    en route, left {our|the} {warehouse|facility|building}, {headed|heading|coming} your way`);
 export const delayed = phrases(`
     delayed, delay, running late, rescheduled, later than, {missed|tried to deliver}, {delivery|shipment} exception`);
 export const outForDelivery = phrases(`
     out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery,
-    with {the|your|our} {driver|courier} for delivery`);
+    with {the|your|our} {driver|courier} for delivery, on board {for delivery|with},
+    {driver|courier} is on {the|his|her|their} {way|road}, {in|within} the next {few|2|3|4|5|two|three} hours,
+    {stops|minutes} away`);
 export const delivered = phrases(`
     {has|have|*'s} {now|just|} been {successfully|safely|} delivered,
     {was|were} {just|successfully|safely|} delivered, {we|we've|we have|successfully|has|have} delivered,
@@ -62,7 +70,7 @@ export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,
     track {and|&} trace {code|number|}, shipment {number|id|no}, track`);
-export const vagueTrackingLabels = phrases(`package, parcel, shipment, consignment`);
+export const vagueTrackingLabels = phrases(`package, parcel, shipment, consignment, {your|} reference {number|}`);
 export const orderLabels = phrases(`order {number|no|nr|id|ref|reference|#}, order#, order`);
 export const shopLabels = phrases(`
     {package|packages|parcel|shipment|delivery|order|item} from, from, sender, shipper, sent by, shipped by`);

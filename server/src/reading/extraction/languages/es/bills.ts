@@ -27,20 +27,20 @@ export const statementLabels = phrases(`saldo {al corte|nuevo}, pago para no gen
 export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`
     {total|importe|monto} {total|} {de la|de tu|de su|} factura, importe {facturado|del recibo}`);
-export const totalLabels = phrases(`{importe|monto|} total, importe, monto, cuota`);
+export const totalLabels = phrases(`{importe|monto|} total`);
+export const amountLabels = phrases(`importe, monto, cuota, precio`);
 export const arrearsLabels = phrases(`{saldo|importe} vencido`);
 export const amountPaidLabels = phrases(`{importe|total|monto} {pagado|abonado}, anticipo`);
 export const otherAmounts = phrases(`
     mínimo, anterior, base, sin iva, {total|importe|cuota} iva, neto, subtotal, recargo, comisión, intereses,
-    descuento, ahorr*, último`);
-export const amountLeads = phrases(`
-    de, por, a, es, importe, pagar, abonar, cobraremos, cargaremos, cobrarán, cargarán, son`);
+    descuento, ahorr*, último, iva, impuestos, unitario`);
 export const dueDateLabels = phrases(`
     {fecha de|} vencimiento, vence, venció, fecha {límite|máxima} {de pago|}, {pagar|pague|paga} {antes|hasta},
     límite de pago`);
 export const collectionDateLabels = phrases(`fecha {de|del|prevista de} {cargo|cobro|adeudo|domiciliación|renovación}`);
 export const paymentDateLabels = phrases(`fecha de pago`);
 export const issueDateLabels = phrases(`fecha {de emisión|de factura|de la factura|factura|de expedición|}`);
+export const renewals = phrases(`renov*, renueva, prueba, próximo {pago|cobro|cargo}`);
 export const otherDays = phrases(`
     emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido`);
 export const dayLeads = phrases(`el, del, día, hasta, próximo, al, vence`);
@@ -56,6 +56,7 @@ export const collections = phrases(`
     se {le|te|} {cargará*|cobrará*|debitará*|adeudará*|renovará}, será {cargad*|cobrad*|debitad*}, cargaremos,
     cobraremos, pasaremos {al cobro|el recibo|el cobro}, domiciliación, domiciliado, débito automático,
     cargo en {su|tu|} cuenta`);
+export const paying = phrases(`pagar*, pago, pagues, abonar*, cobro, cobrar*, cargo, cargar*`);
 export const referenceLabels = phrases(`
     {número|n°|nº|no|núm|núm.|n.º} {de|} factura, factura {n°|nº|no|número|n.º|}, folio`);
 export const accountLabels = phrases(`{número|n°|nº|n.º|código|referencia} {de|del|} {cliente|contrato|cuenta|póliza}`);

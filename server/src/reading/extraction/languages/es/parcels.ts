@@ -6,14 +6,16 @@ export const otherTitles = phrases(`
     opinión, carrito, cesta`);
 export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
+export const asides = phrases(`
+    cambiar, modificar, elegir, elige, recoger*, cancelar, devol*, válid*, oferta, abierto, atención al cliente, pago`);
 export const arrivalLabels = phrases(`
     {entrega|llegada} {prevista|estimada|programada|garantizada},
     fecha {prevista|estimada|aproximada|} de {entrega|llegada} {prevista|estimada|}, llega, llegará,
     {será entregado|se entregará}, entrega {el|entre}`);
 export const vagueArrivalLabels = phrases(`entrega, llegada`);
 export const arrivals = phrases(`
-    llega, llegará, llegarán, llegar, {será|ser} entregad*, entregará, entregaremos, entregarte, entregar,
-    recibirás, recibirá, entrega {está|se realizará|será|prevista}`);
+    llega, llegará, llegarán, llegar, {será|ser} entregad*, entregará, entregaremos, entregarte, entregar, recibirás,
+    recibirá, entrega {está|se realizará|será|prevista}, prevista {su|la} entrega, entregártelo, entregarlo, recibir*`);
 export const otherDays = phrases(`
     anteriormente, anterior, inicialmente, original*, en lugar del, pedido del, enviado, realizado, salido, salió,
     desde, estaba`);

@@ -27,23 +27,24 @@ export const amountDueLabels = phrases(`
 export const statementLabels = phrases(`nouveau solde`);
 export const minimums = phrases(`minimum`);
 export const billTotalLabels = phrases(`{montant|total} {total|} {de la|de votre|} facture, montant facturé`);
-export const totalLabels = phrases(`{montant|} total, montant, total général, {total|montant} ttc`);
+export const totalLabels = phrases(`{montant|} total, total général, {total|montant} ttc`);
+export const amountLabels = phrases(`montant, prix, somme`);
 export const arrearsLabels = phrases(`arriéré*, montant impayé`);
 export const amountPaidLabels = phrases(`{déjà|montant|total} {payé|réglé|versé}, acompte*`);
 export const otherAmounts = phrases(`
     ht, h.t, hors {taxe|taxes|tva}, {total|montant} {tva|taxes}, dont, sous, minimum, précédent*, ancien, dernière,
-    frais, pénalité*, indemnité, remise, escompte, capital, économi*, acompte`);
-export const amountLeads = phrases(`de, à, soit, pour, montant, somme, régler, payer, prélèverons, est`);
+    frais, pénalité*, indemnité, remise, escompte, capital, économi*, acompte, tva, unitaire`);
 export const dueDateLabels = phrases(`
     {date d'|}échéance, date limite {de paiement|de règlement|},
     {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité,
     due le`);
-export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, {prélevé|prélevée} le`);
+export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, prélevé, prélevée`);
 export const paymentDateLabels = phrases(`date de {règlement|paiement}`);
 export const issueDateLabels = phrases(`date {de la facture|de facture|de facturation|d'émission|}, émise le`);
+export const renewals = phrases(`renouvel*, essai, prochain {paiement|prélèvement}, prochaine échéance`);
 export const otherDays = phrases(`
     facture du, émise, datée, éditée, établie, période, depuis, précédent*, prochaine facture, dernière, valable,
-    en date`);
+    en date, date de {commande|livraison}`);
 export const dayLeads = phrases(`le, au, du, avant, d'ici, tard`);
 export const termLeads = phrases(`sous, à, dans les, dans un délai de, dans`);
 export const termUnits = phrases(`jours`);
@@ -56,6 +57,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {sera|seront|va être} {automatiquement|} {prélevé*|débité*|renouvelé*}, prélèverons,
     prélèvement {automatique|sepa|aura lieu|sera|de|interviendra}, par prélèvement, prochain prélèvement`);
+export const paying = phrases(`payer, payez, paiement, régler, réglez, règlement, prélèvement, prélevé*`);
 export const referenceLabels = phrases(`{numéro|n°|no|référence} {de|de la|} facture, facture {n°|no|numéro|}`);
 export const accountLabels = phrases(`
     {numéro|n°|référence|code|identifiant} {de|} {client|contrat|compte|abonné}, {compte|contrat|client} n°`);

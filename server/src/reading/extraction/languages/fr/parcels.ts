@@ -5,14 +5,17 @@ export const otherTitles = phrases(`
     annulé*, annulation, retour, remboursement, disponible, à retirer, votre avis, panier, vendu`);
 export const journeys = phrases(`départ à, vol, passager*, voyageur*, séjour`);
 export const offers = phrases(`commandez, livraison {gratuite|offerte}, toute commande`);
+export const asides = phrases(`
+    modifier, choisir, choisissez, reprogrammer, retirer, annuler, retour*, valable, offre, ouvert*, service client,
+    paiement`);
 export const arrivalLabels = phrases(`
     {livraison|arrivée} {prévue|estimée|programmée}, date {de livraison|d'arrivée} {prévue|estimée|},
     date {prévue|estimée} de livraison, {sera|seront} livré*, arrivera, arrive, livraison {le|entre}`);
 export const vagueArrivalLabels = phrases(`livraison, arrivée, prévu`);
 export const arrivals = phrases(`
-    {sera|seront|être} {livré*|remis|distribué*|présenté*}, arrive, arrivera, arriveront, arriver, livrerons,
-    livrera, recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous, recevoir,
-    {devriez|allez} {le|la|les|} recevoir`);
+    {sera|seront|être} {livré*|remis|distribué*|présenté*}, arrive, arrivera, arriveront, arriver, livrerons, livrera,
+    recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous, recevoir,
+    {devriez|allez} {le|la|les|} recevoir, se présentera, passera, remettre, livrer`);
 export const otherDays = phrases(`
     initialement, initiale, précédemment, au lieu du, commande du, expédié*, passée, envoyé*, depuis, jusqu'au,
     était`);

@@ -21,23 +21,25 @@ export const paidStamps = phrases(`pagato, pagata`);
 export const balanceLabels = phrases(`{importo|saldo} residuo, residuo {da pagare|}, saldo {da pagare|dovuto}`);
 export const debtLabels = phrases(`debito residuo`);
 export const amountDueLabels = phrases(`
-    {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare`);
+    {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare,
+    quanto {devo|devi|} pagare`);
 export const statementLabels = phrases(`nuovo saldo`);
 export const minimums = phrases(`minimo`);
 export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
-export const totalLabels = phrases(`{importo|} totale, importo, totale complessivo`);
+export const totalLabels = phrases(`{importo|} totale, totale complessivo`);
+export const amountLabels = phrases(`importo, prezzo, quanto`);
 export const arrearsLabels = phrases(`importo scaduto, arretrat*`);
 export const amountPaidLabels = phrases(`{importo|totale|già} {pagato|versato}, acconto`);
 export const otherAmounts = phrases(`
-    minimo, precedent*, imponibile, iva esclusa, {totale|importo} {iva|imposta}, parziale, subtotale, mora,
-    interessi, commission*, sconto, risparmi*, capitale, ultima`);
-export const amountLeads = phrases(`di, a, da, per, è, importo, pagare, versare, addebiteremo, addebitati`);
+    minimo, precedent*, imponibile, iva esclusa, {totale|importo} {iva|imposta}, parziale, subtotale, mora, interessi,
+    commission*, sconto, risparmi*, capitale, ultima, iva, imposta, unitario`);
 export const dueDateLabels = phrases(`
     {data di|data|} scadenza {pagamento|del pagamento|}, scade, scadrà, scaduta,
-    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze`);
+    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze, entro quando, quando scade`);
 export const collectionDateLabels = phrases(`data {di|dell'|} addebito, data di rinnovo, addebito {il|previsto}`);
 export const paymentDateLabels = phrases(`data {di|del} pagamento`);
 export const issueDateLabels = phrases(`data {di emissione|emissione|fattura|documento|}, emessa il`);
+export const renewals = phrases(`rinnov*, prova, prossimo {addebito|pagamento}`);
 export const otherDays = phrases(`
     emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta`);
 export const dayLeads = phrases(`il, entro, al, giorno, data, l', scade`);
@@ -52,6 +54,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {sarà|verrà|saranno|verranno} {automaticamente|} {addebitat*|prelevat*|rinnovat*}, addebiteremo,
     addebito {diretto|automatico|avverrà|sul|su}, domiciliazione, si rinnoverà`);
+export const paying = phrases(`pagar*, pagher*, pagamento, saldare, versare, addebit*`);
 export const referenceLabels = phrases(`
     {numero|n|n.|nr|nr.|n°} {della|di|} {fattura|bolletta|documento}, {fattura|bolletta} {n|nr|n°|numero|}`);
 export const accountLabels = phrases(`{codice|numero|n.|n°} {cliente|contratto|utenza|polizza}`);

@@ -5,14 +5,16 @@ export const otherTitles = phrases(`
     annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello`);
 export const journeys = phrases(`volo, passegger*, treno, soggiorno`);
 export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
+export const asides = phrases(`
+    modificare, scegli*, ritirare, annullare, reso, valid*, offerta, apert*, servizio clienti, pagamento`);
 export const arrivalLabels = phrases(`
     {consegna|arrivo} {prevista|previsto|stimata|stimato|programmata},
     data {prevista|stimata|} {di|} {consegna|arrivo} {prevista|stimata|}, arriverà, arriva, in arrivo,
     {sarà|verrà} consegnat*, consegna {il|entro|tra}`);
 export const vagueArrivalLabels = phrases(`consegna, arrivo`);
 export const arrivals = phrases(`
-    arriva, arriverà, arriveranno, arrivare, in arrivo, {sarà|verrà|essere|saranno|verranno} consegnat*,
-    consegneremo, consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna`);
+    arriva, arriverà, arriveranno, arrivare, in arrivo, {sarà|verrà|essere|saranno|verranno} consegnat*, consegneremo,
+    consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna, consegnar*, ricevere`);
 export const otherDays = phrases(`
     precedentemente, in precedenza, inizialmente, anziché, invece {di|del}, ordine del, spedit*, effettuato,
     partit*, era, fino al`);

@@ -26,19 +26,20 @@ export const amountDueLabels = phrases(`
 export const statementLabels = phrases(`nieuw saldo`);
 export const minimums = phrases(`minimum*, minimaal`);
 export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag, termijnbedrag`);
-export const totalLabels = phrases(`totaal, totaalbedrag, bedrag, eindtotaal`);
+export const totalLabels = phrases(`totaal, totaalbedrag, eindtotaal`);
+export const amountLabels = phrases(`bedrag, prijs`);
 export const arrearsLabels = phrases(`achterstand, achterstallig bedrag`);
 export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
 export const otherAmounts = phrases(`
     excl, exclusief, ex, subtotaal, {totaal|bedrag} btw, btw-bedrag, minimum*, vorige, *kosten, rente, korting,
-    bespaar*, tegoed, terug`);
-export const amountLeads = phrases(`van, is, bedraagt, bedrag, we, wij, schrijven, voor, à, je, u, om`);
+    bespaar*, tegoed, terug, btw, grondslag`);
 export const dueDateLabels = phrases(`
     verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
     betaaltermijn, betalingstermijn`);
 export const collectionDateLabels = phrases(`incassodatum, afschrijfdatum, {datum|} afschrijving, incasso {op|rond}`);
 export const paymentDateLabels = phrases(`betaaldatum`);
 export const issueDateLabels = phrases(`factuurdatum, notadatum, datum`);
+export const renewals = phrases(`verleng*, proef*, volgende {betaling|incasso}`);
 export const otherDays = phrases(`
     factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt`);
 export const dayLeads = phrases(`op, voor, uiterlijk, rond, omstreeks, per, tot`);
@@ -53,6 +54,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
     automatisch verlengd`);
+export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, incasso`);
 export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
 export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);
 export const payeeLeads = phrases(`namens`);

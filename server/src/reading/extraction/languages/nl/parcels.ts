@@ -8,13 +8,15 @@ export const otherTitles = phrases(`
     winkelmand*`);
 export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
+export const asides = phrases(`
+    wijzig*, kies, ophalen, annuleren, retour*, geldig, actie, geopend, bereikbaar, klantenservice, betaal*, betalen`);
 export const arrivalLabels = phrases(`
     {verwachte|geplande|nieuwe} {bezorging|levering|aankomst}, {bezorg|lever|aflever}{datum|dag|moment},
     {bezorging|levering} {op|verwacht|tussen}, wordt {bezorgd|geleverd}, komt`);
 export const vagueArrivalLabels = phrases(`bezorging, levering, verwacht, wanneer`);
 export const arrivals = phrases(`
     bezorgd, bezorgen, bezorgt, geleverd, afgeleverd, leveren, komt, komen, in huis, ontvang, ontvangt, verwachten,
-    arriveert, voor de deur, voor {je|uw} deur, op de stoep`);
+    arriveert, voor de deur, voor {je|uw} deur, op de stoep, staat de bezorger`);
 export const otherDays = phrases(`
     eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben`);
 export const undated = phrases(`binnenkort`);

@@ -24,18 +24,18 @@ export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność
 export const statementLabels = phrases(`nowe saldo`);
 export const minimums = phrases(`minimaln*`);
 export const billTotalLabels = phrases(`{kwota|wartość|suma} {faktury|rachunku}`);
-export const totalLabels = phrases(`razem, suma, łącznie, kwota, ogółem, {wartość|kwota} brutto`);
+export const totalLabels = phrases(`razem, suma, łącznie, ogółem, {wartość|kwota} brutto`);
+export const amountLabels = phrases(`kwota, ile, cena`);
 export const arrearsLabels = phrases(`{kwota|} zaległości`);
 export const amountPaidLabels = phrases(`zapłacono, wpłacono, kwota wpłaty, zaliczka`);
 export const otherAmounts = phrases(`
-    netto, {kwota|suma} vat, minimaln*, poprzedni*, odsetki, rabat*, nadpłata, kapitał, oszczędz*, ostatni*`);
-export const amountLeads = phrases(`
-    kwotę, kwocie, kwota, kwoty, wysokości, wynosi, na, to, zapłać, zapłaty, pobierzemy`);
+    netto, {kwota|suma} vat, minimaln*, poprzedni*, odsetki, rabat*, nadpłata, kapitał, oszczędz*, ostatni*, vat`);
 export const dueDateLabels = phrases(`
-    termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin`);
+    termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin, do kiedy`);
 export const collectionDateLabels = phrases(`data {obciążenia|pobrania|odnowienia}`);
 export const paymentDateLabels = phrases(`data płatności`);
 export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`);
+export const renewals = phrases(`odnowi*, okres próbny, następna płatność`);
 export const otherDays = phrases(`z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*`);
 export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, minął, w`);
 export const termLeads = phrases(`w ciągu, w terminie, za, termin płatności, termin płatności:`);
@@ -49,6 +49,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {zostanie|będzie} {automatycznie|} {pobran*|obciążon*|odnowion*}, pobierzemy, obciążymy, poleceni* zapłaty,
     odnowi się`);
+export const paying = phrases(`zapła*, opła*, wpła*, płatnoś*, ureguluj*`);
 export const referenceLabels = phrases(`{numer|nr} {faktury|dokumentu}, {faktura|faktury|fakturę} {vat|} {nr|numer|}`);
 export const accountLabels = phrases(`{numer|nr|identyfikator} {klienta|umowy|abonenta|konta klienta|płatnika}`);
 export const payeeLeads = phrases(`od firmy`);

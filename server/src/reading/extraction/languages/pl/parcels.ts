@@ -5,13 +5,15 @@ export const otherTitles = phrases(`
     anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*`);
 export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
+export const asides = phrases(`
+    zmień, zmienić, wybierz, przekieruj, odbierz, anulować, zwrot*, ważn*, promocj*, czynn*, infolini*, płatnoś*`);
 export const arrivalLabels = phrases(`
     {przewidywan*|planowan*|szacowan*|now*} {dostaw*|doręczeni*}, {data|termin|dzień|czas} {dostawy|doręczenia},
     dotrze, {dostawa|doręczenie} {w|we|dnia}`);
 export const vagueArrivalLabels = phrases(`dostawa, doręczenie`);
 export const arrivals = phrases(`
-    dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*},
-    otrzymasz, u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy`);
+    dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*}, otrzymasz,
+    u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy, spodziewaj się, kurier będzie`);
 export const otherDays = phrases(`pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*`);
 export const undated = phrases(`wkrótce`);
 export const noParcels = phrases(`brak przesyłek`);

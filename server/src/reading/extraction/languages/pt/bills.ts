@@ -27,19 +27,20 @@ export const amountDueLabels = phrases(`
 export const statementLabels = phrases(`saldo da fatura`);
 export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`{total|valor} {total|} {da|da sua|} {fatura|factura|conta}`);
-export const totalLabels = phrases(`{valor|} total, valor, montante`);
+export const totalLabels = phrases(`{valor|} total`);
+export const amountLabels = phrases(`valor, montante, preço`);
 export const arrearsLabels = phrases(`valor em atraso`);
 export const amountPaidLabels = phrases(`{valor|total|montante} {pago|recebido}`);
 export const otherAmounts = phrases(`
     mínimo, anterior, sem iva, {total|valor} {do|} iva, subtotal, multa, juros, desconto, limite, econom*, poup*,
-    última, parcel*`);
-export const amountLeads = phrases(`de, é, em, por, valor, pagar, pague, cobraremos, debitaremos`);
+    última, parcel*, iva, impostos, unitário`);
 export const dueDateLabels = phrases(`
     {data de|data do|} vencimento, vence, venceu, vencerá, {data|prazo} {limite|} {de|para} pagamento, data limite,
     {pagar|pague|pagável|pagamento} até`);
 export const collectionDateLabels = phrases(`data {de|do|da} {débito|cobrança|renovação}, débito {em|a partir de}`);
 export const paymentDateLabels = phrases(`data {de|do} pagamento`);
 export const issueDateLabels = phrases(`data {de emissão|da fatura|do documento|}, emitida em`);
+export const renewals = phrases(`renov*, período de teste, próxima cobrança, próximo {pagamento|débito}`);
 export const otherDays = phrases(`
     emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*`);
 export const dayLeads = phrases(`em, até, dia, a, de, para, vence`);
@@ -53,6 +54,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {será|serão|vai ser} {automaticamente|} {debitad*|cobrad*|renovad*}, debitaremos, cobraremos,
     {por|em|via} débito {automático|direto|em conta}`);
+export const paying = phrases(`pagar*, pagamento, débito, cobrança`);
 export const referenceLabels = phrases(`
     {número|n°|nº|n.º} {da|de|} {fatura|factura}, {fatura|factura} {n°|nº|n.º|número|}`);
 export const accountLabels = phrases(`{número|n°|nº|n.º|código} {de|do|da|} {cliente|contrato|conta|instalação}`);

@@ -7,6 +7,8 @@ export const otherTitles = phrases(`
     avaliação, carrinho`);
 export const journeys = phrases(`voo, passageiro*, embarque, estadia`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
+export const asides = phrases(`
+    alterar, escolha, retirar, levantar, cancelar, devol*, troca, válid*, oferta, aberto, atendimento, pagamento`);
 export const arrivalLabels = phrases(`
     {entrega|chegada} {prevista|estimada|agendada|programada}, {previsão|prazo|estimativa} de {entrega|chegada},
     data {prevista|estimada|} {de|da|para} entrega {prevista|estimada|}, chega, chegará, será entregue,
@@ -14,7 +16,7 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`entrega, chegada, previsão`);
 export const arrivals = phrases(`
     chega, chegará, chegar, chegam, {será|ser|serão} entregue*, entregaremos, entregar, receberá, vai receber,
-    entrega {está|será|prevista}`);
+    entrega {está|será|prevista}, receber`);
 export const otherDays = phrases(`
     anteriormente, anterior, inicialmente, em vez de, enviad*, realizado, feito, postado, expedid*, desde, estava`);
 export const undated = phrases(`em breve`);

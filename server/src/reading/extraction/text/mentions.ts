@@ -1,0 +1,120 @@
+/**
+ * Lists each amount or day of a notice with the words that name it. Starting from the figure, and not from a label,
+ * means that one in an unknown wording is still seen, and can be chosen when nothing competes with it.
+ */
+import type { Span, WordMatcher } from '../languages/words';
+import { type Caption, captionsOf } from './captions';
+import { blanked, type Figure } from './figures';
+import { isOnlyLinks, type Notice, type Sentence, wordsOf } from './notice';
+
+export interface Mention<Value, Cue> extends Sentence {
+    value: Value;
+    /** The lists that its label has words from. */
+    cues: Cue[];
+    label: string;
+    /** A label and its value as in a form, a value under a column's heading, or neither. */
+    setting: 'field' | 'column' | 'prose';
+    /** The words of its clause on each side of it. */
+    lead: string;
+    trail: string;
+}
+
+type Lists<Cue extends string> = Record<Cue, WordMatcher>;
+
+const MAX_MENTIONS = 400;
+const MAX_LABEL_WORDS = 7;
+const MAX_FIELD_TRAIL_WORDS = 3;
+const MAX_LEAD_LENGTH = 100;
+const EARLIER_SENTENCES = /^.*\p{Ll}{4}[.!?] (?=\p{Lu})/u;
+const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] /g;
+
+const wordCount = (text: string): number => text.match(/\p{L}{2,}/gu)?.length ?? 0;
+
+/** A word inside a longer phrase of another list does not count: "amount" in "amount paid". */
+export function cuesIn<Cue extends string>(text: string, lists: Lists<Cue>): (Span & { cue: Cue })[] {
+    const found = (Object.keys(lists) as Cue[]).flatMap((cue) =>
+        lists[cue].findAll(text).map((span) => ({ ...span, cue })),
+    );
+    const isInside = (one: Span, other: Span): boolean =>
+        other.start <= one.start && one.end <= other.end && other.end - other.start > one.end - one.start;
+    return found.filter((one) => !found.some((other) => isInside(one, other)));
+}
+
+/** In prose, only the words that lead straight up to a figure name it. */
+function cuesAtEnd<Cue extends string>(text: string, lists: Lists<Cue>, notice: Notice): Cue[] {
+    const cues: Cue[] = [];
+    let reached = text.length;
+    for (const { start, end, cue } of cuesIn(text, lists).sort((one, other) => other.end - one.end)) {
+        if (!isOnlyLinks(text.slice(end, reached), notice)) break;
+        cues.push(cue);
+        reached = Math.min(reached, start);
+    }
+    return cues;
+}
+
+/** Where the words that name a figure start: at the nearest break that has some after it, or its last rival. */
+function leadStart(text: string, value: Figure, notice: Notice): number {
+    const figures = notice.figuresIn(text);
+    const earlier = figures.filter(({ end }) => end <= value.start);
+    const rival = earlier.findLast(({ kind }) => kind === value.kind);
+    const limit = Math.max(rival?.end ?? 0, value.start - MAX_LEAD_LENGTH);
+    const words = blanked(text, figures).slice(0, value.start);
+    const breaks = [
+        ...earlier.map(({ end }) => end),
+        ...[...words.matchAll(CLAUSE_BREAK)].map(({ index }) => index + 1),
+    ];
+    const starts = breaks.filter((start) => start > limit).sort((one, other) => other - one);
+    return starts.find((start) => !isOnlyLinks(wordsOf(words.slice(start), notice), notice)) ?? limit;
+}
+
+function mentionOf<Value extends Figure, Cue extends string>(
+    value: Value,
+    sentence: Sentence,
+    lists: Lists<Cue>,
+    notice: Notice,
+): Mention<Value, Cue> {
+    const { text, row, cell } = sentence;
+    const start = leadStart(text, value, notice);
+    const lead = wordsOf(text.slice(start, value.start), notice);
+    const trail = wordsOf(text.slice(value.end), notice).split(/[,;:|•·!?]|\. /)[0] ?? '';
+    const isSentence = wordCount(trail) > MAX_FIELD_TRAIL_WORDS || (/[.!]$/.test(text) && wordCount(lead) > 2);
+    const isSetOut = lead.endsWith(':') || (start === 0 && !isSentence);
+    const opensCell = start === 0 && cell?.text.startsWith(text) && isOnlyLinks(lead, notice);
+    const names = (label: string): boolean => cuesIn(label, lists).length > 0;
+    const captions = cell && opensCell ? captionsOf({ row, cell }, { notice, kind: value.kind, names }) : [];
+
+    const named = ({ text: written, isHeading }: Caption, isField = true): Mention<Value, Cue> => {
+        const words = wordsOf(written.slice(-MAX_LEAD_LENGTH), notice).replace(EARLIER_SENTENCES, '');
+        // What a total includes does not make it that thing.
+        const label = words.slice(0, notice.grammar.inclusions.find(words)?.start);
+        const isLabel = isField && wordCount(label) <= MAX_LABEL_WORDS;
+        const cues = isLabel ? cuesIn(label, lists).map(({ cue }) => cue) : cuesAtEnd(words, lists, notice);
+        const setting = !isLabel ? 'prose' : isHeading ? 'column' : 'field';
+        return { ...sentence, value, lead, trail, label, cues, setting };
+    };
+    const own = named({ text: lead, isHeading: false }, isSetOut);
+    return own.cues.length > 0 ? own : (captions.map((each) => named(each)).find(({ cues }) => cues.length > 0) ?? own);
+}
+
+/** In reading order. */
+export function mentionsOf<Kind extends Figure['kind'], Cue extends string>(
+    notice: Notice,
+    kind: Kind,
+    lists: Lists<Cue>,
+): Mention<Figure & { kind: Kind }, Cue>[] {
+    const isOfKind = (figure: Figure): figure is Figure & { kind: Kind } => figure.kind === kind;
+    return notice.sentences
+        .flatMap((sentence) =>
+            notice
+                .figuresIn(sentence.text)
+                .filter(isOfKind)
+                .map((value) => ({ value, sentence })),
+        )
+        .slice(0, MAX_MENTIONS)
+        .map(({ value, sentence }) => mentionOf(value, sentence, lists, notice));
+}
+
+/** It comes after an "if" in its sentence. */
+export function isConditional({ text, value }: Mention<Span, unknown>, { grammar }: Notice): boolean {
+    return grammar.conditions.test(text.slice(0, value.start)) && !text.slice(0, value.start).includes('?');
+}

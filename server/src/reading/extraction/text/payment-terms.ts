@@ -1,0 +1,64 @@
+/** Works out the day due from terms such as "Net 30", where no day is written. */
+import type { Day } from '@pfmail/common/api';
+import { addDays } from '@pfmail/common/time';
+import { spanOf } from '../languages/words';
+import type { BillNotice } from './bill-amount';
+import { blanked } from './figures';
+import { states } from './notice';
+
+const COUNT_OF_DAYS = /\b(\d{1,3})\)? ?(\p{L}*(?: \p{L}+)?)/gu;
+/** Terms counted from the end of the month, or in working days, are not worked out. */
+const UNEVEN_TERMS = /end of (?:the )?month|\beom\b|fin de mois|fine mese|\bf\.?m\b|monatsende/i;
+const CLAUSE = /(?:[^,;]|,\d)+/g;
+const MAX_TERMS_ROW_LENGTH = 80;
+
+interface Term {
+    days: number;
+    /** "Due in 3 days" counts from the message's date, and "within 14 days" from the invoice's. */
+    isFromToday: boolean;
+}
+
+/** The sentence with spaces in place of its clauses about paying early. */
+export function atFullPrice(text: string, notice: BillNotice): string {
+    const { discounts } = notice.words;
+    if (!discounts.test(text)) return text;
+    // The commas inside dates and amounts end no clause.
+    const clauses = [...blanked(text, notice.figuresIn(text)).matchAll(CLAUSE)].map(spanOf);
+    return blanked(
+        text,
+        clauses.filter(({ start, end }) => discounts.test(text.slice(start, end))),
+    );
+}
+
+function termsIn(text: string, { words }: BillNotice): Term[] {
+    return [...text.matchAll(COUNT_OF_DAYS)].flatMap((match) => {
+        const [, count, unit = ''] = match;
+        const before = text.slice(0, match.index).trimEnd();
+        const lead = words.termLeads.findAll(before).find(({ end }) => end >= before.length - 1);
+        const hasUnit = words.termUnits.find(unit)?.start === 0 || /\bnet$/i.test(before);
+        return lead && hasUnit ? { days: Number(count), isFromToday: /\bin$/i.test(before) } : [];
+    });
+}
+
+export function dayByTerms(notice: BillNotice, issuedOn: Day | undefined): Day | undefined {
+    const { rows, sentences, words, dates, source } = notice;
+    const shortRows = rows.flatMap(({ text }) =>
+        text.length < MAX_TERMS_ROW_LENGTH ? text.replaceAll('\t', ' ') : [],
+    );
+    const asksForPayment = (text: string): boolean =>
+        states(text, words.demands, notice) ||
+        states(text, words.collections, notice) ||
+        /^net ?\d+$|\bterms\W+net/i.test(text);
+    const texts = [...sentences.map(({ text }) => text), ...shortRows].filter(asksForPayment);
+    if (texts.some((text) => UNEVEN_TERMS.test(text))) return undefined;
+    const terms = texts.flatMap((text) => termsIn(atFullPrice(text, notice), notice));
+    if (terms.length === 0 && words.atOnce.test(notice.text.replaceAll('\t', ' '))) {
+        terms.push({ days: 0, isFromToday: false });
+    }
+    const [term] = terms;
+    if (!term || terms.some((other) => other.days !== term.days)) return undefined;
+    // An attachment may be sent long after it was written.
+    const today = source === 'pdf' ? undefined : dates.today;
+    const start = term.isFromToday ? (today ?? issuedOn) : (issuedOn ?? today);
+    return start && addDays(start, term.days);
+}
