@@ -5,6 +5,14 @@ export function print(line: string): void {
     process.stdout.write(`${line}\n`);
 }
 
+export function printTable(rows: unknown[][]): void {
+    const widthOf = (column: number): number => Math.max(...rows.map((row) => String(row[column]).length));
+    for (const row of rows) {
+        const cells = row.map((cell, column) => String(cell).padEnd(widthOf(column)));
+        print(cells.join('  ').trimEnd());
+    }
+}
+
 /** Progress and errors go to standard error, so that results can be piped. */
 export function report(line: string): void {
     process.stderr.write(`${line}\n`);

@@ -42,6 +42,36 @@ program
     .description('print the DNS records to publish: MX, SPF, DKIM and DMARC')
     .action(async () => (await import('./dns')).dnsRecords());
 
+program
+    .command('queue')
+    .description('count the mail and jobs that wait, and list the jobs that failed')
+    .action(async () => (await import('./queue')).queue());
+
+program
+    .command('retry [job]')
+    .description('try one failed job again now, or all failed jobs and postponed mail')
+    .action(async (id?: string) => (await import('./queue')).retry(id));
+
+program
+    .command('backup <folder>')
+    .description('copy the installation, as it is at one moment, to a new folder; the server may be running')
+    .action(async (folder: string) => (await import('./copying')).backup(folder));
+
+program
+    .command('restore <folder>')
+    .description('copy a backup to the empty data folder or database that the settings name')
+    .action(async (folder: string) => (await import('./copying')).restore(folder));
+
+program
+    .command('move')
+    .description('copy the SQLite installation in DATA_DIR to the PostgreSQL and blob store that the settings name')
+    .action(async () => (await import('./copying')).move());
+
+program
+    .command('rewrap <new-key-file>')
+    .description('put every mailbox key under a new master key; the server must be stopped')
+    .action(async (file: string) => (await import('./rewrap')).rewrap(file));
+
 // A reader such as `head` may stop listening before we have finished.
 process.stdout.on('error', () => process.exit());
 

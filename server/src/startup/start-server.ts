@@ -6,6 +6,7 @@ import type { Config } from '@/runtime/config';
 import { resolverFor } from '@/runtime/dns';
 import type { Services } from '@/runtime/services';
 import { startBackground, type Background } from './background';
+import { lockSqliteFolder } from './folder-lock';
 import { openServices, type Overrides } from './open-services';
 
 export interface RunningServer extends Pick<Background, 'settle'>, Pick<Api, 'routes'> {
@@ -26,18 +27,19 @@ export async function startServer(
     resolverFor(config);
 
     const started: { api?: Api; background?: Background; port?: number } = {};
-    const { services, close } = await openServices(config, {
-        wake: (kind) => started.background?.wake(kind),
-        publish: (userId, change) => started.api?.live.publish(userId, change),
-        publicOrigin: () => config.publicUrl?.origin ?? `http://localhost:${started.port}`,
-        ...overrides,
-    });
-    const closers = [close];
+    const closers: (() => Promise<void> | void)[] = [await lockSqliteFolder(config)];
     async function stop(): Promise<void> {
         for (const close of closers.splice(0).reverse()) await close();
     }
 
     try {
+        const { services, close } = await openServices(config, {
+            wake: (kind) => started.background?.wake(kind),
+            publish: (userId, change) => started.api?.live.publish(userId, change),
+            publicOrigin: () => config.publicUrl?.origin ?? `http://localhost:${started.port}`,
+            ...overrides,
+        });
+        closers.push(close);
         const api = (started.api = await createApi(services, webRoot));
         const background = (started.background = await startBackground(services));
         closers.push(background.stop);

@@ -1,6 +1,7 @@
 /** A mailbox's sealed byte strings: raw mail, bodies, attachments, pictures. They are what its quota counts. */
 import { v7 as newId } from 'uuid';
-import { defineJob, enqueue } from './jobs';
+import { blobsHeldUntil } from './blob-hold';
+import { defineJob, enqueue, type Job } from './jobs';
 import { changeMailbox, type MailboxStorage } from './scope';
 
 export interface NewBlob {
@@ -66,10 +67,12 @@ export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promi
     });
 }
 
-export const removeBlobsJob = defineJob({
+export const removeBlobsJob: Job<MailboxStorage, string[]> = defineJob({
     kind: 'remove-blobs',
-    async run({ blobStore }: MailboxStorage, locations: string[]) {
-        for (const location of locations) await blobStore.remove(location);
+    async run(mailbox: MailboxStorage, locations: string[]) {
+        const runAt = await blobsHeldUntil(mailbox.db);
+        if (runAt > mailbox.clock.now()) return enqueue(mailbox, removeBlobsJob, locations, { runAt });
+        for (const location of locations) await mailbox.blobStore.remove(location);
     },
 });
 

@@ -5,17 +5,19 @@ import type { Tables } from './schema';
 
 export type Database = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
+/** An SQLite file opened to `read` is left exactly as it is, so it may lie on a read-only disk. */
+export type Access = 'read' | 'write';
 
 /** `location` is a file name or `:memory:` for SQLite, and a URL for PostgreSQL. */
-export async function openDatabase(engine: Engine, location: string): Promise<Database> {
-    const dialect = await (engine === 'sqlite' ? sqliteDialect(location) : postgresDialect(location));
+export async function openDatabase(engine: Engine, location: string, access: Access = 'write'): Promise<Database> {
+    const dialect = await (engine === 'sqlite' ? sqliteDialect(location, access) : postgresDialect(location));
     return new Kysely<Tables>({ dialect });
 }
 
-async function sqliteDialect(file: string): Promise<Dialect> {
+async function sqliteDialect(file: string, access: Access): Promise<Dialect> {
     const { default: Sqlite } = await import('better-sqlite3');
-    const sqlite = new Sqlite(file, { timeout: 15_000 });
-    sqlite.pragma('journal_mode = WAL');
+    const sqlite = new Sqlite(file, { timeout: 15_000, readonly: access === 'read' });
+    if (access === 'write') sqlite.pragma('journal_mode = WAL');
     // Anything less leaves WAL commits unsynced, and a 250 promises that the message is on disk.
     sqlite.pragma('synchronous = FULL');
 
@@ -40,7 +42,12 @@ async function postgresDialect(connectionString: string): Promise<Dialect> {
     // Times, sizes and counts are bigint columns, and all fit a JavaScript number.
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
-    const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+    const pool = new pg.Pool({
+        connectionString,
+        fallback_application_name: 'pfmail',
+        types,
+        connectionTimeoutMillis: 10_000,
+    });
     // A lost connection fails the query that uses it, and the pool opens another. Unheard, it would end the process.
     const leaveToNextQuery = (): void => {};
     pool.on('error', leaveToNextQuery).on('connect', (client) => client.on('error', leaveToNextQuery));

@@ -10,6 +10,18 @@ export function newMailboxKey({ masterKey }: Storage, userId: string): { key: Se
     return { key: sealingKey(secret), wrappedKey: masterKey.seal(rowOf(userId), secret) };
 }
 
+export function isWrappedBy(masterKey: SealingKey, userId: string, wrappedKey: Buffer): boolean {
+    try {
+        return masterKey.open(rowOf(userId), wrappedKey).length === KEY_BYTES;
+    } catch {
+        return false;
+    }
+}
+
+export function rewrapKey(oldKey: SealingKey, newKey: SealingKey, userId: string, wrappedKey: Buffer): Buffer {
+    return newKey.seal(rowOf(userId), oldKey.open(rowOf(userId), wrappedKey));
+}
+
 /** The same scope, for one user's mailbox. */
 export async function openMailbox<Scope extends Storage>(
     scope: Scope,

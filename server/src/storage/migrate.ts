@@ -1,4 +1,4 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import type { Database, Engine } from './database';
 import { accounts } from './migrations/0001-accounts';
 import { storage } from './migrations/0002-storage';
@@ -20,10 +20,21 @@ const STEPS: Record<string, MigrationStep> = {
     '0007-search': search,
 };
 
-export async function migrate(db: Database, engine: Engine): Promise<void> {
+/** The format's version is the number of steps taken. */
+export const FORMAT_VERSION = Object.keys(STEPS).length;
+
+export async function formatVersionOf(db: Database): Promise<number> {
+    const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+    if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return 0;
+    return (await sql`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db)).rows.length;
+}
+
+export async function migrate(db: Database, engine: Engine, version = FORMAT_VERSION): Promise<void> {
     const bytes = engine === 'sqlite' ? 'blob' : 'bytea';
     const migrations = Object.fromEntries(
-        Object.entries(STEPS).map(([name, step]): [string, Migration] => [name, { up: (db) => step(db, bytes) }]),
+        Object.entries(STEPS)
+            .slice(0, version)
+            .map(([name, step]): [string, Migration] => [name, { up: (db) => step(db, bytes) }]),
     );
     const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
     // Kysely opens a transaction only on PostgreSQL, and a crash half-way through a step must leave nothing behind.

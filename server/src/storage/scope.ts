@@ -9,10 +9,14 @@ export interface Clock {
     now(): number;
 }
 
-export interface Storage {
+/** Where an installation's data lies. Without a key, it can be copied but not read. */
+export interface Store {
     db: Database;
     engine: Engine;
     blobStore: BlobStore;
+}
+
+export interface Storage extends Store {
     masterKey: SealingKey;
     mailboxKeys: LRUCache<string, SealingKey>;
     clock: Clock;

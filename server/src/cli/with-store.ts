@@ -1,0 +1,39 @@
+/** For the commands that look after an installation. They need no mailbox, and never change the format's version. */
+import { SetupError } from '@/runtime/errors';
+import { checkMode, recordedMode } from '@/startup/data-checks';
+import { lockSqliteFolder } from '@/startup/folder-lock';
+import { openStore, type Place } from '@/startup/open-storage';
+import type { Access } from '@/storage/database';
+import type { Store } from '@/storage/scope';
+
+type Work<Result> = (store: Store) => Promise<Result>;
+
+const nameOf = ({ databaseUrl, dataDir }: Place): string => (databaseUrl ? 'the database of DATABASE_URL' : dataDir);
+
+export async function withStore<Result>(place: Place, access: Access, work: Work<Result>): Promise<Result> {
+    const store = await openStore(place, access);
+    try {
+        const mode = await recordedMode(store.db);
+        if (!mode) throw new SetupError(`There is no pfmail data in ${nameOf(place)}, or only an unfinished copy.`);
+        checkMode(mode, place);
+        return await work(store);
+    } finally {
+        await store.db.destroy();
+    }
+}
+
+export async function withEmptyStore<Result>(place: Place, work: Work<Result>): Promise<Result> {
+    const store = await openStore(place, 'create');
+    try {
+        if (!(await recordedMode(store.db))) return await work(store);
+        throw new SetupError(`There is pfmail data in ${nameOf(place)} already, and it is never overwritten.`);
+    } finally {
+        await store.db.destroy();
+    }
+}
+
+/** Refuses while a server runs on this SQLite installation, and keeps one from starting. */
+export async function whileStopped<Result>(place: Place, work: () => Promise<Result>): Promise<Result> {
+    const unlock = await lockSqliteFolder(place);
+    return work().finally(unlock);
+}
