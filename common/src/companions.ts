@@ -1,6 +1,10 @@
 /** What this app hands to its companion apps: calendar, notes and documents. */
+import { boolean, object, string, type InferType } from 'yup';
 import type { Settings } from './accounts';
-import type { Day, Instant, WallClock } from './api';
+import { idSchema, type Day, type Instant, type WallClock } from './api';
+
+/** Of tasks, and of documents, in one mailbox. */
+export const MAX_COMPANION_ITEMS = 2000;
 
 export type CompanionLink = keyof Pick<Settings, 'linkCalendar' | 'linkNotes' | 'linkDocs'>;
 
@@ -25,6 +29,7 @@ export interface CalendarEntry {
 export interface Task {
     id: string;
     title: string;
+    isDone: boolean;
     messageId: string;
     link: string;
 }
@@ -35,3 +40,19 @@ export interface CompanionDocument {
     mime: string;
     sizeBytes: number;
 }
+
+/** A client may choose the id of what it adds, so that a repeated call adds it once. */
+export const newEntrySchema = object({
+    id: idSchema,
+    messageId: idSchema.required(),
+    fireAt: string().datetime({ allowOffset: true }).required(),
+});
+export type NewEntry = InferType<typeof newEntrySchema>;
+
+const titleSchema = string().trim().min(1).max(1000);
+
+export const newTaskSchema = object({ id: idSchema, messageId: idSchema.required(), title: titleSchema });
+export type NewTask = InferType<typeof newTaskSchema>;
+
+export const taskChangeSchema = object({ title: titleSchema, isDone: boolean() });
+export type TaskChange = InferType<typeof taskChangeSchema>;

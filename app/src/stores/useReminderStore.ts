@@ -92,7 +92,7 @@ const queueForBill = defineQueuedAction<{ bill: Bill; askedAt: Instant }>({
 const queueForMessage = defineQueuedAction<Reminder>({
     name: 'remind-of-message',
     topics: ['reminders'],
-    send: ({ id, source, messageId, fireAt }) => api.post('/reminders', { id, source, messageId, fireAt }),
+    send: ({ id, messageId, fireAt }) => api.post('/companions/calendar', { id, messageId, fireAt }),
     apply: put,
     revert: drop,
 });

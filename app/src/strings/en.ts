@@ -14,3 +14,4 @@ export { exporting } from './exporting';
 export { filters } from './filters';
 export { folders } from './folders';
 export { labels } from './labels';
+export { companions } from './companions';

@@ -1,14 +1,15 @@
 /** The three companion apps, each behind a small interface: stored by this backend, or kept in memory. */
-import { putBlobs, readBlob } from '@/storage/blobs';
+import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
 import { memoryCollection, sealedCollection, type Collection } from '@/storage/collections';
 import { changeMailbox, type MailboxStorage } from '@/storage/scope';
 import type { CalendarEntry, CompanionDocument, Task } from '@pfmail/common/companions';
 
 export interface Documents {
     list(mailbox: MailboxStorage): Promise<CompanionDocument[]>;
-    /** Saving an id that is already there changes nothing. */
+    /** Its id must be new. */
     save(mailbox: MailboxStorage, document: CompanionDocument, bytes: Buffer): Promise<void>;
     read(mailbox: MailboxStorage, id: string): Promise<(CompanionDocument & { bytes: Buffer }) | undefined>;
+    remove(mailbox: MailboxStorage, id: string): Promise<void>;
 }
 
 /** Each is named by the setting that turns it on. Features reach them through `links.ts`, which checks it. */
@@ -28,7 +29,6 @@ export function storedCompanions(): Companions {
             list: documents.list,
             save: (mailbox, document, bytes) =>
                 changeMailbox(mailbox, async (mailbox) => {
-                    if (await documents.find(mailbox, document.id)) return;
                     await putBlobs(mailbox, [{ id: blobId(document.id), bytes }]);
                     await documents.put(mailbox, document);
                 }),
@@ -37,6 +37,11 @@ export function storedCompanions(): Companions {
                 const bytes = await readBlob(mailbox, blobId(id));
                 return document && bytes && { ...document, bytes };
             },
+            remove: (mailbox, id) =>
+                changeMailbox(mailbox, async (mailbox) => {
+                    await deleteBlobs(mailbox, [blobId(id)]);
+                    await documents.remove(mailbox, id);
+                }),
         },
     };
 }
@@ -50,6 +55,7 @@ export function memoryCompanions(): Companions {
             list: async (mailbox) => (await documents.list(mailbox)).map(({ bytes, ...document }) => document),
             save: (mailbox, document, bytes) => documents.put(mailbox, { ...document, bytes }),
             read: documents.find,
+            remove: documents.remove,
         },
     };
 }

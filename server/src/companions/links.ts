@@ -2,7 +2,7 @@
 import { readProfile } from '@/accounts/users';
 import { Refusal } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
-import type { CompanionLink } from '@pfmail/common/companions';
+import { MAX_COMPANION_ITEMS, type CompanionLink } from '@pfmail/common/companions';
 import type { Companions } from './companions';
 
 const APP_NAMES: Record<CompanionLink, string> = {
@@ -26,6 +26,11 @@ export async function requireCompanion<Link extends CompanionLink>(
     const companion = await linkedCompanion(mailbox, link);
     if (companion) return companion;
     throw new Refusal(403, 'link_off', `Turn on the ${APP_NAMES[link]} link in Settings first.`);
+}
+
+export function requireRoomAmong(items: unknown[], what: 'tasks' | 'documents'): void {
+    if (items.length < MAX_COMPANION_ITEMS) return;
+    throw new Refusal(409, 'too_many', `A mailbox has at most ${MAX_COMPANION_ITEMS} ${what}.`);
 }
 
 /** The address that opens a message in the app. */

@@ -1,48 +1,20 @@
-import multipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { readAttachment } from '@/messages/attachments';
-import { storeUpload, uploadDocument, type Upload } from '@/outbound/uploads';
-import { Refusal } from '@/runtime/errors';
+import { storeUpload, uploadDocument } from '@/outbound/uploads';
 import { idSchema } from '@pfmail/common/api';
-import { MAX_ATTACHMENT_BYTES } from '@pfmail/common/limits';
-import type { Attachment } from '@pfmail/common/messages';
 import { sendDownload } from '../downloads';
 import { checked, idOf, mailboxOf, type Routes } from '../requests';
+import { uploadOf } from '../uploads';
 
 const documentSchema = object({ documentId: idSchema.required() });
 
-/** React Native percent-encodes the name in a file's own header, so the app gives it in a field. */
-const fieldsSchema = object({ id: idSchema.lowercase(), filename: string() });
-
-async function readForm(request: FastifyRequest): Promise<{ file?: Upload; fields: object }> {
-    const fields = new Map<string, unknown>();
-    let file: Upload | undefined;
-    for await (const part of request.parts()) {
-        if (part.type === 'field') fields.set(part.fieldname, part.value);
-        else file = { filename: part.filename, mime: part.mimetype, bytes: await part.toBuffer() };
-    }
-    return { file, fields: Object.fromEntries(fields) };
-}
-
-async function receiveUpload(request: FastifyRequest): Promise<Attachment> {
-    // Reading fails only when the form is malformed or cut short.
-    const form = await readForm(request).catch(() => undefined);
-    if (!form?.file) throw new Refusal(400, 'invalid', 'The form must hold one whole file.');
-    const { id, filename = form.file.filename } = checked(fieldsSchema, form.fields);
-    return storeUpload(mailboxOf(request), { ...form.file, filename }, id);
-}
-
-export const attachmentRoutes: Routes = async (app) => {
-    // A longer file is cut one byte past the limit, and then refused for its size.
-    const limits = { fileSize: MAX_ATTACHMENT_BYTES + 1, files: 1, fields: 10, fieldSize: 4096 };
-    await app.register(multipart, { limits, throwFileSizeLimit: false });
-
-    app.post('/attachments', (request) =>
-        request.isMultipart()
-            ? receiveUpload(request)
-            : uploadDocument(mailboxOf(request), checked(documentSchema, request.body).documentId),
-    );
+export const attachmentRoutes: Routes = (app) => {
+    app.post('/attachments', async (request) => {
+        const mailbox = mailboxOf(request);
+        if (!request.isMultipart()) return uploadDocument(mailbox, checked(documentSchema, request.body).documentId);
+        const { id, ...file } = await uploadOf(request);
+        return storeUpload(mailbox, file, id);
+    });
 
     app.get('/attachments/:id', async (request, reply) => {
         const attachment = await readAttachment(mailboxOf(request), idOf(request));

@@ -1,4 +1,5 @@
 import type { Routes } from '../requests';
+import { acceptUploads } from '../uploads';
 import { accountRoutes } from './account';
 import { actionItemRoutes } from './action-items';
 import { addressRoutes } from './addresses';
@@ -29,6 +30,7 @@ export const PUBLIC_ROUTES: Routes[] = [
 ];
 
 export const MAILBOX_ROUTES: Routes[] = [
+    acceptUploads,
     accountRoutes,
     addressRoutes,
     assistantRoutes,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { showMenu } from '@/components/dialogs';
+import { useCompanionActions } from '@/features/companions/useCompanionActions';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { actionsFor } from '../actions';
 
@@ -13,10 +14,11 @@ interface MessageActionsProps {
 }
 
 /** The header's buttons, and the More menu. */
-export function MessageActions({ row, onLeave }: MessageActionsProps): ReactNode {
+export function MessageActions({ row, message, onLeave }: MessageActionsProps): ReactNode {
     const { t } = useTranslation();
     const { shelve, delete: remove, star, read, snooze, label, move, junk, block } = actionsFor(row, onLeave);
-    const openMenu = (): void => showMenu(undefined, [star, read, snooze, label, move, junk, block]);
+    const companions = useCompanionActions(row, message);
+    const openMenu = (): void => showMenu(undefined, [star, read, snooze, label, move, ...companions, junk, block]);
     return (
         <>
             {shelve && <IconButton {...shelve} />}
