@@ -4,7 +4,9 @@ import type { MessageRow } from './messages';
 import type { Label } from './organising';
 import { foldText, HAS_ATTACHMENT, labelTerm, SENDER_SIGN, wantedIn, type Terms, type Wanted } from './search-terms';
 
-export const MAX_QUERY_LENGTH = 300;
+const MAX_QUERY_LENGTH = 300;
+/** For the words, and for a sender, so that both fit a query with every chip. */
+export const MAX_TYPED_LENGTH = 110;
 
 /** The query string of `GET /search`. */
 export const searchSchema = object({ q: string().defined().max(MAX_QUERY_LENGTH), cursor: string() });

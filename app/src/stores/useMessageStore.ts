@@ -40,7 +40,7 @@ interface MessageActions {
     deleteForever: (id: string) => void;
 }
 
-const bodyFile = (id: string): string => `bodies/${id}`;
+export const bodyFile = (id: string): string => `bodies/${id}`;
 /** The HTML with its pictures inside it, which is kept for an upcoming booking. */
 export const embeddedBodyFile = (id: string): string => `embedded-bodies/${id}`;
 const without = <Item extends { id: string }>(items: Item[], id: string): Item[] =>

@@ -1,5 +1,15 @@
 export const search = {
     field: 'Search mail',
-    prompt: 'Search by sender, subject or words',
+    clear: 'Clear the search',
+    prompt: 'Search by person, subject, words or file name',
     noResults: 'Nothing matches',
+    noResultsDetail: 'Try fewer words, or take off a filter.',
+    offline: 'Offline, search covers only the mail saved on this device.',
+    from: 'From',
+    fromSender: 'From: {{sender}}',
+    sender: 'Name or address',
+    apply: 'Search',
+    hasAttachment: 'Has attachment',
+    label: 'Label',
+    labelNamed: 'Label: {{name}}',
 } as const;

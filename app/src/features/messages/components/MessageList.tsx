@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Divider } from '@/components/Card';
 import { PullToRefresh } from '@/components/PullToRefresh';
+import { LoadingState } from '@/components/States';
 import { useTask } from '@/hooks/useTask';
 import { refreshStores } from '@/stores/registry';
 import type { MessageRow } from '@pfmail/common/messages';
@@ -12,14 +15,24 @@ interface MessageListProps {
     rows: MessageRow[];
     /** Scrolls with the rows, inside their margins. */
     header?: ReactNode;
-    footer?: ReactNode;
     empty?: ReactElement;
-    onEndReached?: () => void;
+    /** Given while there is another page, which is loaded as the end comes near. */
+    loadMore?: () => Promise<void>;
 }
 
 /** Any rows, drawn as one card. */
-export function MessageList({ rows, header, footer, empty, onEndReached }: MessageListProps): ReactNode {
+export function MessageList({ rows, header, empty, loadMore }: MessageListProps): ReactNode {
+    const { t } = useTranslation();
     const refresh = useTask();
+    const more = useTask();
+    const onEndReached = (): void => {
+        if (loadMore && !more.isBusy) void more.run(loadMore);
+    };
+    const footer = more.error ? (
+        <Banner tone="error" text={more.error} action={{ label: t('common.retry'), onPress: onEndReached }} />
+    ) : (
+        more.isBusy && <LoadingState />
+    );
     return (
         <FlashList
             data={rows}
@@ -33,7 +46,7 @@ export function MessageList({ rows, header, footer, empty, onEndReached }: Messa
                 </View>
             )}
             ListHeaderComponent={<View className="px-4 pt-3">{header}</View>}
-            ListFooterComponent={<View className="px-4 pb-8 pt-3">{footer}</View>}
+            ListFooterComponent={<View className="px-4 pb-8 pt-3">{loadMore && footer}</View>}
             ListEmptyComponent={empty}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
