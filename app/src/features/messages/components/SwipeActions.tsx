@@ -33,12 +33,15 @@ function ActionFace({ icon, label, tone }: MessageAction & { tone: Tint }): Reac
 
 export function SwipeActions({ id, leading, trailing, children }: SwipeActionsProps): ReactNode {
     const swipeable = useRef<SwipeableMethods>(null);
-    const [isSwiped, setSwiped] = useState(false);
-    const reset = (): void => {
+    const [swipedId, setSwipedId] = useState<string | null>(null);
+    const isSwiped = swipedId === id;
+    useLayoutEffect(() => {
+        if (swipedId === null || swipedId === id) return;
+        // Only `reset` is instant, and only `close` stops the library from listening for the tap that would close it.
         swipeable.current?.reset();
-        setSwiped(false);
-    };
-    useLayoutEffect(() => reset, [id]);
+        swipeable.current?.close();
+        setSwipedId(null);
+    }, [id, swipedId]);
 
     const onOpen = (direction: SwipeDirection): void => {
         // A device with nothing to vibrate refuses.
@@ -82,9 +85,9 @@ export function SwipeActions({ id, leading, trailing, children }: SwipeActionsPr
             overshootRight={false}
             renderLeftActions={leading ? leadingSide : undefined}
             renderRightActions={trailingSide}
-            onSwipeableOpenStartDrag={() => setSwiped(true)}
+            onSwipeableOpenStartDrag={() => setSwipedId(id)}
             onSwipeableWillOpen={onOpen}
-            onSwipeableClose={() => setSwiped(false)}
+            onSwipeableClose={() => setSwipedId(null)}
         >
             {children(isSwiped)}
         </Swipeable>
