@@ -95,10 +95,26 @@ describe('an e-invoice', () => {
         expect(await findingsIn(cii('381', '119.00'))).toMatchObject({ actionItems: [], updates: [] });
     });
 
-    it('is read in UBL', async () => {
-        const ubl = xml(`<Invoice><cbc:ID>R-17</cbc:ID><cbc:DueDate>2027-03-15</cbc:DueDate>
+    it.each([
+        ['Zahlbar innerhalb 14 Tagen netto bis 15.03.2027, 3% Skonto innerhalb 4 Tagen bis 05.03.2027'],
+        ['Zahlbar innerhalb 20 Tagen ohne Abzug\n#SKONTO#TAGE=7#PROZENT=2.00#'],
+        ['Net 20 days'],
+    ])('in ZUGFeRD 1 takes off what was prepaid, and reads the terms "%s"', async (terms) => {
+        const draft = xml(`<rsm:CrossIndustryDocument>
+            <rsm:HeaderExchangedDocument><ram:ID>R-17</ram:ID><ram:IssueDateTime>20270223</ram:IssueDateTime></rsm:HeaderExchangedDocument>
+            <ram:InvoiceCurrencyCode>EUR</ram:InvoiceCurrencyCode>
+            <ram:SpecifiedTradePaymentTerms><ram:Description>${terms}</ram:Description></ram:SpecifiedTradePaymentTerms>
+            <ram:GrandTotalAmount>219.10</ram:GrandTotalAmount><ram:TotalPrepaidAmount>100.10</ram:TotalPrepaidAmount>
+        </rsm:CrossIndustryDocument>`);
+        expect((await findingsIn(draft)).actionItems).toEqual([BILL]);
+    });
+
+    it('is read in UBL, signed and in an envelope', async () => {
+        const ubl = xml(`<StandardBusinessDocument><Invoice>
+            <ext:UBLExtensions><cbc:ID>signature</cbc:ID></ext:UBLExtensions><cbc:ID>R-17</cbc:ID><cbc:DueDate>2027-03-15</cbc:DueDate>
             <cbc:DocumentCurrencyCode>EUR</cbc:DocumentCurrencyCode>
-            <cac:LegalMonetaryTotal><cbc:PayableAmount>119.00</cbc:PayableAmount></cac:LegalMonetaryTotal></Invoice>`);
+            <cac:LegalMonetaryTotal><cbc:PayableAmount>119.00</cbc:PayableAmount></cac:LegalMonetaryTotal>
+        </Invoice></StandardBusinessDocument>`);
         expect((await findingsIn(ubl)).actionItems).toEqual([BILL]);
     });
 });

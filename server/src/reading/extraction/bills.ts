@@ -40,7 +40,7 @@ function deciding(data: BillReading[], bodies: BillReading[], pdfs: BillReading[
 }
 
 export function readBills(letter: Letter): Partial<Findings> {
-    const data = [...letter.xmlFiles.flatMap((xml) => readEInvoice(xml) ?? []), ...readMarkedUpBills(letter)];
+    const data = [...letter.xmlFiles.flatMap((xml) => readEInvoice(xml, letter) ?? []), ...readMarkedUpBills(letter)];
     if (data.length === 0 && !mayBeBill(letter)) return {};
     const readSheets = (isPdf: boolean): BillReading[] =>
         letter.sheets

@@ -79,6 +79,13 @@ function isUnseen({ name, attribs }: Element, style: string): boolean {
     return style !== '' && (HIDDEN_STYLE.test(style) || STRUCK_STYLE.test(style));
 }
 
+/** $42⁵⁰ would otherwise run together as $4250. */
+function isRaisedCents({ children: [child] }: Element, { line }: Page): boolean {
+    return (
+        child !== undefined && isText(child) && /^\d\d$/.test(child.data) && /\p{Sc} ?[\d,]+$/u.test(line.slice(-12))
+    );
+}
+
 function isQuote({ name, attribs }: Element): boolean {
     return name === 'blockquote' && (attribs.type === 'cite' || (attribs.class?.includes('quote') ?? false));
 }
@@ -88,6 +95,7 @@ function writeElement(element: Element, page: Page, outer: Setting): void {
     const style = attribs.style && STYLE_OF_NOTE.test(attribs.style) ? attribs.style : '';
     if (outer.depth > MAX_DEPTH || isUnseen(element, style)) return;
     if (name === 'br') return breakLine(page, outer);
+    if (name === 'sup' && isRaisedCents(element, page)) page.line += '.';
     if (name === 'a' && attribs.href && page.links.length < MAX_LINKS) page.links.push(attribs.href);
 
     const setting = {

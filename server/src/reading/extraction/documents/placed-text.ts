@@ -12,6 +12,8 @@ export interface PlacedLine {
     spans: Span[];
     block: number;
     isQuoted: boolean;
+    /** Tabs or bars divide its cells, so their order tells their columns and their positions do not. */
+    isDelimited?: boolean;
 }
 
 /** A shorter line ended because its author ended it. */
@@ -50,9 +52,10 @@ export function rowsOfPlacedLines(lines: PlacedLine[]): DraftRow[] {
     for (const line of lines) {
         const spans = line.spans.slice(0, MAX_CELLS_IN_ROW);
         const spansAbove = above?.spans.slice(0, MAX_CELLS_IN_ROW) ?? [];
-        const cells = spans.map((span): Cell => {
-            const over = mostOverlapping(span, spansAbove);
-            const shared = over && mostOverlapping(over, spans) === span ? columns.get(over) : undefined;
+        const cells = spans.map((span, index): Cell => {
+            const isInOrder = line.isDelimited && spans.length === spansAbove.length;
+            const over = isInOrder ? spansAbove[index] : mostOverlapping(span, spansAbove);
+            const shared = over && (isInOrder || mostOverlapping(over, spans) === span) ? columns.get(over) : undefined;
             const column = shared ?? columnCount++;
             columns.set(span, column);
             return { text: span.text, column };

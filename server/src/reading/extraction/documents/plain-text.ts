@@ -39,7 +39,8 @@ export function layOutPlainText(text: string): { rows: DraftRow[]; links: string
     });
     for (const line of withoutLinks.replace(DECORATION, '').split(/\r?\n/, MAX_ROWS)) {
         const spans = spansOf(line.replace(QUOTE_MARKS, ''));
-        if (spans.length > 0) lines.push({ spans, block, isQuoted: QUOTE_MARKS.test(line) });
+        if (spans.length > 0)
+            lines.push({ spans, block, isQuoted: QUOTE_MARKS.test(line), isDelimited: /[\t|]/.test(line) });
         else block++;
     }
     return { rows: rowsOfPlacedLines(lines), links };

@@ -16,6 +16,8 @@ export interface GrammarWords {
     negations: string[];
     /** Before "paid" or "delivered", these put it in the future. */
     futures: string[];
+    /** These put it in the past, where they may stand far before it. */
+    pasts: string[];
     /** In a label, what follows these is part of the amount. */
     inclusions: string[];
     possessives: string[];

@@ -2,37 +2,48 @@
 import { type Element, isTag } from 'domhandler';
 import { findOne, textContent } from 'domutils';
 import { parseDocument } from 'htmlparser2';
+import type { Day } from '@pfmail/common/api';
+import type { Letter } from '../documents/letter';
+import { layOutPlainText } from '../documents/plain-text';
 import { tidy } from '../documents/rows';
-import type { BillReading } from '../text/bills';
+import { billNoticeOf, type BillReading } from '../text/bills';
 import { withUsualPlaces } from '../text/currencies';
-import { isZero } from '../text/money';
+import { findDueDay } from '../text/due-date';
 import { dayOfMarkup } from './values';
 
 /** UNTDID 1001: credit notes of every kind, and invoices that the buyer writes. */
 const NOT_A_DEMAND = new Set(['81', '83', '261', '262', '296', '308', '381', '389', '396', '420', '458', '532']);
 /** UNTDID 4461: direct debit and SEPA direct debit. */
 const DIRECT_DEBITS = new Set(['49', '59']);
-const ROOT = /<(?:[\w.-]{1,40}:)?(?:CrossIndustryInvoice|CrossIndustryDocument|Invoice|CreditNote)[\s>]/;
+const ROOTS = ['CrossIndustryInvoice', 'CrossIndustryDocument', 'Invoice', 'CreditNote'];
+const HAS_ROOT = new RegExp(String.raw`<(?:[\w.-]{1,40}:)?(?:${ROOTS.join('|')})[\s>]`);
+const DECIMAL = /^[+-]?\d{1,12}(?:\.\d{1,6})?$/;
 
 /** Each field's possible paths. A step is an element's name without its prefix, at any depth below the last. */
 const CII = {
     type: ['ExchangedDocument TypeCode', 'HeaderExchangedDocument TypeCode'],
     reference: ['ExchangedDocument ID', 'HeaderExchangedDocument ID'],
     payee: ['PayeeTradeParty Name', 'SellerTradeParty Name'],
-    amount: ['DuePayableAmount', 'GrandTotalAmount'],
+    payable: ['DuePayableAmount'],
     total: ['GrandTotalAmount'],
+    prepaid: ['TotalPrepaidAmount'],
     currency: ['InvoiceCurrencyCode'],
+    issueDate: ['IssueDateTime'],
     dueDate: ['SpecifiedTradePaymentTerms DueDateDateTime'],
+    terms: ['SpecifiedTradePaymentTerms Description'],
     means: ['SpecifiedTradeSettlementPaymentMeans TypeCode'],
 };
 const UBL: typeof CII = {
     type: ['InvoiceTypeCode'],
     reference: ['ID'],
     payee: ['PayeeParty Name', 'AccountingSupplierParty PartyName', 'AccountingSupplierParty RegistrationName'],
-    amount: ['LegalMonetaryTotal PayableAmount'],
+    payable: ['LegalMonetaryTotal PayableAmount'],
     total: ['LegalMonetaryTotal TaxInclusiveAmount'],
+    prepaid: ['LegalMonetaryTotal PrepaidAmount'],
     currency: ['DocumentCurrencyCode'],
-    dueDate: ['DueDate', 'PaymentDueDate'],
+    issueDate: ['IssueDate'],
+    dueDate: ['DueDate', 'PaymentDueDate', 'InstallmentDueDate'],
+    terms: ['PaymentTerms Note'],
     means: ['PaymentMeansCode'],
 };
 
@@ -42,33 +53,50 @@ const localName = (element: Element): string => element.name.slice(element.name.
 const offersDiscount = (element: Element): boolean =>
     element.children.some((child) => isTag(child) && localName(child) === 'ApplicableTradePaymentDiscountTerms');
 
+/** An element's own child comes before one further down, such as the ID in a signature. */
 function textAtPath(root: Element, path: string): string {
     let element: Element | null = root;
-    for (const step of path.split(' '))
-        element = element && findOne((each) => localName(each) === step && !offersDiscount(each), element.children);
+    for (const step of path.split(' ')) {
+        const fits = (each: Element): boolean => localName(each) === step && !offersDiscount(each);
+        element = element && (findOne(fits, element.children, false) ?? findOne(fits, element.children));
+    }
     return element ? tidy(textContent(element)) : '';
 }
 
-export function readEInvoice(xml: string): BillReading | undefined {
-    const root = ROOT.test(xml) ? parseDocument(xml, { xmlMode: true }).children.find(isTag) : undefined;
+/** Many invoices give their terms only in words. XRechnung adds coded lines for discounts, which start with #. */
+function dayInTerms(terms: string, issuedOn: Day | undefined, letter: Letter): Day | undefined {
+    const { rows } = layOutPlainText(`Date: ${issuedOn}\n\nPayment terms: ${terms.split('#')[0]}`);
+    return findDueDay(billNoticeOf(letter, { source: 'pdf', rows, links: [] }))?.day;
+}
+
+export function readEInvoice(xml: string, letter: Letter): BillReading | undefined {
+    if (!HAS_ROOT.test(xml)) return undefined;
+    // Peppol may wrap it in an envelope.
+    const root = findOne((each) => ROOTS.includes(localName(each)), parseDocument(xml, { xmlMode: true }).children);
     if (!root) return undefined;
     const paths = localName(root).startsWith('CrossIndustry') ? CII : UBL;
     const field = (name: keyof typeof CII): string | undefined =>
         paths[name].map((path) => textAtPath(root, path)).find(Boolean);
+    const amountOf = (name: keyof typeof CII): number => Number(DECIMAL.exec(field(name) ?? '')?.[0]);
 
-    const [amount = '', total = '', currency = ''] = [field('amount'), field('total'), field('currency')];
-    if (localName(root) === 'CreditNote' || NOT_A_DEMAND.has(field('type') ?? '') || amount.startsWith('-')) {
+    // ZUGFeRD 1 need not state what is left to pay.
+    const payable = field('payable') ? amountOf('payable') : amountOf('total') - (amountOf('prepaid') || 0);
+    if (localName(root) === 'CreditNote' || NOT_A_DEMAND.has(field('type') ?? '') || payable < 0) {
         return { verdict: 'void', facts: {} };
     }
-    const stated = isZero(amount) ? total : amount;
-    if (!/^\d{1,15}(?:\.\d{1,6})?$/.test(stated) || !/^[A-Z]{3}$/.test(currency)) return undefined;
+    const currency = field('currency') ?? '';
+    if (Number.isNaN(payable) || !/^[A-Z]{3}$/.test(currency)) return undefined;
+    const stated = payable || amountOf('total');
     const facts = {
         payee: field('payee'),
-        amount: withUsualPlaces(stated, currency),
+        amount: stated ? withUsualPlaces(stated.toFixed(3), currency) : undefined,
         currency,
         reference: field('reference'),
     };
-    if (isZero(amount)) return { verdict: 'paid', facts };
+    if (payable === 0) return { verdict: 'paid', facts };
+    const terms = field('terms');
+    const dueDate =
+        dayOfMarkup(field('dueDate')) ?? (terms && dayInTerms(terms, dayOfMarkup(field('issueDate')), letter));
     const isCollected = DIRECT_DEBITS.has(field('means') ?? '') || undefined;
-    return { verdict: 'owed', facts: { ...facts, dueDate: dayOfMarkup(field('dueDate')), isCollected } };
+    return { verdict: 'owed', facts: { ...facts, dueDate, isCollected } };
 }

@@ -12,7 +12,7 @@ type Slot = Pick<ParcelFacts, 'slotStart' | 'slotEnd'>;
 type DayMention = Mention<DaysFigure, 'other' | 'arrival' | 'vague'>;
 
 /** What a day may stand as, surest first. */
-const STANDINGS = ['labelled', 'told', 'outForDelivery', 'vague', 'unnamed'] as const;
+const STANDINGS = ['labelled', 'told', 'vague', 'outForDelivery', 'unnamed'] as const;
 type Standing = (typeof STANDINGS)[number];
 
 export interface Arrival extends Sentence {
@@ -74,6 +74,10 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
     const hasPrice = notice.figuresIn(text).some(({ kind }) => kind === 'money');
     if (label && !hasPrice) return 'labelled';
     if (words.asides.test(text.slice(0, value.start)) || grammar.negations.test(lead)) return undefined;
+    const hasDayAfterVerb = notice
+        .figuresIn(text)
+        .some(({ kind, start }) => kind === 'days' && start > (verb?.start ?? 0));
+    if (verb && value.start < verb.start && hasDayAfterVerb) return undefined;
     if (verb) return endsWith(clauseBefore(text, verb.start), words.otherDays, notice) ? undefined : 'told';
     if (cues.includes('vague')) return setting === 'prose' ? 'unnamed' : 'vague';
     return mayBeArrival(mention, notice) && !words.asides.test(text) ? 'unnamed' : undefined;

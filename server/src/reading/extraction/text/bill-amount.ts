@@ -59,15 +59,19 @@ function labelsOf({ words }: BillNotice) {
 
 type Cue = keyof ReturnType<typeof labelsOf>;
 
+export function asksForPayment(text: string, notice: BillNotice): boolean {
+    return states(text, notice.words.demands, notice) || states(text, notice.words.collections, notice);
+}
+
 function standingInSentence({ text }: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
     const { words } = notice;
     if (reports(text, words.receipts, notice)) return 'paid';
     const isAboutBill = words.titles.test(text) || isYours(text, words.charges, notice);
-    const isAsking = [words.demands, words.collections, words.paying].some((list) => states(text, list, notice));
     // Small print asks for money too, but names neither a day nor the bill.
     const hasDay = notice.figuresIn(text).some(({ kind }) => kind === 'days');
-    if (isAsking && (hasDay || isAboutBill)) return 'demanded';
-    return isAsking || isAboutBill ? 'mentioned' : 'unnamed';
+    if (asksForPayment(text, notice) && (hasDay || isAboutBill)) return 'demanded';
+    if (hasDay && states(text, words.paying, notice)) return 'demanded';
+    return isAboutBill || words.totalLabels.test(text) ? 'mentioned' : 'unnamed';
 }
 
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {

@@ -1,7 +1,7 @@
 /** Weighs the evidence that a sheet is a bill, a receipt or neither. */
-import type { BillNotice, Sum } from './bill-amount';
+import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
 import { type DueDay, isWritten } from './due-date';
-import { affirms, isYours, reports, states, wordsOf } from './notice';
+import { affirms, isYours, reports, reportsDone, wordsOf } from './notice';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
 
@@ -29,7 +29,7 @@ function isTitledReceipt(text: string, notice: BillNotice): boolean {
 }
 
 /** What the subject calls the message or, failing that, the first heading that says. */
-export function titleOf(notice: BillNotice): Title {
+function ownTitleOf(notice: BillNotice): Title {
     const { subject, rows, source, words } = notice;
     if (words.otherTitles.test(subject)) return 'other';
     if (reports(subject, words.settled, notice) || isTitledReceipt(subject, notice)) return 'receipt';
@@ -44,6 +44,14 @@ export function titleOf(notice: BillNotice): Title {
         if (title && (title.start === 0 || text.length < 2 * (title.end - title.start) + 10)) return 'bill';
     }
     return 'none';
+}
+
+/** An attachment with no title takes its message's. An invoice that comes with an order is usually paid already. */
+export function titleOf(notice: BillNotice, coveringSubject: string): Title {
+    const { titles, purchases } = notice.words;
+    const title = ownTitleOf(notice);
+    if (titles.test(coveringSubject)) return title === 'none' && notice.source === 'pdf' ? 'bill' : title;
+    return title === 'bill' && purchases.test(coveringSubject) ? 'purchase' : title;
 }
 
 function hasPaidStamp(notice: BillNotice): boolean {
@@ -61,10 +69,11 @@ function hasPaidStamp(notice: BillNotice): boolean {
 function saysSettled(notice: BillNotice, sum: Sum | undefined): boolean {
     const { rows, sentences, words } = notice;
     return sentences.some(({ text, row }) => {
-        if (!reports(text, words.settled, notice)) return false;
-        const start = words.settled.find(text)?.start ?? 0;
+        const isSaid = reports(text, words.settled, notice);
+        if (!isSaid && !(words.titles.test(text) && reportsDone(text, words.paidStamps, notice))) return false;
+        const start = (isSaid ? words.settled : words.paidStamps).find(text)?.start ?? 0;
         // "Paid in full" reports only at the start: goods also stay the seller's "until paid in full".
-        if (start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
+        if (isSaid && start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
         const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
         const listed = notice.figuresIn(text.length < 30 ? (rows[row]?.text ?? '') : text);
         const amounts = listed.flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
@@ -89,11 +98,8 @@ export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
     // A statement thanks for the last payment and then asks for the next.
     const thanking = isAskedFor(sum) ? notice.sentences.slice(0, OPENING_SENTENCES) : notice.sentences;
     const thanks = thanking.some(({ text }) => reports(text, notice.words.receipts, notice));
-    return (thanks && !isWritten(due)) || hasPaidStamp(notice) || saysSettled(notice, sum);
-}
-
-function asksForPayment(text: string, notice: BillNotice): boolean {
-    return states(text, notice.words.demands, notice) || states(text, notice.words.collections, notice);
+    const asksAgain = isWritten(due) && (title === 'bill' || paid !== undefined);
+    return (thanks && !asksAgain) || hasPaidStamp(notice) || saysSettled(notice, sum);
 }
 
 /** An invoice that names no day and asks for nothing is usually the record of a purchase. */
@@ -125,16 +131,16 @@ function weightOf(evidence: Evidence, notice: BillNotice): number {
         [hasAccount, 1],
         [!notice.isPersonal && news.some(({ text }) => isReaders(text)), 2],
         [news.some(({ text }) => asksForPayment(text, notice)), 1],
-        [sum && sum.standing !== 'unnamed' && sum.standing !== 'mentioned', 1],
+        [sum && sum.standing !== 'unnamed', 1],
         [sum?.isField && isAskedFor(sum), 1],
         [isWritten(due), 1],
         [due?.isField, 1],
         [notice.senderKind === 'billing', 1],
         [notice.senderKind === 'marketing' && !isSetOut, -2],
         [!sum || !due, isSetOut || sum?.isField ? -1 : -2],
-        [!isSetOut && news.some(({ text }) => words.adverts.test(text)), -2],
+        [!isSetOut && news.some(({ text, row }) => row <= (sum?.row ?? 0) && words.adverts.test(text)), -2],
         [notice.isPersonal && !isSetOut, -2],
-        [notice.isBulk && !isSetOut, -2],
+        [notice.isBulk && !isSetOut, -1],
         [words.adverts.test(subject), -2],
     ];
     return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);

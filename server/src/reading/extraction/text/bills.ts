@@ -55,10 +55,7 @@ export function billNoticeOf(letter: Letter, sheet: Sheet): BillNotice {
 export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
     const notice = billNoticeOf(letter, sheet);
     const { words } = notice;
-    const ownTitle = titleOf(notice);
-    // The invoice attached to an order or a ticket is usually paid, without saying so.
-    const isWithPurchase = words.purchases.test(letter.subject) && !words.titles.test(letter.subject);
-    const title = ownTitle === 'bill' && isWithPurchase ? 'purchase' : ownTitle;
+    const title = titleOf(notice, letter.subject);
     if (title === 'other') return VOID;
 
     const identity = {

@@ -1,5 +1,6 @@
 /** Finds the cells that may name a figure which has no words of its own: to its left, above it or below it. */
 import type { Cell } from '../documents/letter';
+import { withoutUnits } from './currencies';
 import type { Figure } from './figures';
 import { isOnlyLinks, type Notice, wordsOf } from './notice';
 
@@ -23,12 +24,15 @@ interface Search {
 
 const MAX_TABLE_ROWS = 12;
 const MAX_LABEL_LENGTH = 40;
+const WORDY = /\p{L}{2}.* \p{L}{4}|: /u;
 const FINISHED_SENTENCE = / .* .*\p{L}{4}[.!]$/u;
 
-const holds = ({ text }: Cell, { notice, kind }: Search): boolean =>
+const holds = ({ text }: Pick<Cell, 'text'>, { notice, kind }: Search): boolean =>
     notice.figuresIn(text).some((figure) => figure.kind === kind);
 
 const isWordless = ({ text }: Cell, { notice }: Search): boolean => !/\p{L}{2}/u.test(wordsOf(text, notice));
+
+const isUnit = ({ text }: Cell): boolean => withoutUnits(text) === '';
 
 function isFigureAlone({ text }: Cell, { notice }: Search): boolean {
     return notice.figuresIn(text).length > 0 && isOnlyLinks(wordsOf(text, notice), notice);
@@ -63,7 +67,8 @@ function above(place: Place, search: Search): Caption | undefined {
     let upper = beyond(place, -1, search);
     while (upper && place.row - upper.row < MAX_TABLE_ROWS && isWordless(upper.cell, search)) {
         const isList = cellsAt(upper, search).length > 1 && cellsAt(place, search).length > 1;
-        if (!isList && (holds(upper.cell, search) || !isFigureAlone(upper.cell, search))) return undefined;
+        const isOtherFigure = isFigureAlone(upper.cell, search) && !holds(upper.cell, search);
+        if (!isList && !isOtherFigure && !isUnit(upper.cell)) return undefined;
         upper = beyond(upper, -1, search);
     }
     if (!upper || !isFree(upper, search)) return undefined;
@@ -82,45 +87,51 @@ function beneath(place: Place, search: Search): Caption | undefined {
         const label = beyond(from, step, search);
         if (!label || !isLabel(label, step)) return false;
         const next = beyond(label, step, search);
-        const goesOn = pairs > 0 && next && holds(next.cell, search) && isFigureAlone(next.cell, search);
+        const goesOn = pairs > 0 && next && isFigureAlone(next.cell, search) && holds(next.cell, search);
+        if (!goesOn && step > 0 && next && isUnit(next.cell)) return false;
         return goesOn ? endsInLabel(next, step, pairs - 1) : true;
     };
     const label = endsInLabel(place, 1) && !endsInLabel(place, -1) ? beyond(place, 1, search) : undefined;
     return label && { text: label.cell.text, isHeading: false };
 }
 
-/**
- * Text copied out of a table may list all its labels and then all its values. They are paired in order when they are
- * as many; otherwise the value has no caption.
- */
-function inStack({ row }: Place, { notice, names }: Search): Caption[] | undefined {
-    const lineAt = (index: number): string => {
-        const { cells = [], text = '' } = notice.rows[index] ?? {};
-        return cells.length === 1 && text.length <= MAX_LABEL_LENGTH ? text : '';
-    };
-    const isValue = (text: string): boolean =>
-        /\d/.test(text) && !/\p{L}{2}.* \p{L}{4}|: /u.test(wordsOf(text, notice));
-    const isLabel = (text: string): boolean => /^[^\d.!,]+$/.test(text);
-    const countFrom = (start: number, step: number, fits: (text: string) => boolean): number => {
-        let count = 0;
-        while (count < MAX_TABLE_ROWS && fits(lineAt(start + count * step))) count++;
-        return count;
-    };
-    const first = row - countFrom(row - 1, -1, isValue);
-    const count = countFrom(first, 1, isValue);
-    if (count < 2 || countFrom(first - 1, -1, isLabel) < 2) return undefined;
-    const labels = Array.from({ length: count }, (_, index) => lineAt(first - count + index));
-    const fields = countFrom(first - 1, -1, (text) => isLabel(text) && text.endsWith(':'));
-    const areKnown = labels.filter(names).length > 1;
-    if (fields < 2 && !areKnown) return undefined;
-    const text = fields <= count && labels.every(isLabel) ? labels[row - first] : undefined;
-    return text ? [{ text, isHeading: false }] : [];
+/** The text of a row that is one short line, or else nothing. */
+function lineAt(index: number, { notice }: Search): string {
+    const { cells = [], text = '' } = notice.rows[index] ?? {};
+    return cells.length === 1 && text.length <= MAX_LABEL_LENGTH ? text : '';
+}
+
+/** The lines that fit, in reading order, going up or down from a row. */
+function runFrom(start: number, step: 1 | -1, fits: (text: string) => boolean, search: Search): string[] {
+    const lines: string[] = [];
+    for (let index = start; lines.length < MAX_TABLE_ROWS && fits(lineAt(index, search)); index += step) {
+        lines.push(lineAt(index, search));
+    }
+    return step < 0 ? lines.reverse() : lines;
+}
+
+/** Text copied out of a table may list all its labels and then all its values, which are then paired in order. */
+function inStack({ row }: Place, search: Search): string[] | undefined {
+    const isValue = (text: string): boolean => /\d/.test(text) && !WORDY.test(wordsOf(text, search.notice));
+    const isLabel = (text: string): boolean => /^[^\d,]*[^\d.!,]$/.test(text);
+    const offset = runFrom(row - 1, -1, isValue, search).length;
+    const values = runFrom(row - offset, 1, isValue, search);
+    const labels = runFrom(row - offset - 1, -1, isLabel, search);
+    const fields = labels.slice(labels.findLastIndex((text) => !text.endsWith(':')) + 1);
+    const stack = fields.length > 1 ? fields : labels.slice(-Math.max(1, values.length));
+    if (stack.length < 2) return undefined;
+
+    const known = stack.filter(search.names);
+    const hasRivals = values.filter((text) => holds({ text }, search)).length > 1;
+    if (!hasRivals && known.length === 1) return known;
+    if (fields.length < 2 && known.length < 2) return undefined;
+    return stack.length < values.length ? [] : stack.slice(offset, offset + 1);
 }
 
 /** The likeliest first. */
 export function captionsOf(place: Place, search: Search): Caption[] {
     return (
-        inStack(place, search) ??
+        inStack(place, search)?.map((text) => ({ text, isHeading: false })) ??
         [toTheLeft(place, search), beneath(place, search) ?? above(place, search)].flatMap((caption) => caption ?? [])
     );
 }

@@ -1,7 +1,7 @@
 /** Finds the day on which a bill is due or will be collected. */
 import type { Day } from '@pfmail/common/api';
 import { daysBetween } from '@pfmail/common/time';
-import type { BillNotice, Sum } from './bill-amount';
+import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
 import type { DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
 import { affirms, endsWith, states } from './notice';
@@ -28,7 +28,7 @@ function isDemanded({ text, value, lead }: DayMention, notice: BillNotice): bool
     const { words, dates } = notice;
     // "Pay today" urges; only "collected today" names the day.
     if (value.isRelative) return states(text, words.collections, notice);
-    const isAsking = states(text, words.demands, notice) || states(text, words.collections, notice);
+    const isAsking = asksForPayment(text, notice);
     if (value.last > dates.today) return isAsking || (states(text, words.paying, notice) && !words.adverts.test(text));
     return isAsking && endsWith(lead, words.dayLeads, notice);
 }

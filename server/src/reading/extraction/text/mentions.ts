@@ -4,6 +4,7 @@
  */
 import type { Span, WordMatcher } from '../languages/words';
 import { type Caption, captionsOf } from './captions';
+import { withoutUnits } from './currencies';
 import { blanked, type Figure } from './figures';
 import { isOnlyLinks, type Notice, type Sentence, wordsOf } from './notice';
 
@@ -96,6 +97,24 @@ function mentionOf<Value extends Figure, Cue extends string>(
     return own.cues.length > 0 ? own : (captions.map((each) => named(each)).find(({ cues }) => cues.length > 0) ?? own);
 }
 
+/**
+ * Figures with only spaces between them are a table's row that has lost its cells. They share one short label, as net,
+ * tax and gross do. After a row of headings, nothing tells which is which.
+ */
+function inRuns<Value extends Figure, Cue>(mentions: Mention<Value, Cue>[], notice: Notice): Mention<Value, Cue>[] {
+    const runs: Mention<Value, Cue>[][] = [];
+    for (const mention of mentions) {
+        const { text, value } = mention;
+        const last = runs.at(-1)?.at(-1);
+        const between = last && withoutUnits(blanked(text, notice.figuresIn(text)).slice(last.value.end, value.start));
+        if (last && between?.trim() === '') runs.at(-1)?.push({ ...last, value });
+        else runs.push([mention]);
+    }
+    const isReadable = ({ cues, lead, setting }: Mention<Value, Cue>): boolean =>
+        cues.length === 0 || (cues.length === 1 && lead !== '' && setting === 'field');
+    return runs.filter((run) => run.length === 1 || run.every(isReadable)).flat();
+}
+
 /** In reading order. */
 export function mentionsOf<Kind extends Figure['kind'], Cue extends string>(
     notice: Notice,
@@ -103,15 +122,18 @@ export function mentionsOf<Kind extends Figure['kind'], Cue extends string>(
     lists: Lists<Cue>,
 ): Mention<Figure & { kind: Kind }, Cue>[] {
     const isOfKind = (figure: Figure): figure is Figure & { kind: Kind } => figure.kind === kind;
-    return notice.sentences
-        .flatMap((sentence) =>
-            notice
-                .figuresIn(sentence.text)
-                .filter(isOfKind)
-                .map((value) => ({ value, sentence })),
-        )
-        .slice(0, MAX_MENTIONS)
-        .map(({ value, sentence }) => mentionOf(value, sentence, lists, notice));
+    const mentions: Mention<Figure & { kind: Kind }, Cue>[] = [];
+    for (const sentence of notice.sentences) {
+        if (mentions.length > MAX_MENTIONS) break;
+        const figures = notice.figuresIn(sentence.text).filter(isOfKind);
+        mentions.push(
+            ...inRuns(
+                figures.map((value) => mentionOf(value, sentence, lists, notice)),
+                notice,
+            ),
+        );
+    }
+    return mentions;
 }
 
 /** It comes after an "if" in its sentence. */

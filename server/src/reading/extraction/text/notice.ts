@@ -16,6 +16,8 @@ const MAX_NOTICE_LENGTH = 20_000;
 const MAX_SENTENCE_LENGTH = 500;
 const MAX_NOUN_PHRASE_WORDS = 5;
 const NEWS_SENTENCES = 25;
+const GREETING_SENTENCES = 12;
+const MAX_LINK_LENGTH = 40;
 const OPENING_LENGTH = 2500;
 const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]| (?:i[nst]|u[sp]|o[np]|me|[dt]o|a[bfn]|zu)\.|[!?]|[€)]\.`;
 const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
@@ -98,13 +100,16 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     const news = sentences.slice(0, NEWS_SENTENCES);
     const text = [subject, ...rows.map((row) => row.text)].join('\n');
     const grammar = grammarOf(dates.language);
+    // A link such as "I have a question" is no sentence.
+    const isSpoken = ({ text }: Sentence): boolean =>
+        (text.length > MAX_LINK_LENGTH || /[.,!?]/.test(text)) && states(text, grammar.personal, { grammar });
     return {
         ...sheet,
         rows,
         subject,
         sender: letter.from.address,
         text,
-        isPersonal: isReply(letter.subject) || news.some(({ text }) => states(text, grammar.personal, { grammar })),
+        isPersonal: isReply(letter.subject) || news.slice(0, GREETING_SENTENCES).some(isSpoken),
         sentences,
         news,
         isBulk: letter.isBulk,
@@ -161,6 +166,13 @@ export function reports(text: string, words: WordMatcher, notice: Notice): boole
     if (!affirms(text, words, notice)) return false;
     const start = words.find(text)?.start ?? 0;
     return !notice.grammar.futures.test(text.slice(Math.max(0, start - 20), start));
+}
+
+/** "Wurde heute um 9 Uhr zugestellt": one of the participles, however far it stands from its "was". */
+export function reportsDone(text: string, participles: WordMatcher, notice: Notice): boolean {
+    const { pasts, futures } = notice.grammar;
+    const before = text.slice(0, participles.find(text)?.start ?? 0);
+    return pasts.test(before) && !futures.test(before) && affirms(text, participles, notice);
 }
 
 /** "Your Larkwear parcel": one of the words follows a possessive, with at most a name between. */

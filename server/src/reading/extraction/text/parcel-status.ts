@@ -1,6 +1,6 @@
 /** Tells how far a parcel has come. */
 import type { ParcelWords } from '../languages/parcel-words';
-import { affirms, type Notice, reports, type Sentence, wordsOf } from './notice';
+import { affirms, type Notice, reports, reportsDone, type Sentence, wordsOf } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface ParcelNotice extends Notice {
@@ -19,7 +19,7 @@ function isStepOfJourney({ row, text }: Sentence, notice: ParcelNotice): boolean
     const isStep = (name: string): boolean => name.length <= MAX_STEP_LENGTH && steps.some((step) => step.test(name));
     const near = rows.slice(Math.max(0, row - STEP_ROWS), row + STEP_ROWS + 1).flatMap(({ cells }) => cells);
     const stepsInText = steps.filter((step) => step.test(text)).length;
-    const isRunTogether = stepsInText > 1 && !words.things.test(text);
+    const isRunTogether = stepsInText > 1 && !/[.,!]/.test(text) && !notice.grammar.possessives.test(text);
     return (
         row >= 0 && (isRunTogether || (isStep(text) && near.some((cell) => cell.text !== text && isStep(cell.text))))
     );
@@ -41,7 +41,8 @@ function saysDelivered(sentence: Sentence, notice: ParcelNotice): boolean {
         (row < 0 || wordsOf(text, notice) !== text || /^status/i.test(notice.rows[row]?.text ?? '')) &&
         notice.figuresIn(text).every((figure) => figure.kind !== 'days' || figure.last <= notice.dates.today) &&
         !isStepOfJourney(sentence, notice);
-    const verb = reports(text, words.delivered, notice) ? words.delivered.find(text) : isStatus ? label : undefined;
+    const isDone = isStatus || (words.things.test(text) && reportsDone(text, words.deliveredLabels, notice));
+    const verb = reports(text, words.delivered, notice) ? words.delivered.find(text) : isDone ? label : undefined;
     return verb !== undefined && !words.depots.test(text.slice(verb.end, verb.end + DEPOT_REACH));
 }
 

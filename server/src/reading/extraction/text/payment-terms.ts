@@ -2,13 +2,13 @@
 import type { Day } from '@pfmail/common/api';
 import { addDays } from '@pfmail/common/time';
 import { spanOf } from '../languages/words';
-import type { BillNotice } from './bill-amount';
+import { asksForPayment, type BillNotice } from './bill-amount';
 import { blanked } from './figures';
-import { states } from './notice';
 
 const COUNT_OF_DAYS = /\b(\d{1,3})\)? ?(\p{L}*(?: \p{L}+)?)/gu;
 /** Terms counted from the end of the month, or in working days, are not worked out. */
 const UNEVEN_TERMS = /end of (?:the )?month|\beom\b|fin de mois|fine mese|\bf\.?m\b|monatsende/i;
+const NET_TERMS = /^net ?\d+$|\bterms\W+net/i;
 const CLAUSE = /(?:[^,;]|,\d)+/g;
 const MAX_TERMS_ROW_LENGTH = 80;
 
@@ -45,11 +45,9 @@ export function dayByTerms(notice: BillNotice, issuedOn: Day | undefined): Day |
     const shortRows = rows.flatMap(({ text }) =>
         text.length < MAX_TERMS_ROW_LENGTH ? text.replaceAll('\t', ' ') : [],
     );
-    const asksForPayment = (text: string): boolean =>
-        states(text, words.demands, notice) ||
-        states(text, words.collections, notice) ||
-        /^net ?\d+$|\bterms\W+net/i.test(text);
-    const texts = [...sentences.map(({ text }) => text), ...shortRows].filter(asksForPayment);
+    const texts = [...sentences.map(({ text }) => text), ...shortRows].filter(
+        (text) => asksForPayment(text, notice) || NET_TERMS.test(text),
+    );
     if (texts.some((text) => UNEVEN_TERMS.test(text))) return undefined;
     const terms = texts.flatMap((text) => termsIn(atFullPrice(text, notice), notice));
     if (terms.length === 0 && words.atOnce.test(notice.text.replaceAll('\t', ' '))) {
@@ -57,8 +55,9 @@ export function dayByTerms(notice: BillNotice, issuedOn: Day | undefined): Day |
     }
     const [term] = terms;
     if (!term || terms.some((other) => other.days !== term.days)) return undefined;
-    // An attachment may be sent long after it was written.
+    // An attachment may be sent long after it was written, and so may a sheet whose own date could not be read.
     const today = source === 'pdf' ? undefined : dates.today;
-    const start = term.isFromToday ? (today ?? issuedOn) : (issuedOn ?? today);
+    const isDated = shortRows.some((text) => words.issueDateLabels.find(text)?.start === 0);
+    const start = term.isFromToday ? (today ?? issuedOn) : (issuedOn ?? (isDated ? undefined : today));
     return start && addDays(start, term.days);
 }

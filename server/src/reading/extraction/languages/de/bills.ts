@@ -24,7 +24,7 @@ export const settled = phrases(`
 export const credits = phrases(`
     gutgeschrieben, erstatten wir, wir erstatten, überweisen wir, wir überweisen,
     {ihr|dein} guthaben {beträgt|von|in höhe}`);
-export const paidStamps = phrases(`bezahlt`);
+export const paidStamps = phrases(`bezahlt, beglichen`);
 export const balanceLabels = phrases(`
     restbetrag, {offener|ausstehender|verbleibender} {betrag|rechnungsbetrag|gesamtbetrag|saldo},
     noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe}`);

@@ -8,6 +8,7 @@ export const links = phrases(`
 export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
 export const futures = phrases(`wird, werden, kann, muss`);
+export const pasts = phrases(`wurde, wurden, haben wir, wir haben, ist`);
 export const inclusions = phrases(`inkl, inklusive, einschließlich, einschl`);
 export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine, deinen, deiner, deinem`);
 export const personal = phrases(`ich`);

@@ -33,10 +33,9 @@ export const delayed = phrases(`verspätet, verspätung, verzögert, verzögerun
 export const outForDelivery = phrases(`in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug`);
 export const delivered = phrases(`
     {wurde|wurden|ist} {soeben|heute|erfolgreich|gerade|} {zugestellt|geliefert|abgegeben|angekommen},
-    erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt am ablageort,
-    liegt {am|im} {*|} {ablageort|briefkasten}, liegt {bei|beim} {*|} nachbarn,
-    wurde {heute|} {am|im|an|bei} {*|} * {zugestellt|abgegeben|abgelegt}`);
-export const deliveredLabels = phrases(`zugestellt, geliefert`);
+    erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt {am|im} {*|} {ablageort|briefkasten},
+    liegt {bei|beim} {*|} nachbarn`);
+export const deliveredLabels = phrases(`zugestellt, geliefert, abgegeben, abgelegt`);
 export const depots = phrases(`*zentrum, depot, zoll, zielland`);
 export const trackingLabels = phrases(`
     {sendungs|paket|tracking|sendungsverfolgungs|paketschein|verfolgungs|frachtbrief}{nummer|nr|-nummer|-nr|-id|code},

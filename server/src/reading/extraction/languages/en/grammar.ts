@@ -14,6 +14,7 @@ export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);
 export const futures = phrases(`be, being, get, gets`);
+export const pasts = phrases(`was, were, {has|have} been`);
 export const inclusions = phrases(`incl, inc, including, includes, inclusive, included`);
 export const possessives = phrases(`your, you have a`);
 export const personal = phrases(`

@@ -13,7 +13,8 @@ export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, ofer
 export const receiptTitles = phrases(`{recibo|comprobante|justificante} {de|del} pago`);
 export const receipts = phrases(`
     confirmación {de|del} pago, pago {recibido|confirmado|realizado|exitoso|completado|aprobado},
-    {recibido|recibimos} {su|tu|el} pago, gracias por {su|tu} pago, {se ha|hemos} {cobrado|cargado}`);
+    {recibido|recibimos} {su|tu|el} pago, gracias por {su|tu} pago, {se ha|hemos} {cobrado|cargado},
+    se ha {realizado|procesado|completado} {correctamente|con éxito}`);
 export const settled = phrases(`
     {ha sido|ya está|está|fue} {pagada|abonada}, factura pagada, {pagado|pagada} {con|el|mediante},
     {estado|estado:} {pagado|pagada}`);

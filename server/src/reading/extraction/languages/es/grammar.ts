@@ -7,6 +7,7 @@ export const links = phrases(`
 export const conditions = phrases(`si, cuando, en cuanto, una vez, en caso, tan pronto`);
 export const negations = phrases(`no, ningún, ninguna, sin, rechazado, fallido`);
 export const futures = phrases(`será, serán, ser`);
+export const pasts = phrases(`{ha|han} sido, fue, fueron`);
 export const inclusions = phrases(`incluido, incluye, iva incluido, con iva`);
 export const possessives = phrases(`tu, tus, su, sus`);
 export const personal = phrases(`yo, te he, te mandé`);

@@ -8,6 +8,7 @@ export const conditions = phrases(`
     si, s'il, dès que, lorsque, quand, une fois, au cas où, dans le cas, en cas, sauf si`);
 export const negations = phrases(`pas, aucun*, jamais, échec, échoué, refusé, impossible`);
 export const futures = phrases(`sera, seront, être`);
+export const pasts = phrases(`{a|ont} {bien|} été`);
 export const inclusions = phrases(`incluant, y compris`);
 export const possessives = phrases(`votre, vos, ton, ta, tes`);
 export const personal = phrases(`je, j'ai`);

@@ -7,6 +7,7 @@ export const links = phrases(`
 export const conditions = phrases(`se, qualora, quando, appena, nel caso, in caso, una volta`);
 export const negations = phrases(`non, nessun*, mancato, rifiutato, fallito`);
 export const futures = phrases(`sarà, verrà, essere`);
+export const pasts = phrases(`è {stato|stata}, sono {stati|state}`);
 export const inclusions = phrases(`comprensivo, iva {inclusa|compresa}, inclusa, compresa`);
 export const possessives = phrases(`tuo, tua, tuoi, tue, suo, sua, vostro, vostra`);
 export const personal = phrases(`io, ti ho`);

@@ -7,6 +7,7 @@ export const links = phrases(`
 export const conditions = phrases(`als, indien, zodra, wanneer, mocht, tenzij, heeft u al, heb je al, hebt u al`);
 export const negations = phrases(`niet, geen, mislukt, helaas`);
 export const futures = phrases(`wordt, worden, kan, moet`);
+export const pasts = phrases(`is, zijn, werd, hebben`);
 export const inclusions = phrases(`incl, inclusief`);
 export const possessives = phrases(`je, jouw, uw`);
 export const personal = phrases(`ik`);

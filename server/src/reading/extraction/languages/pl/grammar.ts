@@ -6,6 +6,7 @@ export const links = phrases(`
 export const conditions = phrases(`jeśli, jeżeli, gdy, kiedy, o ile, w przypadku, w razie, jak tylko`);
 export const negations = phrases(`nie, brak*, nieudan*, odrzucon*`);
 export const futures = phrases(`zostanie, będzie, być`);
+export const pasts = phrases(`została, zostało, został`);
 export const inclusions = phrases(`z vat, wraz z`);
 export const possessives = phrases(`twój, twoja, twoje, twoją, twojej, twojego, państwa`);
 export const personal = phrases(`ja, wysłałem, wysłałam`);
