@@ -5,8 +5,7 @@ WORKDIR /pfmail
 COPY package.json package-lock.json .npmrc ./
 COPY app/package.json app/
 COPY common/package.json common/
-COPY scripts/prepare.js scripts/
-RUN npm ci --no-audit --no-fund
+RUN npm ci --ignore-scripts --no-audit --no-fund
 
 COPY . .
 RUN npm run build && npm ci --omit=dev --workspaces=false --no-audit --no-fund

@@ -10,7 +10,7 @@ const SOURCE_FOLDERS = ['app/src', 'app/assets', 'app/public', 'common/src'];
 
 function sourceFiles(): string[] {
     const settings = readdirSync('app')
-        .filter((name) => /\.(css|js|json)$/.test(name))
+        .filter((name) => /\.(css|js|json|ts)$/.test(name))
         .map((name) => join('app', name));
     const sources = SOURCE_FOLDERS.flatMap((folder) =>
         readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name)),

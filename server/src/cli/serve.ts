@@ -1,7 +1,10 @@
 import { fillDemo } from '@/demo/fill-demo';
 import { readConfig, type Config } from '@/runtime/config';
 import { startServer, type RunningServer } from '@/startup/start-server';
-import { print } from './output';
+import { SECOND_MS } from '@pfmail/common/time';
+import { fail, print } from './output';
+
+const STOP_LIMIT_MS = 20 * SECOND_MS;
 
 export async function serve(): Promise<void> {
     greet(await start(readConfig(process.env)));
@@ -17,8 +20,23 @@ export async function demo({ lan }: { lan?: boolean }): Promise<void> {
 
 async function start(config: Config): Promise<RunningServer> {
     const server = await startServer(config);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+    // A signal may come twice, from the terminal and from npm, and the second must not cut the stop short.
+    const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+    signalled.then(() => stop(server)).catch(fail);
+    server.services.log.info({ mode: config.mode, port: server.port, smtpPort: server.smtpPort }, 'started');
     return server;
+}
+
+/** Work that outlasts the limit is cut off as by a crash, and is taken up again at the next start. */
+async function stop(server: RunningServer): Promise<void> {
+    const { log } = server.services;
+    setTimeout(() => {
+        log.warn('stopped with work unfinished');
+        process.exit(1);
+    }, STOP_LIMIT_MS).unref();
+    log.info('stopping');
+    await server.stop();
+    log.info('stopped');
 }
 
 function greet({ services: { config, publicOrigin }, httpHost, port, smtpPort }: RunningServer): void {
