@@ -1,14 +1,18 @@
 import type { Plugin } from 'esbuild';
 
-/** Bundles the airport table as data, in place of the module that cuts it from an 86 MB package. */
+const CREDIT = `/*! Airports from airport-data-js, by Aashish Vivekanand, under CC BY 4.0; towns from city-timezones, under the
+MIT licence. Both are cut down. */`;
+
+/** Bundles the airports and towns as data, in place of the module that cuts them from 88 MB of packages. */
 export const airportTable: Plugin = {
     name: 'airport-table',
     setup(build) {
-        build.onLoad({ filter: /airports[\\/]airport-rows\.ts$/ }, async () => {
-            const { AIRPORT_ROWS } = await import('../server/src/reading/extraction/airports/airport-rows');
-            const credit = '/*! Airports from airport-data-js, by Aashish Vivekanand, under CC BY 4.0; cut down. */';
-            const json = JSON.stringify(JSON.stringify(AIRPORT_ROWS));
-            return { contents: `${credit}\nexport const AIRPORT_ROWS = JSON.parse(${json});` };
+        build.onLoad({ filter: /airports[\\/]tables\.ts$/ }, async () => {
+            const tables = await import('../server/src/reading/extraction/airports/tables');
+            const lines = Object.entries(tables).map(
+                ([name, table]) => `export const ${name} = JSON.parse(${JSON.stringify(JSON.stringify(table))});`,
+            );
+            return { contents: [CREDIT, ...lines].join('\n') };
         });
     },
 };

@@ -56,8 +56,8 @@ test.each<Case>([
 
                 Need help? Call 24 hours a day.`),
         lines: [
-            'flight QWHZLP 2027-04-08T06:00 2027-04-08T09:21; from: JFK; number: 171; operator: Bluejay Airlines; seats: 22A,22B; to: LAX',
-            'flight QWHZLP 2027-04-13T22:45 2027-04-14T07:10; from: LAX; number: 10; operator: Bluejay Airlines; seats: 30C,30D; to: JFK',
+            'flight QWHZLP 2027-04-08T06:00 2027-04-08T09:21; from: JFK city New York; number: 171; operator: Bluejay Airlines; seats: 22A,22B; to: LAX',
+            'flight QWHZLP 2027-04-13T22:45 2027-04-14T07:10; from: LAX; number: 10; operator: Bluejay Airlines; seats: 30C,30D; to: JFK city New York',
         ],
     },
     {
@@ -69,8 +69,8 @@ test.each<Case>([
                  2  ZL 117 Y 15MAR 1 LHRJFK HK1  0825 1105
                  3  ZL 112 Y 20MAR 6 JFKLHR HK1  1830 0630+1`,
         lines: [
-            'flight 5XK2LM 2027-03-15T08:25 2027-03-15T11:05; from: LHR; number: ZL 117; to: JFK',
-            'flight 5XK2LM 2027-03-20T18:30 2027-03-21T06:30; from: JFK; number: ZL 112; to: LHR',
+            'flight 5XK2LM 2027-03-15T08:25 2027-03-15T11:05; from: LHR; number: ZL 117; to: JFK city New York',
+            'flight 5XK2LM 2027-03-20T18:30 2027-03-21T06:30; from: JFK city New York; number: ZL 112; to: LHR',
         ],
     },
     {
@@ -90,8 +90,8 @@ test.each<Case>([
                                       BARAJAS             GENEVA INTL
                 NON STOP              TERMINAL 4          TERMINAL 1          DURATION 2:00`,
         lines: [
-            'flight 6PLM2K 2027-04-12T07:00 2027-04-12T09:05; from: GENEVA CH terminal 1; number: ZL 961; operator: SKYLARK AIR; to: MADRID ES terminal 4',
-            'flight 6PLM2K 2027-04-14T19:45 2027-04-14T21:45; from: MADRID ES terminal 4; number: ZL 968; operator: SKYLARK AIR; to: GENEVA CH terminal 1',
+            'flight 6PLM2K 2027-04-12T07:00 2027-04-12T09:05; from: GENEVA CH terminal 1; number: ZL 961; operator: SKYLARK AIR; to: MAD terminal 4',
+            'flight 6PLM2K 2027-04-14T19:45 2027-04-14T21:45; from: MAD terminal 4; number: ZL 968; operator: SKYLARK AIR; to: GENEVA CH terminal 1',
         ],
     },
     {
@@ -217,8 +217,8 @@ test.each<Case>([
 
                 Funchal (FNC)~20 Apr 2027~06:00|Lisbon Humberto Delgado~Airport (LIS)~20 Apr 2027~07:40|ZP 1680`),
         lines: [
-            'flight 9KLQ2W 2027-04-13T19:40 2027-04-13T21:25; from: LIS; number: ZP 1693; to: FNC',
-            'flight 9KLQ2W 2027-04-20T06:00 2027-04-20T07:40; from: FNC; number: ZP 1680; to: LIS',
+            'flight 9KLQ2W 2027-04-13T19:40 2027-04-13T21:25; from: LIS; number: ZP 1693; to: FNC city Funchal',
+            'flight 9KLQ2W 2027-04-20T06:00 2027-04-20T07:40; from: FNC city Funchal; number: ZP 1680; to: LIS',
         ],
     },
     {
@@ -315,8 +315,8 @@ test.each<Case>([
                 Carrier: Aria Sud    Flight no: ZI 812
                 Carrier reservation number (PNR): XY98ZW`,
         lines: [
-            'flight AB12CD 2027-04-04T10:15 2027-04-04T11:45; from: PRG; number: ZL 3529; operator: Skylark Air; to: BGY',
-            'flight XY98ZW 2027-04-04T15:30 2027-04-04T17:10; from: BGY; number: ZI 812; operator: Aria Sud; to: PMO',
+            'flight AB12CD 2027-04-04T10:15 2027-04-04T11:45; from: PRG; number: ZL 3529; operator: Skylark Air; to: BGY city Milan',
+            'flight XY98ZW 2027-04-04T15:30 2027-04-04T17:10; from: BGY city Milan; number: ZI 812; operator: Aria Sud; to: PMO',
         ],
     },
     {
@@ -392,7 +392,7 @@ test.each<Case>([
                 Arrivo: gio 15 apr 2027, 07:35
                 Termine accettazione: 05:50`,
         lines: [
-            'flight MB3K9P 2027-04-15T06:30 2027-04-15T07:35; from: BRI; number: ZI 1610; operator: Aria Sud; to: FCO',
+            'flight MB3K9P 2027-04-15T06:30 2027-04-15T07:35; from: BRI; number: ZI 1610; operator: Aria Sud; to: FCO city Roma',
         ],
     },
     {

@@ -142,7 +142,7 @@ test.each<Case>([
                 Hora de entrada: a partir de las 14:00. Hora de salida: hasta las 12:00.
                 Cancelación gratuita hasta el 14/04/2027`),
         lines: [
-            'hotel 0094412876 2027-04-16T14:00 2027-04-19; address: Paseo Marítimo 22, 29016 Málaga; freeCancellationUntil: 2027-04-14; guests: 2; name: Hotel Mar Azul',
+            'hotel 0094412876 2027-04-16T14:00 2027-04-19T12:00; address: Paseo Marítimo 22, 29016 Málaga; freeCancellationUntil: 2027-04-14; guests: 2; name: Hotel Mar Azul',
         ],
     },
     {
@@ -155,7 +155,7 @@ test.each<Case>([
                 Doba hotelowa trwa od 15:00 do 11:00.
                 Liczba osób: 2`,
         lines: [
-            'hotel 55812/2027 2027-05-07 2027-05-09; address: ul. Długa 14, 31-146 Kraków; guests: 2; name: Hotel Pod Lipami',
+            'hotel 55812/2027 2027-05-07T15:00 2027-05-09; address: ul. Długa 14, 31-146 Kraków; guests: 2; name: Hotel Pod Lipami',
         ],
     },
 ])('a stay: $name', expectLines);

@@ -1,109 +1,99 @@
-/** Airports by code and by name. The table also tells the zones of cities and countries. */
-import { LANGUAGES } from '../languages/language';
+/** Airports by code and by name. */
+import type { Stop } from '@pfmail/common/booking-facts';
 import { fold } from '../languages/words';
-import { AIRPORT_ROWS } from './airport-rows';
+import { AIRPORTS } from './tables';
+import { allTowns, kilometresBetween, type Spot, townsIn } from './towns';
 
-export interface Airport {
+export interface Airport extends Spot {
     code: string;
-    name: string;
-    zone: string;
-    country: string;
     isLarge: boolean;
-}
-
-interface NameIndex {
-    byWord: Map<string, Airport[]>;
-    zonesOfCities: Map<string, string>;
 }
 
 const GENERIC_WORDS =
     /\b(?:international|intl|regional|airport|apt|flughafen|aeroport|aeroporto|aeropuerto|luchthaven|lotnisko)\b/g;
-
-const airports = new Map<string, Airport>();
-for (const [code, fullName, zone, country, isLarge] of AIRPORT_ROWS) {
-    const name = fullName.replace(/ (?:International )?Airport\b/, '');
-    if (!airports.get(code)?.isLarge) airports.set(code, { code, name, zone, country, isLarge });
-}
+const WRITTEN_CODE = /^[A-Z]{3}$|(?<=\()[A-Z]{3}(?=\))|(?<=\p{Ll},? )[A-Z]{3}$/u;
+/** How far from a town an airport may be and still be sold under its name, and how near to be plainly its own. */
+const SERVED_KM = 110;
+const OWN_KM = 25;
+const CITY_POPULATION = 500_000;
 
 export function airportOfCode(code: string | undefined): Airport | undefined {
-    return airports.get(code ?? '');
+    if (!code || !Object.hasOwn(AIRPORTS, code)) return undefined;
+    const [name, zone, country, latitude, longitude, isLarge] = AIRPORTS[code] as (typeof AIRPORTS)[string];
+    return { code, name, zone, country, latitude, longitude, isLarge };
+}
+
+let large: Airport[] | undefined;
+
+export function largeAirports(): Airport[] {
+    return (large ??= Object.keys(AIRPORTS)
+        .filter((code) => AIRPORTS[code]?.at(-1))
+        .flatMap((code) => airportOfCode(code) ?? []));
 }
 
 function wordsOf(name: string): string[] {
-    return (
-        fold(name)
-            .replace(GENERIC_WORDS, '')
-            .match(/[a-zß]{3,}/g) ?? []
-    );
+    const words = fold(name)
+        .replace(GENERIC_WORDS, '')
+        .match(/[a-zß]{3,}/g);
+    return [...new Set(words)];
 }
 
-let nameIndex: NameIndex | undefined;
-
-function indexNames(): NameIndex {
-    const index: NameIndex = { byWord: new Map(), zonesOfCities: new Map() };
-    for (const airport of airports.values()) {
-        index.zonesOfCities.set(wordsOf(airport.zone.split('/').at(-1) ?? '').join(' '), airport.zone);
-        if (!airport.isLarge) continue;
-        for (const word of new Set(wordsOf(airport.name))) {
-            index.byWord.set(word, [...(index.byWord.get(word) ?? []), airport]);
-        }
-    }
-    return index;
-}
+let byWord: Map<string, Airport[]> | undefined;
 
 function largeAirportsCalled(words: string[]): Airport[] {
-    const { byWord } = (nameIndex ??= indexNames());
-    const [first = [], ...others] = words.map((word) => byWord.get(word) ?? []);
+    if (!byWord) {
+        byWord = new Map();
+        for (const airport of largeAirports()) {
+            for (const word of wordsOf(airport.name)) byWord.set(word, [...(byWord.get(word) ?? []), airport]);
+        }
+    }
+    const [first = [], ...others] = words.map((word) => byWord?.get(word) ?? []);
     return first.filter((airport) => others.every((list) => list.includes(airport)));
+}
+
+const serves = (airport: Airport, towns: Spot[]): boolean =>
+    towns.some((town) => kilometresBetween(airport, town) <= SERVED_KM);
+const onlyOne = (airports: Airport[]): Airport | undefined => (airports.length === 1 ? airports[0] : undefined);
+
+/** "Tokyo (Haneda)": a town, and words that only one of the airports around it has. */
+function airportByTown(name: string): Airport | undefined {
+    const [town] = townsIn(name);
+    const rest = town ? wordsOf(name.replace(town.written, '')) : [];
+    return town && onlyOne(largeAirportsCalled(rest).filter((airport) => serves(airport, town.namesakes)));
 }
 
 /** The one large airport that a name such as "London Heathrow" or "Schiphol" can mean. */
 export function airportOfName(name: string): Airport | undefined {
     const words = wordsOf(name);
     const called = largeAirportsCalled(words);
+    const inFull = called.filter((each) => wordsOf(each.name).length === words.length);
     // "Brussels Airport" is one airport, although the city has two.
-    const inFull =
-        fold(name).search(GENERIC_WORDS) >= 0
-            ? called.filter((each) => wordsOf(each.name).length === words.length)
-            : [];
-    const [airport, rival] = inFull.length === 1 ? inFull : called;
-    if (!airport || rival) return undefined;
-    // One word must be the whole name, or follow a known city: a city alone may have airports not named for it.
-    const [city, ...rest] = wordsOf(airport.name);
-    const isOwnName = rest.length === 0 || (words[0] !== city && fold(airport.zone).endsWith(`/${city}`));
-    return words.length > 1 || isOwnName ? airport : undefined;
+    const airport = (fold(name).search(GENERIC_WORDS) >= 0 ? onlyOne(inFull) : undefined) ?? onlyOne(called);
+    if (!airport) return airportByTown(name);
+    if (words.length > 1 || inFull.length > 0) return airport;
+    // A town alone may have airports that are not named for it, and a first name alone is no airport.
+    const isOwnName = townsIn(airport.name)[0]?.start === 0 && wordsOf(airport.name).length === 2;
+    return isOwnName && townsIn(name).length === 0 ? airport : undefined;
 }
 
-function onlyZoneOf(candidates: Airport[]): string | undefined {
-    const zones = new Set(candidates.map((airport) => airport.zone));
-    return zones.size === 1 ? [...zones][0] : undefined;
+/** The town that a text names, if the airport serves it. */
+export function townServedIn(text: string, airport: Airport): string | undefined {
+    return townsIn(text.replace(airport.code, '')).find(({ namesakes }) => serves(airport, namesakes))?.written;
 }
 
-/** The zone of a city that large airports or a zone are named for, when they agree. */
-export function zoneOfCity(city: string, country?: string): string | undefined {
-    const words = wordsOf(city);
-    const namesakes = largeAirportsCalled(words).filter((airport) => airport.country === (country ?? airport.country));
-    return onlyZoneOf(namesakes) ?? (country ? undefined : nameIndex?.zonesOfCities.get(words.join(' ')));
+/** Names such as "Narita" leave the town out. It is the one that the sender names, or else a city right beside it. */
+function townOf(airport: Airport, written: string): string | undefined {
+    if (townServedIn(airport.name, airport)) return undefined;
+    const isBeside = (town: Spot & { population: number }): boolean =>
+        town.population >= CITY_POPULATION &&
+        town.country === airport.country &&
+        kilometresBetween(airport, town) <= OWN_KM;
+    return townServedIn(written, airport) ?? allTowns().find(isBeside)?.name;
 }
 
-let countryCodes: Map<string, string> | undefined;
-
-function indexCountries(): Map<string, string> {
-    const codes = [...new Set([...airports.values()].map((airport) => airport.country))].filter((code) =>
-        /^[A-Z]{2}$/.test(code),
-    );
-    const index = new Map([...codes.map((code) => [fold(code), code] as const), ['uk', 'GB'], ['usa', 'US']]);
-    for (const language of LANGUAGES) {
-        const names = new Intl.DisplayNames(language, { type: 'region' });
-        for (const code of codes) index.set(fold(names.of(code) ?? code), code);
-    }
-    return index;
-}
-
-/** `country` is a two-letter code, or a name in one of our languages. */
-export function zoneOfAddress(city: string, country: string): string | undefined {
-    const code = (countryCodes ??= indexCountries()).get(fold(country));
-    if (!code) return undefined;
-    const inCountry = [...airports.values()].filter((airport) => airport.country === code && airport.isLarge);
-    return onlyZoneOf(inCountry) ?? zoneOfCity(city, code);
+/** An airport under its name in the table, when its code or its name tells which it is. `beside` may name its town. */
+export function airportStop(name: string, code?: string, beside = ''): Stop {
+    const airport = code ? airportOfCode(code) : (airportOfCode(WRITTEN_CODE.exec(name)?.[0]) ?? airportOfName(name));
+    if (!airport) return { name, code };
+    return { name: airport.name, code: airport.code, city: townOf(airport, `${name}, ${beside}`) };
 }

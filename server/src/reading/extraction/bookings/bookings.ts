@@ -1,17 +1,18 @@
 /** Finds the bookings in a letter: each source is read alone, then all are merged and checked. */
 import type { BookingFacts, BookingUpdate } from '@pfmail/common/booking-facts';
+import { isLeg } from '@pfmail/common/bookings';
 import { addDays } from '@pfmail/common/time';
 import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
 import type { Findings } from '../findings';
 import { cancellationOf, replacedLegs, statedCancellations } from './cancellations';
-import { checked, isLeg } from './checks';
+import { checked } from './checks';
 import { reservationsOfCalendars } from './from-calendar';
 import { type Draft, type Reservation, reservationsOfMarkup } from './from-markup';
 import { bookingsOfPage, withSubject } from './from-text';
 import { type Page, pageOf } from './layout/page';
 import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
-import { findReferences, locatorInSubject, type Reference, referencesFor } from './references';
+import { findReferences, isPlainLabel, locatorInSubject, type Reference, referencesFor } from './references';
 import { type Standing, standingOf } from './standing';
 
 interface Reading {
@@ -35,7 +36,7 @@ function isBought(letter: Letter, standing: Standing, references: Reference[]): 
     const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
     if (standing.isNotBought || isMarkedAsOther) return false;
     const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
-    if (references.some(({ list }) => list !== 'looseReference')) return !mayBeAdvert || isSubjectOnBooking;
+    if (references.some(({ list }) => isPlainLabel(list))) return !mayBeAdvert || isSubjectOnBooking;
     if (references.length > 0 || locatorInSubject(letter.subject))
         return !mayBeAdvert || (isSubjectOnBooking && confirmation !== 'none');
     return (
@@ -55,17 +56,24 @@ function isOver(bookings: BookingFacts[], letter: Letter, standing: Standing | u
     return bookings.every(({ startLocal }) => startLocal < addDays(letter.writtenOn, -1));
 }
 
-/** One text is often there twice or more, as HTML, plain text and PDF. The reading with most whole legs comes first. */
-function readSheets(letter: Letter, standing: Standing | undefined): Reading[] {
+const startsAllIn = (some: Reading, all: Reading): boolean =>
+    some.drafts.every(({ startLocal = '' }) => all.drafts.some((other) => other.startLocal?.startsWith(startLocal)));
+
+/**
+ * One text is often there twice or more, as HTML, plain text and PDF. The reading with most whole legs comes first.
+ * The plain text is made from the HTML and has lost its layout, so it counts only where it finds all that the HTML does.
+ */
+function readSheets(letter: Letter, standing: Standing | undefined, references: Reference[]): Reading[] {
     const readings: Reading[] = [];
     for (const { source, rows } of letter.sheets) {
-        const [html] = readings;
-        const isReadAlready =
-            source === 'text' && html && html.drafts.length > 0 && wholeLegsIn(html) === html.drafts.length;
-        if (isReadAlready) continue;
+        const html = source === 'text' ? readings[0] : undefined;
+        if (html && html.drafts.length > 0 && wholeLegsIn(html) === html.drafts.length) continue;
         const page = pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false);
-        const bookings = bookingsOfPage(page);
-        readings.push({ page, drafts: isOver(bookings, letter, standing) ? [] : withoutRepeats(bookings) });
+        const found = bookingsOfPage(page);
+        const isOneKind = found.every(({ kind }) => kind === found[0]?.kind);
+        const bookings = isOneKind ? found.map((booking) => withoutLesserReference(booking, references)) : found;
+        const reading = { page, drafts: isOver(bookings, letter, standing) ? [] : withoutRepeats(bookings) };
+        if (!html || startsAllIn(html, reading)) readings.push(reading);
     }
     return readings.sort((a, b) => wholeLegsIn(b) - wholeLegsIn(a));
 }
@@ -76,9 +84,17 @@ function draftsWith(status: Reservation['status'], reservations: Reservation[]):
 
 /** The reference is often in the body while the legs are in an attachment. */
 function withReference(draft: Draft, letter: Letter, references: Reference[]): Draft {
-    const reference =
-        draft.reference ?? referencesFor(draft.kind, references)[0]?.value ?? locatorInSubject(letter.subject);
-    return { ...draft, reference };
+    const labelled = draft.reference ?? referencesFor(draft.kind, references)[0]?.value;
+    const bare = labelled ?? locatorInSubject(letter.subject);
+    const isItsNumber = !labelled && isLegDraft(draft) && draft.number?.replace(' ', '') === bare;
+    return { ...draft, reference: isItsNumber ? undefined : bare };
+}
+
+/** One sheet may have only the order's number, and another the booking's own. */
+function withoutLesserReference(booking: BookingFacts, references: Reference[]): BookingFacts {
+    const best = referencesFor(booking.kind, references);
+    const isLesser = best.length > 0 && !best.some(({ value }) => value === booking.reference);
+    return isLesser ? { ...booking, reference: undefined } : booking;
 }
 
 function findingsOf(drafts: Draft[], updates: BookingUpdate[]): Partial<Findings> {
@@ -98,7 +114,7 @@ export function readBookings(letter: Letter): Partial<Findings> {
     const hasConfirmed = structured.some(({ status }) => status === 'confirmed');
     if (structured.length > 0 ? !hasConfirmed : !isTextBought) return findingsOf([], cancelled.map(cancellationOf));
 
-    const readings = readSheets(letter, standing);
+    const readings = readSheets(letter, standing, references);
     const pages = readings.map(({ page }) => page);
     const shownTimes = new Set(
         pages.flatMap((page) => page.times.filter(({ role }) => role !== 'old').map(({ value }) => value)),

@@ -1,12 +1,18 @@
 /** The last step: drops what is implausible and keeps the booking. */
-import { DateTime } from 'luxon';
 import type { WallClock } from '@pfmail/common/api';
-import type { BookingFacts, LegFacts, Stop } from '@pfmail/common/booking-facts';
-import { addDays, DAY_MS, daysBetween, HOUR_MS } from '@pfmail/common/time';
-import { airportOfCode, zoneOfCity } from '../airports/airports';
+import type { BookingFacts, LegFacts } from '@pfmail/common/booking-facts';
+import { isLeg } from '@pfmail/common/bookings';
+import { addDays, DAY_MS, daysBetween, HOUR_MS, momentAt } from '@pfmail/common/time';
+import { kilometresBetween } from '../airports/towns';
+import { endsOf, zoneOfAddress } from '../airports/zones';
 
-const LONGEST_MS = { flight: 24 * HOUR_MS, train: 4 * DAY_MS, hotel: 366 * DAY_MS, restaurant: 12 * HOUR_MS };
-/** With a zone unknown, a flight may seem this much shorter or longer than it is. */
+const LONGEST_MS = { flight: 2 * DAY_MS, train: 4 * DAY_MS, hotel: 366 * DAY_MS, restaurant: 12 * HOUR_MS };
+/** Generous bounds on how long a direct leg takes, in kilometres an hour and hours spent not moving. */
+const PACE = {
+    flight: { fastest: 1700, slowest: 450, idleHours: 2.5, usualMostHours: 19 },
+    train: { fastest: 450, slowest: 40, idleHours: 4, usualMostHours: 18 },
+};
+/** With a zone unknown, a flight may seem this much shorter than it is. */
 const UNKNOWN_SHIFT_MS = 3 * HOUR_MS;
 const MAX_TEXT_LENGTH = 160;
 const MAX_HEAD_COUNT = 200;
@@ -14,23 +20,21 @@ const MAX_LIST_LENGTH = 20;
 
 export const hasTime = (clock: WallClock | undefined): boolean => clock?.includes('T') ?? false;
 
-export function isLeg(booking: BookingFacts): booking is LegFacts {
-    return booking.kind === 'flight' || booking.kind === 'train';
-}
-
-export function zoneOfStop(stop: Stop | undefined, kind: LegFacts['kind']): string | undefined {
-    if (!stop) return undefined;
-    // A station's name may start with any town, and small towns share their names with far cities.
-    return kind === 'flight'
-        ? (airportOfCode(stop.code)?.zone ?? zoneOfCity(stop.name.split(/[,(]/)[0] ?? ''))
-        : undefined;
-}
-
 function lengthOf({ startLocal, startZone, endZone }: BookingFacts, endLocal: WallClock): number {
-    const [from, to] = startZone && endZone ? [startZone, endZone] : ['UTC', 'UTC'];
-    return (
-        DateTime.fromISO(endLocal, { zone: to }).toMillis() - DateTime.fromISO(startLocal, { zone: from }).toMillis()
-    );
+    if (!startZone || !endZone || startZone === endZone)
+        return Date.parse(`${endLocal}Z`) - Date.parse(`${startLocal}Z`);
+    return momentAt(endLocal, endZone).getTime() - momentAt(startLocal, startZone).getTime();
+}
+
+/** Whether one plane or train can go between its places in its time. Two times that are not a leg's seldom fit. */
+export function isLikelyLength(leg: LegFacts): boolean {
+    if (!leg.endLocal) return false;
+    const [from, to] = endsOf(leg);
+    const { fastest, slowest, idleHours, usualMostHours } = PACE[leg.kind];
+    const hours = lengthOf(leg, leg.endLocal) / HOUR_MS;
+    if (!from || !to) return hours >= 0 && hours <= usualMostHours;
+    const kilometres = kilometresBetween(from, to);
+    return hours >= kilometres / fastest && hours <= kilometres / slowest + idleHours;
 }
 
 /** An overnight arrival often carries the departure's date. */
@@ -49,15 +53,19 @@ function plausibleEnd(booking: BookingFacts): WallClock | undefined {
         (days) => addDays(endDay, days) + endLocal.slice(10),
     );
     const end = candidates.find((each) => lengthOf(booking, each) > -slack);
-    return end && lengthOf(booking, end) <= LONGEST_MS[kind] + slack ? end : undefined;
+    return end && lengthOf(booking, end) <= LONGEST_MS[kind] ? end : undefined;
 }
 
 export function withZonesAndEnd<Booking extends BookingFacts>(booking: Booking): Booking {
     const zoned = { ...booking };
-    if (isLeg(booking)) {
-        zoned.startZone = zoneOfStop(booking.from, booking.kind) ?? booking.startZone;
-        zoned.endZone = zoneOfStop(booking.to, booking.kind) ?? booking.endZone;
-    } else zoned.endZone = booking.endLocal && booking.startZone;
+    if (booking.kind === 'hotel' || booking.kind === 'restaurant') {
+        zoned.startZone ??= booking.address && zoneOfAddress(booking.address);
+        zoned.endZone = booking.endLocal && zoned.startZone;
+    } else {
+        const [from, to] = endsOf(booking);
+        zoned.startZone = from?.zone ?? booking.startZone;
+        zoned.endZone = to?.zone ?? booking.endZone;
+    }
     return { ...zoned, endLocal: plausibleEnd(zoned) };
 }
 

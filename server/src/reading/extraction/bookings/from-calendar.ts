@@ -1,18 +1,19 @@
 /** Bookings from calendar events that are tickets. An event's words are read as a page, like any other text. */
 import type { WallClock } from '@pfmail/common/api';
 import type { BookingFacts } from '@pfmail/common/booking-facts';
+import { isLeg } from '@pfmail/common/bookings';
+import { wallClockIn } from '@pfmail/common/time';
 import { type CalendarEvent, type EventTime, readCalendar } from '../calendar/events';
 import { isTicket } from '../calendar/tickets';
 import type { Letter, Row } from '../documents/letter';
 import { layOutPlainText } from '../documents/plain-text';
 import { SAYS } from '../languages/booking-words';
-import { hasTime, isLeg, withZonesAndEnd } from './checks';
+import { hasTime, withZonesAndEnd } from './checks';
 import type { Reservation } from './from-markup';
-import { bookingsOfPage, rowOfText, withSubject } from './from-text';
-import { pageOf } from './layout/page';
+import { bookingsOfPage, withSubject } from './from-text';
+import { pageOf, rowOfText } from './layout/page';
 import { readLegs } from './legs/legs';
 import { slotsOf } from './legs/slots';
-import { clockIn } from './markup-times';
 import { locatorInSubject } from './references';
 
 const MAX_CALENDARS = 12;
@@ -25,7 +26,7 @@ const placeZoneOf = (time: EventTime | undefined): string | undefined =>
 /** A writer's zone need not be the place's, and a time in UTC means nothing without the place's. */
 function clockAt(time: EventTime, zone: string | undefined): WallClock {
     if (time.isFloating || !hasTime(time.wallClock)) return time.wallClock.slice(0, 16);
-    if (zone) return clockIn(time.at, zone);
+    if (zone) return wallClockIn(Date.parse(time.at), zone);
     return time.wallClock.slice(0, placeZoneOf(time) ? 16 : 10);
 }
 

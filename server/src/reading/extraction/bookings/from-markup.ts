@@ -8,14 +8,13 @@ import type {
     RestaurantFacts,
     Stop,
 } from '@pfmail/common/booking-facts';
-import { zoneOfAddress, zoneOfCity } from '../airports/airports';
+import { airportStop } from '../airports/airports';
+import { endsOf, zoneOfAddress } from '../airports/zones';
 import type { Letter, MarkupItem } from '../documents/letter';
 import { itemsAt, textAt } from '../markup/items';
 import type { DateContext } from '../text/date-context';
 import { findTimes } from '../text/times';
-import { zoneOfStop } from './checks';
 import { tripDateContext } from './layout/page';
-import { airportStop, withCity } from './legs/routes';
 import { wallClockOf } from './markup-times';
 
 type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
@@ -67,7 +66,7 @@ function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['
     const name = textAt(trip, `${end}Airport`) ?? code;
     return name
         ? {
-              ...withCity(airportStop(name, code), name),
+              ...airportStop(name, code),
               terminal: textAt(trip, `${end}Terminal`),
               gate: textAt(trip, `${end}Gate`),
           }
@@ -76,19 +75,12 @@ function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['
 
 function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], context: DateContext): Undated<LegFacts> {
     const [from, to] = [stopOf(trip, 'departure', kind), stopOf(trip, 'arrival', kind)];
-    const clockAt = (stop: Stop | undefined, ...names: string[]): WallClock | undefined => {
-        const zone = zoneOfStop(stop, kind) ?? zoneOfCity(stop?.name.split(/[ ,]/)[0] ?? '');
-        return wallClockOf(
-            firstText(trip, ...names),
-            zone,
-            context,
-            firstText(item, 'ticketToken', 'reservedTicket.ticketToken'),
-        );
-    };
+    const [start, end] = endsOf({ kind, from, to });
+    const barcode = firstText(item, 'ticketToken', 'reservedTicket.ticketToken');
     return {
         kind,
-        startLocal: clockAt(from, 'departureTime', 'departureDay'),
-        endLocal: clockAt(to, 'arrivalTime'),
+        startLocal: wallClockOf(firstText(trip, 'departureTime', 'departureDay'), start?.zone, context, barcode),
+        endLocal: wallClockOf(textAt(trip, 'arrivalTime'), end?.zone, context, barcode),
         operator: firstText(trip, 'airline', 'trainCompany', 'provider', 'seller'),
         number: kind === 'flight' ? flightNumberOf(trip) : firstText(trip, 'trainNumber', 'trainName'),
         from,
@@ -100,11 +92,8 @@ function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], conte
 
 function venueOf(place: MarkupItem): { name?: string; address?: string; startZone?: string } {
     const parts = ADDRESS_PARTS.map((part) => textAt(place, 'address', part));
-    return {
-        name: textAt(place, 'name'),
-        address: [...new Set(parts.filter(Boolean))].join(', ') || textAt(place, 'address'),
-        startZone: zoneOfAddress(parts[1] ?? '', parts[4] ?? ''),
-    };
+    const address = [...new Set(parts.filter(Boolean))].join(', ') || textAt(place, 'address');
+    return { name: textAt(place, 'name'), address, startZone: address && zoneOfAddress(address, parts.at(-1)) };
 }
 
 function hotelOf(item: MarkupItem, place: MarkupItem, context: DateContext): Undated<HotelFacts> {

@@ -2,21 +2,19 @@
 import type { BookingFacts, BookingKind } from '@pfmail/common/booking-facts';
 import type { Letter, Row } from '../documents/letter';
 import { rowOf } from '../documents/rows';
-import { readHotels } from './hotels';
-import type { Page } from './layout/page';
+import { withoutOffers } from './layout/offers';
+import { type Page, rowOfText } from './layout/page';
+import { isLabelLike } from './layout/pieces';
 import type { PlacedLeg } from './legs/details';
 import { readLegs } from './legs/legs';
 import { findNames } from './people';
 import { assignReferences, findReferences, kindNamedIn, referenceOfStay, referencesFor } from './references';
 import { readRestaurant } from './restaurants';
+import { readHotels } from './stays/hotels';
 
 /** Bookings stand near the top; these keep the work on a huge sheet small. */
 const MAX_ROWS = 500;
 const MAX_LENGTH = 40_000;
-
-export function rowOfText(text: string): Row {
-    return rowOf([{ text, column: 0 }], -1, false);
-}
 
 /** Elements that only a stylesheet keeps apart run together: "SFO7:05", "Booking codeK7PQ2M". */
 const MISSING_SPACE =
@@ -32,11 +30,18 @@ function spaced(row: Row): Row {
     );
 }
 
+/** Plain text and PDFs drift out of line. Values under as many labels are theirs, one by one. */
+function underItsLabels(row: Row, index: number, rows: Row[]): Row {
+    const labels = rows[index - 1]?.cells ?? [];
+    if (labels.length < 2 || labels.length !== row.cells.length || !labels.every(isLabelLike)) return row;
+    return { ...row, cells: row.cells.map((cell, at) => ({ ...cell, column: labels[at]?.column ?? cell.column })) };
+}
+
 /** The rows that are read for bookings: the subject, then the top of the sheet. */
 export function withSubject({ subject }: Letter, rows: Row[]): Row[] {
     let length = 0;
     const top = rows.slice(0, MAX_ROWS).filter((row) => (length += row.text.length) <= MAX_LENGTH);
-    return [rowOfText(subject || '-'), ...top.map(spaced)];
+    return [rowOfText(subject || '-'), ...withoutOffers(top).map(spaced).map(underItsLabels)];
 }
 
 type Found = { booking: BookingFacts; row: number };
@@ -47,9 +52,20 @@ function findBookings(page: Page, placedLegs: PlacedLeg[]): Found[] {
     const isJourney = placedLegs.some(
         ({ leg, route }) => route && (leg.number ?? kindNamedIn(page.letter.subject) === leg.kind),
     );
-    if (isJourney) return [...legs, ...readHotels(page, true)];
-    const hotels = readHotels(page, false);
-    if (hotels.length > 0) return [...legs.filter(({ booking }) => booking.from?.code && booking.to?.code), ...hotels];
+    if (isJourney)
+        return [
+            ...legs,
+            ...readHotels(
+                page,
+                legs.map(({ row }) => row),
+            ),
+        ];
+    const hotels = readHotels(page, []);
+    if (hotels.length > 0)
+        return [
+            ...legs.filter(({ booking, row }) => booking.from?.code && booking.to?.code && row < (hotels[0]?.row ?? 0)),
+            ...hotels,
+        ];
     const restaurants = readRestaurant(page);
     return restaurants.length > 0 ? restaurants : legs;
 }

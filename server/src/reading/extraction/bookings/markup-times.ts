@@ -1,6 +1,6 @@
 /** Times in schema.org markup, as the wall clock at the place. */
-import { DateTime } from 'luxon';
 import type { WallClock } from '@pfmail/common/api';
+import { daysBetween, wallClockIn } from '@pfmail/common/time';
 import type { DateContext } from '../text/date-context';
 import { calendarDay, findDays } from '../text/dates';
 import { findTimes } from '../text/times';
@@ -9,17 +9,13 @@ const ISO = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?\d\d(?:\.\d+)?)?
 /** The flight's day of the year in a boarding pass's barcode (IATA Resolution 792). */
 const BARCODE_DAY = /[A-Z]{6}[A-Z\d]{2,3} ?\d{1,4}[A-Z]? ?(\d{3})[A-Z]\d{3}[A-Z]/;
 
-export function clockIn(utc: string, zone: string): WallClock {
-    return DateTime.fromISO(utc, { zone: 'UTC' }).setZone(zone).toFormat("yyyy-MM-dd'T'HH:mm");
-}
-
 function writtenClock(text: string, context: DateContext, barcode: string): WallClock | undefined {
     const dayOfYear = Number(BARCODE_DAY.exec(barcode)?.[1]);
     const readings = (['day-first', 'month-first'] as const).map(
         (order) => findDays(text, { ...context, order })[0]?.day,
     );
     const day =
-        readings.find((each) => each && DateTime.fromISO(each).ordinal === dayOfYear) ??
+        readings.find((each) => each && daysBetween(`${each.slice(0, 4)}-01-01`, each) + 1 === dayOfYear) ??
         findDays(text, context)[0]?.day;
     const time = findTimes(text, context)[0]?.time;
     return day && time ? `${day}T${time}` : day;
@@ -42,5 +38,5 @@ export function wallClockOf(
     if (!day || !hour || Number(hour) > 23 || Number(minute) > 59) return day;
     const clock = `${day}T${hour.padStart(2, '0')}:${minute}`;
     if (!isUtc) return clock;
-    return zone ? clockIn(clock, zone) : day;
+    return zone ? wallClockIn(Date.parse(`${clock}Z`), zone) : day;
 }

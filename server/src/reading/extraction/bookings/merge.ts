@@ -1,9 +1,9 @@
 /** Makes one booking of all that the sources, and the repeats within one source, say about it. */
-import { DateTime } from 'luxon';
 import type { BookingFacts, LegFacts, Stop } from '@pfmail/common/booking-facts';
-import { daysBetween } from '@pfmail/common/time';
+import { isLeg } from '@pfmail/common/bookings';
+import { daysBetween, momentAt } from '@pfmail/common/time';
 import { fold } from '../languages/words';
-import { hasTime, isLeg, withoutImplausible } from './checks';
+import { hasTime, withoutImplausible } from './checks';
 import type { Draft } from './from-markup';
 
 type LegDraft = Extract<Draft, { kind: LegFacts['kind'] }>;
@@ -142,7 +142,7 @@ export function inOrder(bookings: BookingFacts[]): BookingFacts[] {
         // A stay with no time starts after that day's travel.
         const clock =
             hasTime(booking.startLocal) || isLeg(booking) ? booking.startLocal : `${booking.startLocal}T23:59`;
-        return DateTime.fromISO(clock, { zone: legsAreZoned ? booking.startZone : 'UTC' }).toMillis();
+        return momentAt(clock, (legsAreZoned && booking.startZone) || 'UTC').getTime();
     };
     return bookings.toSorted((a, b) => momentOf(a) - momentOf(b));
 }

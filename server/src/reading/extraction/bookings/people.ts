@@ -30,7 +30,7 @@ const COUNT = String.raw`(\d{1,3}|${SMALL_NUMBERS.join('|')})`;
 const countBefore = (list: 'people' | 'children' | 'nights'): RegExp =>
     new RegExp(String.raw`(?<![\w:.,/-])${COUNT}(?: ?x)?[ -]${bookingPattern(list)}(?!:)`);
 const [PEOPLE, CHILDREN, NIGHTS] = [countBefore('people'), countBefore('children'), countBefore('nights')];
-const LEADING_COUNT = new RegExp(String.raw`^ ?${COUNT}(?![\w/]|[.:,]\d)`);
+const LEADING_COUNT = new RegExp(String.raw`^ ?${COUNT}(?![\w/]|[.:,]\d| [a-z]{3,9}\.?,? \d\d)`);
 const HEAD_COUNT_LABEL = bookingMatcher('people', 'party');
 
 function nameOf(written: string, isLabelled: boolean): string | undefined {
@@ -38,8 +38,10 @@ function nameOf(written: string, isLabelled: boolean): string | undefined {
     const [, surname, given, systemTitle] = SURNAME_FIRST.exec(text) ?? [];
     if (surname) return isLabelled || systemTitle ? `${given} ${surname.trim()}` : undefined;
     const title = SAYS.title.find(text);
-    const name = title?.start === 0 ? text.slice(title.end).replace(/^\.? /, '') : text;
-    return (isLabelled || name !== text) && NAME.test(name) && !NOT_A_NAME.test(name) ? name : undefined;
+    const name = title ? `${text.slice(0, title.start)}${text.slice(title.end).replace(/^\.? /, '')}`.trim() : text;
+    // A company's small print lists its doctors.
+    const isTitled = title?.start === 0 && !/^dr/i.test(text);
+    return (isLabelled || isTitled) && NAME.test(name) && !NOT_A_NAME.test(name) ? name : undefined;
 }
 
 function namesIn(piece: Piece): string[] {
@@ -76,5 +78,5 @@ export function findNights({ rows }: Page): number | undefined {
     const row = rows.find(({ text }) => NIGHTS.test(fold(text)));
     return row
         ? countIn(row.text, NIGHTS)
-        : findLabelled(rows, SAYS.nights, (text) => countIn(text, LEADING_COUNT))[0]?.value;
+        : findLabelled(rows.slice(1), SAYS.nights, (text) => countIn(text, LEADING_COUNT))[0]?.value;
 }

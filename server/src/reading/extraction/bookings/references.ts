@@ -1,7 +1,10 @@
 /** Finds booking references by their labels. */
 import type { BookingKind } from '@pfmail/common/booking-facts';
+import { townsCalled } from '../airports/towns';
 import type { Row } from '../documents/letter';
 import { type BookingList, bookingMatcher, SAYS } from '../languages/booking-words';
+import { fold } from '../languages/words';
+import { datePatternsOf } from '../text/date-patterns';
 import { findLabelled } from '../text/labels';
 import { cheapest } from './layout/pieces';
 
@@ -14,15 +17,16 @@ export interface Reference {
 }
 
 /** Best first. */
-const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber'] as const;
+const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber', 'orderNumber', 'code'] as const;
 const ANY_LABEL = bookingMatcher(...LISTS);
 const MAX_REFERENCES = 60;
+const LABEL_LEAD = 24;
 const MAX_LABELLED_LENGTH = 1500;
 
 const FILLER =
-    /^(?:\([^)\d]{0,40}\)(?=[\s:]+\w)|[\s:#.[()"'«“-]|[Nn][°º]|N[ro](?=[ .:])|[A-Z]{4,9}: |(?:no|nr|number|is|ist|lautet|est|es|è|é|to|le|el|il|o)(?=[\s:.])){0,12}/;
+    /^(?:\([^)\d]{0,40}\)(?=[\s:]+\w)|[\s:#.[()"'«“-]|[Nn][°º]|N[ro](?=[ .:])|[A-Z]{2,9}: |(?:no|nr|number|is|IS|ist|lautet|est|es|è|é|to|le|el|il|o)(?=[\s:.])){0,12}/;
 const PLAIN_TAIL = /^[\s:.#]*$/;
-const TAIL = /^(?: \S{1,7}){0,2}\s*(?:\([^)]*\))?[\s:.#*]*$|^[^\d.!?]*:$/;
+const TAIL = /^(?: [^\s\d]{1,7}){0,2}\s*(?:\([^)]*\))?[\s:.#*]*$|^[^\d.!?]*:$/;
 const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? /;
 const CODE = /^(?:\d{3,4}(?:[ .]\d{3,4}){1,3}(?![\w/-])|[A-Za-z\d]+(?:[-/_][A-Za-z\d]+){0,5})(?![\p{L}\d@%€]|[.,:]\d)/u;
 /** Reservation systems put the airline before the record locator. */
@@ -31,27 +35,16 @@ const DATE_OR_TIME =
     /^(?:\d\d?[-/]\d\d?(?:[-/]\d{2,4})?|20\d\d-\d\d-\d\d.*|\d\d?-?[A-Za-z]{3}-?(?:\d\d|20\d\d)?|\d\d?(?:h\d\d|[ap]m|st|nd|rd|th))$/;
 const RECORD_LOCATOR = /^(?=.*[A-Z])[A-Z\d]{6}$/;
 const KNOWN_WORD = bookingMatcher(
-    'notAPlace',
-    'booking',
-    'flight',
-    'train',
-    'person',
-    'schedule',
-    'start',
-    'end',
-    'from',
-    'inbound',
-    'changed',
-    'cancelled',
-    'lodging',
-    'stay',
-    'people',
-    'seat',
-    'otherDay',
-    'otherTime',
+    ...(['notAPlace', 'booking', 'flight', 'train', 'person', 'schedule', 'start', 'end', 'from', 'inbound'] as const),
+    ...(['changed', 'cancelled', 'lodging', 'stay', 'people', 'seat', 'terminal', 'otherDay', 'otherTime'] as const),
+    ...(['button', 'dining', 'address', 'outbound', 'greeting'] as const),
 );
-const NOT_OURS = bookingMatcher('otherParty');
 const SAYS_KIND = { flight: SAYS.flight, train: SAYS.train, hotel: SAYS.lodging, restaurant: SAYS.dining };
+
+function isWord(code: string): boolean {
+    const { months, weekdays } = datePatternsOf('en');
+    return KNOWN_WORD.test(code) || months.has(fold(code)) || weekdays.has(fold(code)) || townsCalled(code).length > 0;
+}
 
 function codeAtStart(text: string, isLoose: boolean): string | undefined {
     const code = CODE.exec(text.replace(FILLER, ''))?.[0].replace(AIRLINE_PREFIX, '');
@@ -61,9 +54,14 @@ function codeAtStart(text: string, isLoose: boolean): string | undefined {
         return isTooPlain || (DATE_OR_TIME.test(code) && !RECORD_LOCATOR.test(code)) ? undefined : code;
     }
     const isShouted = /^[A-Z]+ \p{Lu}{2}/u.test(text.replace(FILLER, ''));
-    return (isLoose ? /^[A-Z]{6}$/ : /^[A-Z]{5,8}$/).test(code) && !KNOWN_WORD.test(code) && !(isLoose && isShouted)
+    return (isLoose ? /^[A-Z]{6}$/ : /^[A-Z]{5,8}$/).test(code) && !isWord(code) && !(isLoose && isShouted)
         ? code
         : undefined;
+}
+
+/** Other labels are also ordinary words, or label any shop's order. */
+export function isPlainLabel(list: BookingList): boolean {
+    return list === 'airlineReference' || list === 'reference' || list === 'ticketNumber';
 }
 
 export function findReferences(rows: Row[]): Reference[] {
@@ -71,22 +69,17 @@ export function findReferences(rows: Row[]): Reference[] {
         ANY_LABEL.test(row.text.slice(0, MAX_LABELLED_LENGTH)) ? row : { ...row, text: '' },
     );
     return LISTS.flatMap((list) => {
-        const isLoose = list === 'looseReference';
+        const isLoose = !isPlainLabel(list);
         const read = (text: string): string | undefined =>
             codeAtStart(text, isLoose) ??
             (!isLoose && LATER_IS.test(text) ? codeAtStart(text.replace(LATER_IS, ''), true) : undefined);
         return findLabelled(labelled, SAYS[list], read, (after) => (isLoose ? PLAIN_TAIL : TAIL).test(after))
-            .map(({ value, row, label, before, text }) => ({
-                value,
-                row,
-                list,
-                label: `${before.slice(-24)}${label}`,
-                text,
-            }))
-            .filter(
-                ({ label, text }) =>
-                    !NOT_OURS.test(label) && !(isLoose && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text)),
-            )
+            .filter(({ before, label, text, row }) => {
+                const isOtherCode = before !== '' && SAYS.code.isExactly(label);
+                const isPhoneOrCount = isLoose && row > 0 && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text);
+                return !isOtherCode && !isPhoneOrCount && !SAYS.otherParty.test(before.slice(-LABEL_LEAD));
+            })
+            .map(({ value, row, label, before }) => ({ value, row, list, label: before.slice(-LABEL_LEAD) + label }))
             .slice(0, MAX_REFERENCES);
     });
 }
@@ -110,7 +103,8 @@ export function referencesFor(kind: BookingKind | undefined, references: Referen
     const named = kind === 'hotel' ? possible.filter(({ label }) => kindNamedIn(label)) : [];
     const locators = kind === 'flight' ? possible.filter((each) => RECORD_LOCATOR.test(each.value)) : [];
     const preferred = [named, locators].find((each) => each.length > 0) ?? possible;
-    return preferred.filter((each) => each.list === preferred[0]?.list);
+    const best = LISTS.find((list) => preferred.some((each) => each.list === list));
+    return preferred.filter(({ list }) => list === best);
 }
 
 /**

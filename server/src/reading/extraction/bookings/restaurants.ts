@@ -15,11 +15,15 @@ const LABELS = labelFinder([
     ['schedule', 'start'],
 ]);
 const SOMETHING_ELSE = bookingMatcher('otherOuting', 'otherTransport', 'flight', 'train');
+const OF_A_TABLE = bookingMatcher('dining', 'party', 'people', 'booking');
 const RESERVING = /re[sz]er[vw]|prenot/i;
 const OPENING_ROWS = 40;
 const MAX_ROW_LENGTH = 400;
 const MAX_DISTANCE = 9;
 const MAX_CANDIDATES = 12;
+/** In the units of `distance`. */
+const DOUBT = 4;
+const TIE = 1;
 
 /**
  * Some never say "table" or "restaurant"; a reservation for some people that is nothing else is one. Only what leads
@@ -52,26 +56,42 @@ function mayBeTheDay(day: Mark<Day | undefined>, today: Day): boolean {
     return day.role !== 'other' || ((day.value ?? '') > today && isBookingDate);
 }
 
-export function readRestaurant(page: Page): { booking: RestaurantFacts; row: number }[] {
-    if (page.times.length === 0 || page.days.length === 0) return [];
+interface Sitting {
+    day: Mark<Day | undefined>;
+    time: Mark;
+    cost: number;
+}
 
-    const days = withRoles(page.days, LABELS)
-        .filter((day) => mayBeTheDay(day, page.context.today))
-        .slice(0, MAX_CANDIDATES);
+/** The day and time that stand closest together and nearest the top. None, if another pair does about as well. */
+function findSitting(page: Page): Sitting | undefined {
+    const { today } = page.context;
+    const allDays = withRoles(page.days, LABELS).slice(0, MAX_CANDIDATES);
+    const days = allDays.filter((day) => mayBeTheDay(day, today));
     const times = withRoles(page.times, LABELS).filter((time) => {
         const isOtherwiseLabelled =
             time.role === 'other' && !days.some((day) => day.piece === time.piece && day.role === 'other');
         return time.role !== 'old' && !isOtherwiseLabelled && !followsUntil(time);
     });
-    const pairs = days.flatMap((day) => times.slice(0, MAX_CANDIDATES).map((time) => ({ day, time })));
-    const best = cheapest(
-        pairs.filter(({ day, time }) => distance(day, time) <= MAX_DISTANCE),
-        ({ day, time }) =>
-            distance(day, time) +
-            time.piece.row / 4 +
-            (day.role === 'other' ? 4 : 0) +
-            ((day.value ?? '') > page.context.today ? 0 : 4),
-    );
+    const sittings = times.slice(0, MAX_CANDIDATES).flatMap((time) => {
+        const inRow = allDays.filter(({ piece }) => piece.row === time.piece.row);
+        const own = inRow.length > 0 ? days.filter((day) => inRow.includes(day)) : days;
+        const costOf = (day: Sitting['day']): number =>
+            distance(day, time) + (day.role === 'other' ? DOUBT : 0) + ((day.value ?? '') > today ? 0 : DOUBT);
+        const day = cheapest(
+            own.filter((each) => distance(each, time) <= MAX_DISTANCE),
+            costOf,
+        );
+        const isLikely = time.role === 'start' || OF_A_TABLE.test(page.rows[time.piece.row]?.text ?? '');
+        return day ? [{ day, time, cost: costOf(day) + time.piece.row / 4 + (isLikely ? 0 : DOUBT / 2) }] : [];
+    });
+    const best = cheapest(sittings, ({ cost }) => cost);
+    const isRival = ({ day, time, cost }: Sitting): boolean =>
+        time.piece !== best?.time.piece && day.value !== best?.day.value && cost < (best?.cost ?? 0) + TIE;
+    return sittings.some(isRival) ? undefined : best;
+}
+
+export function readRestaurant(page: Page): { booking: RestaurantFacts; row: number }[] {
+    const best = findSitting(page);
     const partySize = best && findHeadCount(page);
     if (!best?.day.value || !isAboutAMeal(page, best.time.piece.row, partySize)) return [];
 

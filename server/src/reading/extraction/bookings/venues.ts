@@ -1,10 +1,12 @@
-/** The name and address of a hotel or a restaurant. */
-import { zoneOfCity } from '../airports/airports';
+/** The name and address of a hotel or a restaurant. No one sign is sure, so each name gathers votes. */
+import { townsCalled } from '../airports/towns';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { findLabelled } from '../text/labels';
+import { type Address, findAddresses } from './addresses';
 import type { Page } from './layout/page';
-import { below, type Piece } from './layout/pieces';
+import { above, cheapest, groupBy, type Piece } from './layout/pieces';
+import { findNames } from './people';
 
 export interface Venue {
     name?: string;
@@ -12,6 +14,20 @@ export interface Venue {
 }
 
 type VenueList = 'lodging' | 'dining';
+type Sign = keyof typeof VOTES;
+
+const VOTES = {
+    labelled: 8,
+    inPhrase: 4,
+    overAddress: 4,
+    saysItsKind: 3,
+    inSubject: 2,
+    sender: 2,
+    /** A booking service does not look forward to your visit. */
+    welcomingSender: 2,
+    ownLine: 2,
+};
+const ENOUGH_VOTES = 4;
 
 const WORD = String.raw`\p{Lu}[\p{L}\d'&-]*`;
 const PARTICLE = "(?:&|of|the|de la|des|de|del|della|da|do|di|du|la|le|am|an der|zum|zur|by|on the|pod|[dl]')";
@@ -19,150 +35,140 @@ const PROPER_NAME = new RegExp(
     String.raw`^ ?(?:(?:the|restaurant|restaurante|ristorante|restauracji|hotelu?) )?(${WORD}(?: (?:${PARTICLE} ?)?${WORD}){0,6})`,
     'u',
 );
-const POSTCODE = /\b(?:\d{4,5}(?:-\d{3})?|\d\d-\d{3}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)\b/;
-const NOT_AN_ADDRESS = /[@€£$©:+]|\d{6}|\d{3}[ -]\d{3}[ -]\d{3}/;
 const NOT_A_NAME = bookingMatcher(
-    'booking',
-    'notAPlace',
-    'checkIn',
-    'checkOut',
-    'schedule',
-    'person',
-    'title',
-    'address',
-    'people',
-    'looseReference',
+    ...(['booking', 'notAPlace', 'checkIn', 'checkOut', 'schedule', 'person', 'title', 'address', 'people'] as const),
+    ...(['looseReference', 'button', 'greeting', 'legal', 'room', 'party', 'otherTime', 'cancelled'] as const),
 );
-const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed');
+const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed', 'welcoming');
 const KIND_OF_VENUE = bookingMatcher('lodging', 'dining');
 const MAX_NAME_LENGTH = 60;
-const MAX_ADDRESS_LENGTH = 110;
-const MAX_ADDRESS_LINES = 4;
+const MAX_NAME_WORDS = 7;
 const OPENING_ROWS = 25;
+const MAX_ROWS_TO_ADDRESS = 4;
 
 function isName(text: string): boolean {
-    const isShort = text.length <= MAX_NAME_LENGTH && text.split(' ').length <= 7;
-    return isShort && /\p{Lu}/u.test(text) && !/[:!?@]|\d{3}|[.,]$/.test(text) && !NOT_A_NAME.test(text);
-}
-
-function isStreet(text: string): boolean {
-    const isShaped = text.length <= MAX_ADDRESS_LENGTH && /\d/.test(text) && !NOT_AN_ADDRESS.test(text);
-    return (
-        isShaped &&
-        !SAYS.booking.test(text) &&
-        (SAYS.street.test(text) || (text.includes(',') && POSTCODE.test(text) && !/\b20\d\d\b/.test(text)))
-    );
-}
-
-/** The street, and the lines under it as far as the postcode. */
-function addressFrom(street: string, piece: Piece, pieces: Piece[]): string {
-    const lines = [street];
-    for (let next = below(piece, pieces); next && lines.length < MAX_ADDRESS_LINES; next = below(next, pieces)) {
-        if (
-            next.text.length > MAX_NAME_LENGTH ||
-            NOT_AN_ADDRESS.test(next.text) ||
-            NOT_A_NAME.test(next.text) ||
-            /\b20\d\d$/.test(next.text)
-        )
-            break;
-        lines.push(next.text);
-    }
-    const last = lines.findIndex((line, index) => POSTCODE.test(index === 0 ? line.replace(/^\d+/, '') : line));
-    return lines
-        .slice(0, Math.max(0, last) + 1)
-        .map((line) => line.replace(/[,.]$/, ''))
-        .join(', ');
+    const isShort = text.length <= MAX_NAME_LENGTH && text.split(' ').length <= MAX_NAME_WORDS;
+    const isShaped = isShort && /\p{Lu}/u.test(text) && !/[:!?@|]|\d{3}|[.,]$/.test(text);
+    return isShaped && !NOT_A_NAME.test(text) && !KIND_OF_VENUE.isExactly(text);
 }
 
 /** "Your stay at Harbour House is confirmed". */
-function namesInPhrase(piece: Piece, { days, pieces }: Page): string[] {
+function namesInPhrase(piece: Piece, { days }: Page): string[] {
     const { text } = piece;
+    // In capitals, nothing tells where a name ends.
+    if (text === text.toUpperCase()) return [];
     return SAYS.venue.findAll(text).flatMap(({ start, end }) => {
-        const name = PROPER_NAME.exec(text.slice(end))?.[1];
-        if (!name || !isName(name) || KIND_OF_VENUE.isExactly(name)) return [];
+        const [whole = '', name] = PROPER_NAME.exec(text.slice(end)) ?? [];
         const isDay = days.some((day) => day.piece === piece && day.start <= end + 1 && day.end > end);
         const isInsideName = piece.row > 0 && KIND_OF_VENUE.isExactly(text.slice(0, start));
-        if (isDay || isInsideName) return [];
-        if (KIND_OF_VENUE.test(name)) return [name];
+        if (!name || isDay || isInsideName) return [];
+        if (KIND_OF_VENUE.test(whole)) return [name];
         const mayBeTown =
-            SAYS.inTown.isExactly(text.slice(start, end)) &&
-            !pieces.some((other) => other.text === name) &&
-            (!name.includes(' ') || zoneOfCity(name));
+            townsCalled(name).length > 0 || (SAYS.inTown.isExactly(text.slice(start, end)) && !name.includes(' '));
         return ABOUT_A_BOOKING.test(text.slice(0, end)) && !mayBeTown ? [name] : [];
     });
 }
 
-function nameOf(page: Page, list: VenueList, streets: Piece[]): string | undefined {
-    const { rows, pieces, letter } = page;
-    const labelled = findLabelled(rows.slice(1), SAYS[list], (text) => (isName(text) ? text : undefined)).find(
-        ({ before, label, place, row, value }) =>
-            before === '' &&
-            !SAYS.people.test(label) &&
-            !SAYS.party.test(label) &&
-            !SAYS.stay.test(value) &&
-            (place === 'next-cell' || rows[row + 1]?.text.includes(`${label}:`)),
-    );
-    const overStreets = pieces.filter(
-        (piece) =>
-            piece.row > 0 &&
-            isName(piece.text) &&
-            !isStreet(piece.text) &&
-            streets.includes(below(piece, pieces) as Piece),
-    );
-    const isTelling = (name: string): boolean => SAYS[list].test(name) && !SAYS[list].isExactly(name);
-    const sender = letter.from.name;
-    const isSenderNamed = isName(sender) && (isTelling(sender) || overStreets.some(({ text }) => text === sender));
-    const lines = pieces.filter(
-        ({ text, row }) => row > 0 && row <= OPENING_ROWS && isName(text) && PROPER_NAME.exec(text)?.[0] === text,
-    );
+function labelledNames({ rows }: Page, list: VenueList): string[] {
+    return findLabelled(rows, SAYS[list], (text) => text)
+        .filter(({ before, label, place, row, value }) => {
+            const isField = place === 'next-cell' || rows[row]?.text.includes(`${label}:`);
+            return row > 0 && before === '' && isField && !NOT_A_NAME.test(label) && !SAYS.stay.test(value);
+        })
+        .map(({ value }) => value.split(', ')[0] ?? '');
+}
+
+function namesOverAddresses({ pieces }: Page, addresses: Address[]): string[] {
+    return addresses.flatMap(({ piece, lead }) => lead ?? above(piece, pieces)?.text ?? []);
+}
+
+/** A letter has its reader's name over their address, and greets them by it. */
+function isGuest(name: string, { rows }: Page, guests: string[]): boolean {
+    const words = fold(name).split(' ');
+    const greeted = rows
+        .slice(1, OPENING_ROWS)
+        .filter(({ text }) => SAYS.greeting.find(text)?.start === 0)
+        .flatMap(({ text }) => fold(text).split(/[,!.]/)[0]?.split(' ') ?? []);
     return (
-        labelled?.value ??
-        pieces.filter(({ row }) => row <= OPENING_ROWS).flatMap((piece) => namesInPhrase(piece, page))[0] ??
-        overStreets.find(({ text }) => isTelling(text))?.text ??
-        (isSenderNamed ? sender : undefined) ??
-        letter.subject.split(/: | - | \| /).find((part) => isName(part) && isTelling(part)) ??
-        lines.find(({ text }) => isTelling(text))?.text ??
-        overStreets.find(({ previous }) => !previous || !SAYS.address.test(previous.text))?.text
+        guests.includes(fold(name)) ||
+        (words.length <= 3 && words.some((word) => word.length > 2 && greeted.includes(word)))
     );
 }
 
-/** A message also has the guest's address and the sender's. The venue's stands by its name or under a label. */
-function addressOf({ rows, pieces }: Page, name: string | undefined, streets: Piece[]): string | undefined {
-    const isName = (text: string | undefined): boolean => name !== undefined && fold(text ?? '').includes(fold(name));
-    const byName = streets.find(
-        (street) =>
-            !isName(street.text) &&
-            [1, 2, 3, 4].some(
-                (up) =>
-                    street.row > up &&
-                    (rows[street.row - up]?.cells ?? []).some(
-                        ({ text }) => isName(text) && text.length <= MAX_NAME_LENGTH,
-                    ),
-            ),
+function nameOf(page: Page, list: VenueList, addresses: Address[]): string | undefined {
+    const { pieces, rows, letter } = page;
+    const dated = new Set([...page.days, ...page.times].map(({ piece }) => piece.text));
+    const opening = pieces.filter(({ row }) => row <= OPENING_ROWS);
+    const isProperName = (text: string): boolean => PROPER_NAME.exec(text)?.[0] === text;
+    const sender = letter.from.name.replace(/ (?:via|-|\|) .*/, '');
+    const found: Partial<Record<Sign, string[]>> = {
+        labelled: labelledNames(page, list),
+        inPhrase: opening.flatMap((piece) => namesInPhrase(piece, page)),
+        overAddress: namesOverAddresses(page, addresses),
+        ownLine: opening.filter(({ row, text }) => row > 0 && isProperName(text)).map(({ text }) => text),
+        inSubject: letter.subject.split(/[:,] | [-–|] /).filter(isProperName),
+        sender: [sender],
+        welcomingSender: rows.some(({ text }) => SAYS.welcoming.test(text)) ? [sender] : [],
+    };
+    const mentions = Object.entries(found).flatMap(([sign, names]) =>
+        names.filter((name) => isName(name) && !dated.has(name)).map((name) => ({ name, sign: sign as Sign })),
     );
-    if (byName) return addressFrom(byName.text, byName, pieces);
+    const guests = findNames(page).map(fold);
+    const tallies = [...groupBy(mentions, ({ name }) => fold(name).replace(/^the /, '')).values()].map((all) => {
+        const name = all.reduce((longest, each) => (each.name.length > longest.length ? each.name : longest), '');
+        const signs = new Set(all.map(({ sign }) => sign));
+        if (SAYS[list].test(name) && !SAYS.chain.test(name)) signs.add('saysItsKind');
+        if (fold(letter.subject).includes(fold(name))) signs.add('inSubject');
+        const isOther = !signs.has('saysItsKind') && (townsCalled(name).length > 0 || isGuest(name, page, guests));
+        return { name, votes: isOther ? 0 : [...signs].reduce((sum, sign) => sum + VOTES[sign], 0) };
+    });
+    return cheapest(tallies, ({ votes }) => -votes, 1 - ENOUGH_VOTES)?.name;
+}
 
-    const labelled = findLabelled(rows, SAYS.address, (text) => (isStreet(text) ? text : undefined)).find(
-        ({ before, row }) =>
-            !rows
-                .slice(Math.max(0, row - 1), row + 1)
-                .some(({ text }) => SAYS.person.test(text) && !isName(text) && !SAYS.people.test(text)) &&
-            !SAYS.person.test(before) &&
-            !SAYS.otherParty.test(before) &&
-            !SAYS.notAPlace.test(before),
-    );
-    const piece = labelled && pieces.find(({ row, text }) => row >= labelled.row && text.endsWith(labelled.value));
-    if (labelled && piece) return addressFrom(labelled.value, piece, pieces);
+/** The venue's address stands by its name or under a label. */
+function addressOf({ rows, days }: Page, name: string | undefined, addresses: Address[]): string | undefined {
+    const isItsName = (text: string): boolean =>
+        name !== undefined && text.length <= MAX_NAME_LENGTH && fold(text).includes(fold(name));
+    const rowsFromName = ({ piece, lead }: Address): number => {
+        if (lead && isItsName(lead)) return 0;
+        const above = rows.slice(Math.max(1, piece.row - MAX_ROWS_TO_ADDRESS), piece.row + 1).toReversed();
+        const up = above.findIndex(({ cells }) => cells.some(({ text }) => isItsName(text)));
+        return up < 0 ? Infinity : up;
+    };
+    const isGuests = ({ piece }: Address): boolean =>
+        rows
+            .slice(Math.max(1, piece.row - 2), piece.row + 1)
+            .some(
+                ({ text }, up, all) =>
+                    SAYS.title.isExactly(text) ||
+                    (up >= all.length - 2 && SAYS.person.test(text) && !SAYS.people.test(text)),
+            );
+    const byName = addresses.find((address) => rowsFromName(address) <= 1);
+    const others = addresses.filter((address) => !isGuests(address));
+    // The sender's own address has its name before it, or stands far below the booking.
+    const isByDay = ({ piece, lead }: Address): boolean =>
+        !lead &&
+        !SAYS.legal.test(piece.previous?.text ?? '') &&
+        days.some(
+            (day) => day.piece.row > 0 && day.piece.row < piece.row && piece.row - day.piece.row <= MAX_ROWS_TO_ADDRESS,
+        );
+    const labelled = others.find(({ isLabelled }) => isLabelled);
+    return (byName ?? labelled ?? cheapest(others, rowsFromName) ?? others.find(isByDay))?.text;
+}
 
-    const afterName = pieces.map(({ text }) =>
-        name && text.startsWith(name) ? text.slice(name.length).replace(/^[ ,|·•–-]+/, '') : '',
+/** The rows on which something like a hotel is named. */
+export function rowsOfVenues(page: Page): number[] {
+    const overAddresses = findAddresses(page).map(({ piece, lead }) =>
+        lead ? piece : (above(piece, page.pieces) ?? piece),
     );
-    return afterName.find(isStreet);
+    const named = page.pieces.filter(
+        ({ text }) => SAYS.lodging.test(text) && (isName(text) || SAYS.lodging.isExactly(text.split(':')[0] ?? '')),
+    );
+    return [...overAddresses, ...named].map(({ row }) => row).sort((a, b) => a - b);
 }
 
 export function findVenue(page: Page, list: VenueList): Venue {
-    const dated = new Set([...page.days, ...page.times].map(({ piece }) => piece));
-    const streets = page.pieces.filter((piece) => isStreet(piece.text) && !dated.has(piece)).slice(0, 20);
-    const name = nameOf(page, list, streets);
-    return { name, address: addressOf(page, name, streets) };
+    const addresses = findAddresses(page);
+    const name = nameOf(page, list, addresses);
+    return { name, address: addressOf(page, name, addresses) };
 }

@@ -38,6 +38,10 @@ export interface BookingWords {
     looseReference?: string;
     /** The reference of a train ticket that has no other. */
     ticketNumber?: string;
+    /** The number of the sale, which counts when the booking has none of its own. */
+    orderNumber?: string;
+    /** Labels a reference only when it stands alone. */
+    code?: string;
     flight?: string;
     train?: string;
     /** Part of the names of stations. */
@@ -60,6 +64,8 @@ export interface BookingWords {
     notALabel?: string;
     /** Capitalised text beside a time that names no stop. */
     notAPlace?: string;
+    /** Heads a column of a timetable, and is no other list's. */
+    columnTitle?: string;
     terminal?: string;
     gate?: string;
     platform?: string;
@@ -76,6 +82,8 @@ export interface BookingWords {
     stay?: string;
     checkIn?: string;
     checkOut?: string;
+    /** Stands before the time from which a room may be had. */
+    roomReady?: string;
     nights?: string;
     room?: string;
     freeCancellation?: string;
@@ -102,6 +110,19 @@ export interface BookingWords {
     before?: string;
     /** Invites the reader to book. */
     offer?: string;
+    /** Stands before the lowest price in an advert. */
+    priceFrom?: string;
+    /** Says that a journey stops on the way. */
+    stopover?: string;
+    /** Opens a link or a button. */
+    button?: string;
+    greeting?: string;
+    /** What a host says, and a booking service does not. */
+    welcoming?: string;
+    /** Part of the name of a company that runs many hotels. */
+    chain?: string;
+    /** Marks the sender's own small print. */
+    legal?: string;
 }
 
 export type BookingList = keyof BookingWords;

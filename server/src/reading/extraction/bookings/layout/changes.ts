@@ -2,6 +2,7 @@
 import type { Row } from '../../documents/letter';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
+import { underHeadings } from './headings';
 import { type Mark, MAX_LABEL_LENGTH, type Piece } from './pieces';
 
 export type Age = 'old' | 'new';
@@ -25,9 +26,18 @@ function isLabel(text: string, { start, end }: Span): boolean {
     );
 }
 
+const ageAt = (text: string, { start, end }: Span): Age => (SAYS.new.isExactly(text.slice(start, end)) ? 'new' : 'old');
+
+/** A heading such as "Previous New" that has lost its columns. */
+function agesHeadedBy({ text }: Piece): Age[] {
+    const labels = AGE.findAll(text);
+    const isHeading = labels.length > 1 ? labels[0]?.start === 0 : ageIn(text) !== undefined;
+    return isHeading && text.split(' ').length <= 3 * labels.length ? labels.map((label) => ageAt(text, label)) : [];
+}
+
 function ageIn(text: string): Age | undefined {
     const label = AGE.findAll(text).findLast((span) => isLabel(text, span));
-    return label && (SAYS.new.isExactly(text.slice(label.start, label.end)) ? 'new' : 'old');
+    return label && ageAt(text, label);
 }
 
 /** The age that a heading gives to each piece under it, by index. Nothing is old where nothing is new. */
@@ -75,8 +85,19 @@ function isRestatedAsNew(mark: Mark<unknown>, later: Mark<unknown> | undefined, 
 }
 
 /** Gives old marks the role `old`. The marks are of one kind and in reading order. */
-export function markOld<Value>(marks: Mark<Value>[], sections: (Age | undefined)[], rows: Row[]): Mark<Value>[] {
-    const ages = marks.map((mark, index) => ageBeside(mark, marks[index - 1]) ?? sections[mark.piece.index]);
+export function markOld<Value>(
+    marks: Mark<Value>[],
+    sections: (Age | undefined)[],
+    { rows, pieces }: { rows: Row[]; pieces: Piece[] },
+): Mark<Value>[] {
+    const inColumns = new Map(
+        underHeadings(pieces, marks, agesHeadedBy).flatMap(({ titles, records }) =>
+            records.flatMap((record) => record.map((mark, at) => [mark, titles[at]] as const)),
+        ),
+    );
+    const ages = marks.map(
+        (mark, index) => inColumns.get(mark) ?? ageBeside(mark, marks[index - 1]) ?? sections[mark.piece.index],
+    );
     return marks.map((mark, index) => {
         const isReplaced = !ages[index] && ages[index + 1] === 'new' && isRestatedAsNew(mark, marks[index + 1], rows);
         return ages[index] === 'old' || isReplaced || isMovedFrom(mark, marks[index + 1])

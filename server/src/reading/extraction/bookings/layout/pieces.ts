@@ -45,7 +45,7 @@ const COLUMN_TITLE = bookingMatcher(
         'checkIn',
         'checkOut',
     ] as const),
-    ...(['flight', 'train', 'terminal', 'gate', 'platform', 'coach', 'seat', 'person'] as const),
+    ...(['flight', 'train', 'terminal', 'gate', 'platform', 'coach', 'seat', 'person', 'columnTitle'] as const),
 );
 
 export function isLabelLike({ text }: { text: string }): boolean {
@@ -190,6 +190,12 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): M
 
 export function groupByPiece<Value>(marks: Mark<Value>[]): Map<Piece, Mark<Value>[]> {
     return groupBy(marks, (mark) => mark.piece);
+}
+
+export function above(piece: Piece, pieces: Piece[]): Piece | undefined {
+    return pieces
+        .slice(Math.max(0, piece.index - 12), piece.index)
+        .findLast((each) => each.row > 0 && below(each, pieces) === piece);
 }
 
 export function below(piece: Piece, pieces: Piece[]): Piece | undefined {

@@ -9,6 +9,7 @@ export type LabelFinder = (piece: Piece) => Label[];
 /** How many characters may stand between a label and its value. */
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
+const PAIRING = /^ ?(?:[/&–-]|and) ?$/;
 const LIST_GAP = 16;
 const LAST_WORD_BUT_AN_ARTICLE = /(\S+) (?:(?:las?|les?|el|il|zum|às) )?$/;
 /** "ab" and "an" are labels only right before their value. */
@@ -92,6 +93,15 @@ function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
     return labels;
 }
 
+/** "Check-in / check-out: 3 May - 5 May" labels this mark and the next. */
+function followsBothLabels(mark: Mark<unknown>, labelsOf: LabelFinder): Label[] | undefined {
+    const caption = mark.start === 0 ? mark.piece.previous : mark.piece;
+    const labels = caption ? labelsOf(caption).filter(({ end }) => caption !== mark.piece || end <= mark.start) : [];
+    const [first, second] = labels;
+    const isPair = first && second && labels.length === 2 && first.role !== second.role;
+    return isPair && PAIRING.test(caption?.text.slice(first.end, second.start) ?? '') ? labels : undefined;
+}
+
 /** Gives each mark its role. The marks are of one kind and in reading order. */
 export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): Mark<Value>[] {
     const result = marks.map((mark, index) => {
@@ -108,8 +118,12 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         return { ...mark, role };
     });
     for (const [index, mark] of result.entries()) {
+        const [earlier, later] = [result[index - 1], result[index + 1]];
+        const isFirstOfTwo =
+            earlier?.piece !== mark.piece && later?.piece.row === mark.piece.row && mark.role !== 'old';
+        const both = isFirstOfTwo && followsBothLabels(mark, labelsOf);
+        if (both) [mark.role, later.role] = both.map(({ role }) => role);
         if (mark.role) continue;
-        const earlier = result[index - 1];
         if (earlier?.piece === mark.piece) {
             // The rest of "open 08:00 - 20:00".
             if (earlier.role === 'other' && mark.start - earlier.end <= LIST_GAP) mark.role = 'other';

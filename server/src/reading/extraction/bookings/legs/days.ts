@@ -14,13 +14,14 @@ export interface SlotDays {
     arrival?: Day;
 }
 
+const MAX_LEG_DAYS = 2;
 const MAX_TRAILING_ROWS = 4;
 /** A day that is not ahead is usually when the message was written, unless it stands right by the time. */
 const PAST_REACH = 8;
 const PROSE_REACH = 20;
 const NEXT_DAY_MARK = /^[ (]{0,3}[+#] ?([12])(?![\d:])/;
 
-const DAY_LABELS = labelFinder([
+export const DAY_LABELS = labelFinder([
     ['otherDay', 'other'],
     ['start', 'start'],
     ['end', 'end'],
@@ -70,15 +71,22 @@ function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot,
     );
 }
 
-/** Overnight, the nearest day may be the arrival's, with the departure's before it. */
-function beforeMidnight(chosen: DayMark, days: DayMark[], { departure, arrival }: Slot): DayMark {
-    if (!arrival || arrival.value >= departure.value || !chosen.value || chosen.role === 'start') return chosen;
+/**
+ * The nearest day may be the arrival's, with the departure's before it. Two bare days running that are further apart
+ * come from journeys that stood side by side, and either may be this one's.
+ */
+function firstOfTwo(chosen: DayMark, days: DayMark[], { departure, arrival }: Slot, today: Day): DayMark {
     const index = days.indexOf(chosen);
     const earlier = days[index - 1];
-    const isArrivalDay =
-        earlier?.value === addDays(chosen.value, -1) && days[index + 1]?.value !== addDays(chosen.value, 1);
-    if (!earlier || !isArrivalDay) return chosen;
-    return orderOf(chosen) > orderOf(departure) || chosen.piece.row - earlier.piece.row <= 1 ? earlier : chosen;
+    if (!arrival || !chosen.value || !earlier?.value || chosen.role === 'start') return chosen;
+    const gap = daysBetween(earlier.value, chosen.value);
+    const isBare = ({ piece, start, end }: DayMark): boolean => end - start >= piece.text.length - 1;
+    const areRunning = chosen.piece.previous === earlier.piece && [earlier, chosen].every(isBare);
+    if (areRunning && gap > MAX_LEG_DAYS && earlier.value > today) return { ...chosen, value: undefined };
+    if (gap < 1 || gap > MAX_LEG_DAYS || days[index + 1]?.value === addDays(chosen.value, 1)) return chosen;
+    const isOvernight = gap === 1 && arrival.value < departure.value;
+    const isClose = orderOf(chosen) > orderOf(departure) || chosen.piece.row - earlier.piece.row <= 1;
+    return (isOvernight && isClose) || (areRunning && earlier.value > today) ? earlier : chosen;
 }
 
 function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark | undefined {
@@ -87,7 +95,7 @@ function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark |
     const next = days.slice(days.indexOf(departure) + 1).filter((day) => mayTrail || !isAfterSlot(day, slot));
     const nearest = arrival && cheapest(next, (day) => distance(day, arrival), distance(departure, slot.departure) + 3);
     const ahead = nearest?.value && departure.value ? daysBetween(departure.value, nearest.value) : Infinity;
-    return ahead >= -1 && ahead <= 2 ? nearest : undefined;
+    return ahead >= -1 && ahead <= MAX_LEG_DAYS ? nearest : undefined;
 }
 
 /** The "+1" after an arrival time. */
@@ -120,8 +128,8 @@ export function daysOfSlots(page: Page, slots: Slot[]): SlotDays[] {
             costAsDeparture(day, free[free.indexOf(day) - 1], slot, page.context.today),
         );
         if (!nearest) return {};
-        const departure = beforeMidnight(nearest, free, slot);
-        const arrival = arrivalMark(departure, free, slot);
+        const departure = firstOfTwo(nearest, free, slot, page.context.today);
+        const arrival = departure.value ? arrivalMark(departure, free, slot) : undefined;
         usedUpTo = orderOf(arrival ?? departure);
         return { departure, arrival: arrival?.value };
     });

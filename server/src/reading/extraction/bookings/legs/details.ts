@@ -1,6 +1,6 @@
 /** Terminals, gates, platforms, coaches, seats and operators, each given to the leg that it stands with. */
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
-import { type BookingList, SAYS } from '../../languages/booking-words';
+import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { captionsOf, distance, isLabelLike, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
 import { ANY_DETAIL } from './places';
@@ -25,6 +25,7 @@ const SEAT = String.raw`\d{1,3}[A-L]?`;
 const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
 const CARRIER_NAME =
     /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
+const OTHER_TITLE = bookingMatcher('flight', 'seat', 'start', 'end', 'schedule', 'notAPlace');
 const MAX_DETAIL_LENGTH = 200;
 const MAX_BARE_LENGTH = 20;
 const REACH = 12;
@@ -98,7 +99,7 @@ function operatorMarks(pieces: Piece[]): Mark[] {
             : [];
     });
     const labelled = findDetails(pieces, 'operatedBy', CARRIER_NAME).filter(
-        ({ value, piece }) => !SAYS.booking.test(value) && !(isLabelLike(piece) && SAYS.flight.isExactly(value)),
+        ({ value, piece }) => !SAYS.booking.test(value) && !(isLabelLike(piece) && OTHER_TITLE.isExactly(value)),
     );
     return labelled.length > 0 ? labelled : named;
 }
@@ -120,7 +121,7 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         const onlyLastHas = legs.length > 1 && shares.slice(0, -1).every((each) => each.length === 0);
         return onlyLastHas ? shares.map((each) => each.filter((mark) => !isAppendix(mark))) : shares;
     };
-    const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH);
+    const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH && !SAYS.legal.test(text));
     const withDetails = pieces.filter(({ text }) => text.length <= MAX_BARE_LENGTH || ANY_DETAIL.test(text));
     const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(withDetails, list, pattern));
     const [terminals, gates, platforms] = [find('terminal', TERMINAL), find('gate', GATE), find('platform', PLATFORM)];
@@ -141,6 +142,8 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
         leg.operator =
             operators[index]?.[0]?.value ??
-            (SAYS.carrier.test(sender) && !SAYS.carrier.isExactly(sender) ? sender : undefined);
+            (SAYS.carrier.test(sender) && !SAYS.carrier.isExactly(sender) && !SAYS.booking.test(sender)
+                ? sender
+                : undefined);
     }
 }

@@ -1,15 +1,17 @@
 /** Reads flights and trains from how times, days, places and numbers sit on a page. */
 import type { Day } from '@pfmail/common/api';
-import type { LegFacts } from '@pfmail/common/booking-facts';
-import { addDays, daysBetween } from '@pfmail/common/time';
-import { fold } from '../../languages/words';
+import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
+import { addDays } from '@pfmail/common/time';
+import { airportStop } from '../../airports/airports';
 import { withZonesAndEnd } from '../checks';
 import type { Page } from '../layout/page';
-import type { Mark } from '../layout/pieces';
+import { above, below, isLabelLike, type Mark } from '../layout/pieces';
+import { timesOfLegs } from './clock-times';
 import { type Clues, gatherClues } from './clues';
 import { daysLater, tripDays } from './days';
 import { addDetails, type PlacedLeg } from './details';
-import { airportStop, withCity } from './routes';
+import { isSamePlace, withoutDoubtful } from './doubts';
+import type { Place } from './places';
 import { findSlots, headsReturn, type Slot, slotsOf } from './slots';
 import { judge, type Verdict } from './verdict';
 
@@ -38,18 +40,26 @@ function inheritedDay(
             new Set(tripDays(page).map(({ value }) => value)).size === 1;
         return isDayTrip ? endLocal.slice(0, 10) : undefined;
     }
-    const isConnection = leg.from && fold(leg.from.name).slice(0, 4) === fold(previous.leg.to?.name ?? '').slice(0, 4);
-    if (!isConnection && clues.slot.departure.piece.row - previous.slot.last.piece.row > MAX_ROWS_TO_CONNECTION)
-        return undefined;
+    const isConnection = isSamePlace(leg.from, previous.leg.to);
+    const rowsDown = clues.slot.departure.piece.row - previous.slot.last.piece.row;
+    if (!isConnection && (rowsDown > MAX_ROWS_TO_CONNECTION || (!leg.from && previous.leg.to))) return undefined;
     return addDays(endLocal.slice(0, 10), time < endLocal.slice(11) ? 1 : 0);
 }
 
-function partsOf({ kind, route, clues: { numbers, names } }: Verdict): Omit<LegFacts, 'startLocal'> {
-    const [from, to] = (['from', 'to'] as const).map((end) => {
-        const place = route?.[end].value;
-        if (!place) return undefined;
-        return kind === 'flight' ? withCity(airportStop(place), names?.[end].value) : { name: place };
-    });
+/** A town and its airport's name are often on two lines. */
+function airportAt(place: Place, town: Place | undefined, { pieces }: Page): Stop {
+    const lines = [above(place.piece, pieces), below(place.piece, pieces)].flatMap((line) =>
+        line && isLabelLike(line) ? [line.text] : [],
+    );
+    const stop = airportStop(place.value, undefined, [town?.value, ...lines].join(', '));
+    const joined = stop.code ? [] : lines.map((line) => airportStop(`${place.value} ${line}`));
+    return joined.find(({ code }) => code) ?? stop;
+}
+
+function partsOf(page: Page, { kind, route, clues: { numbers, names } }: Verdict): Omit<LegFacts, 'startLocal'> {
+    const [from, to] = (['from', 'to'] as const).map(
+        (end) => route && (kind === 'flight' ? airportAt(route[end], names?.[end], page) : { name: route[end].value }),
+    );
     return { kind, number: numbers[kind]?.value, from, to };
 }
 
@@ -65,7 +75,7 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
     for (const verdict of legsAmong(page, slots)) {
         const { clues, kind, route } = verdict;
         const { slot, days } = clues;
-        const parts = partsOf(verdict);
+        const parts = partsOf(page, verdict);
         const day = days.departure ? days.departure.value : inheritedDay(page, clues, parts, legs);
         // Going back to the day of writing, after a later leg, is a receipt's stamp or a footer.
         const isStamp =
@@ -86,6 +96,8 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
 function untimedLegs(page: Page): PlacedLeg[] {
     if (page.days.some(({ value }) => value === undefined)) return [];
     const days = tripDays(page).filter((day) => (day.value ?? '') >= page.context.today && day.piece.row > 0) as Mark[];
+    // Two days running may be one overnight leg's.
+    if (days.some((day, index) => addDays(day.value, 1) === days[index + 1]?.value)) return [];
     const slots = slotsOf(days.slice(0, MAX_UNTIMED_LEGS).map((day) => [{ ...day, role: 'start' }]));
     return judge(page, gatherClues(page, slots)).flatMap((verdict) => {
         const {
@@ -94,26 +106,20 @@ function untimedLegs(page: Page): PlacedLeg[] {
             clues: { slot, numbers },
         } = verdict;
         if (!numbers[kind] || !route?.from.isSure || !route.to.isSure) return [];
-        return [{ slot, route, leg: { ...partsOf(verdict), startLocal: slot.departure.value } }];
+        return [{ slot, route, leg: { ...partsOf(page, verdict), startLocal: slot.departure.value } }];
     });
 }
 
-/** The same route twice running, at different times, is a choice or a change that we cannot tell the sides of. */
-function isRival({ leg }: PlacedLeg, other: PlacedLeg | undefined): boolean {
-    if (!other || !leg.from || leg.startLocal === other.leg.startLocal) return false;
-    const isSameRoute = leg.from.name === other.leg.from?.name && leg.to?.name === other.leg.to?.name;
-    return (
-        isSameRoute &&
-        Math.abs(daysBetween(leg.startLocal.slice(0, 10), other.leg.startLocal.slice(0, 10))) <=
-            Number(leg.kind === 'flight')
-    );
-}
-
-export function readLegs(page: Page, slots = findSlots(page)): PlacedLeg[] {
+/** A calendar event brings its own slot. */
+export function readLegs(page: Page, ownSlots?: Slot[]): PlacedLeg[] {
     if (page.days.length === 0) return [];
-    const timed = slots.length > 0 ? timedLegs(page, slots) : [];
-    const found = timed.length > 0 ? timed : untimedLegs(page);
-    const legs = found.filter((leg, index) => !isRival(leg, found[index - 1]) && !isRival(leg, found[index + 1]));
+    const times = ownSlots ? [] : timesOfLegs(page);
+    const slots = ownSlots ?? findSlots(page, times);
+    // Beside pairs of times, a lone one with no label is seldom a leg, and would take the first leg's route.
+    const firm = slots.filter(({ departure, arrival }) => arrival ?? departure.role);
+    let timed = timedLegs(page, slotsOf(firm.map(({ departure, arrival }) => [departure, arrival])));
+    if (timed.length === 0 && firm.length < slots.length) timed = timedLegs(page, slots);
+    const legs = withoutDoubtful(page, timed.length > 0 ? timed : untimedLegs(page), times);
     if (legs.length > 0) addDetails(page, legs);
     return legs;
 }

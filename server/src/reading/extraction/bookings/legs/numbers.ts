@@ -1,17 +1,18 @@
 /** Flight and train numbers. */
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
-import { COMPACT_DATE, type Page } from '../layout/page';
+import type { Page } from '../layout/page';
 import { captionsOf, groupByPiece, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
+import { COMPACT_DATE } from '../layout/times';
 
 type Found = Span & { value: string };
 
 /** An airline's two characters (IATA) or three letters (ICAO), then up to four digits. */
 const FLIGHT_NUMBER =
-    /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d%]|[.,:/-]\d| ?(?:kg|KG))/gu;
+    /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d%]|[.,:]\d|[/-]\d(?!\d? ?\p{L}{3})| ?(?:kg|KG))/gu;
 /** Aircraft, booking statuses, terminals, money and short words, which look the same. */
 const NOT_A_FLIGHT =
-    /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|ATR|CRJ|ERJ) ?\d|[A-Z]\d\d$)/;
+    /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:OF|NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|SEQ|ATR|CRJ|ERJ) ?\d|[A-Z]\d\d$)/;
 const TRAIN_CATEGORIES =
     'ICE|ECE|IC|EC|EN|NJ|RJX|RJ|IRE|IR|RE|RB|REX|TGV(?: INOUI| Lyria)?|TER|AVE|MD|FR|EIP|EIC|TLK|AP|FLX|EST|SC|S';
 const TRAIN_NAMES = 'intercit[yé]s?|eurocity|railjet|nightjet|freccia[a-z]+|regionale(?: veloce)?|alvia|avant|sprinter';
@@ -92,7 +93,10 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
             COMPACT_DATE.test(page.rows[piece.row]?.text ?? '');
         const opensPostcode =
             /^ \d[A-Z]{2}\b/.test(piece.text.slice(spanOf(match).end)) && !text.includes(' ') && digits.length < 3;
-        return NOT_A_FLIGHT.test(text) || opensPostcode || (isWeak && !isBacked)
+        return NOT_A_FLIGHT.test(text) ||
+            (code.length === 3 && SAYS.flight.isExactly(code)) ||
+            opensPostcode ||
+            (isWeak && !isBacked)
             ? []
             : [{ ...spanOf(match), value: `${code} ${Number(digits)}` }];
     });

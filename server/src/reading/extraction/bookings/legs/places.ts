@@ -1,9 +1,10 @@
 /** Finds what may be an airport or a station: codes, and runs of capitalised words. */
-import { airportOfCode, airportOfName, zoneOfCity } from '../../airports/airports';
+import { airportOfCode, airportOfName, townServedIn } from '../../airports/airports';
+import { townsCalled, townsIn } from '../../airports/towns';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
 import { datePatternsOf } from '../../text/date-patterns';
-import { COMPACT_DATE, type Page } from '../layout/page';
+import type { Page } from '../layout/page';
 import {
     captionsOf,
     groupBy,
@@ -14,6 +15,7 @@ import {
     type Piece,
     type Role,
 } from '../layout/pieces';
+import { COMPACT_DATE } from '../layout/times';
 
 export interface Place extends Mark {
     /** It is known as an airport or a station, or is labelled as a stop. */
@@ -24,7 +26,7 @@ const CODE = /(?<![\p{L}\d])[A-Z]{3}(?![\p{L}\d])/gu;
 const JOINED_CODES = /(?<![A-Z\d])([A-Z]{3})([A-Z]{3})(?![A-Z\d])/g;
 /** Airports whose codes are far more often money, zones or words. */
 const USUALLY_NO_AIRPORT =
-    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|EST|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
+    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|EST|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|IDA|INR|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
 
 const PARTICLE =
     "(?:de la|de|del|al|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
@@ -39,6 +41,8 @@ const isJoint = (text: string): boolean => ROUTE_MARK.test(text) || SAYS.to.isEx
 const BETWEEN_FIELDS = /(?:^|[-–—>→|•·:,;#()[\]/]|\d) ?$/;
 const MAX_FIELD_LENGTH = 120;
 const MAX_PLACES = 600;
+const TOWN_POPULATION = 100_000;
+const CITY_POPULATION = 500_000;
 const GAP = '|';
 
 const FIELD_LABEL = bookingMatcher('start', 'end', 'from', 'to', 'outbound', 'inbound', 'schedule');
@@ -52,7 +56,11 @@ const NO_PLACE = bookingMatcher(
     'person',
     'booking',
     'reference',
+    'looseReference',
+    'legal',
+    'greeting',
 );
+const NOT_ALONE = bookingMatcher('button', 'station', 'stay', 'address', 'columnTitle');
 const ORIGIN = bookingMatcher('from', 'start');
 const DESTINATION = bookingMatcher('to', 'end');
 const VEHICLE = bookingMatcher('flight', 'train', 'schedule');
@@ -64,17 +72,23 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
         const [before, after] = [text.slice(0, span.start), text.slice(span.end)];
         const isBracketed = before.endsWith('(') && after.startsWith(')');
         // Among other capitals, as in "SAN JOSE", three letters are a word.
-        const isWord = /^ (?:\p{Lu}{4}|\p{Lu}{2}\b(?<!TO)(?! ?\d))/u.test(after) || /\p{Lu}{4} $/u.test(before);
+        const airport = airportOfCode(match[0]);
+        if (!airport) return [];
+        const isAmongCapitals =
+            /^ (?:\p{Lu}{4}|\p{Lu}{2}\b(?<!TO)(?! ?\d))/u.test(after) || /\p{Lu}{4} $/u.test(before);
+        const isWord =
+            isAmongCapitals &&
+            (!townServedIn(text, airport) || townsIn(text).some(({ written }) => written.includes(match[0])));
         const isMoney = /^ ?\d+[.,]\d\d\b/.test(after) || /\d[.,]\d\d $/.test(before);
         const isDoubtful =
             isWord || isMoney || USUALLY_NO_AIRPORT.test(match[0]) || taken.some((each) => overlaps(each, span));
-        return airportOfCode(match[0]) && (isBracketed || !isDoubtful) ? [{ ...span, value: match[0] }] : [];
+        return isBracketed || !isDoubtful ? [{ ...span, value: match[0] }] : [];
     });
     const bracketed = codes.filter(({ start }) => text[start - 1] === '(');
     if (bracketed.length > 0) return bracketed;
     if (codes.length > 0 || !COMPACT_DATE.test(page.rows[row]?.text ?? '')) return codes;
     return [...text.matchAll(JOINED_CODES)].flatMap(({ index, 1: from = '', 2: to = '' }) =>
-        airportOfCode(from) && airportOfCode(to) && !zoneOfCity(from + to)
+        airportOfCode(from) && airportOfCode(to) && townsCalled(from + to).length === 0
             ? [from, to].map((value, half) => ({ start: index + half * 3, end: index + half * 3 + 3, value }))
             : [],
     );
@@ -119,12 +133,15 @@ function labelledRole({ piece, start }: Mark): Role | undefined {
     return caption && (!caption.isAlone || !SAYS.start.test(caption.text)) ? roleOfWords(caption.text) : undefined;
 }
 
+/** Small towns share their names with people and words. */
+function isTown(name: string): boolean {
+    const [town] = townsIn(name);
+    const isWhole = town?.start === 0 && /^(?:$|[,(-]| [(-])/.test(name.slice(town.written.length));
+    return town?.start === 0 && (town.namesakes[0]?.population ?? 0) >= (isWhole ? TOWN_POPULATION : CITY_POPULATION);
+}
+
 function isKnown(name: string): boolean {
-    return (
-        SAYS.station.test(name) ||
-        /\([A-Z]{3}\)/.test(name) ||
-        Boolean(airportOfName(name) ?? zoneOfCity(name.split(/[,(]/)[0] ?? ''))
-    );
+    return SAYS.station.test(name) || /\([A-Z]{3}\)/.test(name) || isTown(name) || airportOfName(name) !== undefined;
 }
 
 function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: string })[] {
@@ -141,6 +158,8 @@ function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: stri
             value.length > 2 &&
             !isCalendarWord &&
             !isVehicle &&
+            !NOT_ALONE.isExactly(value) &&
+            !USUALLY_NO_AIRPORT.test(value) &&
             !NO_PLACE.test(value.replace(/,? [A-Z]{2}\b/g, '')) &&
             SAYS.title.find(value)?.start !== 0
         );

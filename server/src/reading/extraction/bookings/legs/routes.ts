@@ -1,6 +1,4 @@
 /** Chooses, for each slot, the two places that sit around its times the way a route does. */
-import type { Stop } from '@pfmail/common/booking-facts';
-import { airportOfCode, airportOfName, zoneOfCity } from '../../airports/airports';
 import { fold } from '../../languages/words';
 import { cheapest, distance, orderOf } from '../layout/pieces';
 import type { Place } from './places';
@@ -12,7 +10,15 @@ export interface Route {
     cost: number;
 }
 
-const MAX_CANDIDATES = 10;
+interface Trip {
+    routes: (Route | undefined)[];
+    cost: number;
+}
+
+const MAX_PLACES = 10;
+const MAX_ROUTES = 12;
+const UNLIKE_COST = 4;
+const JOINED_WORTH = 2;
 const MAX_COST = 34;
 /** A route that costs more than this does not stand right by its times. */
 export const MAX_LOOSE_COST = 12;
@@ -47,70 +53,52 @@ function costOf(from: Place, to: Place, slot: Slot): number {
     return [...ends, ...doubt].reduce((sum, each) => sum + each) + lopsidedness(from, to, slot) + (isBelow ? 0.5 : 0);
 }
 
-function bestRoute(places: Place[], slot: Slot): Route | undefined {
-    const near = places
-        .toSorted((a, b) => distanceToSlot(a, slot) - distanceToSlot(b, slot))
-        .slice(0, MAX_CANDIDATES)
+/** The likeliest routes of a slot, which are among the places nearest to it. */
+function candidatesOf(places: Place[], slots: Slot[], index: number): Route[] {
+    const [previous, slot, next] = [slots[index - 1], slots[index] as Slot, slots[index + 1]];
+    const isOnOtherRow = ({ piece: { row } }: Place): boolean =>
+        (row === previous?.last.piece.row && row < slot.departure.piece.row) ||
+        (row === next?.departure.piece.row && row > slot.last.piece.row);
+    const near = (marksAround(slot, places) as Place[])
+        .filter((place) => !isOnOtherRow(place))
+        .sort((a, b) => distanceToSlot(a, slot) - distanceToSlot(b, slot))
+        .slice(0, MAX_PLACES)
         .sort((a, b) => orderOf(a) - orderOf(b));
-    const routes = near.flatMap((from, index) =>
-        near
-            .filter(
-                (to, at) =>
-                    at > index ||
-                    (from.role === 'start' && to.role === 'end' && from.piece === to.piece) ||
-                    isInColumns(from, to, slot),
-            )
-            .map((to) => ({ from, to, cost: costOf(from, to, slot) })),
-    );
-    return cheapest(routes, (route) => route.cost, MAX_COST);
+    const mayEnd = (from: Place, to: Place): boolean =>
+        orderOf(to) > orderOf(from) ||
+        (from.role === 'start' && to.role === 'end' && from.piece === to.piece) ||
+        isInColumns(from, to, slot);
+    return near
+        .flatMap((from) =>
+            near.filter((to) => mayEnd(from, to)).map((to) => ({ from, to, cost: costOf(from, to, slot) })),
+        )
+        .filter(({ cost }) => cost < MAX_COST)
+        .sort((a, b) => a.cost - b.cost)
+        .slice(0, MAX_ROUTES);
 }
 
-/** Routes that follow their times do so for the next leg too. If that one would be left with none, this is its heading. */
-function headsNextLeg(route: Route, slot: Slot, next: Slot, places: Place[]): boolean {
-    if (route.from.piece.row <= slot.last.piece.row) return false;
-    const later = (marksAround(next, places) as Place[]).filter((place) => orderOf(place) > orderOf(route.to));
-    return !bestRoute(later, next) && costOf(route.from, route.to, next) < Math.min(MAX_LOOSE_COST, 2 * route.cost);
+/** A place serves one leg, a sender lays all legs out alike, and a leg usually starts where the one before ended. */
+function costOfFollowing(route: Route | undefined, slot: Slot, before: Route | undefined, slotBefore: Slot): number {
+    if (!route || !before) return 0;
+    if (Math.min(orderOf(route.from), orderOf(route.to)) <= Math.max(orderOf(before.from), orderOf(before.to)))
+        return Infinity;
+    const sideOf = ({ from }: Route, { departure }: Slot): number => Math.sign(from.piece.row - departure.piece.row);
+    const joinsUp = fold(route.from.value) === fold(before.to.value);
+    return (sideOf(route, slot) === sideOf(before, slotBefore) ? 0 : UNLIKE_COST) - (joinsUp ? JOINED_WORTH : 0);
 }
 
-/** A place serves one leg. Legs take theirs in order, so what lies between two legs goes to the first that fits it. */
+/** Chooses the routes together, since what lies between two legs may look nearer to the wrong one. */
 export function routesOfSlots(places: Place[], slots: Slot[]): (Route | undefined)[] {
-    let usedUpTo = -1;
-    return slots.map((slot, index) => {
-        const [previous, next] = [slots[index - 1], slots[index + 1]];
-        const isOnOtherRow = ({ piece: { row } }: Place): boolean =>
-            (row === previous?.last.piece.row && row < slot.departure.piece.row) ||
-            (row === next?.departure.piece.row && row > slot.last.piece.row);
-        const free = (marksAround(slot, places) as Place[]).filter(
-            (place) => orderOf(place) > usedUpTo && !isOnOtherRow(place),
-        );
-        const route = bestRoute(free, slot);
-        const above = (): Route | undefined =>
-            bestRoute(
-                free.filter((place) => place.piece.row <= slot.last.piece.row),
-                slot,
-            );
-        const own = route && next && headsNextLeg(route, slot, next, places) ? above() : route;
-        if (own) usedUpTo = Math.max(orderOf(own.from), orderOf(own.to));
-        return own;
-    });
-}
-
-/** An airport under its name in the table, when its code or its name tells which it is. */
-export function airportStop(name: string, code?: string): Stop {
-    const written = /^[A-Z]{3}$|(?<=\()[A-Z]{3}(?=\))|(?<=\p{Ll} )[A-Z]{3}$/u.exec(name)?.[0];
-    const airport = code ? airportOfCode(code) : (airportOfCode(written) ?? airportOfName(name));
-    return airport ? { name: airport.name, code: airport.code } : { name, code };
-}
-
-/** The table has no cities, and names such as "Narita" leave them out. The sender's word counts if the zone agrees. */
-export function withCity(stop: Stop, written: string | undefined): Stop {
-    const city = written?.split(/ ?[,(]| - | [A-Z]{3}$/)[0];
-    if (
-        !city ||
-        !stop.code ||
-        airportOfName(city) ||
-        fold(stop.name).includes(fold(city.replace(/ (?:Intl|International|Airport)\b.*/i, '')))
-    )
-        return stop;
-    return zoneOfCity(city) === airportOfCode(stop.code)?.zone ? { ...stop, city } : stop;
+    let trips: Trip[] = [{ routes: [], cost: 0 }];
+    for (const [index, slot] of slots.entries()) {
+        trips = [...candidatesOf(places, slots, index), undefined].flatMap((route) => {
+            const costAfter = ({ routes, cost }: Trip): number =>
+                cost +
+                (route?.cost ?? MAX_COST) +
+                costOfFollowing(route, slot, routes.at(-1), slots[index - 1] ?? slot);
+            const before = cheapest(trips, costAfter);
+            return before ? [{ routes: [...before.routes, route], cost: costAfter(before) }] : [];
+        });
+    }
+    return cheapest(trips, ({ cost }) => cost)?.routes ?? [];
 }

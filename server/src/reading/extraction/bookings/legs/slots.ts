@@ -1,8 +1,7 @@
 /** A slot is a departure time with its arrival time. Everything else about a leg is found by its place around them. */
-import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import { distance, groupBy, isProse, type Mark, MAX_LABEL_LENGTH, orderOf, type Piece } from '../layout/pieces';
-import { labelFinder, withRoles } from '../layout/roles';
+import { distance, type Mark, MAX_LABEL_LENGTH, orderOf } from '../layout/pieces';
 
 export interface Slot {
     departure: Mark;
@@ -17,25 +16,11 @@ export interface Slot {
 const MAX_SLOTS = 40;
 /** Times further apart than this are no pair. */
 const PAIR_WORTH = 24;
+const ONE_ROW_WORTH = 14;
 const LABEL_WORTH = 4;
-const VEHICLE = bookingMatcher('flight', 'train');
-const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
 const TIE = 0.5;
 const MAX_LIFT_ROWS = 3;
-const DAY_MINUTES = 24 * 60;
-const MAX_ZONE_SHIFT = 8 * 60;
 const MAX_PIECES_BACK = 60;
-
-const MAX_UNLABELLED_TEXT = 170;
-/** A stamp such as 11:10:45 tells when something was printed. */
-const STAMP = /:\d\d:(?!00)\d\d/;
-
-const TIME_LABELS = labelFinder([
-    ['otherTime', 'other'],
-    ['otherDay', 'other'],
-    ['start', 'start'],
-    ['end', 'end'],
-]);
 
 export function headsReturn({ pieces }: Page, first: Mark, second: Mark): boolean {
     const between = pieces.slice(
@@ -51,35 +36,6 @@ function isSameStop({ rows }: Page, first: Mark, second: Mark): boolean {
         /\p{L}{4}[\p{L} ]*/u.exec(rows[piece.row]?.text ?? '')?.[0].trim(),
     );
     return first.piece.row !== second.piece.row && one !== undefined && one === other;
-}
-
-/** Rows of a table repeat, and one far from the headings has the roles of the one before it. */
-function withRolesOfEarlierRows(times: Mark[]): Mark[] {
-    let pattern: Mark[] = [];
-    return [...groupBy(times, (time) => time.piece.row).values()].flatMap((row) => {
-        if (row.length > 1 && row.every((time) => time.role && time.piece.header)) pattern = row;
-        const isRepeat =
-            row.length === pattern.length &&
-            row.every((time) => !time.role && time.end - time.start === time.piece.text.length);
-        return isRepeat ? row.map((time, index) => ({ ...time, role: pattern[index]?.role })) : row;
-    });
-}
-
-const minutesOf = (time: Mark | undefined): number =>
-    Number(time?.value.slice(0, 2)) * 60 + Number(time?.value.slice(3));
-
-/** A length of time can be written like a time. It shows when times come in threes that add up, but for zones. */
-function withoutDurations(times: Mark[]): Mark[] {
-    const threes = times.flatMap((_, index) => (index % 3 === 0 ? [times.slice(index, index + 3)] : []));
-    const maxShift = threes.length > 1 ? MAX_ZONE_SHIFT : MAX_ZONE_SHIFT / 4;
-    const addsUp = (three: Mark[], at: number): boolean => {
-        const [departure, arrival] = three.filter((_, index) => index !== at);
-        const shift = Math.abs(minutesOf(arrival) - minutesOf(departure) - minutesOf(three[at])) % DAY_MINUTES;
-        return !three[at]?.role && shift % 60 === 0 && Math.min(shift, DAY_MINUTES - shift) <= maxShift;
-    };
-    const place = [1, 2].find((at) => threes.slice(0, 2).every((three) => addsUp(three, at)));
-    if (place === undefined) return times;
-    return threes.flatMap((three) => (addsUp(three, place) ? three.toSpliced(place, 1) : three));
 }
 
 /** Of two cells side by side, the right one may have fewer lines, which lifts its time above the left one's. */
@@ -100,14 +56,6 @@ function leftColumnFirst(times: Mark[]): Mark[] {
     return result;
 }
 
-/** "Live chat 08:00": a place would have capitals throughout, and a leg's label would be known. */
-function hasUnknownLabel({ text, previous, row }: Piece): boolean {
-    const lead = /^\d/.test(text) && previous?.row === row ? previous.text : text;
-    const [label, lastWord = ''] =
-        /^\p{Lu}\p{Ll}+(?: \p{Ll}+)* (\p{Ll}{3,})(?=:?$|:? \(?\d\d?[:.h]?\d\d)/u.exec(lead) ?? [];
-    return label !== undefined && !OF_A_LEG.test(label) && !SAYS.station.test(lastWord);
-}
-
 function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number {
     if (!second || first.role === 'end' || second.role === 'start') return 0;
     const opensRange =
@@ -120,6 +68,7 @@ function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number 
     return (
         PAIR_WORTH -
         distance(first, second) +
+        (first.piece.row === second.piece.row ? ONE_ROW_WORTH : 0) +
         LABEL_WORTH * (Number(first.role === 'start') + Number(second.role === 'end'))
     );
 }
@@ -138,22 +87,8 @@ export function slotsOf(pairs: [Mark, Mark?][]): Slot[] {
 }
 
 /** Pairs neighbouring times so that the pairs are as close and as well labelled as can be. */
-export function findSlots(page: Page): Slot[] {
-    const dated = new Set(page.days.map((day) => day.piece));
-    const possible = withRolesOfEarlierRows(withRoles(page.times, TIME_LABELS)).filter(
-        ({ role, piece, start, end }) => {
-            if (piece.row === 0 || STAMP.test(piece.text.slice(start, end))) return false;
-            if (role) return role === 'start' || role === 'end';
-            if (!dated.has(piece) && hasUnknownLabel(piece)) return false;
-            // In a sentence, a time with no label counts only if the sentence is about a journey.
-            const isSentence = isProse(piece) || /[?!]/.test(piece.text);
-            return (
-                piece.text.length <= MAX_UNLABELLED_TEXT &&
-                (!isSentence || dated.has(piece) || VEHICLE.test(piece.text) || /\([A-Z]{3}\)/.test(piece.text))
-            );
-        },
-    );
-    const times = leftColumnFirst(withoutDurations(possible));
+export function findSlots(page: Page, timesOfLegs: Mark[]): Slot[] {
+    const times = leftColumnFirst(timesOfLegs);
     const bestFrom = new Array<number>(times.length + 2).fill(0);
     const worths = times.map((time, index) => worthAsPair(page, time, times[index + 1]));
     const paired = (index: number): number => (worths[index] ?? 0) + (bestFrom[index + 2] ?? 0);
@@ -167,7 +102,10 @@ export function findSlots(page: Page): Slot[] {
             pairs.push([time, times[++index]]);
         else if (time.role !== 'end' && !/\d ?[-–] ?$/.test(time.piece.text.slice(0, time.start))) pairs.push([time]);
     }
-    return slotsOf(pairs.slice(0, MAX_SLOTS));
+    // A headline that gives the departure alone would take the day and the route from the leg under it.
+    const isHeadline = ([time, arrival]: [Mark, Mark?], index: number): boolean =>
+        !arrival && pairs[index + 1]?.[1] !== undefined && pairs[index + 1]?.[0].value === time.value;
+    return slotsOf(pairs.filter((pair, index) => !isHeadline(pair, index)).slice(0, MAX_SLOTS));
 }
 
 export function marksAround<Value>(slot: Slot, marks: Mark<Value>[]): Mark<Value>[] {

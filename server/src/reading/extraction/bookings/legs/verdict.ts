@@ -1,7 +1,6 @@
 /** Decides whether a slot is a flight, a train or neither. Opening hours and buses have times and places too. */
 import type { LegFacts } from '@pfmail/common/booking-facts';
 import { SAYS } from '../../languages/booking-words';
-import { fold } from '../../languages/words';
 import type { Page } from '../layout/page';
 import { isProse, type Mark } from '../layout/pieces';
 import type { Clues } from './clues';
@@ -42,12 +41,17 @@ function kindOf(page: Page, { slot, numbers, codes, names }: Clues, heading: Tal
     const [top, bottom] = [slot.departure.piece.row - NEARBY_ROWS, slot.last.piece.row];
     const near = tallyRows(page, top, bottom + NEARBY_ROWS);
     const wordsFor = (kind: Kind): number => NEAR_WEIGHT * (near[kind] + heading[kind]) + whole[kind];
-    const hasAirlineCode =
-        /^\w{2,3} \d/.test(numbers.flight?.value ?? '') && numbers.flight?.value !== numbers.train?.value;
-    const isPlainFlight = codes !== undefined && hasAirlineCode;
-    const flight =
-        wordsFor('flight') + CLUE_WEIGHT * (isPlainFlight ? 4 : Number(codes !== undefined || hasAirlineCode));
-    const trainClues = [/^\D{2}/.test(numbers.train?.value ?? ''), numbers.train && !hasAirlineCode].filter(Boolean);
+    // Many words and ticket codes are some airport's code, so they count only by the leg.
+    const hasCodes = codes !== undefined && (codes.cost < MAX_LOOSE_COST || whole.flight + heading.flight > 0);
+    // "FR 5160" may be either.
+    const isTrainsToo =
+        numbers.flight?.value === numbers.train?.value &&
+        (!/^\w\w /.test(numbers.train?.value ?? '') || wordsFor('train') >= wordsFor('flight') + Number(hasCodes));
+    const hasAirlineCode = /^\w{2,3} \d/.test(numbers.flight?.value ?? '') && !isTrainsToo;
+    const isPlainFlight = hasCodes && hasAirlineCode;
+    const flight = wordsFor('flight') + CLUE_WEIGHT * (isPlainFlight ? 4 : Number(hasCodes || hasAirlineCode));
+    const trainNumber = hasAirlineCode && numbers.flight?.value === numbers.train?.value ? undefined : numbers.train;
+    const trainClues = [/^\D{2}/.test(trainNumber?.value ?? ''), trainNumber && !hasAirlineCode].filter(Boolean);
     const train = wordsFor('train') + CLUE_WEIGHT * trainClues.length;
 
     // Offers of cars and parking follow most legs, so what comes after a leg counts little against it.
@@ -58,7 +62,7 @@ function kindOf(page: Page, { slot, numbers, codes, names }: Clues, heading: Tal
         (isAnnounced ? 0 : whole.otherTransport);
     if (Math.max(flight, train) <= against || (!codes && !names && near.otherTransport > 0)) return undefined;
     // Stations tell of airports too, and a flight nearly always has a number or codes.
-    const isOnlyTalkOfFlights = !codes && !numbers.flight && heading.flight === 0;
+    const isOnlyTalkOfFlights = !hasCodes && !numbers.flight && heading.flight === 0;
     if (train >= flight || (train > 0 && isOnlyTalkOfFlights)) return 'train';
     return codes || numbers.flight || slot.departure.role || near.flight > 0 ? 'flight' : undefined;
 }
@@ -103,24 +107,14 @@ function isLeg({ kind, route, clues: { slot, numbers, codes } }: Verdict): boole
     );
 }
 
-/** One sender writes all legs alike, so beside numbered legs, one without number or label must meet them somewhere. */
-function belongsWith(leg: Verdict, legs: Verdict[]): boolean {
-    const isFirm = ({ clues, kind }: Verdict): boolean => Boolean(clues.numbers[kind] ?? clues.slot.departure.role);
-    const stopsOf = ({ route }: Verdict): string[] =>
-        route ? [route.from.value, route.to.value].map((name) => fold(name).slice(0, 5)) : [];
-    const firm = legs.filter(isFirm);
-    return isFirm(leg) || firm.length === 0 || firm.flatMap(stopsOf).some((stop) => stopsOf(leg).includes(stop));
-}
-
 /** The slots that are flights or trains. */
 export function judge(page: Page, allClues: Clues[]): Verdict[] {
     const heading = tally(`${page.rows[0]?.text} ${page.letter.from.name}`);
     if (allClues.length === 0 || (heading.otherTransport > 0 && heading.flight + heading.train === 0)) return [];
     const whole = tallyRows(page, 1, page.rows.length);
-    const legs = allClues.flatMap((clues) => {
+    return allClues.flatMap((clues) => {
         const kind = kindOf(page, clues, heading, whole);
         const verdict = kind && { clues, kind, route: routeOf(kind, clues) };
         return verdict && isLeg(verdict) ? [verdict] : [];
     });
-    return legs.filter((leg) => belongsWith(leg, legs));
 }

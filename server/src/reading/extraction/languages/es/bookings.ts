@@ -17,7 +17,7 @@ export const bookings: BookingWords = {
         reserva, n.º de reserva, referencia de reserva, referencia de la reserva, código de confirmación, número de
         confirmación, reserva nº`,
     airlineReference: `localizador de la aerolínea`,
-    looseReference: `referencia, reserva, número de pedido, confirmación`,
+    looseReference: `referencia, reserva, confirmación`,
     ticketNumber: `número de billete, nº de billete`,
     flight: `vuelo, vuelos, aeropuerto, aerolínea`,
     train: `tren, trenes, andén`,
@@ -62,4 +62,14 @@ export const bookings: BookingWords = {
     inTown: `en`,
     before: `antes`,
     offer: `reserva ya, reserva ahora`,
+    priceFrom: `desde`,
+    stopover: `escala*, transbordo*`,
+    button: `ver, cómo llegar, mapa, gestionar, ayuda, teléfono`,
+    greeting: `hola, estimad*`,
+    welcoming: `{te|le|les|os} esperamos`,
+    chain: `hoteles`,
+    legal: `cif, nif, s.a., s.l., apartado`,
+    orderNumber: `número de {pedido|orden|compra}`,
+    roomReady: `habitación {está|estará} {disponible|lista}`,
+    code: `código`,
 };

@@ -18,7 +18,7 @@ export const bookings: BookingWords = {
         numéro de confirmation, numéro de dossier, n° de dossier, dossier voyage, dossier, réservation n°, réf. de
         réservation`,
     airlineReference: `référence compagnie, référence de la compagnie`,
-    looseReference: `référence, réf, réservation, numéro de commande`,
+    looseReference: `référence, réf, réservation`,
     ticketNumber: `numéro de billet, n° de billet`,
     flight: `vol, vols, aéroport, compagnie aérienne`,
     train: `gare, quai, voie`,
@@ -64,4 +64,13 @@ export const bookings: BookingWords = {
     inTown: `à`,
     before: `avant`,
     offer: `réservez`,
+    priceFrom: `dès, à partir de`,
+    stopover: `escale*, correspondance*, train de nuit`,
+    button: `voir, afficher, gérer, modifier, aide, mentions légales, tél`,
+    greeting: `bonjour, cher, chère`,
+    welcoming: `vous accueillir, vous recevoir`,
+    legal: `rcs, siret, au capital, siège social, sarl, boîte postale`,
+    orderNumber: `{numéro|n°} de commande`,
+    roomReady: `chambre {est|sera} {disponible|prête|à votre disposition}`,
+    columnTitle: `fin`,
 };

@@ -16,7 +16,7 @@ export const bookings: BookingWords = {
     reference: `codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione, numero di
         conferma, codice di conferma, riferimento prenotazione, prenotazione n, codice biglietto`,
     airlineReference: `codice compagnia`,
-    looseReference: `riferimento, prenotazione, numero d'ordine, numero ordine, conferma`,
+    looseReference: `riferimento, prenotazione, conferma`,
     ticketNumber: `numero biglietto, numero del biglietto`,
     flight: `volo, voli, aeroporto`,
     train: `treno, treni, binario, carrozza, stazione`,
@@ -59,4 +59,14 @@ export const bookings: BookingWords = {
     otherParty: `pagamento`,
     before: `prima`,
     offer: `prenota ora, prenota subito`,
+    priceFrom: `da, a partire da`,
+    stopover: `scalo, scali, cambi`,
+    button: `vedi, visualizza, gestisci, mappa, indicazioni`,
+    greeting: `gentile, ciao, buongiorno, egregio`,
+    welcoming: `{ti|vi|la} aspettiamo`,
+    legal: `p.iva, s.p.a., s.r.l., srl, sede legale, casella postale`,
+    orderNumber: `numero d'ordine, numero ordine`,
+    roomReady: `camera {è|sarà} {disponibile|pronta}`,
+    code: `codice`,
+    columnTitle: `ore, ora, tratta`,
 };

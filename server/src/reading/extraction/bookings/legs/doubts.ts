@@ -1,0 +1,83 @@
+/** Reasons to leave a leg out although it was read. No card is better than one with a wrong time. */
+import type { Stop } from '@pfmail/common/booking-facts';
+import { daysBetween, momentAt } from '@pfmail/common/time';
+import { SAYS } from '../../languages/booking-words';
+import { fold } from '../../languages/words';
+import { isLikelyLength } from '../checks';
+import type { Page } from '../layout/page';
+import { type Mark, orderOf } from '../layout/pieces';
+import type { PlacedLeg } from './details';
+
+const NEARBY_ROWS = 4;
+const TOWN_LETTERS = 5;
+
+export function isSamePlace(one: Stop | undefined, other: Stop | undefined): boolean {
+    const townOf = (stop: Stop): string => fold(stop.city ?? stop.name).slice(0, TOWN_LETTERS);
+    return one !== undefined && other !== undefined && townOf(one) === townOf(other);
+}
+
+/** Times that no plane or train could keep are not one leg's, unless labels say so or it stops on the way. */
+function isMispaired({ leg, slot: { departure, arrival } }: PlacedLeg, { rows }: Page): boolean {
+    if (!arrival || isLikelyLength(leg)) return false;
+    if (departure.role === 'start' && arrival.role === 'end' && departure.value < arrival.value) return false;
+    const around = rows.slice(Math.max(1, departure.piece.row - NEARBY_ROWS), arrival.piece.row + NEARBY_ROWS);
+    return !leg.endLocal || !around.some(({ text }) => SAYS.stopover.test(text));
+}
+
+/** Another time that nothing explains stands where the departure might as well be. */
+function isContested({ slot: { departure, arrival } }: PlacedLeg, strays: Mark[]): boolean {
+    return strays.some((stray) => {
+        const rowsAbove = departure.piece.row - stray.piece.row;
+        if (departure.role) return !arrival && stray.role === 'start' && Math.abs(rowsAbove) === 1;
+        if (!arrival) return Math.abs(rowsAbove) <= NEARBY_ROWS;
+        const isSpacedAlike = rowsAbove === arrival.piece.row - departure.piece.row;
+        // The end of check-in may follow the arrival in a row, but is earlier.
+        return !stray.role && isSpacedAlike && (orderOf(stray) < orderOf(arrival) || stray.value > arrival.value);
+    });
+}
+
+/** The same route twice running, at different times, is a choice or a change that we cannot tell the sides of. */
+function isRival({ leg }: PlacedLeg, other: PlacedLeg | undefined): boolean {
+    if (!other || !leg.from || leg.startLocal === other.leg.startLocal) return false;
+    const isSameRoute = leg.from.name === other.leg.from?.name && leg.to?.name === other.leg.to?.name;
+    const daysApart = Math.abs(daysBetween(leg.startLocal.slice(0, 10), other.leg.startLocal.slice(0, 10)));
+    return isSameRoute && daysApart <= Number(leg.kind === 'flight');
+}
+
+/** Nobody boards before they have landed. A journey summed up above its legs is no such case. */
+function startsDuring({ leg }: PlacedLeg, { leg: other }: PlacedLeg, all: PlacedLeg[]): boolean {
+    const isSummary = all.some(
+        (each) => each.leg.startLocal === other.startLocal && each.leg.endLocal !== other.endLocal,
+    );
+    const zones = [leg.startZone, other.startZone, other.endZone];
+    if (isSummary || !other.endLocal || (leg.kind === 'flight' && !zones.every(Boolean))) return false;
+    const [start = 0, from = 0, until = 0] = [leg.startLocal, other.startLocal, other.endLocal].map((clock, index) =>
+        momentAt(clock, (zones.every(Boolean) && zones[index]) || 'UTC').getTime(),
+    );
+    return start > from && start <= until;
+}
+
+/** One sender writes all legs alike, so beside numbered or labelled legs, a bare one must join up with another. */
+function isApart(placed: PlacedLeg, all: PlacedLeg[]): boolean {
+    const isFirm = ({ leg, slot }: PlacedLeg): boolean => Boolean(leg.number ?? slot.departure.role);
+    if (isFirm(placed) || !all.some(isFirm)) return false;
+    const { from, to, startLocal } = placed.leg;
+    return !all.some(
+        ({ leg }) =>
+            leg !== placed.leg &&
+            (leg.startLocal === startLocal ||
+                (leg.startLocal < startLocal ? isSamePlace(leg.to, from) : isSamePlace(to, leg.from))),
+    );
+}
+
+/** `times` are all that might have been a leg's. */
+export function withoutDoubtful(page: Page, legs: PlacedLeg[], times: Mark[]): PlacedLeg[] {
+    const used = new Set(legs.flatMap(({ slot }) => [slot.departure.value, slot.last.value]));
+    const strays = times.filter((time) => !used.has(time.value));
+    const sound = legs.filter((leg) => !isMispaired(leg, page) && !isContested(leg, strays));
+    const clashes = (leg: PlacedLeg, index: number): boolean =>
+        isRival(leg, sound[index - 1]) ||
+        isRival(leg, sound[index + 1]) ||
+        sound.some((other) => startsDuring(leg, other, sound));
+    return sound.filter((leg, index) => !clashes(leg, index) && !isApart(leg, sound));
+}

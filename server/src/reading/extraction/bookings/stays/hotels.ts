@@ -1,0 +1,89 @@
+/** Gives each stay its hotel, room and guests, from the part of the page that is about it. */
+import type { Day } from '@pfmail/common/api';
+import type { HotelFacts } from '@pfmail/common/booking-facts';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { findDays } from '../../text/dates';
+import { findLabelled } from '../../text/labels';
+import { type Page, partOf } from '../layout/page';
+import { findHeadCount } from '../people';
+import { findVenue, rowsOfVenues } from '../venues';
+import { findStays, type Stay, STAYING, withCheckTime } from './stays';
+
+const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
+const MAX_ROOM_LENGTH = 60;
+const MAX_LEAD_ROWS = 12;
+const OFFER_ROWS = 3;
+
+function roomOf({ rows, pieces }: Page): string | undefined {
+    const isRoom = (text: string): boolean =>
+        text.length <= MAX_ROOM_LENGTH &&
+        !SAYS.notAPlace.isExactly(text) &&
+        /\p{L}{4}/u.test(text) &&
+        !/[€£$:]|\d[.,]\d\d/.test(text);
+    const underHeader = pieces.find(({ header, text }) => header && SAYS.room.isExactly(header.text) && isRoom(text));
+    if (underHeader) return underHeader.text;
+    const found = findLabelled(rows, SAYS.room, (text) => (isRoom(text) ? text.replace(/ \([^)]*$/, '') : undefined));
+    return found.find(
+        ({ before, place, label, row }) =>
+            before === '' && (place === 'next-cell' || rows[row]?.text.includes(`${label}:`)),
+    )?.value;
+}
+
+function freeCancellationOf({ rows, context }: Page, first: Day): Day | undefined {
+    const read = (text: string): Day | undefined => {
+        const day = findDays(text, context).find(({ form, start }) => form !== 'relative' && start < 50);
+        return day && day.day <= first && SAYS.until.test(text.slice(0, day.start)) ? day.day : undefined;
+    };
+    return findLabelled(rows, SAYS.freeCancellation, read)[0]?.value;
+}
+
+function hotelOf(part: Page, { first, last }: Stay): HotelFacts {
+    return {
+        kind: 'hotel',
+        startLocal: withCheckTime(part, 'start', first),
+        endLocal: withCheckTime(part, 'end', last),
+        ...findVenue(part, 'lodging'),
+        guests: findHeadCount(part),
+        room: roomOf(part),
+        freeCancellationUntil: freeCancellationOf(part, first),
+    };
+}
+
+/** A sender names the hotel either over each stay's days or under them. A part runs to the next stay or leg. */
+function partsOfStays(page: Page, stays: Stay[], legRows: number[]): Page[] {
+    const venueRows = rowsOfVenues(page);
+    const heads = stays.map(({ firstRow }, index) => {
+        const taken = [stays[index - 1]?.lastRow ?? 0, ...legRows.filter((row) => row < firstRow)];
+        return venueRows.find((row) => row > Math.max(...taken, firstRow - MAX_LEAD_ROWS) && row <= firstRow);
+    });
+    const starts = stays.map(({ firstRow }, index) => (heads[0] && heads[index]) ?? firstRow - 1);
+    return stays.map(({ lastRow }, index) => {
+        const end = Math.min(starts[index + 1] ?? Infinity, ...legRows.filter((row) => row > lastRow));
+        return partOf(page, starts[index] ?? 1, Math.max(end, lastRow + 1));
+    });
+}
+
+/** `legRows` are where the page's flights and trains are. */
+export function readHotels(page: Page, legRows: number[]): { booking: HotelFacts; row: number }[] {
+    const { subject } = page.letter;
+    if (page.days.length === 0 || (NOT_A_STAY.test(subject) && !STAYING.test(subject))) return [];
+    const hasLegs = legRows.length > 0;
+    const stays = findStays(page, hasLegs);
+    const parts = hasLegs || stays.length > 1 ? partsOfStays(page, stays, legRows) : [page];
+
+    const hotels = stays.flatMap((stay, index) => {
+        const booking = hotelOf(parts[index] as Page, stay);
+        const isOffered = page.rows
+            .slice(stay.firstRow - 1, stay.lastRow + OFFER_ROWS)
+            .some(({ text }) => SAYS.offer.test(text));
+        const isMain = index === 0 && !hasLegs;
+        // Confirmations come with offers of hotels for the same days, which have no address or room.
+        const isKept = booking.address ?? booking.room ?? (isMain && (!isOffered || STAYING.test(subject)));
+        return isKept && (isMain || !isOffered) ? [{ stay, booking }] : [];
+    });
+    const isAlone = !hasLegs && hotels.length === 1 && stays.length > 1;
+    return hotels.map(({ stay, booking }) => ({
+        booking: isAlone ? { ...booking, ...findVenue(page, 'lodging') } : booking,
+        row: stay.firstRow,
+    }));
+}

@@ -1,0 +1,131 @@
+/** Finds the days and times of stays. */
+import type { Day, WallClock } from '@pfmail/common/api';
+import { addDays } from '@pfmail/common/time';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import type { WordMatcher } from '../../languages/words';
+import { findDayRanges } from '../../text/dates';
+import { findTimeRanges } from '../../text/times';
+import type { Page } from '../layout/page';
+import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
+import { followsUntil, type LabelFinder, labelFinder, withRoles } from '../layout/roles';
+import { findHeadCount, findNights } from '../people';
+
+export interface Stay {
+    first: Day;
+    last: Day;
+    /** The rows that give its first and last day. */
+    firstRow: number;
+    lastRow: number;
+}
+
+const OTHER = [
+    ['otherHotelTime', 'other'],
+    ['otherDay', 'other'],
+] as const;
+const CHECKING = [
+    ['checkIn', 'start'],
+    ['checkOut', 'end'],
+] as const;
+const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
+const CHECK_TIME_LABELS = labelFinder([...OTHER, ...CHECKING, ['roomReady', 'start']]);
+/** A guest's arrival starts a stay, where a traveller's ends a leg. */
+const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
+export const STAYING = bookingMatcher('stay', 'lodging');
+const TRAVELLING = bookingMatcher('flight', 'train');
+const MAX_CHECK_OUT_DISTANCE = 20;
+const MAX_TIME_DISTANCE = 4;
+const MAX_TIME_GAP = 16;
+const MAX_STAYS = 5;
+
+function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last: Day): Stay {
+    return { first, last, firstRow: from.piece.row, lastRow: to.piece.row };
+}
+
+function labelledStays(page: Page, labels: LabelFinder): Stay[] {
+    const days = withRoles(page.days, labels);
+    // A journey departs first and arrives later.
+    if (days.find(({ role }) => role === 'start' || role === 'end')?.role === 'end' && labels === ARRIVAL_LABELS)
+        return [];
+    const stays = days.flatMap((checkIn, index) => {
+        if (checkIn.role !== 'start' || !checkIn.value) return [];
+        const next = days.slice(index + 1, index + 4).find((day) => day.role === 'end' || day.role === 'start');
+        const isItsEnd = next?.role === 'end' && distance(checkIn, next) <= MAX_CHECK_OUT_DISTANCE;
+        return isItsEnd && next.value && next.value > checkIn.value
+            ? [stayAt(checkIn, next, checkIn.value, next.value)]
+            : [];
+    });
+    const checkIn = days.find((day) => day.role === 'start' && day.value);
+    const nights = stays.length === 0 && checkIn && findNights(page);
+    return nights && checkIn.value ? [stayAt(checkIn, checkIn, checkIn.value, addDays(checkIn.value, nights))] : stays;
+}
+
+/** "from 3 to 5 March", or two unlabelled days that the nights or the check-in and check-out times explain. */
+function stayOfRange(page: Page): Stay[] {
+    const nights = findNights(page);
+    const hasChecks = [SAYS.checkIn, SAYS.checkOut].every((words) => page.rows.some(({ text }) => words.test(text)));
+    if (!nights && !hasChecks && !findHeadCount(page)) return [];
+    const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
+    const fits = (first: Day, last: Day): boolean => (nights ? addDays(first, nights) === last : first < last);
+
+    const ahead = days.filter(({ value = '' }) => value > page.context.today);
+    const [first, last, third] = new Set(ahead.map(({ value }) => value));
+    const [opening, closing] = [ahead[0], ahead.find(({ value }) => value === last)];
+    const areNeighbours = opening && closing && ahead.length === 2 && distance(opening, closing) <= MAX_TIME_DISTANCE;
+    if (opening && closing && first && last && !third && (hasChecks || areNeighbours) && fits(first, last))
+        return [stayAt(opening, closing, first, last)];
+
+    for (const [index, day] of days.entries()) {
+        const isFirstInPiece = days[index - 1]?.piece !== day.piece;
+        const [range] = isFirstInPiece ? findDayRanges(day.piece.text, page.context) : [];
+        if (range && fits(range.first, range.last)) return [stayAt(day, day, range.first, range.last)];
+        const next = days[index + 1];
+        if (nights && day.value && next?.value && fits(day.value, next.value))
+            return [stayAt(day, next, day.value, next.value)];
+    }
+    const isOnlyDay = nights && opening && first && !last && !ahead.some(({ role }) => role === 'end');
+    return isOnlyDay ? [stayAt(opening, opening, first, addDays(first, nights))] : [];
+}
+
+/** Arrival days and ranges of days are any trip's. They are a stay's where rooms and nights outweigh travel so far. */
+function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
+    const count = (words: WordMatcher, end?: number): number =>
+        rows.slice(0, end).filter(({ text }) => words.test(text)).length;
+    return count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.firstRow + 3);
+}
+
+/** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
+export function findStays(page: Page, hasLegs: boolean): Stay[] {
+    let stays = labelledStays(page, CHECK_LABELS);
+    if (stays.length === 0 && !hasLegs) {
+        const arrived = labelledStays(page, ARRIVAL_LABELS);
+        stays = arrived.length > 0 ? arrived : stayOfRange(page);
+        if (stays[0] && !isAboutStaying(page, stays[0])) return [];
+    }
+    // Nobody sleeps in two places, so a stay that overlaps an earlier one only repeats or prices it.
+    const isFirstFor = (stay: Stay, index: number): boolean =>
+        stays.findIndex(({ first, last }) => first < stay.last && stay.first < last) === index;
+    return stays.filter(isFirstFor).slice(0, MAX_STAYS);
+}
+
+/** A stay's first or last day, with the time to check in from or out by. */
+export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): WallClock {
+    const marks = page.days.filter((mark) => mark.value === day);
+    const apart = (time: Mark): number => Math.min(...marks.map((mark) => distance(mark, time)));
+    const isByDay = (time: Mark): boolean =>
+        marks.some(
+            (mark) =>
+                mark.piece === time.piece && orderOf(mark) < orderOf(time) && time.start - mark.end < MAX_TIME_GAP,
+        );
+    const named = withRoles(page.times, CHECK_TIME_LABELS).filter((time) => time.role === role);
+    const near = withRoles(page.times, ARRIVAL_LABELS).filter(
+        (time) => (time.role === role && apart(time) <= MAX_TIME_DISTANCE) || (!time.role && isByDay(time)),
+    );
+    const time = cheapest(named, apart) ?? named[0] ?? near[0];
+    if (!time) return day;
+    const range = findTimeRanges(time.piece.text, page.context).find(
+        ({ start, end }) => start <= time.start && end >= time.end,
+    );
+    const isDeadline = !range && role === 'start' && followsUntil(time);
+    const clock = range?.[role === 'start' ? 'first' : 'last'] ?? time.value;
+    return isDeadline || clock === '00:00' ? day : `${day}T${clock}`;
+}
