@@ -375,8 +375,8 @@ test.each<Case>([
 
                 Fecha de compra: 01/03/2027 09:12`),
         lines: [
-            'flight HJ5TR2 2027-04-09T07:05 2027-04-09T08:50; from: BCN; number: ZV 2210; to: SVQ',
-            'flight HJ5TR2 2027-04-11T21:30 2027-04-11T23:10; from: SVQ; number: ZV 2227; to: BCN',
+            'flight HJ5TR2 2027-04-09T07:05 2027-04-09T08:50; from: BCN terminal 1; number: ZV 2210; to: SVQ',
+            'flight HJ5TR2 2027-04-11T21:30 2027-04-11T23:10; from: SVQ; number: ZV 2227; to: BCN terminal 1',
         ],
     },
     {

@@ -34,6 +34,7 @@ export function largeAirports(): Airport[] {
 function wordsOf(name: string): string[] {
     const words = fold(name)
         .replace(GENERIC_WORDS, '')
+        .replaceAll("'", '')
         .match(/[a-zß]{3,}/g);
     return [...new Set(words)];
 }

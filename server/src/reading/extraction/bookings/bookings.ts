@@ -63,12 +63,12 @@ const startsAllIn = (some: Reading, all: Reading): boolean =>
  * One text is often there twice or more, as HTML, plain text and PDF. The reading with most whole legs comes first.
  * The plain text is made from the HTML and has lost its layout, so it counts only where it finds all that the HTML does.
  */
-function readSheets(letter: Letter, standing: Standing | undefined, references: Reference[]): Reading[] {
+function readSheets(pages: Page[], standing: Standing | undefined, references: Reference[]): Reading[] {
     const readings: Reading[] = [];
-    for (const { source, rows } of letter.sheets) {
-        const html = source === 'text' ? readings[0] : undefined;
+    for (const [index, page] of pages.entries()) {
+        const { letter } = page;
+        const html = letter.sheets[index]?.source === 'text' ? readings[0] : undefined;
         if (html && html.drafts.length > 0 && wholeLegsIn(html) === html.drafts.length) continue;
-        const page = pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false);
         const found = bookingsOfPage(page);
         const isOneKind = found.every(({ kind }) => kind === found[0]?.kind);
         const bookings = isOneKind ? found.map((booking) => withoutLesserReference(booking, references)) : found;
@@ -103,7 +103,14 @@ function findingsOf(drafts: Draft[], updates: BookingUpdate[]): Partial<Findings
 
 export function readBookings(letter: Letter): Partial<Findings> {
     const standing = standingOf(letter);
-    const markup = reservationsOfMarkup(letter);
+    let pages: Page[] | undefined;
+    const pagesOf = (): Page[] =>
+        (pages ??= letter.sheets.map(({ rows }) =>
+            pageOf(letter, withSubject(letter, rows), standing?.showsChange ?? false),
+        ));
+    const isShown = (time: string): boolean =>
+        pagesOf().some(({ times }) => times.some(({ value, role }) => value === time && role !== 'old'));
+    const markup = reservationsOfMarkup(letter, isShown);
     if (!standing && markup.length === 0 && letter.calendars.length === 0) return {};
 
     const references = standing || markup.length > 0 ? referencesOf(letter) : [];
@@ -114,24 +121,20 @@ export function readBookings(letter: Letter): Partial<Findings> {
     const hasConfirmed = structured.some(({ status }) => status === 'confirmed');
     if (structured.length > 0 ? !hasConfirmed : !isTextBought) return findingsOf([], cancelled.map(cancellationOf));
 
-    const readings = readSheets(letter, standing, references);
-    const pages = readings.map(({ page }) => page);
-    const shownTimes = new Set(
-        pages.flatMap((page) => page.times.filter(({ role }) => role !== 'old').map(({ value }) => value)),
-    );
+    const readings = readSheets(pagesOf(), standing, references);
     const sources = [
         draftsWith('confirmed', markup),
         ...readings.map(({ drafts }) => drafts),
         draftsWith('confirmed', calendar),
     ];
-    const drafts = mergeSources(sources, (time) => shownTimes.has(time))
+    const drafts = mergeSources(sources, isShown)
         .filter((draft) => !cancelled.some(({ startLocal }) => startLocal === draft.startLocal))
         .map((draft) => withReference(draft, letter, references));
 
     // Senders leave "confirmed" in the markup of a cancellation, but only the subject is sure enough to overrule it.
     const sentence = hasConfirmed && standing?.cancellation !== letter.subject ? undefined : standing?.cancellation;
     if (!sentence || cancelled.length > 0) return findingsOf(drafts, cancelled.map(cancellationOf));
-    const withReplacement = drafts.length > 0 && pages.find((page) => page.sections.length > 0);
+    const withReplacement = drafts.length > 0 && pagesOf().find((page) => page.sections.length > 0);
     if (withReplacement) return findingsOf(drafts, replacedLegs(withReplacement, drafts));
     return findingsOf([], statedCancellations(letter, sentence, drafts, references));
 }

@@ -7,7 +7,6 @@ import { type CalendarEvent, type EventTime, readCalendar } from '../calendar/ev
 import { isTicket } from '../calendar/tickets';
 import type { Letter, Row } from '../documents/letter';
 import { layOutPlainText } from '../documents/plain-text';
-import { SAYS } from '../languages/booking-words';
 import { hasTime, withZonesAndEnd } from './checks';
 import type { Reservation } from './from-markup';
 import { bookingsOfPage, withSubject } from './from-text';
@@ -15,6 +14,7 @@ import { pageOf, rowOfText } from './layout/page';
 import { readLegs } from './legs/legs';
 import { slotsOf } from './legs/slots';
 import { locatorInSubject } from './references';
+import { STAYING } from './stays/stays';
 
 const MAX_CALENDARS = 12;
 const MAX_EVENTS = 20;
@@ -37,8 +37,7 @@ function rowsOf(text: string | undefined): Row[] {
 /** What the event's words say, with its own start and end written in under the summary for them to gather around. */
 function aroundEventTimes(event: CalendarEvent, start: EventTime, letter: Letter): BookingFacts[] {
     const [first, last] = [start, event.end ?? start].map((time) => time.wallClock.slice(0, 16).replace('T', ' '));
-    const isStay =
-        SAYS.lodging.test(`${event.summary} ${event.location}`) && first?.slice(0, 10) !== last?.slice(0, 10);
+    const isStay = STAYING.test(`${event.summary} ${event.location}`) && first?.slice(0, 10) !== last?.slice(0, 10);
     const [opens, closes] = isStay ? ['Check-in', 'Check-out'] : ['Departure', 'Arrival'];
     const heading = withSubject(letter, rowsOf(event.summary));
     const times = rowOfText(`${opens} ${first} ${closes} ${last}`);

@@ -12,10 +12,9 @@ import { airportStop } from '../airports/airports';
 import { endsOf, zoneOfAddress } from '../airports/zones';
 import type { Letter, MarkupItem } from '../documents/letter';
 import { itemsAt, textAt } from '../markup/items';
-import type { DateContext } from '../text/date-context';
 import { findTimes } from '../text/times';
 import { tripDateContext } from './layout/page';
-import { wallClockOf } from './markup-times';
+import { type ClockContext, wallClockOf } from './markup-times';
 
 type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
 /** Markup may leave out even the day, which the text can then supply. */
@@ -32,6 +31,7 @@ const KINDS = new Map<string, BookingKind>([
     ['LodgingReservation', 'hotel'],
     ['FoodEstablishmentReservation', 'restaurant'],
 ]);
+const MAX_ITEMS = 100;
 const ADDRESS_PARTS = ['streetAddress', 'addressLocality', 'addressRegion', 'postalCode', 'addressCountry'];
 
 function firstText(item: MarkupItem, ...names: string[]): string | undefined {
@@ -73,7 +73,7 @@ function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['
         : undefined;
 }
 
-function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], context: DateContext): Undated<LegFacts> {
+function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], context: ClockContext): Undated<LegFacts> {
     const [from, to] = [stopOf(trip, 'departure', kind), stopOf(trip, 'arrival', kind)];
     const [start, end] = endsOf({ kind, from, to });
     const barcode = firstText(item, 'ticketToken', 'reservedTicket.ticketToken');
@@ -96,7 +96,7 @@ function venueOf(place: MarkupItem): { name?: string; address?: string; startZon
     return { name: textAt(place, 'name'), address, startZone: address && zoneOfAddress(address, parts.at(-1)) };
 }
 
-function hotelOf(item: MarkupItem, place: MarkupItem, context: DateContext): Undated<HotelFacts> {
+function hotelOf(item: MarkupItem, place: MarkupItem, context: ClockContext): Undated<HotelFacts> {
     const venue = venueOf(place);
     const [startLocal, endLocal] = ['checkin', 'checkout'].map((name) => {
         const texts = [`${name}Time`, `${name}Date`].map((each) =>
@@ -117,7 +117,7 @@ function hotelOf(item: MarkupItem, place: MarkupItem, context: DateContext): Und
     };
 }
 
-function restaurantOf(item: MarkupItem, place: MarkupItem, context: DateContext): Undated<RestaurantFacts> {
+function restaurantOf(item: MarkupItem, place: MarkupItem, context: ClockContext): Undated<RestaurantFacts> {
     const venue = venueOf(place);
     const [startLocal, endLocal] = ['startTime', 'endTime'].map((name) =>
         wallClockOf(textAt(item, name), venue.startZone, context),
@@ -131,10 +131,9 @@ function statusOf(item: MarkupItem): Reservation['status'] {
     return /pending|hold/i.test(status) ? 'not-bought' : 'confirmed';
 }
 
-function reservationsOf(item: MarkupItem, letter: Letter): Reservation[] {
+function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] {
     const kind = KINDS.get(item['@type'] ?? '');
     if (!kind) return [];
-    const context = tripDateContext(letter);
     const shared: Partial<BookingFacts> = {
         reference: firstText(item, 'reservationNumber', 'reservationId'),
         names: namesOf(item),
@@ -151,9 +150,10 @@ function reservationsOf(item: MarkupItem, letter: Letter): Reservation[] {
     });
 }
 
-export function reservationsOfMarkup(letter: Letter): Reservation[] {
-    return letter.markup
+export function reservationsOfMarkup(letter: Letter, isShown: ClockContext['isShown']): Reservation[] {
+    const items = letter.markup
         .flatMap((item) => [item, ...['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name))])
-        .slice(0, 100)
-        .flatMap((item) => reservationsOf(item, letter));
+        .filter((item) => KINDS.has(item['@type'] ?? ''))
+        .slice(0, MAX_ITEMS);
+    return items.flatMap((item) => reservationsOf(item, { ...tripDateContext(letter), isShown }));
 }

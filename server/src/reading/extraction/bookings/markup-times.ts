@@ -5,7 +5,13 @@ import type { DateContext } from '../text/date-context';
 import { calendarDay, findDays } from '../text/dates';
 import { findTimes } from '../text/times';
 
-const ISO = /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?\d\d(?:\.\d+)?)? ?(Z)?(?![\d:]| ?[AP]M)|$)/i;
+export interface ClockContext extends DateContext {
+    /** Whether the visible text has a time such as `07:25`. */
+    isShown(time: string): boolean;
+}
+
+const ISO =
+    /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d?):?(\d\d)(?::?\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d:?\d\d)?(?![\d:]| ?[AP]M)|$)/i;
 /** The flight's day of the year in a boarding pass's barcode (IATA Resolution 792). */
 const BARCODE_DAY = /[A-Z]{6}[A-Z\d]{2,3} ?\d{1,4}[A-Z]? ?(\d{3})[A-Z]\d{3}[A-Z]/;
 
@@ -22,21 +28,25 @@ function writtenClock(text: string, context: DateContext, barcode: string): Wall
 }
 
 /**
- * Senders' numeric offsets are often wrong and their wall clocks right, so an offset is ignored. A time in UTC
- * is converted; where the place's zone is not known, only its day is kept.
+ * A time with an offset can be read as written or converted, and the reading that the visible text shows wins.
+ * Failing that, senders' numeric offsets are often wrong and their wall clocks right, while a `Z` is usually meant.
+ * Where such a time cannot be converted, only its day is kept.
  */
 export function wallClockOf(
     text: string | undefined,
     zone: string | undefined,
-    context: DateContext,
+    context: ClockContext,
     barcode = '',
 ): WallClock | undefined {
     if (!text) return undefined;
-    const [isIso, year, month, dayOfMonth, hour, minute, isUtc] = ISO.exec(text) ?? [];
+    const [isIso, year, month, dayOfMonth, hour, minute, offset] = ISO.exec(text) ?? [];
     if (!isIso) return writtenClock(text, context, barcode);
     const day = calendarDay(Number(year), Number(month), Number(dayOfMonth));
     if (!day || !hour || Number(hour) > 23 || Number(minute) > 59) return day;
-    const clock = `${day}T${hour.padStart(2, '0')}:${minute}`;
-    if (!isUtc) return clock;
-    return zone ? wallClockIn(Date.parse(`${clock}Z`), zone) : day;
+    const written = `${day}T${hour.padStart(2, '0')}:${minute}`;
+    const moment = offset ? Date.parse(written + offset.toUpperCase()) : NaN;
+    if (Number.isNaN(moment)) return written;
+    const converted = zone ? wallClockIn(moment, zone) : day;
+    const readings = /z/i.test(offset ?? '') ? [converted, written] : [written, converted];
+    return (converted !== written && readings.find((clock) => context.isShown(clock.slice(11)))) || readings[0];
 }

@@ -30,7 +30,7 @@ const COUNT = String.raw`(\d{1,3}|${SMALL_NUMBERS.join('|')})`;
 const countBefore = (list: 'people' | 'children' | 'nights'): RegExp =>
     new RegExp(String.raw`(?<![\w:.,/-])${COUNT}(?: ?x)?[ -]${bookingPattern(list)}(?!:)`);
 const [PEOPLE, CHILDREN, NIGHTS] = [countBefore('people'), countBefore('children'), countBefore('nights')];
-const LEADING_COUNT = new RegExp(String.raw`^ ?${COUNT}(?![\w/]|[.:,]\d| [a-z]{3,9}\.?,? \d\d)`);
+const LEADING_COUNT = new RegExp(String.raw`^]? ?${COUNT}(?![\w/]|[.:,]\d| [a-z]{3,9}\.?,? \d\d)`);
 const HEAD_COUNT_LABEL = bookingMatcher('people', 'party');
 
 function nameOf(written: string, isLabelled: boolean): string | undefined {

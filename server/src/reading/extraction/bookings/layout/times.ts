@@ -6,7 +6,7 @@ import { fold, type Span, spanOf } from '../../languages/words';
 import type { DateContext } from '../../text/date-context';
 import { datePatternsOf } from '../../text/date-patterns';
 import { findTimes } from '../../text/times';
-import { cheapest, distance, groupByPiece, type Mark, marksIn, overlaps, type Piece } from './pieces';
+import { below, cheapest, distance, groupByPiece, type Mark, marksIn, overlaps, type Piece } from './pieces';
 
 interface DatedSheet {
     rows: Row[];
@@ -21,6 +21,8 @@ type Found = Span & { value: string };
 export const COMPACT_DATE = /\b\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
 const COMPACT_TIME = /(?<=^| )(?:([01]\d|2[0-3])([0-5]\d)|(1[0-2]|0?[1-9])([0-5]\d)([AP])M?)(?=$| |[+#]\d)/g;
 const DOTTED_TIME = /(?<![\w.,/]|[£€$] ?)([01]\d|2[0-3])\.([0-5]\d)(?![\d%]|[.,/]\d| ?(?:[£€$]|kg|km))/g;
+const BARE_TIME = /^\d\d?:\d\d$/;
+const HALF_OF_DAY = /^[ap]\.?m\.?(?=$| \W)/i;
 const MONEY = /[£€$%]|\b(?:eur|gbp|usd|chf|sek|nok|dkk|pln|brl|inr|kr|zl|total|fare|fee|tax\w*|price|amount)\b/;
 const TIME_LABEL = bookingMatcher('start', 'end');
 const SERVICE_CODE_BEFORE = /(?:^| )(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?$/;
@@ -74,8 +76,16 @@ function isOpeningHours(text: string, { language }: DateContext): boolean {
     );
 }
 
-function plainTimesIn({ text }: Piece, context: DateContext): Found[] {
-    const times = findTimes(text, context).map(({ start, end, time }) => ({ start, end, value: time }));
+function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
+    // A large time may have its AM or PM in a cell of its own.
+    const neighbours = BARE_TIME.test(piece.text) ? [below(piece, pieces), pieces[piece.index + 1]] : [];
+    const half = neighbours.map((each) => HALF_OF_DAY.exec(each?.text ?? '')?.[0]).find(Boolean);
+    const text = half ? `${piece.text} ${half}` : piece.text;
+    const times = findTimes(text, context).map(({ start, end, time }) => ({
+        start,
+        end: Math.min(end, piece.text.length),
+        value: time,
+    }));
     // Some give each time on both clocks: "6:00pm / 18:00".
     const isRestated = (start: number, index: number): boolean =>
         times[index - 1]?.value === times[index]?.value && /^ ?[/(] ?$/.test(text.slice(times[index - 1]?.end, start));
@@ -108,7 +118,7 @@ export function timesOn(sheet: DatedSheet): Mark[] {
     const { rows, context } = sheet;
     const daysByPiece = groupByPiece(sheet.days);
     const pieces = sheet.pieces.filter(({ text }) => /\d|noon|midday/i.test(text));
-    const plain = groupByPiece(marksIn(pieces, (piece) => plainTimesIn(piece, context)));
+    const plain = groupByPiece(marksIn(pieces, (piece) => plainTimesIn(piece, sheet)));
     const firstPlain = [...plain.keys()].find(({ text }) => text.length <= MAX_FIELD_LENGTH);
     const isBeforePlain = ({ row }: Piece): boolean => row < (firstPlain?.row ?? Infinity) - DOTTED_LEAD_ROWS;
     const times = marksIn(pieces, (piece) => {

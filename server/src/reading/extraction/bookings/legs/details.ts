@@ -1,6 +1,8 @@
 /** Terminals, gates, platforms, coaches, seats and operators, each given to the leg that it stands with. */
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
+import type { Row } from '../../documents/letter';
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
+import { spanOf } from '../../languages/words';
 import type { Page } from '../layout/page';
 import { captionsOf, distance, isLabelLike, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
 import { ANY_DETAIL } from './places';
@@ -23,6 +25,9 @@ const PLATFORM = valuePattern(String.raw`\d{1,2}(?: ?[A-Z]-[A-Z]|[A-Za-z])?|[IVX
 const COACH = valuePattern(String.raw`\d{1,3}|[A-Z]`);
 const SEAT = String.raw`\d{1,3}[A-L]?`;
 const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
+const SHORT_TERMINAL = /\(T(\d[A-Z]?)\)|\b(North|South) Terminal\b/g;
+const CLOSING_SEATS = /(?<=^| )\d\d?[A-K](?:,? \d\d?[A-K]){0,8}$/;
+const AFTER_JOINT = /\p{L}\)? (?:[-–→]|to) \p{Lu}[\p{L} ]{1,40}$/u;
 const CARRIER_NAME =
     /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
 const OTHER_TITLE = bookingMatcher('flight', 'seat', 'start', 'end', 'schedule', 'notAPlace');
@@ -51,6 +56,28 @@ function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[
     return marks.slice(0, MAX_DETAILS);
 }
 
+/** "Barcelona (T1)" and "North Terminal". */
+function shortTerminals(pieces: Piece[]): Mark[] {
+    return marksIn(pieces, ({ text }) =>
+        [...text.matchAll(SHORT_TERMINAL)].map((match) => ({ ...spanOf(match), value: match[1] ?? match[2] ?? '' })),
+    );
+}
+
+/** A table of passengers gives each flight's seats on a row with its number or its two codes. */
+function seatsListedFor({ kind, number, from, to }: LegFacts, pieces: Piece[], rows: Row[]): Mark[] {
+    if (kind === 'train' || !rows.some(({ text }) => SAYS.seat.test(text))) return [];
+    const route = from?.code && to?.code && new RegExp(`${from.code}\\W{1,4}${to.code}`);
+    const digits = /\d{2,}$/.exec(number ?? '')?.[0];
+    const isOfLeg = (text = ''): boolean =>
+        Boolean(route && route.test(text)) ||
+        text.match(/\d+/g)?.some((each) => Number(each) === Number(digits)) === true;
+    return marksIn(pieces, ({ text, row }) => {
+        const seats = CLOSING_SEATS.exec(text);
+        const areSeats = seats && !SAYS.terminal.test(text) && !SAYS.gate.test(text) && isOfLeg(rows[row]?.text);
+        return areSeats ? [{ ...spanOf(seats), value: seats[0] }] : [];
+    });
+}
+
 function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
     const label = `${captionsOf(mark.piece)
         .map(({ text }) => text)
@@ -58,6 +85,8 @@ function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
     if (SAYS.end.test(label) !== SAYS.start.test(label)) return SAYS.end.test(label) ? 'to' : 'from';
     const { departure, arrival } = slot;
     const { piece } = mark;
+    const before = piece.text.slice(0, mark.start).replace(/ ?\($/, '');
+    if (/^.?\(/.test(piece.text.slice(before.length)) && AFTER_JOINT.test(before.trim())) return 'to';
     if (!arrival || piece.header) return 'from';
     const isAfter = (other: Mark | undefined): boolean => other?.piece === piece && other.start < mark.start;
     if (departure.piece.row === arrival.piece.row) {
@@ -124,8 +153,11 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
     const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH && !SAYS.legal.test(text));
     const withDetails = pieces.filter(({ text }) => text.length <= MAX_BARE_LENGTH || ANY_DETAIL.test(text));
     const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(withDetails, list, pattern));
-    const [terminals, gates, platforms] = [find('terminal', TERMINAL), find('gate', GATE), find('platform', PLATFORM)];
-    const [coaches, seats, operators] = [find('coach', COACH), find('seat', SEATS), shared(operatorMarks(pieces))];
+    const terminals = shared([...findDetails(withDetails, 'terminal', TERMINAL), ...shortTerminals(pieces)]);
+    const [gates, platforms, coaches] = [find('gate', GATE), find('platform', PLATFORM), find('coach', COACH)];
+    const listedSeats = legs.map(({ leg }) => seatsListedFor(leg, pieces, page.rows));
+    const isListed = legs.length > 1 && listedSeats.some((marks) => marks.length > 0);
+    const [seats, operators] = [isListed ? listedSeats : find('seat', SEATS), shared(operatorMarks(pieces))];
     const sender = page.letter.from.name;
 
     for (const [index, placed] of legs.entries()) {

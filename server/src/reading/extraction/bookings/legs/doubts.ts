@@ -25,11 +25,12 @@ function isMispaired({ leg, slot: { departure, arrival } }: PlacedLeg, { rows }:
 }
 
 /** Another time that nothing explains stands where the departure might as well be. */
-function isContested({ slot: { departure, arrival } }: PlacedLeg, strays: Mark[]): boolean {
+function isContested({ leg, slot: { departure, arrival } }: PlacedLeg, strays: Mark[]): boolean {
     return strays.some((stray) => {
         const rowsAbove = departure.piece.row - stray.piece.row;
-        if (departure.role) return !arrival && stray.role === 'start' && Math.abs(rowsAbove) === 1;
+        if (!arrival && departure.role && leg.from) return stray.role === 'start' && Math.abs(rowsAbove) === 1;
         if (!arrival) return Math.abs(rowsAbove) <= NEARBY_ROWS;
+        if (departure.role) return false;
         const isSpacedAlike = rowsAbove === arrival.piece.row - departure.piece.row;
         // The end of check-in may follow the arrival in a row, but is earlier.
         return !stray.role && isSpacedAlike && (orderOf(stray) < orderOf(arrival) || stray.value > arrival.value);

@@ -148,7 +148,7 @@ function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: stri
     const { weekdays, months } = datePatternsOf(page.context.language);
     const names = [...blanked(piece.text, taken).matchAll(NAME)].map((match) => ({
         ...spanOf(match),
-        value: match[0].replace(/(?<=\p{L}{4})\.(?: .*)?$/u, ''),
+        value: match[0].replace(/(?<=\p{L}{4})\.(?: .*)?$| ?\(\w+ Terminal\)$/u, ''),
     }));
     return names.filter(({ value }) => {
         const word = fold(value).replace('.', '');

@@ -18,6 +18,7 @@ const MAX_SLOTS = 40;
 const PAIR_WORTH = 24;
 const ONE_ROW_WORTH = 14;
 const LABEL_WORTH = 4;
+const LOPSIDED_COST = 20;
 const TIE = 0.5;
 const MAX_LIFT_ROWS = 3;
 const MAX_PIECES_BACK = 60;
@@ -139,7 +140,12 @@ export function share<Value>(marks: Mark<Value>[], slots: Slot[], reach: number)
     const [leading, trailing] = ['before', 'after'].map((way) => {
         const shares = sided.map((all) => all.filter(({ side }) => side === 'within' || side === way));
         const cost = shares.reduce((sum, [nearest]) => sum + (nearest?.cost ?? reach * 2), 0);
-        return { cost, marks: shares.map((each) => each.map(({ mark }) => mark)) };
+        // If they came before their legs, the first leg would have one before it.
+        const isLopsided = way === 'before' && shares[0]?.every(({ side }) => side === 'within');
+        return {
+            cost: cost + (isLopsided ? LOPSIDED_COST : 0),
+            marks: shares.map((each) => each.map(({ mark }) => mark)),
+        };
     }) as [Way<Value>, Way<Value>];
     return (trailing.cost <= leading.cost ? trailing : leading).marks;
 }

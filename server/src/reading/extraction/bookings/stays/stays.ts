@@ -31,6 +31,8 @@ const CHECK_TIME_LABELS = labelFinder([...OTHER, ...CHECKING, ['roomReady', 'sta
 /** A guest's arrival starts a stay, where a traveller's ends a leg. */
 const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
 export const STAYING = bookingMatcher('stay', 'lodging');
+const OF_GUESTS = bookingMatcher('stay', 'lodging', 'people');
+export const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
 const TRAVELLING = bookingMatcher('flight', 'train');
 const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
@@ -96,6 +98,10 @@ function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
 /** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
 export function findStays(page: Page, hasLegs: boolean): Stay[] {
     let stays = labelledStays(page, CHECK_LABELS);
+    // Pets, cars and delegates check in too.
+    const says = (words: WordMatcher): boolean =>
+        words.test(page.letter.from.name) || page.rows.some(({ text }) => words.test(text));
+    if (stays.length > 0 && !says(OF_GUESTS) && says(NOT_A_STAY)) return [];
     if (stays.length === 0 && !hasLegs) {
         const arrived = labelledStays(page, ARRIVAL_LABELS);
         stays = arrived.length > 0 ? arrived : stayOfRange(page);

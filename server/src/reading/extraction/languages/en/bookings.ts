@@ -50,11 +50,12 @@ export const bookings: BookingWords = {
     station: `station, central, street, parkway, junction, cross, international, union`,
     otherTransport: `bus, buses, coach station, coach ticket*, by coach, ferry, sailing, cruise, car hire, car rental,
         rental car, pick-up, pickup, drop-off, parking, car park, shuttle, taxi, parcel, shipment, freight, cargo,
-        delivery, courier, ride, driver, chauffeur, airport transfer, lounge, season ticket, insurance`,
+        delivery, courier, ride, driver, chauffeur, airport transfer, lounge, season ticket, insurance, vehicle,
+        long stay, short stay, valet, private transfer, rental agreement, minivan, sedan`,
     otherOuting: `ticket*, tour, cinema, theatre, concert, museum, admission, appointment, class, lesson, court,
         massage, treatment, spa, escape room, bowling, lane, tee time, meeting room, desk, webinar, workshop, session,
         transfer, driver, conference, registration, gala, event, studio, instructor, gym, takeaway, takeout, your order,
-        interview, pitch, rink`,
+        interview, pitch, rink, kennel*, cattery, pet, grooming, storage, mooring`,
     start: `depart, departs, departure, departures, departing, dep, leaves, leaving, leave, take-off, takes off, std,
         etd, lv`,
     end: `arrive, arrives, arrival, arrivals, arriving, arr, lands, landing, sta, eta, ar`,
@@ -64,10 +65,10 @@ export const bookings: BookingWords = {
     inbound: `return, returning, inbound, coming back`,
     otherTime: `boarding, boards, board by, gate close*, gate closing, gate open*, doors close, check-in, check in,
         checkin, bag drop, baggage drop*, drop off, duration, travel time, flight time:, flying time, journey time,
-        total time, elapsed, layover, stopover, connection time, transfer time, change time, before departure, at the
-        airport, at the gate, at the station, latest, no later than, until, open, opens, opening, closes, hours, daily,
-        monday to, monday -, mon-fri, mon - fri, contact, call, phone, customer service, call centre, call center, valid
-        from, valid between`,
+        total time, elapsed, layover, stopover, connection time, transfer time, change time, before departure,
+        at the airport, at the gate, at the station, latest, no later than, until, open, opens, opening, closes, hours,
+        daily, monday to, monday -, mon-fri, mon - fri, contact, call, phone, customer service, call centre,
+        call center, valid from, valid between, not valid, between, after`,
     otherDay: `booking date, date of booking, booked on, booked, date booked, reservation date, confirmation date, order
         date, ordered, purchase date, purchased, date of purchase, issue date, date of issue, issued, ticketed, printed,
         created, generated, sent, date of change, payment, paid, charged, due, expir*, valid until, valid to, not valid,
@@ -92,7 +93,7 @@ export const bookings: BookingWords = {
     lodging: `hotel, hotels, hostel, inn, resort, motel, lodge, suites, apartment*, guesthouse, guest house, b&b,
         property, accommodation, cottage, villa, cottages, cabin, chalet, campsite, holiday home, holiday park,
         residence, residency, bed and breakfast, aparthotel`,
-    stay: `room, rooms, night, nights, your stay, your host, hosted by, your holiday`,
+    stay: `room, rooms, night, nights, your stay, your host, hosted by, your holiday, stay at`,
     checkIn: `check-in, check in, checkin, checking in`,
     checkOut: `check-out, check out, checkout, checking out`,
     nights: `night, nights, night(s)`,
@@ -108,12 +109,13 @@ export const bookings: BookingWords = {
     address: `address, location, where, find us`,
     street: `street, st, road, rd, avenue, ave, lane, boulevard, blvd, drive, way, square, place, quay, row, terrace,
         parade, wharf, walk, crescent, highway, gardens, hill`,
-    notYet: `not yet booked, not been booked, not booked yet, not yet confirmed, not confirmed yet, not yet been
-        confirmed, is not confirmed, not a confirmation, not a booking, not a confirmed, not a reservation, not
-        ticketed, no reservation has been made, no seats are held, nothing is booked, complete your booking, finish your
-        booking, complete your reservation, this quote, this quotation, on the waiting list, on the waitlist, status:
-        pending, received your request, received your booking request, received your reservation request, option 1,
-        option a, not a ticket, hold reference, to secure your booking`,
+    notYet: `not yet booked, not been booked, not booked yet, not yet confirmed, not confirmed yet,
+        not yet been confirmed, is not confirmed, not a confirmation, not a booking, not a confirmed, not a reservation,
+        not ticketed, no reservation has been made, no seats are held, nothing is booked, complete your booking,
+        finish your booking, complete your reservation, this quote, this quotation, on the waiting list,
+        on the waitlist, status: pending, received your request, received your booking request,
+        received your reservation request, option 1, option a, not a ticket, hold reference, to secure your booking,
+        host payout, your payout, you earn, your listing`,
     otherHotelTime: `early check-in, late check-out, late checkout, late check-in, online check-in, reception, front
         desk, breakfast, estimated, expected`,
     until: `until, till, before, by`,

@@ -32,7 +32,7 @@ export const bookings: BookingWords = {
     outbound: `aller`,
     inbound: `retour`,
     otherTime: `embarquement, enregistrement, fermeture, durée, escale, correspondance, heure limite, au plus tard,
-        avant le départ, ouvert*, 7j/7, service client`,
+        avant le départ, ouvert*, 7j/7, service client, entre`,
     otherDay: `date de réservation, réservé le, date d'émission, émis le, date d'achat, acheté le, commande du,
         paiement, naissance, annulation, annuler`,
     notALabel: `carte d'embarquement`,

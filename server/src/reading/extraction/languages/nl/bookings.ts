@@ -27,7 +27,7 @@ export const bookings: BookingWords = {
     to: `naar, bestemming`,
     outbound: `heen, heenreis, heenvlucht`,
     inbound: `terug, terugreis, terugvlucht`,
-    otherTime: `instappen, gate sluit, *duur, reistijd, overstap*, inchecken, uiterlijk, klantenservice`,
+    otherTime: `instappen, gate sluit, *duur, reistijd, overstap*, inchecken, uiterlijk, klantenservice, tussen`,
     otherDay: `boekingsdatum, geboekt op, uitgegeven, betaling, geboorte*, annuler*`,
     notAPlace: `je, uw, prijs, rechtstreeks`,
     platform: `spoor, perron`,

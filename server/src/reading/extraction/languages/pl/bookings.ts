@@ -27,7 +27,8 @@ export const bookings: BookingWords = {
     to: `do`,
     outbound: `tam`,
     inbound: `powrót, powrotn*`,
-    otherTime: `odprawa, wejście na pokład, zamknięcie, czas podróży, czas lotu, czas przejazdu, przesiadka, infolinia`,
+    otherTime: `odprawa, wejście na pokład, zamknięcie, czas podróży, czas lotu, czas przejazdu, przesiadka, infolinia,
+        między`,
     otherDay: `data rezerwacji, data zakupu, data wystawienia, data wydruku, płatnoś*, urodzenia, anulowa*, data
         transakcji`,
     notAPlace: `klasa, twój, twoja, cena, bezpośredni`,
