@@ -1,6 +1,6 @@
 /** Street addresses on a page. A message also has the guest's and the sender's; this finds those that may be a venue's. */
-import { bookingMatcher, SAYS } from '../languages/booking-words';
 import { townsCalled } from '../airports/towns';
+import { bookingMatcher, SAYS } from '../languages/booking-words';
 import type { Page } from './layout/page';
 import { below, captionsOf, type Piece } from './layout/pieces';
 
