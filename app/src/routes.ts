@@ -27,6 +27,7 @@ export type Routes = {
     BlockedSenders: undefined;
     Bookings: undefined;
     Export: undefined;
+    Vacation: undefined;
     Message: { id: string };
     Compose: ComposeSource | undefined;
     Outbox: undefined;

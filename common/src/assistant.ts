@@ -30,3 +30,12 @@ export const suggestSchema = object({
 export function overlap(a: TextRange, b: TextRange): boolean {
     return a.start < b.end && b.start < a.end;
 }
+
+/** The range of `before` that gave way in making `after`, taking the change to be in one place. */
+export function changedRange(before: string, after: string): TextRange {
+    const shorter = Math.min(before.length, after.length);
+    let [head, tail] = [0, 0];
+    while (head < shorter && before[head] === after[head]) head += 1;
+    while (head + tail < shorter && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
+    return { start: head, end: before.length - tail };
+}

@@ -13,6 +13,7 @@ import { MessageScreen } from '@/features/messages/screens/MessageScreen';
 import { AllCardsScreen } from '@/features/needs-you/screens/AllCardsScreen';
 import { BillCorrectionScreen } from '@/features/needs-you/screens/BillCorrectionScreen';
 import { BlockedSendersScreen } from '@/features/privacy/screens/BlockedSendersScreen';
+import { VacationScreen } from '@/features/vacation/screens/VacationScreen';
 import type { Routes, ScreenProps } from '@/routes';
 
 type Screens = {
@@ -31,6 +32,7 @@ export const SCREENS: Screens = {
     BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
     Bookings: { component: BookingsScreen, path: 'bookings' },
     Message: { component: MessageScreen, path: 'message/:id' },
+    Vacation: { component: VacationScreen, path: 'vacation' },
     Export: { component: ExportScreen, path: 'export' },
     Compose: { component: ComposeScreen, path: 'compose' },
     Outbox: { component: OutboxScreen, path: 'outbox' },

@@ -15,3 +15,5 @@ export { filters } from './filters';
 export { folders } from './folders';
 export { labels } from './labels';
 export { companions } from './companions';
+export { assistant } from './assistant';
+export { vacation } from './vacation';

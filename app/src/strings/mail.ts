@@ -1,6 +1,7 @@
 export const mail = {
     tabs: { inbox: 'Inbox', search: 'Search', folders: 'Folders', settings: 'Settings' },
-    notDelivered: 'Not delivered to {{recipient}}. {{reason}}',
+    notDelivered: 'Not delivered to {{recipient}}',
+    notForwarded: 'Not forwarded to {{recipient}}',
     lists: {
         inbox: 'Inbox',
         snoozed: 'Snoozed',

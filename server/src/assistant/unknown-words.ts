@@ -1,5 +1,5 @@
 /** A word that the dictionary lacks is not always a mistake. */
-import type { Correction } from '@pfmail/common/assistant';
+import { changedRange, type Correction } from '@pfmail/common/assistant';
 
 /** Common in English, and no word in its neighbours. */
 const ENGLISH_WORD = /\b(I|[Tt]he|[Aa]nd|[Yy]our?|[Ww]ith|[Tt]h(at|is|anks?)|[Ii]t|[Aa]re|[Pp]lease)\b/;
@@ -28,10 +28,7 @@ function lettersOf(word: string): string {
 
 /** Whether a writer who meant one word might have typed the other: they differ in one small place, or only in order. */
 export function isSlipFor(typed: string, meant: string): boolean {
-    const shorter = Math.min(typed.length, meant.length);
-    let [before, after] = [0, 0];
-    while (before < shorter && typed[before] === meant[before]) before += 1;
-    while (before + after < shorter && typed.at(-1 - after) === meant.at(-1 - after)) after += 1;
-    const differing = Math.max(typed.length, meant.length) - before - after;
+    const { start, end } = changedRange(typed, meant);
+    const differing = end - start + Math.max(0, meant.length - typed.length);
     return differing <= MAX_SLIP_LETTERS || lettersOf(typed) === lettersOf(meant);
 }

@@ -7,6 +7,8 @@ import type { Arrival, FollowUpStep } from '@/messages/arrival';
 import type { StoredMessage } from '@/messages/stored-message';
 import { takeAllowance } from '@/outbound/allowance';
 import { queueTransfer } from '@/outbound/transfers';
+import { ROBOT_SENDERS } from '@/reading/category-words';
+import { phrases, wordMatcher } from '@/reading/extraction/languages/words';
 import { oneLine } from '@/reading/heading';
 import type { Mailbox } from '@/runtime/services';
 import type { Address } from '@pfmail/common/addresses';
@@ -19,7 +21,7 @@ const ROBOT_NAMES = [
     /^(mailer-daemon|postmaster|listserv|majordomo)$/i,
     /^owner-|-(owner|request)$/i,
     /\bbounces?\b/i,
-    /(^|[^a-z])(no|do[-_.]?not)[-_.]?reply/i,
+    wordMatcher(phrases(ROBOT_SENDERS)),
 ];
 
 export const sendVacationReply: FollowUpStep = async (mailbox, arrival) => {
@@ -41,7 +43,8 @@ export const sendVacationReply: FollowUpStep = async (mailbox, arrival) => {
 };
 
 function isFromPerson({ message, reading }: Arrival, mailFrom: string): boolean {
-    if (message.state === 'junk' || message.state === 'trash' || reading.heading.isAutomatic) return false;
+    if (message.state === 'junk' || message.state === 'trash') return false;
+    if (message.category !== 'none' || reading.heading.isAutomatic) return false;
     // The envelope sender is forged, so a reply would go to a bystander.
     if (reading.authentication?.spf === 'fail') return false;
     const names = [mailFrom, message.from].map((email) => email.slice(0, email.lastIndexOf('@')));

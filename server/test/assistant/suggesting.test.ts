@@ -13,7 +13,7 @@ beforeAll(async () => {
     server = await spawnServer(await newInstallation());
     ann = await newUser(() => server.url, 'ann.lee');
     // On a slow machine, loading Harper can use up a call's time.
-    await ann.call('POST', '/assistant/suggest', { text: 'Hello' });
+    await ann.call('POST', '/assistant/suggest', { text: 'A wrod at abcx.' });
 });
 afterAll(() => server.stop());
 

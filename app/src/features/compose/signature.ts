@@ -1,10 +1,14 @@
 import type { Address } from '@pfmail/common/addresses';
 
-/** A blank line, then "… wrote:" over a quoted line, or the rule over a forwarded message. */
-const QUOTE_START = /\n\n(?:.*\n>|-{10} )/;
-
 // RFC 3676 §4.3
-export const signatureOf = (address?: Address): string => (address?.signature ? `\n\n-- \n${address.signature}` : '');
+export const SIGNATURE_RULE = '-- ';
+export const FORWARD_RULE = '---------- ';
+
+/** A blank line, then "… wrote:" over a quoted line, or the rule over a forwarded message. */
+const QUOTE_START = new RegExp(`\n\n(?:.*\n>|${FORWARD_RULE})`);
+
+export const signatureOf = (address?: Address): string =>
+    address?.signature ? `\n\n${SIGNATURE_RULE}\n${address.signature}` : '';
 
 /** A signature that the user has edited or removed is left as it is. A first one goes above any quoted mail. */
 export function withSignatureSwapped(text: string, before: Address | undefined, after: Address): string {

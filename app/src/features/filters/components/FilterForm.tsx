@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ValidationError } from 'yup';
 import { FormFrame } from '@/components/Frames';
 import { SwitchRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
@@ -10,6 +9,7 @@ import { FieldError, TextField } from '@/components/TextField';
 import { pickList } from '@/features/folders/picking';
 import { pickLabel } from '@/features/labels/picking';
 import { newId } from '@/services/ids';
+import { wrongFields } from '@/services/validation';
 import { useFilterStore, type SavedFilter } from '@/stores/useFilterStore';
 import { useFolderStore } from '@/stores/useFolderStore';
 import { useLabelStore } from '@/stores/useLabelStore';
@@ -20,17 +20,6 @@ type Rules = Pick<SavedFilter, 'conditions' | 'actions'>;
 
 const NO_RULES: Rules = { conditions: {}, actions: { archive: false, star: false } };
 const ADDRESS_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
-
-/** The paths at which the server's own schema would refuse them. */
-function faultsOf(rules: Rules): (string | undefined)[] {
-    try {
-        filterSchema.validateSync(rules, { abortEarly: false });
-        return [];
-    } catch (error) {
-        if (error instanceof ValidationError) return error.inner.map(({ path }) => path);
-        throw error;
-    }
-}
 
 function Heading({ text }: { text: string }): ReactNode {
     return (
@@ -50,7 +39,7 @@ export function FilterForm({ filter }: { filter?: SavedFilter }): ReactNode {
     const folder = useFolderStore(({ items }) => items.find(({ id }) => id === actions.moveFolderId));
     // Saving drops a label or folder that has been deleted.
     const rules = { conditions, actions: { ...actions, labelId: label?.id, moveFolderId: folder?.id } };
-    const faults = faultsOf(rules);
+    const faults = wrongFields(filterSchema, rules);
     const isWrong = (path: string): boolean => wasSubmitted && faults.includes(path);
 
     const setCondition = (change: Partial<Rules['conditions']>): void =>

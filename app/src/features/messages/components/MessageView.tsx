@@ -24,7 +24,12 @@ function MessageContent({ message }: { message: Message }): ReactNode {
     return (
         <>
             {message.sendFailures?.map(({ recipient, reason }) => (
-                <Banner key={recipient} tone="error" text={t('mail.notDelivered', { recipient, reason })} />
+                <Banner
+                    key={recipient}
+                    tone="error"
+                    title={t(message.isOutgoing ? 'mail.notDelivered' : 'mail.notForwarded', { recipient })}
+                    text={reason}
+                />
             ))}
             <PrivacyBanners message={message} />
             <BookingCards message={message} />

@@ -7,6 +7,7 @@ import { LinkRow, SwitchRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { showMenu } from '@/components/dialogs';
 import { AddressesRow } from '@/features/addresses/components/AddressesRow';
+import { VacationRow } from '@/features/vacation/components/VacationRow';
 import { useTask } from '@/hooks/useTask';
 import { useAccountStore, useSettings } from '@/stores/useAccountStore';
 import { THEME_CHOICES, useDeviceStore } from '@/stores/useDeviceStore';
@@ -75,6 +76,7 @@ export function SettingsScreen(): ReactNode {
                     label={t('filters.title')}
                     onPress={() => navigation.navigate('Filters')}
                 />
+                <VacationRow />
                 <LinkRow
                     icon="ban-outline"
                     label={t('privacy.blockedSenders')}

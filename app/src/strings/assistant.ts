@@ -1,0 +1,16 @@
+export const assistant = {
+    ask: 'Assistant',
+    forDraft_one: '{{count}} suggestion',
+    forDraft_other: '{{count}} suggestions',
+    forSelection_one: '{{count}} suggestion for your selection',
+    forSelection_other: '{{count}} suggestions for your selection',
+    none: 'No changes to suggest.',
+    unavailable: 'Suggestions unavailable',
+    tooLong: 'That is too long for the assistant. Select a part of it.',
+    kinds: { spelling: 'Spelling', grammar: 'Grammar', wordiness: 'Shorter' },
+    change: 'Change “{{original}}” to “{{replacement}}”',
+    removal: 'Remove “{{original}}”',
+    accept: 'Accept',
+    reject: 'Reject',
+    choice: '{{choice}}: {{change}}',
+} as const;

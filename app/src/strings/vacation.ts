@@ -1,0 +1,16 @@
+export const vacation = {
+    title: 'Vacation reply',
+    on: 'On',
+    off: 'Off',
+    from: 'From {{day}}',
+    until: 'Until {{day}}',
+    enabled: 'Reply while I am away',
+    rules: 'Each sender gets one reply in {{days}} days. Mailing lists, automatic mail and Junk get none.',
+    start: 'First day',
+    end: 'Last day',
+    endError: 'The last day cannot be before the first.',
+    endPassed: 'This day has passed.',
+    subject: 'Subject',
+    body: 'Reply',
+    bodyError: 'Write the reply that senders will get.',
+} as const;
