@@ -37,7 +37,7 @@ const idOfNobody = (flag: string) => String(execFileSync('id', [flag, 'nobody'])
 /** `settings` are added to main.cf. Virtual mailboxes lie in `mailFolder`, and the log is `folder`/maillog. */
 export async function startPostfix(postfix: string, settings: Record<string, string> = {}) {
     const folder = mkdtempSync(join(tmpdir(), 'pfmail-postfix-'));
-    const [config, queue, mailFolder] = ['config', 'queue', 'mail'].map((name) => join(folder, name));
+    const [config, queue, mailFolder] = [join(folder, 'config'), join(folder, 'queue'), join(folder, 'mail')];
     for (const path of [config, queue, mailFolder]) mkdirSync(path);
     // Its daemons give up root before they open these.
     chmodSync(folder, 0o755);

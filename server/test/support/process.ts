@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 
 type Environment = Record<string, string | undefined>;
 
-function start(args: string[], env: Environment) {
+export function startPfmail(args: string[], env: Environment) {
     const command = resolve('dist/server/pfmail.js');
     const child = spawn(process.execPath, [command, ...args], { env: { PATH: process.env.PATH, ...env } });
     const output = { stdout: '', stderr: '' };
@@ -15,13 +15,13 @@ function start(args: string[], env: Environment) {
 }
 
 export async function runPfmail(args: string[], env: Environment = {}) {
-    const { output, closed } = start(args, env);
+    const { output, closed } = startPfmail(args, env);
     const [status] = await closed;
     return { status, ...output };
 }
 
 export async function spawnServer(env: Environment, command = 'serve') {
-    const { child, output, closed } = start([command], env);
+    const { child, output, closed } = startPfmail([command], env);
     const [, port, smtpPort] = await new Promise<RegExpExecArray>((resolve, reject) => {
         child.stdout.on('data', () => {
             const ports = /HTTP: \S+:(\d+)\nSMTP: \S+:(\d+),/.exec(output.stdout);
