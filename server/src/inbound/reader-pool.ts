@@ -7,6 +7,7 @@ import { SECOND_MS } from '@pfmail/common/time';
 
 const TIME_LIMIT_MS = 60 * SECOND_MS;
 const MEMORY_LIMIT_MB = 1024;
+const NICENESS = 5;
 const THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
 /** A task mostly waits for DNS, so each thread has several. */
 const TASKS_PER_THREAD = 16;
@@ -33,6 +34,8 @@ export function createReaderPool({ mode, dnsRecordsFile }: DnsConfig): ReaderPoo
             // A thread that blocks while it waits for tasks would not hear its DNS answers.
             atomics: 'disabled',
             resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
+            // On a busy machine, answering users and senders comes first.
+            niceIncrement: NICENESS,
         });
     let shared = startPool(THREADS, TASKS_PER_THREAD);
     const alone = startPool(1, 1);

@@ -1,4 +1,5 @@
 /** Takes accepted mail from the spool, reads it, and delivers it. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { arrivalOf } from '@/messages/arrival';
 import type { Services } from '@/runtime/services';
 import { readBlob } from '@/storage/blobs';
@@ -6,14 +7,24 @@ import { groupCommit } from '@/storage/group-commit';
 import { createLane, type Lane } from '@/storage/lane';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { envelopeOf, oldestSpooled, postponeSpooled, rawBlobId, removeSpooled, type SpoolEntry } from '@/storage/spool';
+import { SECOND_MS } from '@pfmail/common/time';
 import { deliver } from './deliver';
+import { giveWay } from './giving-way';
 import { READING_CAPACITY } from './reader-pool';
 
 /** A DNS error holds a message back for 35 seconds at most. It is then delivered, and the error is no failure. */
 const DNS_RETRIES = 3;
+/** Once mail has waited this long, delivery stops giving way, and so slows the senders down instead. */
+const BEHIND_MS = 3 * SECOND_MS;
 
 export function spoolLane(services: Services): Lane {
-    const commit = groupCommit(services);
+    let hasNewMail = false;
+    let isBehind = false;
+    const commit = groupCommit(services, () => {
+        const isBurst = hasNewMail && !isBehind;
+        hasNewMail = false;
+        return isBurst ? giveWay() : nextTurn();
+    });
     const onError = (error: unknown): void => services.log.error({ error }, 'delivery failed and will be tried again');
 
     async function deliverEntry(entry: SpoolEntry): Promise<void> {
@@ -31,10 +42,11 @@ export function spoolLane(services: Services): Lane {
         await deliver(services, commit, arrival, (mailbox) => removeSpooled(mailbox, id));
     }
 
-    return createLane<SpoolEntry>({
+    const lane = createLane<SpoolEntry>({
         concurrency: READING_CAPACITY,
         async take(count, running) {
             const oldest = await oldestSpooled(services, services.nodeId, count + running.size);
+            isBehind = oldest.some(({ receivedAt }) => services.clock.now() - receivedAt > BEHIND_MS);
             return oldest.filter((entry) => !running.has(entry.id)).slice(0, count);
         },
         run: (entry) =>
@@ -44,4 +56,11 @@ export function spoolLane(services: Services): Lane {
             }),
         onError,
     });
+    return {
+        ...lane,
+        wake() {
+            hasNewMail = true;
+            lane.wake();
+        },
+    };
 }

@@ -1,4 +1,5 @@
 /** Every write to a message goes through here, so that its listeners and the user's apps always hear of it. */
+import { unpackBody } from '@/reading/packed-body';
 import type { Reading } from '@/reading/reading';
 import type { SanitisedBody } from '@/reading/sanitising/sanitise';
 import { orNotFound } from '@/runtime/errors';
@@ -19,7 +20,7 @@ export function storeMessage(
     { body, terms }: Pick<Reading, 'body' | 'terms'>,
 ): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
-        await putBlobs(mailbox, [{ id: bodyBlobId(message.id), bytes: Buffer.from(JSON.stringify(body)) }]);
+        await putBlobs(mailbox, [{ id: bodyBlobId(message.id), bytes: body }]);
         await mailbox.db.insertInto('messages').values(toRecord(mailbox, message)).execute();
         await reindex(mailbox, undefined, message);
         for (const listener of mailbox.messageListeners) await listener.onStored?.(mailbox, message, terms);
@@ -42,7 +43,7 @@ export async function getMessage(mailbox: Mailbox, id: string): Promise<StoredMe
 }
 
 export async function readBody(mailbox: Mailbox, messageId: string): Promise<SanitisedBody> {
-    return JSON.parse(orNotFound(await readBlob(mailbox, bodyBlobId(messageId)), 'message').toString());
+    return unpackBody(orNotFound(await readBlob(mailbox, bodyBlobId(messageId)), 'message'));
 }
 
 /** `changesFor` sees the message as it is inside the transaction, and may throw to refuse. */

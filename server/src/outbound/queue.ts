@@ -4,6 +4,7 @@ import { v7 as newId } from 'uuid';
 import { arrivalOf } from '@/messages/arrival';
 import { storeMessage } from '@/messages/store';
 import { oneLine } from '@/reading/heading';
+import { packBody, unpackBody } from '@/reading/packed-body';
 import type { Mailbox } from '@/runtime/services';
 import { putBlobs } from '@/storage/blobs';
 import { changeMailbox } from '@/storage/scope';
@@ -77,7 +78,11 @@ export async function storeOwnMail(mailbox: Mailbox, mail: OwnMail): Promise<Buf
     // The recipients and text are kept as they were typed, since a draft must open as it was left.
     const own = { state, to, hasAttachments, isOutgoing: true, isRead: true, details: { ...message.details, cc, bcc } };
     const terms = reading.terms + termsOf(files.map((file) => file.filename));
-    await storeMessage(mailbox, { ...message, ...own }, { body: { ...reading.body, text }, terms });
+    await storeMessage(
+        mailbox,
+        { ...message, ...own },
+        { body: packBody({ ...unpackBody(reading.body), text }), terms },
+    );
     return raw;
 }
 

@@ -26,7 +26,7 @@ export const queuePictures: FollowUpStep = async (mailbox, { message, reading, e
     if (!envelope || isUnwanted(message)) return;
     const isFetchable = (source: string): boolean =>
         isRemote(source) && !isOutOfLocalReach(mailbox.config, new URL(source));
-    if (reading.body.pictures.some(isFetchable)) await enqueue(mailbox, fetchPicturesJob, message.id);
+    if (reading.pictures.some(isFetchable)) await enqueue(mailbox, fetchPicturesJob, message.id);
 };
 
 export const fetchPicturesJob = defineJob({

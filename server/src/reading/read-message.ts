@@ -4,6 +4,7 @@ import { categoryOf } from './category';
 import { extractFindings } from './extraction/extract';
 import type { Findings } from './extraction/findings';
 import { readHeading } from './heading';
+import { packBody } from './packed-body';
 import { lacksItsParts, parseMail, type ParsedMail } from './parse';
 import { readParts } from './parts';
 import type { Reading, ReadingTask } from './reading';
@@ -55,6 +56,8 @@ function readContent(mail: ParsedMail): Omit<Reading, keyof typeof NOTHING_CHECK
     const content = { heading: readHeading(mail), body, parts: readParts(mail, body.pictures) };
     return {
         ...content,
+        body: packBody(body),
+        pictures: body.pictures,
         snippet: snippetOf(body.text),
         terms: readTerms(mail, content),
         category: categoryOf(mail, content.heading),

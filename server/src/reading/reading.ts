@@ -16,7 +16,9 @@ export interface ReadingTask {
 
 export interface Reading {
     heading: Heading;
-    body: SanitisedBody;
+    /** As `packBody` makes it. */
+    body: Uint8Array;
+    pictures: SanitisedBody['pictures'];
     snippet: string;
     parts: Part[];
     terms: Terms;

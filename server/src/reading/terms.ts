@@ -1,6 +1,7 @@
 import { termsOf, type Terms } from '@pfmail/common/search-terms';
 import type { ParsedMail } from './parse';
 import type { Reading } from './reading';
+import type { SanitisedBody } from './sanitising/sanitise';
 import { readStyles } from './sanitising/styles';
 import { visibleText } from './sanitising/visible-text';
 
@@ -10,7 +11,7 @@ const STUB_LENGTH = 300;
 /** What search can find a message by. */
 export function readTerms(
     { email, html }: ParsedMail,
-    { heading, body, parts }: Pick<Reading, 'heading' | 'body' | 'parts'>,
+    { heading, body, parts }: Pick<Reading, 'heading' | 'parts'> & { body: SanitisedBody },
 ): Terms {
     const recipients = [email.to, email.cc, email.bcc].flatMap((field) => field ?? []);
     const people = recipients.flatMap((recipient) => [recipient, ...(recipient.group ?? [])]);

@@ -1,6 +1,5 @@
 /** Opens SQLite or PostgreSQL behind one Kysely interface, so that every query is written once. */
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { Kysely, PostgresDialect, type Dialect } from 'kysely';
 import type { Tables } from './schema';
 
 export type Database = Kysely<Tables>;
@@ -10,31 +9,9 @@ export type Access = 'read' | 'write';
 
 /** `location` is a file name or `:memory:` for SQLite, and a URL for PostgreSQL. */
 export async function openDatabase(engine: Engine, location: string, access: Access = 'write'): Promise<Database> {
-    const dialect = await (engine === 'sqlite' ? sqliteDialect(location, access) : postgresDialect(location));
-    return new Kysely<Tables>({ dialect });
-}
-
-async function sqliteDialect(file: string, access: Access): Promise<Dialect> {
-    const { default: Sqlite } = await import('better-sqlite3');
-    const sqlite = new Sqlite(file, { timeout: 15_000, readonly: access === 'read' });
-    if (access === 'write') sqlite.pragma('journal_mode = WAL');
-    // Anything less leaves WAL commits unsynced, and a 250 promises that the message is on disk.
-    sqlite.pragma('synchronous = FULL');
-
-    const statements = new LRUCache<string, SqliteStatement>({
-        max: 500,
-        // A deferred transaction fails, rather than waits, when another process writes first.
-        memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
-    });
-    return new SqliteDialect({
-        database: {
-            prepare: (sql) => statements.memo(sql),
-            close: () => sqlite.close(),
-            get inTransaction() {
-                return sqlite.inTransaction;
-            },
-        },
-    });
+    if (engine === 'postgres') return new Kysely<Tables>({ dialect: await postgresDialect(location) });
+    const { sqliteDialect } = await import('./sqlite');
+    return new Kysely<Tables>({ dialect: sqliteDialect(location, access === 'read') });
 }
 
 async function postgresDialect(connectionString: string): Promise<Dialect> {

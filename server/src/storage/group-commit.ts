@@ -3,6 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { transact, type Storage } from './scope';
 
 const MAX_GROUP = 64;
+/** SQLite works on the event loop, so a group is cut short before requests notice it. */
+const MAX_SQLITE_GROUP_MS = 2;
 
 interface Write<Scope> {
     userId: string;
@@ -14,28 +16,42 @@ interface Write<Scope> {
 /** Resolves once `work` is committed. `work` may run twice, if another write of its group fails. */
 export type GroupCommit<Scope> = (userId: string, work: (scope: Scope) => Promise<void>) => Promise<void>;
 
-export function groupCommit<Scope extends Storage>(scope: Scope): GroupCommit<Scope> {
+/** `turn` resolves when the next group may start. */
+export function groupCommit<Scope extends Storage>(
+    scope: Scope,
+    turn: () => Promise<void> = nextTurn,
+): GroupCommit<Scope> {
     const waiting: Write<Scope>[] = [];
+    const isSqlite = scope.engine === 'sqlite';
     let isCommitting = false;
 
-    async function commit(group: Write<Scope>[]): Promise<void> {
+    async function commit(group: Write<Scope>[], onWritten?: () => void): Promise<void> {
         try {
             await transact(scope, async (scope) => {
-                for (const write of group) await write.work(scope);
+                const deadline = performance.now() + MAX_SQLITE_GROUP_MS;
+                for (const [index, write] of group.entries()) {
+                    await write.work(scope);
+                    if (isSqlite && performance.now() > deadline) waiting.unshift(...group.splice(index + 1));
+                }
+                onWritten?.();
             });
             for (const write of group) write.resolve();
         } catch (error) {
-            if (group.length === 1) return group[0]?.reject(error);
-            for (const write of group) await commit([write]);
+            if (group.length === 1) group[0]?.reject(error);
+            else for (const write of group) await commit([write]);
         }
+        onWritten?.();
     }
 
     async function commitWaiting(): Promise<void> {
         isCommitting = true;
         while (waiting.length > 0) {
-            await nextTurn();
+            await turn();
+            const group = waiting.splice(0, MAX_GROUP);
             // Every node locks mailboxes in the same order, so two groups never wait for each other.
-            await commit(waiting.splice(0, MAX_GROUP).sort((a, b) => a.userId.localeCompare(b.userId)));
+            if (!isSqlite) group.sort((a, b) => a.userId.localeCompare(b.userId));
+            // The next group is written while this one waits for the disk.
+            await new Promise<void>((onWritten) => void commit(group, onWritten));
         }
         isCommitting = false;
     }

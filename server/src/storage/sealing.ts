@@ -1,5 +1,13 @@
 /** AES-256-GCM, bound to the row that a value belongs to, so that sealed values cannot be swapped between rows. */
-import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import {
+    createCipheriv,
+    createDecipheriv,
+    createHmac,
+    createSecretKey,
+    hkdfSync,
+    randomBytes,
+    type KeyObject,
+} from 'node:crypto';
 
 export const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
@@ -16,7 +24,8 @@ export interface SealingKey {
 }
 
 export function sealingKey(secret: Uint8Array): SealingKey {
-    const derive = (use: string): Buffer => Buffer.from(hkdfSync('sha256', secret, '', use, KEY_BYTES));
+    const derive = (use: string): KeyObject =>
+        createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', use, KEY_BYTES)));
     const cipherKey = derive('seal');
     const digestKey = derive('digest');
 

@@ -1,0 +1,71 @@
+/**
+ * SQLite, with its waits for the disk kept off the event loop. `synchronous = FULL` differs from NORMAL by one sync of
+ * the write-ahead log after each commit. Here that same sync is made in the thread pool, and whoever wrote waits for it.
+ */
+import { open, type FileHandle } from 'node:fs/promises';
+import Sqlite from 'better-sqlite3';
+import { SqliteDialect, SqliteDriver, type Dialect, type SqliteDialectConfig } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+/** The log is copied into the database when it has this many pages. That does hold the event loop, so it is kept short. */
+const CHECKPOINT_PAGES = 500;
+/** Twice the usual, which halves the writes that a message takes. */
+const PAGE_BYTES = 8192;
+
+export function sqliteDialect(file: string, readonly: boolean): Dialect {
+    const sqlite = new Sqlite(file, { timeout: 15_000, readonly });
+    sqlite.pragma(`page_size = ${PAGE_BYTES}`);
+    if (!readonly) sqlite.pragma('journal_mode = WAL');
+    sqlite.pragma('synchronous = NORMAL');
+    sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+
+    const statements = new LRUCache<string, Sqlite.Statement>({
+        max: 500,
+        // A deferred transaction fails, rather than waits, when another process writes first.
+        memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
+    });
+    let log: FileHandle | undefined;
+    const syncLog = sharedRuns(async () => (log ??= await open(`${file}-wal`, 'r+')).datasync());
+    let hasWritten = false;
+
+    const config: SqliteDialectConfig = {
+        database: {
+            prepare(sql) {
+                const statement = statements.memo(sql);
+                hasWritten ||= !statement.readonly;
+                return statement;
+            },
+            close: () => sqlite.close(),
+            get inTransaction() {
+                return sqlite.inTransaction;
+            },
+        },
+    };
+
+    /** Kysely gives the connection back after each transaction or lone query, and only then answers its caller. */
+    class SyncingDriver extends SqliteDriver {
+        override async releaseConnection(): Promise<void> {
+            const mustSync = hasWritten && !sqlite.inTransaction && !sqlite.memory;
+            if (mustSync) hasWritten = false;
+            await super.releaseConnection();
+            if (mustSync) await syncLog();
+        }
+
+        override async destroy(): Promise<void> {
+            await log?.close();
+            await super.destroy();
+        }
+    }
+    return Object.assign(new SqliteDialect(config), { createDriver: () => new SyncingDriver(config) });
+}
+
+/** Each call is answered by a run that starts after it. Calls that come during one run share the next. */
+function sharedRuns(run: () => Promise<void>): () => Promise<void> {
+    let last = Promise.resolve();
+    let next: Promise<void> | undefined;
+    const start = (): Promise<void> => {
+        next = undefined;
+        return run();
+    };
+    return () => (next ??= last = last.then(start, start));
+}
