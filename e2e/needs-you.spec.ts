@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { billMail, invitationMail, ORGANISER, parcelMail, receiptMail } from '../server/test/support/card-mail';
-import { button, expect, inspectScreen, row, test } from './support/fixtures';
+import { button, expect, inspectScreen, row, signIn, test } from './support/fixtures';
+import { enlargeText, layoutFaultsIn } from './support/layout';
 
 test.use({ serverOptions: { now: '2027-03-10T12:00:00Z' }, timezoneId: 'Europe/Berlin' });
 test.beforeEach(({ server }) => server.authorise('riverside.example', 'northwind.example', 'plots.example'));
@@ -135,4 +136,72 @@ test('a bill can be corrected, and its message leads to the receipt that closed 
     await expect(card(app, 'Bill')).toContainText('Paid');
     await button(app, 'See newest').click();
     await expect(app.getByRole('heading', { name: 'Payment received' })).toBeVisible();
+});
+
+test('a reminder that has fired shows on every device, until it is seen on one', async ({
+    app,
+    browser,
+    server,
+    ann,
+}) => {
+    const other = await browser.newPage({ baseURL: server.url, timezoneId: 'Europe/Berlin' });
+    await other.clock.setSystemTime(server.clock.now());
+    await signIn(other);
+    await server.deliver(ann, billMail('2027-03-10'));
+    await expect(card(other, 'Bill')).toBeVisible();
+    await other.clock.setSystemTime(server.clock.now() + 60_000);
+
+    await button(app, 'Remind me').click();
+    await expect(card(other, 'Bill')).toBeHidden();
+    await expect(button(app, /^Reminder: Riverside Water/)).toBeVisible();
+    await button(other, 'Dismiss reminder for Riverside Water').click();
+    await expect(button(app, /^Reminder: Riverside Water/)).toBeHidden();
+    await other.close();
+});
+
+test('an answer that cannot be delivered brings its card back, and says so', async ({ app, server, ann }) => {
+    await server.deliver(ann, invitationMail([...TOMORROW, 'ORGANIZER:mailto:nobody.here@mail.test']));
+    await button(app, 'Yes').click();
+    await expect(card(app, 'Invitation')).toContainText('Your “Yes” did not reach nobody.here@mail.test');
+    await inspectScreen(app, 'reply-failed');
+});
+
+test('a parcel is one card from shop to carrier, and leaves once it is delivered', async ({ app, server, ann }) => {
+    const fromCarrier = (subject: string, text: string) => ({
+        from: 'SwiftPost <news@swiftpost.example>',
+        subject,
+        text: `${text}\nTracking number: SP4471093277`,
+    });
+    server.authorise('swiftpost.example');
+    await server.deliver(ann, parcelMail('2027-03-11'));
+    await server.advanceClock(1000);
+    await server.deliver(
+        ann,
+        fromCarrier('Your parcel is out for delivery', 'It will arrive today between 14:00 and 16:00.'),
+    );
+    await expect(card(app, 'Parcel')).toContainText(/Northwind Books.*Arriving today · 14:00–16:00/);
+
+    await server.advanceClock(1000);
+    await server.deliver(ann, fromCarrier('Delivered', 'Your parcel has been delivered.'));
+    await expect(card(app, 'Parcel')).toBeHidden();
+    await row(app, 'Your order has shipped').click();
+    await expect(app.getByText('This message is out of date.')).toBeVisible();
+    await expect(card(app, 'Parcel')).toContainText('Delivered');
+    await inspectScreen(app, 'delivered');
+});
+
+test('long names and large text break no card at 320 px', async ({ app, server, ann }) => {
+    const from = 'Wasserversorgungszweckverband Oberes Riverside-Tal <post@wasserversorgungszweckverband.example>';
+    const title = 'SUMMARY:Extraordinary general meeting of the allotment holders and friends';
+    await server.deliver(ann, invitationMail([...TOMORROW, title], { from }));
+    await server.deliver(ann, billMail('2027-03-08', { from, amount: '€1,234,567.89' }));
+    await server.deliver(ann, { ...parcelMail('2027-03-12'), from });
+    await app.setViewportSize({ width: 320, height: 1800 });
+    await expect(area(app).getByText('Unverified sender: wasserversorgungszweckverband.example')).toHaveCount(3);
+
+    for (const size of ['usual', 'large']) {
+        if (size === 'large') await enlargeText(app);
+        await inspectScreen(app, `needs-you-320-${size}`);
+        expect(await layoutFaultsIn(area(app).getByRole('group'))).toEqual([]);
+    }
 });

@@ -1,24 +1,8 @@
 import type { Page } from '@playwright/test';
 import { button, expect, inspectScreen, messageBody, openTab, row, test } from './support/fixtures';
+import { savedText } from './support/saved';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** All that the page has saved, as text. */
-function savedText(page: Page): Promise<string> {
-    return page.evaluate(async () => {
-        const result = <Value>(request: IDBRequest<Value>) =>
-            new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
-        let text = JSON.stringify(localStorage);
-        for (const { name } of await indexedDB.databases()) {
-            const database = await result(indexedDB.open(name!));
-            for (const store of database.objectStoreNames) {
-                const values = await result(database.transaction(store).objectStore(store).getAll());
-                for (const value of values) text += value instanceof Blob ? await value.text() : value;
-            }
-        }
-        return text;
-    });
-}
 
 async function archiveOffline(page: Page, subject: string) {
     await row(page, subject).click();

@@ -35,6 +35,7 @@ export type Booking = BookingFacts & {
     end?: Instant;
     place?: string;
     isHidden: boolean;
+    isInCalendar: boolean;
     was?: FormerDetails;
     /** What a newer message has done to it. */
     outcome?: { status: 'changed' | 'cancelled'; messageId: string };

@@ -1,56 +1,56 @@
-/** Upcoming bookings, whose messages, tickets and pictures are kept on the device. */
-import { t } from 'i18next';
+/** Upcoming bookings, whose messages are kept on the device. */
 import { api } from '@/services/api';
-import { removeFile, writeFile } from '@/services/fileStore';
 import type { Page } from '@pfmail/common/api';
 import type { Booking } from '@pfmail/common/bookings';
-import type { Attachment, Message } from '@pfmail/common/messages';
-import { saveAttachment } from './attachmentFiles';
+import { keepMessage, releaseMessage } from './bookingFiles';
 import { registerStore, watchMailbox } from './registry';
 import { createSavedStore } from './savedStore';
-import { showToast } from './useFeedbackStore';
-import { embeddedBodyFile, useMessageStore } from './useMessageStore';
+import { useMessageStore } from './useMessageStore';
 import { defineQueuedAction, loadInto } from './useOutboxStore';
 
-const PICTURE_URL = /\/proxy\?u=[\w.-]+/g;
-const TICKET_NAME = /\.(pdf|pkpass)$/i;
+interface KeptMessage {
+    id: string;
+    /** Its bookings as they were listed then. When they differ, the saved copy is out of date. */
+    listing: string;
+    hasAllPictures: boolean;
+}
 
 interface BookingState {
     upcoming: Booking[];
-    /** The messages that are wholly on the device. */
-    keptIds: string[];
+    kept: KeptMessage[];
 }
 
-interface Choice {
-    messageId: string;
-    ids: string[];
-}
+export const useBookingStore = createSavedStore<BookingState>(
+    'bookings',
+    () => ({ upcoming: [], kept: [] }),
+    // The server may fetch a missing picture while the app is closed, so the next start looks again.
+    ({ upcoming, kept }) => ({
+        upcoming,
+        kept: kept.map((each) => (each.hasAllPictures ? each : { ...each, listing: '' })),
+    }),
+);
 
-export const useBookingStore = createSavedStore<BookingState>('bookings', () => ({ upcoming: [], keptIds: [] }));
+const messageIdsOf = ({ messageId, earlierMessageIds }: Booking): string[] => [messageId, ...earlierMessageIds];
 
-export const isTicket = ({ filename, mime }: Attachment): boolean =>
-    mime === 'application/pdf' || TICKET_NAME.test(filename);
-
-/** Boarding codes are pictures, so they go into the saved body itself. */
-async function withPicturesEmbedded(html: string): Promise<string> {
-    const embedded = new Map<string, string>();
-    for (const url of new Set(html.match(PICTURE_URL))) {
-        const { data, headers } = await api.get<ArrayBuffer>(url, { responseType: 'arraybuffer' });
-        const bytes = Array.from(new Uint8Array(data), (byte) => String.fromCharCode(byte)).join('');
-        embedded.set(url, `data:${headers['content-type']};base64,${btoa(bytes)}`);
-    }
-    return html.replace(PICTURE_URL, (url) => embedded.get(url) ?? url);
-}
-
-async function keep(id: string): Promise<void> {
+async function keepUpcoming(changedIds: string[]): Promise<void> {
     const isSameMailbox = watchMailbox();
-    await useMessageStore.getState().download(id);
-    const { data: message } = await api.get<Message>(`/messages/${id}`);
-    for (const ticket of message.attachments.filter(isTicket)) await saveAttachment(ticket);
-    const html = await withPicturesEmbedded(message.bodyHtmlSanitised);
-    if (!isSameMailbox()) return;
-    await writeFile(embeddedBodyFile(id), html);
-    useBookingStore.setState(({ keptIds }) => ({ keptIds: [...keptIds, id] }));
+    const { upcoming, kept } = useBookingStore.getState();
+    const { savedBodyIds } = useMessageStore.getState();
+    const record = (id: string, ...entries: KeptMessage[]): void => {
+        if (!isSameMailbox()) return;
+        useBookingStore.setState(({ kept }) => ({ kept: [...kept.filter((each) => each.id !== id), ...entries] }));
+    };
+
+    async function update(id: string): Promise<void> {
+        const listed = upcoming.filter((booking) => messageIdsOf(booking).includes(id));
+        if (listed.length === 0) return releaseMessage(id).then(() => record(id));
+        const listing = JSON.stringify(listed);
+        const last = kept.find((each) => each.id === id);
+        const isFresh = last?.listing === listing && (last.hasAllPictures || !changedIds.includes(id));
+        if (!isFresh || !savedBodyIds.includes(id)) record(id, { id, listing, hasAllPictures: await keepMessage(id) });
+    }
+    const ids = new Set([...upcoming.flatMap(messageIdsOf), ...kept.map(({ id }) => id)]);
+    await Promise.allSettled([...ids].map(update));
 }
 
 registerStore(useBookingStore, {
@@ -59,38 +59,44 @@ registerStore(useBookingStore, {
         await loadInto<Page<Booking>>('bookings', '/bookings', ({ items }) =>
             useBookingStore.setState({ upcoming: items }),
         );
-        const { upcoming, keptIds } = useBookingStore.getState();
-        const { savedBodyIds } = useMessageStore.getState();
-        const wanted = new Set(upcoming.flatMap((booking) => [booking.messageId, ...booking.earlierMessageIds]));
-        const fresh = keptIds.filter((id) => wanted.has(id) && savedBodyIds.includes(id) && !changedIds.includes(id));
-        useBookingStore.setState({ keptIds: fresh });
-        await Promise.allSettled([
-            ...keptIds.filter((id) => !wanted.has(id)).map((id) => removeFile(embeddedBodyFile(id))),
-            ...[...wanted].filter((id) => !fresh.includes(id)).map(keep),
-        ]);
+        await keepUpcoming(changedIds);
     },
 });
 
-function showHidden({ ids }: Choice, isHidden: boolean): void {
-    const marked = (booking: Booking): Booking => (ids.includes(booking.id) ? { ...booking, isHidden } : booking);
+/** Some bookings of one message. */
+interface Choice {
+    messageId?: string;
+    ids: string[];
+}
+
+const choiceOf = (bookings: Booking[]): Choice => ({
+    messageId: bookings[0]?.messageId,
+    ids: bookings.map(({ id }) => id),
+});
+
+function mark({ ids }: Choice, marks: Partial<Pick<Booking, 'isHidden' | 'isInCalendar'>>): void {
+    const marked = (booking: Booking): Booking => (ids.includes(booking.id) ? { ...booking, ...marks } : booking);
     useMessageStore.setState(({ opened }) => ({
         opened: opened.map((message) => ({ ...message, bookings: message.bookings.map(marked) })),
     }));
 }
 
-export const setHidden = defineQueuedAction<Choice & { isHidden: boolean }>({
+const queueHiding = defineQueuedAction<Choice & { isHidden: boolean }>({
     name: 'hide-booking',
     topics: ['bookings', 'messages'],
     send: ({ messageId, ...change }) => api.patch(`/messages/${messageId}/bookings`, change),
-    apply: (choice) => showHidden(choice, choice.isHidden),
-    revert: (choice) => showHidden(choice, !choice.isHidden),
+    apply: (choice) => mark(choice, { isHidden: choice.isHidden }),
+    revert: (choice) => mark(choice, { isHidden: !choice.isHidden }),
 });
 
-export const addToCalendar = defineQueuedAction<Choice>({
+const queueCalendarEntries = defineQueuedAction<Choice>({
     name: 'add-booking-to-calendar',
-    topics: [],
+    topics: ['messages'],
     send: ({ messageId, ids }) => api.post(`/messages/${messageId}/bookings/calendar`, { ids }),
-    apply: () => undefined,
-    revert: () => undefined,
-    onSent: () => showToast({ text: t('bookings.added') }),
+    apply: (choice) => mark(choice, { isInCalendar: true }),
+    revert: (choice) => mark(choice, { isInCalendar: false }),
 });
+
+export const setHidden = (bookings: Booking[], isHidden: boolean): void =>
+    queueHiding({ ...choiceOf(bookings), isHidden });
+export const addToCalendar = (bookings: Booking[]): void => queueCalendarEntries(choiceOf(bookings));

@@ -5,8 +5,9 @@ import type { Arrival, FollowUpStep } from '@/messages/arrival';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Findings } from '@/reading/extraction/findings';
 import type { Mailbox } from '@/runtime/services';
-import { isMutedIn, isSetAside, provenanceOf } from '@/senders/provenance';
+import { isMutedIn, provenanceOf } from '@/senders/provenance';
 import { senderOf } from '@/senders/sender';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import type { Card } from './card';
 import { isFirstFrom, rememberSender } from './known-senders';
 import { isUpdate, type News, type Notice } from './merging/notice';
@@ -50,7 +51,7 @@ async function recipientOf(mailbox: Mailbox, { message }: Arrival, attendees: st
 export const noteActionItems: FollowUpStep = async (mailbox, arrival) => {
     const { message, reading, sender, envelope } = arrival;
     const allNews = message.isOutgoing ? [] : newsIn(reading.findings);
-    if (sender.isAuthenticated && !isSetAside(message.state)) await rememberSender(mailbox, sender, message.id);
+    if (sender.isAuthenticated && !isDiscarded(message)) await rememberSender(mailbox, sender, message.id);
     // Only mail that is read again can be in a card already.
     const cards = envelope ? [] : await cardsOfMessage(mailbox, message.id);
     if (allNews.length === 0 && cards.length === 0) return;

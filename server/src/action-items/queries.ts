@@ -4,8 +4,8 @@ import { listBlockedSenders } from '@/junk/blocked-senders';
 import type { StoredMessage } from '@/messages/stored-message';
 import { orNotFound } from '@/runtime/errors';
 import type { Mailbox } from '@/runtime/services';
-import { isSetAside } from '@/senders/provenance';
 import type { ActionItem } from '@pfmail/common/action-items';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import { inOrder, needsYou, presentIn, type Present } from '@pfmail/common/needs-you';
 import type { Card } from './card';
 import { clashFinder } from './clashes';
@@ -54,7 +54,7 @@ export async function actionItemsOfMessage(
     mailbox: Mailbox,
     message: Pick<StoredMessage, 'id' | 'state' | 'isOutgoing'>,
 ): Promise<ActionItem[]> {
-    if (message.isOutgoing || isSetAside(message.state)) return [];
+    if (message.isOutgoing || isDiscarded(message)) return [];
     const cards = await cardsOfMessage(mailbox, message.id);
     return cards.length > 0 ? forApp(mailbox, cards, await presentOf(mailbox)) : [];
 }

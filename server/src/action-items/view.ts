@@ -1,13 +1,13 @@
 /** A stored card as the API shows it. */
-import { isSetAside } from '@/senders/provenance';
 import type { InvitationFacts, Occurrence } from '@pfmail/common/action-item-facts';
 import type { ActionItem, Invitation } from '@pfmail/common/action-items';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import { asOf, occurrencesOf, type Present } from '@pfmail/common/needs-you';
 import { instantOf, momentAt } from '@pfmail/common/time';
 import { lastWrittenAt, stillHolding, type Card } from './card';
 import { byArrival, isUpdate, type Notice } from './merging/notice';
 
-const isKept = ({ state }: Notice): boolean => !isSetAside(state);
+const isKept = (notice: Notice): boolean => !isDiscarded(notice);
 
 /** Junk and Trash give no cards, so one of the messages that gave its facts must be elsewhere. */
 export function isShown({ notices }: Card): boolean {

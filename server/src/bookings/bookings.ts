@@ -22,7 +22,7 @@ export async function upcomingBookings(mailbox: Mailbox): Promise<Booking[]> {
         const related = await notesNear(mailbox, note);
         for (const mention of mentionsIn(note)) {
             const history = historyOf(mention, related);
-            const isRepeated = history.later.some((later) => !later.note.isSetAside);
+            const isRepeated = history.later.some((later) => !later.note.isDiscarded);
             if (!history.outcome && !isRepeated) standing.push(toBooking(mention, history, timeZone));
         }
     }

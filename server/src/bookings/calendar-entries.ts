@@ -2,18 +2,16 @@
 import { v7 as newId } from 'uuid';
 import { linkedCompanion, linkToMessage, requireCompanion } from '@/companions/links';
 import { orNotFound, Refusal } from '@/runtime/errors';
-import type { Mailbox } from '@/runtime/services';
+import { announce, type Mailbox } from '@/runtime/services';
 import { changeMailbox } from '@/storage/scope';
 import type { BookingFacts } from '@pfmail/common/booking-facts';
 import { momentsOf, zonesOf } from '@pfmail/common/bookings';
 import type { CalendarEntry } from '@pfmail/common/companions';
 import { addDays, instantOf, isDay } from '@pfmail/common/time';
-import { historyOf } from './history';
-import { byAge, idOf, mentionsIn, type Mention, type Note } from './note';
+import { entryIdIn, historyOf } from './history';
+import { byAge, entryIdOf, idOf, mentionsIn, type Mention, type Note } from './note';
 import { findNote, notesNear, putNote } from './store';
 import { placeOf, titleOf } from './view';
-
-const entryIdOf = (mention: Mention): string | undefined => mention.note.entryIds[idOf(mention)];
 
 function timesOf(facts: BookingFacts): Pick<CalendarEntry, 'start' | 'end' | 'timeZone' | 'endTimeZone'> {
     const { kind, startLocal, endLocal = startLocal } = facts;
@@ -44,6 +42,7 @@ async function rememberEntry(mailbox: Mailbox, mention: Mention, entryId: string
     if (entryIdOf(mention) === entryId) return;
     mention.note.entryIds[idOf(mention)] = entryId;
     await putNote(mailbox, mention.note);
+    announce(mailbox, { topic: 'messages', id: mention.note.id });
 }
 
 /** The booking as its last change left it. Undefined once it is cancelled, or its leg is dropped. */
@@ -82,9 +81,10 @@ export function addBookingsToCalendar(mailbox: Mailbox, messageId: string, ids: 
                 mentions.find((each) => idOf(each) === id),
                 'booking',
             );
-            const { outcome, earlier, later } = historyOf(mention, related);
-            if (outcome) throw new Refusal(409, 'out_of_date', `This booking has been ${outcome.status}.`);
-            const entryId = [mention, ...earlier, ...later].map(entryIdOf).find(Boolean) ?? newId();
+            const history = historyOf(mention, related);
+            if (history.outcome)
+                throw new Refusal(409, 'out_of_date', `This booking has been ${history.outcome.status}.`);
+            const entryId = entryIdIn(mention, history) ?? newId();
             await calendar.put(mailbox, entryOf(mailbox, entryId, mention));
             await rememberEntry(mailbox, mention, entryId);
         }

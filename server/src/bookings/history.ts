@@ -2,7 +2,7 @@
 import { speaksFor } from '@/senders/sender';
 import type { Booking } from '@pfmail/common/bookings';
 import { cancels, counterpartIn, differences, isReplacedIn } from './matching';
-import { byAge, mentionsIn, surelyOverAt, type Mention, type Note } from './note';
+import { byAge, entryIdOf, mentionsIn, surelyOverAt, type Mention, type Note } from './note';
 
 export interface History extends Pick<Booking, 'was' | 'outcome'> {
     /** The same booking in older and in newer messages, oldest first. */
@@ -48,6 +48,11 @@ export function historyOf(mention: Mention, related: Note[]): History {
             history.outcome = { status: 'cancelled', messageId: other.id };
     }
     return history;
+}
+
+/** The booking's calendar entry, whichever of its messages it was added from. */
+export function entryIdIn(mention: Mention, { earlier, later }: History): string | undefined {
+    return [mention, ...earlier, ...later].map(entryIdOf).find(Boolean);
 }
 
 /** What a message cancels, each booking as it last stood. */

@@ -3,10 +3,11 @@ import type { FollowUpStep } from '@/messages/arrival';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Findings } from '@/reading/extraction/findings';
 import { announce, type Mailbox } from '@/runtime/services';
-import { isMutedIn, isSetAside, provenanceOf } from '@/senders/provenance';
+import { isMutedIn, provenanceOf } from '@/senders/provenance';
 import { senderOf } from '@/senders/sender';
 import type { BookingUpdate } from '@pfmail/common/booking-facts';
 import { MAX_BOOKINGS_A_MESSAGE } from '@pfmail/common/bookings';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import { followWithCalendar } from './calendar-entries';
 import { rereadIn } from './matching';
 import { idOf, mentionsIn, type Note } from './note';
@@ -54,7 +55,7 @@ export const noteBookings: FollowUpStep = async (mailbox, arrival) => {
         forwardedParty: author?.party || undefined,
         bookings: bookings.slice(0, MAX_BOOKINGS_A_MESSAGE),
         cancellations: cancellations.slice(0, MAX_BOOKINGS_A_MESSAGE),
-        isSetAside: isSetAside(message.state),
+        isDiscarded: isDiscarded(message),
         hiddenIds: [],
         entryIds: {},
     };
@@ -66,10 +67,14 @@ export const noteBookings: FollowUpStep = async (mailbox, arrival) => {
 
 export const bookingListener: MessageListener = {
     async onChanged(mailbox, before, { id, state }) {
-        const matters = state !== before.state && (isSetAside(state) || isSetAside(before.state));
+        const matters = state !== before.state && (isDiscarded({ state }) || isDiscarded(before));
         const note = matters && (await findNote(mailbox, id));
         if (!note) return;
-        await putNote(mailbox, { ...note, isSetAside: isSetAside(state), isMuted: isMutedIn(state, note.isMuted) });
+        await putNote(mailbox, {
+            ...note,
+            isDiscarded: isDiscarded({ state }),
+            isMuted: isMutedIn(state, note.isMuted),
+        });
         await spreadNews(mailbox, note);
     },
 

@@ -11,7 +11,7 @@ export interface Note extends Provenance {
     bookings: BookingFacts[];
     cancellations: BookingUpdate[];
     /** In Junk or Trash, so it shows no card. */
-    isSetAside: boolean;
+    isDiscarded: boolean;
     hiddenIds: string[];
     /** The calendar entry of each booking that the user added, by the booking's id. */
     entryIds: Record<string, string>;
@@ -29,6 +29,8 @@ export function idOf({ note, facts }: Mention): string {
     const ofItsKind = note.bookings.filter(({ kind }) => kind === facts.kind);
     return `${note.id}-${facts.kind}-${ofItsKind.indexOf(facts)}`;
 }
+
+export const entryIdOf = (mention: Mention): string | undefined => mention.note.entryIds[idOf(mention)];
 
 export const byAge = (one: Note, other: Note): number =>
     one.writtenAt - other.writtenAt || one.receivedAt - other.receivedAt || one.id.localeCompare(other.id);

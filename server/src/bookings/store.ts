@@ -47,8 +47,8 @@ export async function notesNear(mailbox: Mailbox, note: Note): Promise<Note[]> {
 
 export async function putNote(mailbox: Mailbox, note: Note): Promise<void> {
     const { db, userId, key } = mailbox;
-    const { id, bookings, isSetAside } = note;
-    const listedUntil = isSetAside ? 0 : Math.max(0, ...bookings.map(surelyOverAt));
+    const { id, bookings, isDiscarded } = note;
+    const listedUntil = isDiscarded ? 0 : Math.max(0, ...bookings.map(surelyOverAt));
     await removeNote(mailbox, id);
     await db
         .insertInto('bookingNotes')

@@ -2,7 +2,7 @@
 import type { BookingFacts } from '@pfmail/common/booking-facts';
 import { isLeg, momentsOf, type Booking } from '@pfmail/common/bookings';
 import { instantOf } from '@pfmail/common/time';
-import { cancelledBy, historyOf, type History } from './history';
+import { cancelledBy, entryIdIn, historyOf, type History } from './history';
 import { idOf, mentionsIn, type Mention, type Note } from './note';
 
 export function titleOf({ note: { sender }, facts }: Mention): string {
@@ -13,7 +13,7 @@ export function titleOf({ note: { sender }, facts }: Mention): string {
 
 export const placeOf = (facts: BookingFacts): string | undefined => (isLeg(facts) ? facts.from?.name : facts.address);
 
-export function toBooking(mention: Mention, history: Omit<History, 'later'>, userZone: string): Booking {
+export function toBooking(mention: Mention, history: History, userZone: string): Booking {
     const { note, facts } = mention;
     const [start, end] = momentsOf(facts, userZone);
     const id = idOf(mention);
@@ -26,6 +26,7 @@ export function toBooking(mention: Mention, history: Omit<History, 'later'>, use
         end: end && instantOf(end),
         place: placeOf(facts),
         isHidden: note.hiddenIds.includes(id),
+        isInCalendar: !history.outcome && entryIdIn(mention, history) !== undefined,
         was: history.was,
         outcome: history.outcome,
         earlierMessageIds: history.earlier.map((each) => each.note.id),
@@ -34,13 +35,17 @@ export function toBooking(mention: Mention, history: Omit<History, 'later'>, use
 
 /** A cancellation often gives only a reference, so its message shows the bookings that it ends. */
 export function bookingsOf(note: Note, related: Note[], userZone: string): Booking[] {
-    if (note.isSetAside) return [];
+    if (note.isDiscarded) return [];
     if (note.bookings.length > 0)
         return mentionsIn(note).map((mention) => toBooking(mention, historyOf(mention, related), userZone));
 
     const ended = cancelledBy(note, related);
     const shown = { ...note, bookings: ended.map(({ mention }) => mention.facts) };
     return ended.map(({ mention, history: { earlier, outcome } }) =>
-        toBooking({ note: shown, facts: mention.facts }, { earlier: [...earlier, mention], outcome }, userZone),
+        toBooking(
+            { note: shown, facts: mention.facts },
+            { earlier: [...earlier, mention], later: [], outcome },
+            userZone,
+        ),
     );
 }

@@ -26,6 +26,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
         const hasHashInName = /^(_expo|assets)\//.test(path);
         return reply
             .header('content-security-policy', POLICY)
+            .header('service-worker-allowed', '/app')
             .header('cache-control', hasHashInName ? 'public, max-age=31536000, immutable' : 'no-cache')
             .sendFile(/\.\w+$/.test(path) ? path : 'index.html');
     });

@@ -12,9 +12,6 @@ export interface Provenance {
     isMuted: boolean;
 }
 
-/** Mail in Junk or Trash shows no card. */
-export const isSetAside = (state: MessageState): boolean => state === 'junk' || state === 'trash';
-
 /** Tidying a receipt or a cancellation into Trash does not bring its card back. Calling it junk does. */
 export const isMutedIn = (state: MessageState, wasMuted: boolean): boolean =>
     state === 'junk' || (state === 'trash' && wasMuted);

@@ -2,35 +2,39 @@
 import { t } from 'i18next';
 import type { Tint } from '@/components/tints';
 import { deviceTimeZone, formatDay, formatNearDay, formatTime } from '@/services/formatting';
-import type { WallClock } from '@pfmail/common/api';
-import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
+import type { Day, WallClock } from '@pfmail/common/api';
+import type { Stop } from '@pfmail/common/booking-facts';
 import { isLeg, isOver, type Booking } from '@pfmail/common/bookings';
-import { DAY_MS, dayIn, daysBetween, isDay, MINUTE_MS } from '@pfmail/common/time';
-
-export type Leg = Booking & LegFacts;
+import { dayIn, daysBetween, HOUR_MS, isDay, MINUTE_MS } from '@pfmail/common/time';
+import { lastOf, townOf, waitBetween, type Leg, type Several } from './journeys';
 
 export const ICONS = { flight: 'airplane', train: 'train', hotel: 'bed', restaurant: 'restaurant' } as const;
 
-export const joined = (parts: (string | false | undefined)[], separator: string): string =>
-    parts.filter(Boolean).join(separator);
+const COUNTDOWN_MS = 6 * HOUR_MS;
+const DAYS_A_MONTH = 30.4;
+const MAX_DAYS_COUNTED = 60;
+
+/** The parts that are known, as clauses of one sentence. */
+export const clauses = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(', ');
+
 export const dayText = (time: WallClock): string => formatDay(time.slice(0, 10));
 export const clockText = (time?: WallClock): string | undefined =>
     time && !isDay(time) ? formatTime(`${time}Z`, 'UTC') : undefined;
-export const whenText = (time: WallClock): string => joined([dayText(time), clockText(time)], ', ');
+export const whenText = (time: WallClock): string => clauses(dayText(time), clockText(time));
 export const daysApart = (from: WallClock, to: WallClock): number => daysBetween(from.slice(0, 10), to.slice(0, 10));
-export const townOf = (stop?: Stop): string | undefined => stop?.city ?? stop?.name;
 
 /** Only the part that differs: the day, the time, or both. */
-export function formerTimeText(former: WallClock | undefined, current: WallClock): string | undefined {
-    if (!former) return undefined;
+export function formerTimeText(former: WallClock | undefined, current: WallClock | undefined): string | undefined {
+    if (!former || !current) return undefined;
     const isOtherTime = clockText(former) !== clockText(current);
-    return joined([daysApart(former, current) !== 0 && dayText(former), isOtherTime && clockText(former)], ', ');
+    return clauses(daysApart(former, current) !== 0 && dayText(former), isOtherTime && clockText(former));
 }
 
 function lengthText(milliseconds: number): string {
-    const total = Math.round(milliseconds / MINUTE_MS);
+    const total = Math.ceil(milliseconds / MINUTE_MS);
     const [hours, minutes] = [Math.floor(total / 60), total % 60];
     if (hours === 0) return t('bookings.minutes', { minutes });
+    if (minutes === 0) return t('bookings.wholeHours', { hours });
     return t('bookings.hours', { hours, minutes: String(minutes).padStart(2, '0') });
 }
 
@@ -41,38 +45,46 @@ export function durationText({ kind, start, end, startLocal, endLocal, startZone
     return end > start ? lengthText(Date.parse(end) - Date.parse(start)) : undefined;
 }
 
-/** The wait between two legs of one journey. A return on the same day is not a connection. */
-function waitBetween(before: Leg, after: Leg): number | undefined {
-    if (!before.end || !clockText(before.endLocal) || !clockText(after.startLocal)) return undefined;
-    const wait = Date.parse(after.start) - Date.parse(before.end);
-    const isConnection = townOf(before.to) === townOf(after.from) && townOf(before.from) !== townOf(after.to);
-    return isConnection && wait > 0 && wait < DAY_MS ? wait : undefined;
-}
-
 export function layoverText(before: Leg | undefined, after: Leg): string | undefined {
-    const wait = before && waitBetween(before, after);
-    if (!wait) return undefined;
-    const words = { time: lengthText(wait), place: townOf(after.from) };
-    return t(after.kind === 'flight' ? 'bookings.layover' : 'bookings.changeTrains', words);
+    const wait = waitBetween(before, after);
+    if (!wait || !after.from) return undefined;
+    const time = lengthText(wait);
+    return after.kind === 'flight'
+        ? t('bookings.layover', { time, place: townOf(after.from) })
+        : t('bookings.changeTrains', { time, place: after.from.name });
 }
 
-/** A trip is named for its first journey, through any connections. */
-export function cardTitle(first: Booking, bookings: Booking[]): string {
-    if (!isLeg(first)) return first.title;
-    const last = bookings.filter(isLeg).find((leg, index, legs) => {
-        const following = legs[index + 1];
-        return !following || !waitBetween(leg, following);
-    });
-    const [from, to] = [townOf(first.from), townOf(last?.to)];
-    return from && to ? t('bookings.route', { from, to }) : first.title;
+/** `London to Lisbon`, through any connections; or the name of a hotel or restaurant. */
+export function journeyTitle(journey: Several<Booking>): string {
+    const [first, last] = [journey[0], lastOf(journey)];
+    if (!isLeg(first) || !isLeg(last) || !first.from || !last.to) return first.title;
+    // A station's own name tells the traveller where to go. An airport's is on the card below.
+    const isByTown = first.kind === 'flight' && townOf(first.from) !== townOf(last.to);
+    const nameOf = (stop: Stop): string => (isByTown ? townOf(stop) : stop.name);
+    return t('bookings.route', { from: nameOf(first.from), to: nameOf(last.to) });
+}
+
+export function howSoonText(day: Day, now: number): string {
+    const days = daysBetween(dayIn(now, deviceTimeZone()), day);
+    if (days < 2) return formatNearDay(day);
+    return days <= MAX_DAYS_COUNTED
+        ? t('bookings.inDays', { count: days })
+        : t('bookings.inMonths', { count: Math.round(days / DAYS_A_MONTH) });
 }
 
 export function statusOf(booking: Booking, now: number): { label: string; tone: Tint } {
     if (booking.outcome?.status === 'cancelled') return { label: t('bookings.cancelled'), tone: 'error' };
     if (booking.outcome) return { label: t('bookings.changed'), tone: 'warning' };
     if (isOver(booking, now)) return { label: t('bookings.past'), tone: 'quiet' };
-    const day = booking.startLocal.slice(0, 10);
-    const count = daysBetween(dayIn(now, deviceTimeZone()), day);
-    if (count < 0) return { label: t('bookings.underWay'), tone: 'success' };
-    return { label: count < 2 ? formatNearDay(day) : t('bookings.inDays', { count }), tone: 'accent' };
+    const { start, startLocal, kind } = booking;
+    const wait = Date.parse(start) - now;
+    const hasBegun = isDay(startLocal) ? startLocal < dayIn(now, deviceTimeZone()) : wait <= 0;
+    if (hasBegun) return { label: t('bookings.underWay'), tone: 'success' };
+    const isCountedDown = kind !== 'hotel' && !isDay(startLocal) && wait < COUNTDOWN_MS;
+    return {
+        label: isCountedDown
+            ? t('bookings.inTime', { time: lengthText(wait) })
+            : howSoonText(startLocal.slice(0, 10), now),
+        tone: 'accent',
+    };
 }

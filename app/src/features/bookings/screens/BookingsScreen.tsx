@@ -6,34 +6,63 @@ import { Section } from '@/components/Section';
 import { EmptyState } from '@/components/States';
 import { useOpenMessage } from '@/features/messages/hooks/useOpenMessage';
 import { usePresent } from '@/hooks/usePresent';
+import { formatDay, joined } from '@/services/formatting';
 import { useBookingStore } from '@/stores/useBookingStore';
-import { isOver } from '@pfmail/common/bookings';
-import { cardTitle, ICONS, joined, statusOf, whenText } from '../wording';
+import { isLeg, isOver, type Booking } from '@pfmail/common/bookings';
+import { journeysOf, type Several } from '../journeys';
+import { clockText, daysApart, howSoonText, ICONS, journeyTitle } from '../wording';
+
+function JourneyRow({ journey }: { journey: Several<Booking> }): ReactNode {
+    const { t } = useTranslation();
+    const openMessage = useOpenMessage();
+    const [first, ...connections] = journey;
+    const { kind, startLocal, endLocal, reference, messageId } = first;
+    const nights = kind === 'hotel' && endLocal ? daysApart(startLocal, endLocal) : 0;
+    const detail = joined(
+        journey.some(({ was }) => was) && t('bookings.changed'),
+        nights > 0 ? t('bookings.nights', { count: nights }) : clockText(startLocal),
+        connections.length > 0
+            ? t('bookings.connections', { count: connections.length })
+            : isLeg(first) && first.number,
+        reference,
+    );
+    return (
+        <LinkRow
+            icon={ICONS[kind]}
+            label={journeyTitle(journey)}
+            detail={detail}
+            onPress={() => openMessage(messageId)}
+        />
+    );
+}
 
 export function BookingsScreen(): ReactNode {
     const { t } = useTranslation();
-    const { now } = usePresent();
-    const openMessage = useOpenMessage();
-    const upcoming = useBookingStore((store) => store.upcoming).filter((booking) => !isOver(booking, now));
+    const { now, today } = usePresent();
+    const upcoming = useBookingStore((store) => store.upcoming);
+    const journeys = journeysOf(upcoming.filter((booking) => !isOver(booking, now)));
+    // A stay that has begun is listed under today.
+    const dayOf = ([{ startLocal }]: Several<Booking>): string =>
+        startLocal < today ? today : startLocal.slice(0, 10);
+    const days = [...new Set(journeys.map(dayOf))].sort();
     return (
         <DetailFrame title={t('bookings.title')}>
-            {upcoming.length === 0 ? (
+            {days.length === 0 && (
                 <EmptyState icon="ticket-outline" title={t('bookings.none')} detail={t('bookings.noneDetail')} />
-            ) : (
-                <Section footer={t('bookings.keptOffline')}>
-                    {upcoming.map((booking) => (
-                        <LinkRow
-                            key={booking.id}
-                            icon={ICONS[booking.kind]}
-                            label={cardTitle(booking, [booking])}
-                            detail={joined([whenText(booking.startLocal), booking.reference], ' · ')}
-                            value={statusOf(booking, now).label}
-                            endIcon={null}
-                            onPress={() => openMessage(booking.messageId)}
-                        />
-                    ))}
-                </Section>
             )}
+            {days.map((day) => (
+                <Section
+                    key={day}
+                    title={joined(formatDay(day), howSoonText(day, now))}
+                    footer={day === days.at(-1) ? t('bookings.keptOffline') : undefined}
+                >
+                    {journeys
+                        .filter((journey) => dayOf(journey) === day)
+                        .map((journey) => (
+                            <JourneyRow key={journey[0].id} journey={journey} />
+                        ))}
+                </Section>
+            ))}
         </DetailFrame>
     );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text, type Tone } from '@/components/Text';
@@ -46,13 +46,15 @@ function BillActions({ item, present }: CardProps<Bill>): ReactNode {
         : ({ icon: 'calendar-outline', label: t('needsYou.bill.setDay'), onPress: correct } as const);
     return (
         <>
-            <Button className="grow" {...first} icon={hasIcons ? first.icon : undefined} />
-            <Button
-                className="grow"
-                icon={hasIcons ? 'checkmark' : undefined}
-                label={t(isCollected ? 'needsYou.gotIt' : 'needsYou.bill.paid')}
-                onPress={() => dismiss(item, 'done')}
-            />
+            <View className="flex-1 flex-row flex-wrap gap-2">
+                <Button className="grow" {...first} icon={hasIcons ? first.icon : undefined} />
+                <Button
+                    className="grow"
+                    icon={hasIcons ? 'checkmark' : undefined}
+                    label={t(isCollected ? 'needsYou.gotIt' : 'needsYou.bill.paid')}
+                    onPress={() => dismiss(item, 'done')}
+                />
+            </View>
             <IconButton
                 icon="ellipsis-horizontal"
                 size={20}

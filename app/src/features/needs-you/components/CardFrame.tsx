@@ -23,6 +23,9 @@ const LOOKS = {
     parcel: { icon: 'cube', tone: 'success' },
 } as const;
 
+/** It takes all the spare width. A button beside it drops below when large text would squeeze it. */
+const TEXT_BLOCK = '-m-3 min-w-[78%] grow-[999] basis-0 flex-row gap-2.5 p-3';
+
 /** A line under the title. `lead` is the part that the eye should catch. */
 export function Line({
     lead,
@@ -63,7 +66,7 @@ export function Note({
             <View className="pt-0.5">
                 <Icon name={icon} size={14} tone={tone} />
             </View>
-            <Text size="small" weight={tone === 'quiet' ? 'regular' : 'medium'} tone={tone} className="flex-1">
+            <Text size="small" weight={tone === 'quiet' ? 'regular' : 'medium'} tone={tone} className="min-w-0 flex-1">
                 {text}
             </Text>
         </View>
@@ -135,18 +138,18 @@ export function CardFrame(props: PropsWithChildren<CardFrameProps>): ReactNode {
             aria-label={t(`needsYou.kinds.${item.kind}`, { title: item.title })}
             edge={isLive ? tone : 'quiet'}
         >
-            <View className="flex-row">
+            <View className="flex-row flex-wrap gap-3 p-3">
                 {onOpen ? (
                     <Pressable
                         role="button"
                         accessibilityHint={t('needsYou.opensMessage')}
                         onPress={onOpen}
-                        className="flex-1 flex-row gap-2.5 p-3 active:opacity-60"
+                        className={`${TEXT_BLOCK} active:opacity-60`}
                     >
                         {text}
                     </Pressable>
                 ) : (
-                    <View className="flex-1 flex-row gap-2.5 p-3">{text}</View>
+                    <View className={TEXT_BLOCK}>{text}</View>
                 )}
                 {isLive && beside}
             </View>

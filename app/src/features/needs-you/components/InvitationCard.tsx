@@ -45,7 +45,7 @@ function Answers({ item }: { item: Invitation }): ReactNode {
     return RSVPS.map((rsvp) => (
         <Button
             key={rsvp}
-            className={`grow ${isLargeText ? '' : 'basis-0'} ${item.rsvp === rsvp ? 'min-w-[100px]' : ''}`}
+            className={`grow web:min-w-fit ${isLargeText ? '' : 'basis-0'} ${item.rsvp === rsvp ? 'min-w-[100px]' : ''}`}
             label={t(`needsYou.invitation.answers.${rsvp}`)}
             isSelected={item.rsvp && item.rsvp === rsvp}
             isBusy={sending === rsvp}
@@ -107,7 +107,7 @@ export function InvitationCard({ item, present, onOpen }: CardProps<Invitation>)
                 )
             }
         >
-            <Line text={joined(whenOf(item), item.location)} lines={onOpen && 2} />
+            <Line lead={whenOf(item)} tone={isAhead ? 'accent' : 'quiet'} text={item.location} lines={onOpen && 2} />
             <Line
                 text={joined(
                     t('needsYou.invitation.from', { name: item.organiserName ?? organiser }),

@@ -4,9 +4,9 @@ import { Banner } from '@/components/Banner';
 import { useOpenMessage } from '@/features/messages/hooks/useOpenMessage';
 import { usePresent } from '@/hooks/usePresent';
 import { useActionItemStore } from '@/stores/useActionItemStore';
+import { isDiscarded } from '@pfmail/common/message-lists';
 import type { Message } from '@pfmail/common/messages';
 import { asOf } from '@pfmail/common/needs-you';
-import { givesNoCards } from '../hooks/useActionItems';
 import { ItemCard } from './ItemCard';
 
 /** A message's cards as they stand now, which may be newer than the message. */
@@ -15,7 +15,7 @@ export function MessageCards({ message }: { message: Message }): ReactNode {
     const present = usePresent();
     const openMessage = useOpenMessage();
     const cached = useActionItemStore((store) => store.items);
-    if (givesNoCards(message)) return null;
+    if (isDiscarded(message)) return null;
 
     const current = cached.filter(({ messageIds }) => messageIds.includes(message.id));
     const items = (message.actionItems.length > 0 ? message.actionItems : current).map((item) =>

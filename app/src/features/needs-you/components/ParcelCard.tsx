@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { CopyButton } from '@/components/CopyButton';
+import { CopyableValue } from '@/components/CopyableValue';
 import { formatDay, joined } from '@/services/formatting';
 import type { Parcel } from '@pfmail/common/action-items';
 import { dismiss } from '../dismissing';
@@ -22,22 +22,20 @@ export function ParcelCard({ item, present, onOpen }: CardProps<Parcel>): ReactN
             {...{ item, onOpen }}
             beside={
                 <Button
-                    className="mr-3 self-center"
+                    className="grow self-center"
                     label={t('needsYou.gotIt')}
                     onPress={() => dismiss(item, 'done')}
                 />
             }
             facts={
-                (trackingNumber ?? orderNumber) && (
-                    <>
-                        <Fact
-                            label={t(trackingNumber ? 'needsYou.parcel.trackingNumber' : 'needsYou.parcel.orderNumber')}
-                            value={trackingNumber ?? orderNumber}
-                        />
-                        {trackingNumber && (
-                            <CopyButton value={trackingNumber} accessibilityLabel={t('needsYou.parcel.copyTracking')} />
-                        )}
-                    </>
+                trackingNumber ? (
+                    <CopyableValue
+                        label={t('needsYou.parcel.trackingNumber')}
+                        value={trackingNumber}
+                        copyLabel={t('needsYou.parcel.copyTracking')}
+                    />
+                ) : (
+                    orderNumber && <Fact label={t('needsYou.parcel.orderNumber')} value={orderNumber} />
                 )
             }
         >
