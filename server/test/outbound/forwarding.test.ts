@@ -87,5 +87,5 @@ test('a forward that the relay refuses shows on the message, and a bad address i
     relay.refusesWith = 550;
     expect((await server.deliver(ann, {})).sendFailures).toMatchObject([{ recipient: AWAY }]);
     await expect(forward(ann, 'a@b.example\r\nBcc: eve@spy.example')).rejects.toThrow('400');
-    expect((await forward(ann, ' ')).actions.forwardTo).toBeNull();
+    await expect(forward(ann, ' ')).rejects.toThrow('at least one action');
 });
