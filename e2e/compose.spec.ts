@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { field, openList, write } from './support/compose';
 import { button, expect, inspectScreen, row, signIn, test } from './support/fixtures';
@@ -6,10 +7,12 @@ test.use({ serverOptions: { now: '2027-03-10T09:00:00Z' } });
 
 const MB = 1024 * 1024;
 
-async function attach(page: Page, name: string, buffer: Buffer) {
+async function attach(page: Page, name: string, content: string | Buffer) {
+    const path = test.info().outputPath(name);
+    await writeFile(path, content);
     const chooser = page.waitForEvent('filechooser');
     await button(page, 'Attach file').click();
-    await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
+    await (await chooser).setFiles(path);
 }
 
 test('recipients complete from past mail, a pasted list works, and a slip is shown', async ({ app, server, ann }) => {
@@ -69,9 +72,17 @@ test('Reply all leaves from the address written to, and the signature follows Fr
     });
 });
 
-test('Forward keeps the attachments, and more can be added with progress', async ({ app, server, ann }) => {
+test('Forward keeps attachments and pictures, and more can be added with progress', async ({ app, server, ann }) => {
     const bob = await server.newUser('bob.ray');
-    await server.deliver(ann, { subject: 'Walk', text: 'Here.', attachments: [{ filename: 'map.txt', content: 'N' }] });
+    await server.deliver(ann, {
+        subject: 'Walk',
+        text: 'Here.',
+        html: '<p>Here.</p><img src="cid:view">',
+        attachments: [
+            { filename: 'map.txt', content: 'N' },
+            { filename: 'view.png', content: 'Hills', cid: 'view' },
+        ],
+    });
     await row(app, 'Walk').click();
     await button(app, 'Forward').click();
     await expect(field(app, 'Message')).toHaveValue(/Forwarded message -+\nFrom: Tom Okafor[^]*\n\nHere\.$/);
@@ -80,7 +91,7 @@ test('Forward keeps the attachments, and more can be added with progress', async
     let letThrough = () => {};
     const held = new Promise<void>((resolve) => (letThrough = resolve));
     await app.route('**/attachments', (route) => held.then(() => route.continue()));
-    await attach(app, 'Zoë’s notes.pdf', Buffer.from('Bring boots'));
+    await attach(app, 'Zoë’s notes.pdf', 'Bring boots');
     await app.getByRole('progressbar', { name: 'Uploading Zoë’s notes.pdf' }).scrollIntoViewIfNeeded();
     await inspectScreen(app, 'compose-uploading');
     await button(app, 'Send').click();
@@ -92,14 +103,29 @@ test('Forward keeps the attachments, and more can be added with progress', async
     expect(subject).toBe('Fwd: Walk');
     expect(attachments).toMatchObject([
         { filename: 'map.txt' },
+        { filename: 'view.png' },
         { filename: 'Zoë’s notes.pdf', mime: 'application/pdf' },
     ]);
-    expect(`${await bob.get(`/attachments/${attachments[1].id}`)}`).toBe('Bring boots');
+    expect(`${await bob.get(`/attachments/${attachments[2].id}`)}`).toBe('Bring boots');
+});
+
+test('a file comes from the documents app once that link is on', async ({ app, server, ann }) => {
+    const { id } = await server.deliver(ann, { attachments: [{ filename: 'lease.pdf', content: 'Lease' }] });
+    await write(app, 'ida@voss.example');
+    await expect(button(app, 'From Documents')).toBeHidden();
+    await ann.patch('/me', { settings: { linkDocs: true } });
+    await ann.post('/companions/documents', { messageId: id });
+    await button(app, 'From Documents').click();
+    await button(app, 'lease.pdf, 1 KB').click();
+    await button(app, 'Remove lease.pdf').scrollIntoViewIfNeeded();
+    await inspectScreen(app, 'compose-document');
+    await button(app, 'Send').click();
+    await expect.poll(() => ann.list('scheduled')).toMatchObject([{ hasAttachments: true }]);
 });
 
 test('a file that would pass 25 MB in all is refused, and the draft stays', async ({ app, ann }) => {
     await write(app, 'ida@voss.example');
-    await attach(app, 'small.pdf', Buffer.from('Small'));
+    await attach(app, 'small.pdf', 'Small');
     await expect(button(app, 'Remove small.pdf')).toBeVisible();
     await attach(app, 'film.pdf', Buffer.alloc(25 * MB));
     await expect(app.getByText('Not attached: film.pdf. A message can carry at most 25 MB')).toBeVisible();
@@ -112,7 +138,7 @@ test('a draft and its file survive failed calls and a killed app, until it is di
     const saving = /\/(drafts\/|attachments$)/;
     await app.route(saving, (route) => route.abort());
     await write(app, 'ida@vo');
-    await attach(app, 'menu.pdf', Buffer.from('Soup'));
+    await attach(app, 'menu.pdf', 'Soup');
     await expect(app.getByText('Not uploaded yet.')).toBeVisible();
     await app.reload();
     await expect(field(app, 'Message')).toHaveValue('Shall we say one?');

@@ -78,6 +78,8 @@ export interface Message extends MessageRow {
     /** Remote pictures that show as placeholders. `POST /messages/:id/pictures` fetches them. */
     picturesMissing: number;
     attachments: Attachment[];
+    /** Parts that the body shows. A forward, which is plain text, attaches them. */
+    inlinePictures?: Attachment[];
     actionItems: ActionItem[];
     bookings: Booking[];
 }

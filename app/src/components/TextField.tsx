@@ -56,6 +56,8 @@ interface TextFieldProps extends FieldProps, TextInputProps {
     icon?: IconName;
     /** Marks the box as wrong, for a field that words its own errors. */
     isInvalid?: boolean;
+    /** Shown inside the box, before the text, which wraps below it when there is no room. */
+    start?: ReactNode;
     /** Shown inside the box, after the text. */
     end?: ReactNode;
     ref?: Ref<TextInput>;
@@ -70,6 +72,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         error,
         icon,
         isInvalid = Boolean(error),
+        start,
         end,
         className = '',
         ...input
@@ -80,9 +83,10 @@ export function TextField(props: TextFieldProps): ReactNode {
     return (
         <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
             <View
-                className={`flex-row items-center gap-2 rounded-lg border bg-surface px-3 ${isInvalid ? 'border-error' : calmBorder}`}
+                className={`flex-row items-center gap-x-2 rounded-lg border bg-surface px-3 ${start ? 'flex-wrap' : ''} ${isInvalid ? 'border-error' : calmBorder}`}
             >
                 {icon && <Icon name={icon} tone="quiet" />}
+                {start}
                 <TextInput
                     aria-label={label}
                     aria-invalid={isInvalid}
@@ -98,7 +102,7 @@ export function TextField(props: TextFieldProps): ReactNode {
                         setFocused(false);
                         input.onBlur?.(event);
                     }}
-                    className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
+                    className={`${start ? 'w-28 grow' : 'min-w-0 flex-1'} py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
                 />
                 {end}
             </View>

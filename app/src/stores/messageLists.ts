@@ -62,6 +62,7 @@ export function rowOf(message: Message | MessageRow): MessageRow {
         authentication,
         listUnsubscribe,
         attachments,
+        inlinePictures,
         actionItems,
         bookings,
         ...row

@@ -49,7 +49,7 @@ const PASSING_REFUSALS = [408, 429];
 
 export const useOutboxStore = createSavedStore<{ calls: QueuedCall[] }>('outbox', () => ({ calls: [] }));
 shareBetweenTabs('outbox');
-registerStore(useOutboxStore, { refresh: flushOutbox, onWipe: () => clearTimeout(retryTimer) });
+registerStore(useOutboxStore, { refresh: startAfresh, onWipe: () => clearTimeout(retryTimer) });
 
 const definitions = new Map<string, ActionDefinition<unknown, unknown>>();
 /** For each load under way, the calls sent since it began, which its answer may not reflect. */
@@ -132,6 +132,12 @@ function refuse(call: QueuedCall, error: unknown): void {
 function retryLater(): void {
     retryTimer = setTimeout(flushOutbox, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MINUTE_MS);
+}
+
+/** After a long time offline, one more failure on reconnecting must not cost a whole minute. */
+function startAfresh(): Promise<void> {
+    retryDelayMs = SECOND_MS;
+    return flushOutbox();
 }
 
 /** Whether the call has left the queue. */

@@ -26,10 +26,12 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `pfmail://${path.replace(/^\//, '')}` }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-file-system', () => require('./phone').fileSystem);
 jest.mock('expo-web-browser', () => require('./phone').browser);
+globalThis.FormData = require('./phone').PhoneFormData;
 
 jest.mock('expo-crypto', () => {
     const crypto = require('node:crypto');

@@ -36,6 +36,10 @@ class Entry {
     write = (content: string | Uint8Array) => void files.set(this.uri, Buffer.from(content));
     text = async () => String(files.get(this.uri));
     bytes = async () => new Uint8Array(files.get(this.uri)!);
+    move = async ({ uri }: Entry) => {
+        files.set(uri, files.get(this.uri)!);
+        this.delete();
+    };
     delete = () => this.contents.forEach((uri) => files.delete(uri));
 }
 export const fileSystem = {
@@ -43,6 +47,15 @@ export const fileSystem = {
     Directory: Entry,
     Paths: { document: 'file://documents', cache: 'file://cache' },
 };
+
+/** React Native's FormData takes a file as its URI. */
+export class PhoneFormData extends FormData {
+    override append(name: string, value: unknown) {
+        if (typeof value === 'string') return super.append(name, value);
+        const { uri, type } = value as { uri: string; type: string };
+        super.append(name, new Blob([new Uint8Array(files.get(uri)!)], { type }));
+    }
+}
 
 function redirectOf(url: string): Promise<string> {
     return new Promise((resolve, reject) => {

@@ -19,6 +19,7 @@ export async function messageView(mailbox: Mailbox, id: string): Promise<Message
         text: body.text,
         unsubscribe: await unsubscribeOf(mailbox, { ...row, details }),
         attachments: parts.filter((part) => !part.isInline),
+        inlinePictures: parts.filter((part) => part.isInline),
         actionItems: await actionItemsOfMessage(mailbox, row),
         bookings: await bookingsOfMessage(mailbox, id),
     };

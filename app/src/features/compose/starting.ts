@@ -39,7 +39,7 @@ function blankDraft(addresses: Address[], addressId?: string | null): Draft {
 }
 
 function draftFrom(message: Message, { mode, sendAt }: ComposeSource, addresses: Address[]): Draft {
-    const { id, from, fromName, to, cc, bcc, subject, text, attachments } = message;
+    const { id, from, fromName, to, cc, bcc, subject, text, attachments, inlinePictures = [] } = message;
     const blank = blankDraft(addresses, message.addressId);
     if (mode === 'draft') return { ...blank, id, to, cc, bcc, subject, text, attachments, sendAt };
 
@@ -48,7 +48,8 @@ function draftFrom(message: Message, { mode, sendAt }: ComposeSource, addresses:
     if (mode === 'forward') {
         const heading = t('compose.forwarded', { sender, date, subject, to: to.join(', ') });
         const forwarded = `${blank.text}\n\n${heading}\n\n${text.trimEnd()}`;
-        return { ...blank, replyToId: id, subject: prefixed('Fwd:', subject), text: forwarded, attachments };
+        const files = [...attachments, ...inlinePictures];
+        return { ...blank, replyToId: id, subject: prefixed('Fwd:', subject), text: forwarded, attachments: files };
     }
     const recipients = replyRecipients(message, addresses);
     const quoted = text

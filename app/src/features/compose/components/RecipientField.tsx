@@ -4,7 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
-import { Field, TextField } from '@/components/TextField';
+import { TextField } from '@/components/TextField';
 import { useCorrespondentStore } from '@/stores/useCorrespondentStore';
 import { distinctEmails, recipientSchema } from '@pfmail/common/sending';
 import { completionsOf, endsEntry, splitRecipients } from '../recipients';
@@ -18,7 +18,7 @@ interface RecipientFieldProps {
     ref: Ref<{ focus: () => void }>;
 }
 
-/** Finished recipients are chips, over a box for the next. */
+/** Finished recipients are chips, followed by the one being typed. */
 export function RecipientField({ label, initial, error, onChange, ref }: RecipientFieldProps): ReactNode {
     const { t } = useTranslation();
     const correspondents = useCorrespondentStore((store) => store.correspondents);
@@ -44,10 +44,14 @@ export function RecipientField({ label, initial, error, onChange, ref }: Recipie
     const completions = completionsOf(typed, correspondents, chips);
 
     return (
-        <Field label={label} error={error}>
-            {chips.length > 0 && (
-                <View className="-my-1 flex-row flex-wrap gap-x-2">
-                    {chips.map((email) => (
+        <View className="gap-2">
+            <TextField
+                ref={box}
+                label={label}
+                error={error}
+                start={
+                    chips.length > 0 &&
+                    chips.map((email) => (
                         <Chip
                             key={email}
                             icon={recipientSchema.isValidSync(email) ? 'close' : 'alert-circle'}
@@ -55,14 +59,8 @@ export function RecipientField({ label, initial, error, onChange, ref }: Recipie
                             accessibilityLabel={t('compose.remove', { name: email })}
                             onPress={() => remove(email)}
                         />
-                    ))}
-                </View>
-            )}
-            <TextField
-                ref={box}
-                isLabelHidden
-                isInvalid={Boolean(error)}
-                label={label}
+                    ))
+                }
                 inputMode="email"
                 autoCapitalize="none"
                 autoComplete="off"
@@ -84,6 +82,6 @@ export function RecipientField({ label, initial, error, onChange, ref }: Recipie
                     ))}
                 </Section>
             )}
-        </Field>
+        </View>
     );
 }
