@@ -290,7 +290,7 @@ describe('mail about money that is neither', () => {
     });
 
     it('takes a post to a list for talk', async () => {
-        const draft = { subject: 'Phone bill', body: 'The bill of €140 is due on 14 March.' };
+        const draft = { subject: 'Phone bill', body: 'Your bill of €140 is due on 14 March.' };
         expect((await findingsIn(draft)).actionItems).toHaveLength(1);
         expect(
             (await findingsIn({ ...draft, headers: ['List-Post: <mailto:talk@lists.example>'] })).actionItems,

@@ -21,6 +21,10 @@ export interface GrammarWords {
     /** In a label, what follows these is part of the amount. */
     inclusions: string[];
     possessives: string[];
+    /** With the possessives, these show that the text speaks to its reader, as a news item does not. */
+    addresses: string[];
+    /** In a sentence that names a bill, these hand it over. */
+    enclosures: string[];
     /** A person writes so, and a company does not. */
     personal: string[];
 }

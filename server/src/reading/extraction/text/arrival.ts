@@ -79,6 +79,7 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
         .some(({ kind, start }) => kind === 'days' && start > (verb?.start ?? 0));
     if (verb && value.start < verb.start && hasDayAfterVerb) return undefined;
     if (verb) return endsWith(clauseBefore(text, verb.start), words.otherDays, notice) ? undefined : 'told';
+    if (hasPrice) return undefined;
     if (cues.includes('vague')) return setting === 'prose' ? 'unnamed' : 'vague';
     return mayBeArrival(mention, notice) && !words.asides.test(text) ? 'unnamed' : undefined;
 }

@@ -63,24 +63,29 @@ export function asksForPayment(text: string, notice: BillNotice): boolean {
     return states(text, notice.words.demands, notice) || states(text, notice.words.collections, notice);
 }
 
-function standingInSentence({ text }: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
+function standingInSentence({ text, cell }: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
     const { words } = notice;
     if (reports(text, words.receipts, notice)) return 'paid';
     const isAboutBill = words.titles.test(text) || isYours(text, words.charges, notice);
     // Small print asks for money too, but names neither a day nor the bill.
-    const hasDay = notice.figuresIn(text).some(({ kind }) => kind === 'days');
-    if (asksForPayment(text, notice) && (hasDay || isAboutBill)) return 'demanded';
-    if (hasDay && states(text, words.paying, notice)) return 'demanded';
+    const hasDay = (line: string): boolean => notice.figuresIn(line).some(({ kind }) => kind === 'days');
+    if (asksForPayment(text, notice) && (isAboutBill || hasDay(text) || hasDay(cell?.text ?? ''))) return 'demanded';
+    if (hasDay(text) && states(text, words.paying, notice)) return 'demanded';
     return isAboutBill || words.totalLabels.test(text) ? 'mentioned' : 'unnamed';
 }
 
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
-    const { cues, setting, lead, trail, value } = mention;
+    const { text, cues, setting, lead, trail, value } = mention;
     const labels = labelsOf(notice);
     const before = setting === 'prose' ? lead.split(' ').slice(-QUALIFIER_WORDS_BEFORE).join(' ') : '';
-    const after = notice.grammar.inclusions.test(trail) ? [] : trail.split(' ', QUALIFIER_WORDS_AFTER);
-    if ([before, after.join(' ')].some((text) => cuesIn(text, labels).some(({ cue }) => cue === 'other')))
-        return 'other';
+    const after = notice.grammar.inclusions.test(trail) ? '' : trail;
+    const isQualified =
+        cuesIn(before, labels).some(({ cue }) => cue === 'other') ||
+        cuesIn(after, labels).some(
+            ({ cue, start }) => cue === 'other' && after.slice(0, start).split(' ').length <= QUALIFIER_WORDS_AFTER,
+        );
+    const isEarlyPrice = setting === 'prose' && notice.words.discounts.test(text.slice(0, value.start));
+    if (isQualified || isEarlyPrice) return 'other';
 
     const cue = (Object.keys(labels) as Cue[]).find((each) => cues.includes(each));
     if (cue === 'other') return cue;

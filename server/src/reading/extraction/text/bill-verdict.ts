@@ -1,7 +1,7 @@
-/** Weighs the evidence that a sheet is a bill, a receipt or neither. */
-import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
+/** Tells what a sheet calls itself, and whether it says that it is paid. */
+import type { BillNotice, Sum } from './bill-amount';
 import { type DueDay, isWritten } from './due-date';
-import { affirms, isYours, reports, reportsDone, wordsOf } from './notice';
+import { reports, reportsDone, wordsOf } from './notice';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
 
@@ -17,7 +17,6 @@ export interface Evidence {
 const HEADING_ROWS = { html: 12, text: 12, pdf: 40 };
 const MAX_HEADING_LENGTH = 60;
 const OPENING_SENTENCES = 8;
-const WEIGHT_OF_A_BILL = 5;
 
 /** "Due on receipt" is no receipt, and in some languages a receipt that is ready is a bill. */
 function isTitledReceipt(text: string, notice: BillNotice): boolean {
@@ -82,7 +81,7 @@ function saysSettled(notice: BillNotice, sum: Sum | undefined): boolean {
     });
 }
 
-function isAskedFor(sum: Sum | undefined): boolean {
+export function isAskedFor(sum: Sum | undefined): boolean {
     return ['balance', 'due', 'statement', 'demanded'].includes(sum?.standing ?? '');
 }
 
@@ -100,52 +99,4 @@ export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
     const thanks = thanking.some(({ text }) => reports(text, notice.words.receipts, notice));
     const asksAgain = isWritten(due) && (title === 'bill' || paid !== undefined);
     return (thanks && !asksAgain) || hasPaidStamp(notice) || saysSettled(notice, sum);
-}
-
-/** An invoice that names no day and asks for nothing is usually the record of a purchase. */
-function wantsPaying({ title, sum, due }: Evidence, notice: BillNotice): boolean {
-    const { sentences, words, source, text } = notice;
-    const isDue = due?.standing === 'dueField' || due?.standing === 'due';
-    if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
-    if (title === 'purchase') return sum !== undefined && isDue;
-    if (title !== 'bill' && !(sum && due)) return false;
-    if (!sum) return isWritten(due);
-    if (due) return true;
-    // A bank statement has a balance too, but no day due.
-    if (sum.standing === 'statement') return false;
-    const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
-    return isAsking || isAskedFor(sum) || (sum.standing !== 'total' && source !== 'pdf' && !words.purchases.test(text));
-}
-
-/** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
-function weightOf(evidence: Evidence, notice: BillNotice): number {
-    const { title, sum, due, hasReference, hasAccount } = evidence;
-    const { news, words, subject } = notice;
-    const isReaders = (text: string): boolean =>
-        isYours(text, words.titles, notice) || isYours(text, words.charges, notice);
-    const isSetOut = hasReference || hasAccount || (sum?.isField === true && due?.isField === true);
-    const signs: [isSeen: boolean | undefined, weight: number][] = [
-        [title === 'bill', 2],
-        [title === 'purchase', -1],
-        [hasReference, 2],
-        [hasAccount, 1],
-        [!notice.isPersonal && news.some(({ text }) => isReaders(text)), 2],
-        [news.some(({ text }) => asksForPayment(text, notice)), 1],
-        [sum && sum.standing !== 'unnamed', 1],
-        [sum?.isField && isAskedFor(sum), 1],
-        [isWritten(due), 1],
-        [due?.isField, 1],
-        [notice.senderKind === 'billing', 1],
-        [notice.senderKind === 'marketing' && !isSetOut, -2],
-        [!sum || !due, isSetOut || sum?.isField ? -1 : -2],
-        [!isSetOut && news.some(({ text, row }) => row <= (sum?.row ?? 0) && words.adverts.test(text)), -2],
-        [notice.isPersonal && !isSetOut, -2],
-        [notice.isBulk && !isSetOut, -1],
-        [words.adverts.test(subject), -2],
-    ];
-    return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);
-}
-
-export function isOwed(evidence: Evidence, notice: BillNotice): boolean {
-    return wantsPaying(evidence, notice) && weightOf(evidence, notice) >= WEIGHT_OF_A_BILL;
 }

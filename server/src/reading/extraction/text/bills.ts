@@ -4,7 +4,8 @@ import type { Letter, Sheet } from '../documents/letter';
 import { BILL_WORDS } from '../languages/bill-words';
 import { wordMatcher } from '../languages/words';
 import { type BillNotice, findSums, sumAskedFor } from './bill-amount';
-import { type Evidence, hasBalanceLeft, isOwed, isPaid, titleOf } from './bill-verdict';
+import { isOwed } from './bill-signs';
+import { type Evidence, hasBalanceLeft, isPaid, titleOf } from './bill-verdict';
 import { currencyCluesIn } from './currencies';
 import { findDueDay, isCollected } from './due-date';
 import { findIdentifier } from './identifiers';
@@ -22,22 +23,29 @@ const HORIZON = { back: 120, ahead: 92 };
 
 const vocabularyOf = vocabularies(BILL_WORDS);
 const ANY_LANGUAGE = Object.values(BILL_WORDS);
+const MONEY_HINT = /\p{Sc}|\d[.,]\d\d|[A-Z]{3} ?\d|\d ?(?:[A-Z]{3}|[Ee]uro|zł)/u;
 const SUBJECT_HINTS = wordMatcher(
     ANY_LANGUAGE.flatMap((words) => [...words.titles, ...words.receiptTitles, ...words.receipts, ...words.settled]),
 );
 const BODY_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) =>
-        [words.titles, words.receipts, words.demands, words.collections, words.amountDueLabels].flat(),
-    ),
+    ANY_LANGUAGE.flatMap((words) => [
+        words.titles,
+        words.receipts,
+        words.demands,
+        words.collections,
+        words.amountDueLabels,
+    ])
+        .flat()
+        // Seeking a word at the end of every compound would take most of the time.
+        .map((word) => word.replace(/^\*/, '')),
 );
 
+/** Cheap tests that rule out most mail. Without a hint in its subject, a bill must have an amount. */
 export function mayBeBill(letter: Letter): boolean {
     if (letter.isListPost) return false;
-    return (
-        letter.sheets.some((sheet) => sheet.source === 'pdf') ||
-        SUBJECT_HINTS.test(letter.subject) ||
-        BODY_HINTS.test(openingOf(letter))
-    );
+    if (letter.sheets.some((sheet) => sheet.source === 'pdf') || SUBJECT_HINTS.test(letter.subject)) return true;
+    const opening = openingOf(letter);
+    return MONEY_HINT.test(opening) && BODY_HINTS.test(opening);
 }
 
 function payeeInSubject({ subject, words }: BillNotice): string | undefined {

@@ -19,6 +19,7 @@ export interface DueDay {
     standing: Standing;
     /** It stands beside its label as in a form, and not in prose. */
     isField: boolean;
+    row?: number;
 }
 
 type DayMention = Mention<DaysFigure, 'other' | 'due' | 'collection' | 'payment' | 'issue'>;
@@ -81,8 +82,8 @@ export function findDueDay(notice: BillNotice, sum?: Sum): DueDay | undefined {
     });
     const days = mentions.flatMap((mention): DueDay | [] => {
         const standing = standingOf(mention, sum, notice);
-        const isField = mention.setting !== 'prose' && mention.cues.length > 0;
-        return standing ? { day: mention.value.last, standing, isField } : [];
+        const isField = mention.setting !== 'prose' && mention.cues.length > 0 && mention.row >= 0;
+        return standing ? { day: mention.value.last, standing, isField, row: mention.row } : [];
     });
     const byTerms = dayByTerms(notice, issueDay(mentions));
     if (byTerms) days.push({ day: byTerms, standing: 'terms', isField: false });

@@ -4,9 +4,8 @@
  */
 import type { Span, WordMatcher } from '../languages/words';
 import { type Caption, captionsOf } from './captions';
-import { withoutUnits } from './currencies';
 import { blanked, type Figure } from './figures';
-import { isOnlyLinks, type Notice, type Sentence, wordsOf } from './notice';
+import { isOnlyLinks, type Notice, type Sentence, wordsLeftIn, wordsOf } from './notice';
 
 export interface Mention<Value, Cue> extends Sentence {
     value: Value;
@@ -18,6 +17,11 @@ export interface Mention<Value, Cue> extends Sentence {
     /** The words of its clause on each side of it. */
     lead: string;
     trail: string;
+}
+
+interface Line extends Sentence {
+    /** Its text with the figures blanked. */
+    rest: string;
 }
 
 type Lists<Cue extends string> = Record<Cue, WordMatcher>;
@@ -53,36 +57,33 @@ function cuesAtEnd<Cue extends string>(text: string, lists: Lists<Cue>, notice: 
     return cues;
 }
 
-/** Where the words that name a figure start: at the nearest break that has some after it, or its last rival. */
-function leadStart(text: string, value: Figure, notice: Notice): number {
-    const figures = notice.figuresIn(text);
-    const earlier = figures.filter(({ end }) => end <= value.start);
+/** Where the words that name a figure start: at the nearest break that has some after it, or at its last rival. */
+function leadStart({ text, rest }: Line, value: Figure, notice: Notice): number {
+    const earlier = notice.figuresIn(text).filter(({ end }) => end <= value.start);
     const rival = earlier.findLast(({ kind }) => kind === value.kind);
     const limit = Math.max(rival?.end ?? 0, value.start - MAX_LEAD_LENGTH);
-    const words = blanked(text, figures).slice(0, value.start);
-    const breaks = [
-        ...earlier.map(({ end }) => end),
-        ...[...words.matchAll(CLAUSE_BREAK)].map(({ index }) => index + 1),
-    ];
-    const starts = breaks.filter((start) => start > limit).sort((one, other) => other - one);
-    return starts.find((start) => !isOnlyLinks(wordsOf(words.slice(start), notice), notice)) ?? limit;
+    const marks = [...rest.slice(limit, value.start).matchAll(CLAUSE_BREAK)].map(({ index }) => limit + index + 1);
+    const starts = [...earlier.map(({ end }) => end), ...marks].filter((start) => start > limit);
+    const hasWords = (start: number): boolean => !isOnlyLinks(wordsLeftIn(rest.slice(start, value.start)), notice);
+    return starts.sort((one, other) => other - one).find(hasWords) ?? limit;
 }
 
 function mentionOf<Value extends Figure, Cue extends string>(
     value: Value,
-    sentence: Sentence,
+    line: Line,
     lists: Lists<Cue>,
     notice: Notice,
 ): Mention<Value, Cue> {
+    const { rest, ...sentence } = line;
     const { text, row, cell } = sentence;
-    const start = leadStart(text, value, notice);
-    const lead = wordsOf(text.slice(start, value.start), notice);
-    const trail = wordsOf(text.slice(value.end), notice).split(/[,;:|•·!?]|\. /)[0] ?? '';
+    const start = leadStart(line, value, notice);
+    const lead = wordsLeftIn(rest.slice(start, value.start));
+    const trail = wordsLeftIn(rest.slice(value.end).split(/[,;:|•·!?]|\. /, 1)[0] ?? '');
     const isSentence = wordCount(trail) > MAX_FIELD_TRAIL_WORDS || (/[.!]$/.test(text) && wordCount(lead) > 2);
     const isSetOut = lead.endsWith(':') || (start === 0 && !isSentence);
-    const opensCell = start === 0 && cell?.text.startsWith(text) && isOnlyLinks(lead, notice);
+    const isBare = sentence.opensCell && start === 0 && isOnlyLinks(lead, notice);
     const names = (label: string): boolean => cuesIn(label, lists).length > 0;
-    const captions = cell && opensCell ? captionsOf({ row, cell }, { notice, kind: value.kind, names }) : [];
+    const captions = cell && isBare ? captionsOf({ row, cell }, { notice, kind: value.kind, names }) : [];
 
     const named = ({ text: written, isHeading }: Caption, isField = true): Mention<Value, Cue> => {
         const words = wordsOf(written.slice(-MAX_LEAD_LENGTH), notice).replace(EARLIER_SENTENCES, '');
@@ -101,18 +102,24 @@ function mentionOf<Value extends Figure, Cue extends string>(
  * Figures with only spaces between them are a table's row that has lost its cells. They share one short label, as net,
  * tax and gross do. After a row of headings, nothing tells which is which.
  */
-function inRuns<Value extends Figure, Cue>(mentions: Mention<Value, Cue>[], notice: Notice): Mention<Value, Cue>[] {
-    const runs: Mention<Value, Cue>[][] = [];
-    for (const mention of mentions) {
-        const { text, value } = mention;
+function mentionsInLine<Value extends Figure, Cue extends string>(
+    values: Value[],
+    line: Line,
+    lists: Lists<Cue>,
+    notice: Notice,
+): Mention<Value, Cue>[] {
+    const runs: [Value, ...Value[]][] = [];
+    for (const value of values) {
         const last = runs.at(-1)?.at(-1);
-        const between = last && withoutUnits(blanked(text, notice.figuresIn(text)).slice(last.value.end, value.start));
-        if (last && between?.trim() === '') runs.at(-1)?.push({ ...last, value });
-        else runs.push([mention]);
+        if (last && wordsLeftIn(line.rest.slice(last.end, value.start)) === '') runs.at(-1)?.push(value);
+        else runs.push([value]);
     }
-    const isReadable = ({ cues, lead, setting }: Mention<Value, Cue>): boolean =>
-        cues.length === 0 || (cues.length === 1 && lead !== '' && setting === 'field');
-    return runs.filter((run) => run.length === 1 || run.every(isReadable)).flat();
+    return runs.flatMap((run) => {
+        const first = mentionOf(run[0], line, lists, notice);
+        const hasOwnLabel = first.cues.length === 1 && first.lead !== '' && first.setting === 'field';
+        const isReadable = run.length === 1 || first.cues.length === 0 || hasOwnLabel;
+        return isReadable ? run.map((value) => ({ ...first, value })) : [];
+    });
 }
 
 /** In reading order. */
@@ -125,13 +132,9 @@ export function mentionsOf<Kind extends Figure['kind'], Cue extends string>(
     const mentions: Mention<Figure & { kind: Kind }, Cue>[] = [];
     for (const sentence of notice.sentences) {
         if (mentions.length > MAX_MENTIONS) break;
-        const figures = notice.figuresIn(sentence.text).filter(isOfKind);
-        mentions.push(
-            ...inRuns(
-                figures.map((value) => mentionOf(value, sentence, lists, notice)),
-                notice,
-            ),
-        );
+        const figures = notice.figuresIn(sentence.text);
+        const line = { ...sentence, rest: blanked(sentence.text, figures) };
+        mentions.push(...mentionsInLine(figures.filter(isOfKind), line, lists, notice));
     }
     return mentions;
 }

@@ -31,6 +31,7 @@ export interface Sentence {
     /** The index of its row. The subject is row -1. */
     row: number;
     cell?: Cell;
+    opensCell?: boolean;
 }
 
 export interface Notice extends Sheet {
@@ -86,6 +87,13 @@ function likelyOrder(rows: Row[], context: DateContext, { back, ahead }: Horizon
     return telling && (telling(onlyDayFirst) ? 'day-first' : 'month-first');
 }
 
+function sentencesOf(cell: Cell, row: number, rows: Row[]): Sentence[] {
+    // A range of days may break after its dash.
+    const rest = /\w [-–]$/.test(cell.text) && rows[row + 1]?.cells.find(({ column }) => column === cell.column);
+    const texts = (rest ? `${cell.text} ${rest.text}` : cell.text).split(SENTENCE_END);
+    return texts.map((text, index) => ({ text, row, cell, opensCell: index === 0 }));
+}
+
 export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice {
     const rows = firstRows(sheet.rows, MAX_NOTICE_LENGTH);
     const subject = sheet.source === 'pdf' ? '' : letter.subject;
@@ -93,9 +101,7 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     const context = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
     const dates = { ...context, order: context.order ?? likelyOrder(rows, context, horizon) };
     const figures = new Map<string, Figure[]>();
-    const inBody = rows.flatMap(({ cells }, row) =>
-        cells.flatMap((cell) => cell.text.split(SENTENCE_END).map((text) => ({ text, row, cell }))),
-    );
+    const inBody = rows.flatMap(({ cells }, row) => cells.flatMap((cell) => sentencesOf(cell, row, rows)));
     const sentences = [{ text: subject, row: -1 }, ...inBody].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH);
     const news = sentences.slice(0, NEWS_SENTENCES);
     const text = [subject, ...rows.map((row) => row.text)].join('\n');
@@ -117,7 +123,7 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
         dates,
         grammar,
         figuresIn(line) {
-            const found = figures.get(line) ?? findFigures(line, dates);
+            const found = figures.get(line) ?? (line.length > MAX_SENTENCE_LENGTH ? [] : findFigures(line, dates));
             figures.set(line, found);
             return found;
         },
@@ -131,12 +137,13 @@ export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
     return !/[\p{L}\d]/u.test(rest.replace(/[º°]/g, ''));
 }
 
-/** The text without its figures, currencies and rates of tax. */
+/** What is left of a text whose figures are blanked, without currencies and rates of tax. */
+export function wordsLeftIn(text: string): string {
+    return withoutUnits(text).replace(RATE, '').replace(/ {2,}/g, ' ').trim();
+}
+
 export function wordsOf(text: string, notice: Notice): string {
-    return withoutUnits(blanked(text, notice.figuresIn(text)))
-        .replace(RATE, '')
-        .replace(/ {2,}/g, ' ')
-        .trim();
+    return wordsLeftIn(blanked(text, notice.figuresIn(text)));
 }
 
 /** One of the words ends the text, or is followed only by links. */
@@ -181,4 +188,8 @@ export function isYours(text: string, words: WordMatcher, { grammar }: Notice): 
         const phrase = text.slice(start).split(' ', MAX_NOUN_PHRASE_WORDS).join(' ');
         return words.test(phrase.split(/[,;:!?]/)[0] ?? '');
     });
+}
+
+export function totalWeight(signs: [isSeen: boolean | undefined, weight: number][]): number {
+    return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);
 }

@@ -1,6 +1,7 @@
 /** Weighs the evidence that one sheet tells of a parcel on its way, or of one delivered. */
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
+import { GRAMMAR_WORDS } from '../languages/grammar-words';
 import { PARCEL_WORDS, type ParcelWords } from '../languages/parcel-words';
 import { wordMatcher } from '../languages/words';
 import { senderName } from '../sender-name';
@@ -8,7 +9,7 @@ import { type Arrival, findArrivals, findSlot } from './arrival';
 import { carrierIn, carrierOfSender } from './carriers';
 import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
-import { affirms, isYours, noticeOf, openingOf } from './notice';
+import { affirms, isYours, noticeOf, openingOf, totalWeight } from './notice';
 import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { vocabularies } from './vocabulary';
@@ -34,21 +35,25 @@ const vocabularyOf = vocabularies(PARCEL_WORDS);
 const ANY_LANGUAGE = Object.values(PARCEL_WORDS);
 const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => [...titlesIn(words), words.arrivals].flat()));
 const BODY_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) =>
-        [words.trackingLabels, words.orderLabels, words.outForDelivery, words.vagueTrackingLabels].flat(),
-    ),
+    ANY_LANGUAGE.flatMap((words) => [words.trackingLabels, words.orderLabels, words.vagueTrackingLabels].flat()),
 );
+const POSSESSIVES = wordMatcher(Object.values(GRAMMAR_WORDS).flatMap((words) => words.possessives));
+const HINT_REACH = 24;
+const NUMBER_AFTER_HINT = /^[^]{0,36}\d{4}|\d{9}/;
 
 function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
     return [words.things, words.shipped, words.outForDelivery, words.deliveredLabels, words.arrivalLabels];
 }
 
+/** Cheap tests that rule out most mail. Without a hint in its subject, a parcel must be numbered or "yours". */
 export function mayBeParcel(letter: Letter): boolean {
-    return (
-        !letter.isListPost &&
-        (SUBJECT_HINTS.test(letter.subject) ||
-            carrierOfSender(letter.from) !== undefined ||
-            BODY_HINTS.test(openingOf(letter)))
+    if (letter.isListPost) return false;
+    if (SUBJECT_HINTS.test(letter.subject) || carrierOfSender(letter.from)) return true;
+    const opening = openingOf(letter);
+    return BODY_HINTS.findAll(opening).some(
+        ({ start, end }) =>
+            NUMBER_AFTER_HINT.test(opening.slice(end, end + 5 * HINT_REACH)) ||
+            POSSESSIVES.test(opening.slice(Math.max(0, start - HINT_REACH), start)),
     );
 }
 
@@ -101,7 +106,7 @@ function weightOf({ hasTracking, hasOrder, arrival }: Evidence, notice: ParcelNo
     const isNews = (line: string): boolean =>
         !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
     const isNumbered = hasTracking || hasOrder;
-    const signs: [isSeen: boolean | undefined, weight: number][] = [
+    return totalWeight([
         [hasTracking, 3],
         [hasOrder && !hasTracking, 2],
         [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
@@ -114,9 +119,8 @@ function weightOf({ hasTracking, hasOrder, arrival }: Evidence, notice: ParcelNo
         [!isNumbered && notice.isPersonal, -3],
         [!isNumbered && notice.isBulk, -1],
         [!isNumbered && news.some((sentence) => words.offers.test(sentence.text)), -1],
-        [!hasTracking && (words.journeys.test(text) || words.offers.test(subject)), -4],
-    ];
-    return signs.reduce((total, [isSeen, weight]) => total + (isSeen ? weight : 0), 0);
+        [!hasTracking && (words.journeys.test(text) || words.offers.test(subject)), -6],
+    ]);
 }
 
 export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {

@@ -4,11 +4,14 @@ export const titles = phrases(`
     *rechnung*, zahlungserinnerung, mahnung, zahlungsaufforderung, zahlungsavis, *lastschrift*, vorabankündigung,
     vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag, offene {forderung|posten|zahlung},
     {zahlung|beitrag|rate|miete} {ist|wird|} fällig, {anstehende|bevorstehende|ausstehende|nächste} zahlung,
-    verlängert sich, fällig, vorkasse, honorarnote`);
-export const charges = phrases(`zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto`);
+    verlängert sich, fällig, vorkasse, honorarnote, *beitrag*, *beiträge, *abrechnung, zahlungsinformation*,
+    zahlungshinweis, zahlschein, vorschreibung, letzte erinnerung, *verlängerung`);
+export const charges = phrases(`
+    zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto, *beiträge, *rechnung, prämie,
+    abschlag, versicherung`);
 export const otherTitles = phrases(`
-    *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag,
-    lieferschein, {gehalts|lohn}abrechnung`);
+    *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag, lieferschein,
+    {gehalts|lohn}abrechnung, kontoauszug, umsatz*, preis{anpassung|änderung|erhöhung}, zählerstand`);
 export const adverts = phrases(`sparen, spare, rabatt, gewinnen, wechseln, nur heute, ab nur`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
@@ -20,24 +23,29 @@ export const receipts = phrases(`
     {wurde|haben wir} {erfolgreich|} {abgebucht|eingezogen|belastet}`);
 export const settled = phrases(`
     dankend erhalten, {bereits|vollständig|wurde|ist} {bezahlt|beglichen|gezahlt}, bezahlt {per|mit|am|via|über},
-    {status|status:} bezahlt, {bereits|wurde} {per|mit|über|via} * {bezahlt|beglichen}`);
+    {status|status:} bezahlt, {bereits|wurde} {per|mit|über|via} * {bezahlt|beglichen},
+    zahlung {erfolgte|bereits erfolgt}, {betrag|zahlung} {dankend|bereits} erhalten,
+    nichts mehr {zu zahlen|überweisen}`);
 export const credits = phrases(`
     gutgeschrieben, erstatten wir, wir erstatten, überweisen wir, wir überweisen,
     {ihr|dein} guthaben {beträgt|von|in höhe}`);
 export const paidStamps = phrases(`bezahlt, beglichen`);
 export const balanceLabels = phrases(`
     restbetrag, {offener|ausstehender|verbleibender} {betrag|rechnungsbetrag|gesamtbetrag|saldo},
-    noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe}`);
+    noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe},
+    {verbleibende|restliche} forderung, restforderung, restzahlung, offener posten`);
 export const debtLabels = phrases(`restschuld, restsaldo`);
 export const amountDueLabels = phrases(`
     zahlbetrag, zahlungsbetrag, {zu zahlender|fälliger|zu überweisender} {betrag|gesamtbetrag|rechnungsbetrag},
-    zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag`);
+    zu zahlen, nachzahlung, nachzahlungsbetrag, {abbuchungs|lastschrift|überweisungs|einzugs}betrag,
+    {total|betrag} zu unseren gunsten, {einzuziehender|abzubuchender|fälliger} *betrag, fällige summe,
+    forderungsbetrag, zahlsumme`);
 export const statementLabels = phrases(`neuer saldo`);
 export const minimums = phrases(`mindest*`);
 export const billTotalLabels = phrases(`
     {rechnungs|rechnungsend|rechnungsgesamt}betrag, rechnungssumme, rechnungstotal`);
 export const totalLabels = phrases(`{gesamt|end|brutto}{betrag|summe|preis}, gesamt, summe, brutto`);
-export const amountLabels = phrases(`betrag, {jahres|monats|}beitrag, abschlag, preis`);
+export const amountLabels = phrases(`betrag, {jahres|monats|}beitrag, abschlag, preis, *beitrag, prämie, miete`);
 export const arrearsLabels = phrases(`rückstand, zahlungsrückstand`);
 export const amountPaidLabels = phrases(`
     {bereits|} {gezahlt|bezahlt}, {gezahlter|bezahlter} betrag, anzahlung*, erhaltene zahlungen`);
@@ -47,10 +55,12 @@ export const otherAmounts = phrases(`
     mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, zuschläge, abschläge, positionssumme, einzelpreis, übertrag,
     stammkapital`);
 export const dueDateLabels = phrases(`
-    fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist,
-    zahlungstermin, zu zahlen bis, zahlung bis`);
+    fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist, zahlungstermin,
+    zu zahlen bis, zahlung bis, {zahlen|bezahlen|überweisen} bis, zahlungseingang bis, frist, fälligkeitstag,
+    netto bis, valuta`);
 export const collectionDateLabels = phrases(`
-    abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum`);
+    abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum,
+    lastschrift{datum|termin}, abgebucht am, verlängerung am`);
 export const paymentDateLabels = phrases(`zahlungsdatum, nächste zahlung, zahlung`);
 export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungsdatum, datum, vom`);
 export const renewals = phrases(`verlänger*, testphase, probe*, nächste {abrechnung|zahlung|abbuchung}`);
@@ -67,15 +77,16 @@ export const discounts = phrases(`skonto`);
 export const demands = phrases(`
     fällig, überfällig, zahlbar, überweisen, überweise, begleichen, begleiche, {zahlen|bezahlen} sie,
     bitte {zahle|bezahle}, zu {zahlen|bezahlen}, {noch|ist|steht} {offen|aus}, offene*, ausstehend*, zahlungsziel,
-    zahlungsbedingung*, um {zahlung|überweisung|ausgleich}, bezahle, zahle`);
+    zahlungsbedingung*, um {zahlung|überweisung|ausgleich}, bezahle, zahle, ausgleichen, nachzahlen, zahlungsfrist,
+    {keinen|kein} zahlungseingang`);
 export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
-    wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug},
-    abbuchung erfolgt, verlängert sich`);
+    wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug}, abbuchung erfolgt,
+    verlängert sich, bucht`);
 export const paying = phrases(`zahl*, bezahl*, überweis*, abbuch*, bucht, buchen, einzug`);
 export const referenceLabels = phrases(`
     rechnungs{nummer|nr|-nr|-nummer}, rechnung {nr|nummer}, beleg{nummer|nr}, rechnung`);
 export const accountLabels = phrases(`
     {kunden|vertrags|vertragskonto|kundenkonto|mitglieds|versicherungs|buchungskonto}{nummer|nr|-nr}, vertragskonto,
-    kundenkonto`);
+    kundenkonto, {beitrags|police|policen|mandats}{nummer|nr}`);
 export const payeeLeads = phrases(`von`);

@@ -5,14 +5,15 @@ export const things = phrases(`
     zustellung, ware, versand*`);
 export const otherTitles = phrases(`
     storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten,
-    bewertung, warenkorb, verkauft`);
-export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise`);
+    bewertung, warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen, abholung`);
+export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise, techniker, restaurant, dein essen`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
     versandkostenfrei`);
 export const asides = phrases(`
     wählen, wähle, ändern, änderung*, umleiten, abholen, stornieren, widerruf*, rückgabe, gültig, aktion, erreichbar,
-    erreichen {sie|uns}, kundenservice, zahlung, zahlbar, fällig, abgebucht`);
+    erreichen {sie|uns}, kundenservice, zahlung, zahlbar, fällig, abgebucht, bereit, abhol*, packstation, gelagert,
+    lagerfrist, wunsch*, vorrätig, lieferbar, erstatt*`);
 export const arrivalLabels = phrases(`
     {voraussichtliche|geplante|erwartete|neue} {lieferung|zustellung|ankunft},
     {liefer|zustell|ankunfts}{termin|datum|tag},
@@ -20,17 +21,22 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`zustellung, lieferung, ankunft, voraussichtlich, lieferzeitraum`);
 export const arrivals = phrases(`
     kommt, kommen, zugestellt, geliefert, ausgeliefert, zustellen, liefern, stellen wir, wir stellen, eintreffen,
-    trifft, ankommen, bei {ihnen|dir}, erreicht, {erhalten sie|erhältst du}, zustellung, zustellversuch`);
+    trifft, ankommen, bei {ihnen|dir}, erreicht, {erhalten sie|erhältst du}, zustellung, zustellversuch, eintrifft,
+    ankommt, bringen, bringt, erwarte*, auslieferung`);
 export const otherDays = phrases(`
-    ursprünglich*, bisher*, zuvor, vorher*, statt, anstatt, bestellung vom, bestellt, versandt, versendet,
-    verschickt, wurde, haben, konnte*, übergeben, seit`);
+    ursprünglich*, bisher*, zuvor, vorher*, statt, anstatt, bestellung vom, bestellt, versandt, versendet, verschickt,
+    wurde, haben, konnte*, übergeben, seit, {bestell|versand|rechnungs}datum, versand am, eingeliefert, abgeholt,
+    stand`);
 export const undated = phrases(`in kürze, demnächst`);
 export const noParcels = phrases(`keine {pakete|sendungen}`);
 export const slotLabels = phrases(`{zustell|liefer|}zeitfenster, {zustell|liefer}zeit`);
 export const slotEndLeads = phrases(`bis, vor`);
 export const shipped = phrases(`versandt, versendet, verschickt, unterwegs, auf dem weg, versandbestätigung`);
 export const delayed = phrases(`verspätet, verspätung, verzögert, verzögerung, verschoben, verschiebt`);
-export const outForDelivery = phrases(`in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug`);
+export const outForDelivery = phrases(`
+    in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug,
+    {zusteller|fahrer|bote} ist {unterwegs|auf dem weg},
+    {ins|auf das|in ein} {zustellfahrzeug|fahrzeug} {geladen|verladen}, auf zustelltour`);
 export const delivered = phrases(`
     {wurde|wurden|ist} {soeben|heute|erfolgreich|gerade|} {zugestellt|geliefert|abgegeben|angekommen},
     erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt {am|im} {*|} {ablageort|briefkasten},
@@ -39,7 +45,7 @@ export const deliveredLabels = phrases(`zugestellt, geliefert, abgegeben, abgele
 export const depots = phrases(`*zentrum, depot, zoll, zielland`);
 export const trackingLabels = phrases(`
     {sendungs|paket|tracking|sendungsverfolgungs|paketschein|verfolgungs|frachtbrief}{nummer|nr|-nummer|-nr|-id|code},
-    sendungsverfolgung`);
+    sendungsverfolgung, {sendungs|paket}-{id|nr|nummer}, {sendung|paket} {nr|mit der nummer}`);
 export const vagueTrackingLabels = phrases(`paket, sendung`);
 export const orderLabels = phrases(`{bestell|auftrags}{nummer|nr|-nr}, bestellung {nr|}`);
 export const shopLabels = phrases(`{paket|sendung|bestellung|lieferung} von, absender, versender`);

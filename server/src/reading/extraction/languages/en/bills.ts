@@ -19,16 +19,21 @@ export const titles = phrases(`
     {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
     {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
     due for renewal, trial {ends|is ending|will end|expires}, outstanding, unpaid, billing amount,
-    payment {failed|declined|unsuccessful}, {charge|bill} your {card|account}`);
+    payment {failed|declined|unsuccessful}, {charge|bill} your {card|account},
+    {instalment|installment|rent|premium|dues|fee|tuition|balance|renewal} {reminder|notice|request}, fee note,
+    request for payment, payment {needed|pending}, next {billing|bill}, {new|outstanding} balance, dunning,
+    {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice`);
 export const charges = phrases(`
-    payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment,
-    installment, fees, loan, mortgage, domain`);
+    payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment, installment,
+    fees, loan, mortgage, domain, licence, license, dues, tuition, account, statement, invoice, direct debit`);
 export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
     {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast, replied,
-    commented, viewed, {your|a} {client|customer}, changes to your`);
+    commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses, reimburs*,
+    {has been|was} approved, deposit {received|posted}, {low|daily} balance, {price|rate|tariff} {change|increase},
+    {how|tips} to, template, templates, you {spent|sent}`);
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}`);
@@ -50,21 +55,26 @@ export const settled = phrases(`
     {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
     paid by {card|credit card|debit card|visa|mastercard|paypal|amex}, no {further|} payment is due,
     nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal},
-    {was|has been} {automatically|already} paid, is paid`);
+    {was|has been} {automatically|already} paid, is paid, {has|have} been paid for,
+    payment {status|status:} {complete|completed|paid|successful}`);
 export const credits = phrases(`
     {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit,
-    deposited {in|into|to} your`);
+    deposited {in|into|to} your, owed to you, we owe you, {credit|refund} of, {is|be} paid {to|into} your, salary,
+    wages, interest will be {paid|added}, dividend, awards`);
 export const paidStamps = phrases(`paid`);
 export const balanceLabels = phrases(`
-    {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable},
-    {remaining|outstanding|open|unpaid} amount, {open|unpaid} balance, amount {outstanding|remaining}, residual,
-    left to pay, still to pay, total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe`);
+    {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable}, {remaining|outstanding|open|unpaid} amount,
+    {open|unpaid} balance, amount {outstanding|remaining}, residual, left to pay, still to pay,
+    total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe,
+    {amount|total} {unpaid|open|left}, due balance`);
 export const debtLabels = phrases(`{remaining|outstanding} balance`);
 export const amountDueLabels = phrases(`
     {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
     please pay, pay this amount, you owe, to pay, due now,
     {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
-    amount to be {debited|collected|charged|withdrawn|drafted}, net payable, monthly payment`);
+    amount to be {debited|collected|charged|withdrawn|drafted}, net payable, monthly payment,
+    amount you {owe|need to pay}, {what|how much} you {owe|need to pay}, you {need to|must|will} pay, you'll pay,
+    {patient|your} responsibility, {we|we'll|we will} {collect|take}, amount to {collect|debit}, next payment`);
 export const statementLabels = phrases(`{new|statement} balance, new balance total`);
 export const minimums = phrases(`minimum, min`);
 export const billTotalLabels = phrases(`
@@ -76,7 +86,7 @@ export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, {account|current|total|} balance,
     total after {tax|vat|discount|discounts}, gross amount`);
 export const amountLabels = phrases(`
-    amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges`);
+    amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges, {current|new} charges`);
 export const arrearsLabels = phrases(`
     {overdue|past due|past-due} {amount|balance}, amount {overdue|past due}, arrears, past due, past-due, overdue`);
 export const amountPaidLabels = phrases(`
@@ -92,17 +102,22 @@ export const otherAmounts = phrases(`
     million, billion, vat, tax, taxes, gst, hst, after {due|the due|this|that},
     {due|pay|paid|payable|amount|total} after, each, {higher|lower|more|less} than, higher, lower, increase,
     {up|down|increase|increases|rise|rises|decrease} by, off, untaxed, taxable, limit, fine, surcharge,
-    {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, estimated, estimate,
-    usage, year to date`);
+    {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, year to date,
+    if {paid|received|postmarked} after, to {employee|you}, principal, escrow, insured, assured, deductible, excess,
+    covered, {finance|service|late} charge, enclosed, {credit|cash} line, written off, points,
+    estimated {cost|value|saving}`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
     {payment|invoice|bill|balance} due {on|by|}, {be|is not|isn't|not} {settled|received|made|paid} by, when, deadline,
-    {settle|settled} {by|before}, {pay|paid|settled|payable|payment} no later than, {will be|is} due`);
+    {settle|settled} {by|before}, {pay|paid|settled|payable|payment} no later than, {will be|is} due, payment's due,
+    {payment|funds} {must|should} {reach us|arrive|be received|clear} by, {to be|must be} {paid|received} {on|by},
+    mature*, {pay|due} until`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
-    trial {ends|will end|expires}`);
+    trial {ends|will end|expires}, {next billing|direct debit|deduction|auto-debit|processing} date,
+    {collected|debited|taken|charged|withdrawn|drafted} on, scheduled {for|date}`);
 export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}, payment`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
@@ -126,8 +141,9 @@ export const demands = phrases(`
     please {pay|remit|settle|transfer}, {make|arrange|send|submit|complete} {a|the|your|} payment,
     pay {by|before|within|it by|online|now|invoice|bill|the|your|this}, {need|needs|have|has} to {pay|be paid},
     {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
-    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
-    kindly {pay|remit|settle|transfer}`);
+    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment, kindly {pay|remit|settle|transfer},
+    {grateful|appreciate} {if|payment|your}, {request|ask} {that you|you to|payment}, awaiting payment,
+    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},
@@ -138,12 +154,15 @@ export const collections = phrases(`
     {autopay|auto pay|auto-pay} {payment|is scheduled|is on|will}, you're {enrolled in|on} {autopay|auto pay},
     you are enrolled in {autopay|auto pay}, {your|method|method:} direct debit,
     {you pay|paying|collected} by direct debit, will be paid automatically,
-    will be {charging|collecting|debiting|taking}`);
+    will be {charging|collecting|debiting|taking}, {is|are} due to be {collected|taken|debited|charged},
+    {*'ll|will} be {paid|processed|claimed|requested} {from|automatically}`);
 export const paying = phrases(`
     pay, pays, paying, payment, settle, settled, charge, charging, bill you, debit, collect`);
 export const referenceLabels = phrases(`
     {invoice|bill|statement|document} {number|no|nr|num|id|ref|reference|#}, invoice#, invoice`);
 export const accountLabels = phrases(`
     {account|acct|customer|client|policy|contract|member|membership|loan} {number|no|id|ref|reference|#},
-    {account|card} ending {in|with|}, account`);
+    {account|card} ending {in|with|}, account,
+    {licence|license|subscriber|guarantor|patient|student|tenant|billing account} {number|no|id|#},
+    {loan|policy} {number|} ending {in|with|}`);
 export const payeeLeads = phrases(`from`);

@@ -5,7 +5,7 @@ export const months = phrases(`
     october|oct, november|nov, december|dec`);
 export const weekdays = phrases(`
     monday|mon, tuesday|tues|tue, wednesday|weds|wed, thursday|thurs|thur|thu, friday|fri, saturday|sat, sunday|sun`);
-export const nearDays = phrases(`today|tonight, tomorrow, day after tomorrow`);
+export const nearDays = phrases(`today|tonight|this morning|this afternoon|this evening, tomorrow, day after tomorrow`);
 export const until = phrases(`to, until, till, through, and`);
 export const beforeTime = phrases(`at`);
 export const afterTime = phrases(`hrs, o'clock`);

@@ -17,6 +17,8 @@ export const futures = phrases(`be, being, get, gets`);
 export const pasts = phrases(`was, were, {has|have} been`);
 export const inclusions = phrases(`incl, inc, including, includes, inclusive, included`);
 export const possessives = phrases(`your, you have a`);
+export const addresses = phrases(`you, please, dear, hi, hello, kindly, pay, we`);
+export const enclosures = phrases(`attached, enclosed, attachment, attaching, is {now|} available, here is, here's`);
 export const personal = phrases(`
     i'm, i've, i'll, i'd,
     i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want},

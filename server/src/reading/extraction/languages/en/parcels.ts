@@ -7,27 +7,34 @@ export const otherTitles = phrases(`
     cancelled, canceled, cancellation, refund, refunded, return, returned, returns,
     ready {for|to} {pickup|pick up|pick-up|collection|collect}, review, rate your, feedback, how was, cart, basket,
     back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
-    {collection|pickup} {is|} {booked|scheduled|confirmed}`);
+    {collection|pickup} {is|} {booked|scheduled|confirmed},
+    {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by,
+    picked up your order, download, digital, e-gift, undeliverable`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
-    your ride, e-ticket, your money, funds`);
+    your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
+    appointment`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
     free {delivery|shipping}, next order, guaranteed delivery for`);
 export const asides = phrases(`
     change, choose, select, reschedule, cancel, collect, pick up, return, returns, sale, offer, expire, expires, ends,
     valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge},
-    charged, payment, due date, warranty, review, generated, stock, backorder, instalment, installment, invoice, bill`);
+    charged, payment, due date, warranty, review, generated, stock, backorder, instalment, installment, invoice, bill,
+    waiting, ready, drop off, release, released, restock*, points, coupon, voucher`);
 export const arrivalLabels = phrases(`
     arriving, arrives, arrive,
     {estimated|expected|scheduled|anticipated|guaranteed|planned|projected|promised|new|revised|updated|rescheduled|est|est.}
     {delivery|arrival} {date|day|dates|window|},
-    {delivery|arrival} {date|day|estimate|expected|due|scheduled|is expected|is scheduled},
-    date of {delivery|arrival}, {will be|to be|should be|being} delivered, {scheduled|due|rescheduled} for delivery,
-    now expected, get it {by|between}, estimated time of arrival, eta, delivers, delivering,
-    {is|are} {due|expected|scheduled|estimated} to {be delivered|arrive}`);
+    {delivery|arrival} {date|day|estimate|expected|due|scheduled|is expected|is scheduled}, date of {delivery|arrival},
+    {will be|to be|should be|being} delivered, {scheduled|due|rescheduled} for delivery, now expected,
+    get it {by|between}, estimated time of arrival, eta, delivers, delivering,
+    {is|are} {due|expected|scheduled|estimated} to {be delivered|arrive}, {should|will|to} {arrive|reach you},
+    {receive|get|have} it {by|on}, in-home date, delivery estimate,
+    {delivery|arrival} {is|} {booked|set|planned|confirmed} for`);
 export const vagueArrivalLabels = phrases(`
-    delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when`);
+    delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when, standard transit,
+    delivered by, booked for`);
 export const arrivals = phrases(`
     arrive, arrives, arriving, {will be|to be|should be|being|*'ll be|will now be} delivered,
     {will|to|*'ll|should} deliver, delivering, {scheduled|due|rescheduled|out|set} for delivery,
@@ -36,11 +43,15 @@ export const arrivals = phrases(`
     expect {it|delivery|your order|your package|your parcel}, is {now|} {expected|due},
     {try|attempt} {again|delivery|to deliver}, redeliver*, {on its|on the} way to you for, be {there|at your door},
     {should|will} be with you, {is|are} expected to arrive, look for it, be with you, {have|get} it {with|to} you,
-    see you`);
+    see you, {aim|aiming|plan|planning|expect|expects|expecting|hope|due} to {deliver|have|get|bring},
+    {will|*'ll} {bring|drop off|land|show up|turn up|be in your}, on your doorstep, {at|to} your door,
+    delivery {for|on|by|due}, {will|should} {reach|come}, landing`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
     {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
-    order date, ship date, until, since, return, returns, hold, held, missed, tried, attempted`);
+    order date, ship date, until, since, return, returns, hold, held, missed, tried, attempted, refund,
+    {ships|shipping|dispatch|despatch|release|purchase|payment|pickup|pick-up|collection} {date|by|on}, label created,
+    as of, {last|} updated on, in transit since`);
 export const undated = phrases(`
     {arriving|expected|coming} soon, awaiting from sender, outbound, expected {1-2 days|this week|later}`);
 export const noParcels = phrases(`no {packages|parcels|deliveries|shipments}, 0 {item|items|packages|parcels}`);
@@ -56,12 +67,13 @@ export const outForDelivery = phrases(`
     out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery,
     with {the|your|our} {driver|courier} for delivery, on board {for delivery|with},
     {driver|courier} is on {the|his|her|their} {way|road}, {in|within} the next {few|2|3|4|5|two|three} hours,
-    {stops|minutes} away`);
+    {stops|minutes} away, on {vehicle|truck|van} for delivery, {loaded|is} {on|onto} {the|our|a} {van|vehicle|truck}`);
 export const delivered = phrases(`
-    {has|have|*'s} {now|just|} been {successfully|safely|} delivered,
-    {was|were} {just|successfully|safely|} delivered, {we|we've|we have|successfully|has|have} delivered,
-    {package|parcel|order|shipment|item|items} {is|} delivered, {has|have} {just|} arrived,
-    delivery {complete|completed}, {package|parcel|order|shipment} arrived`);
+    {has|have|*'s} {now|just|} been {successfully|safely|} delivered, {was|were} {just|successfully|safely|} delivered,
+    {we|we've|we have|successfully|has|have} delivered, {package|parcel|order|shipment|item|items} {is|} delivered,
+    {has|have} {just|} arrived, delivery {complete|completed}, {package|parcel|order|shipment} arrived,
+    {was|has been|we've|we have} left {at|in|with|on|by}, signed for by, {package|parcel|order|delivery} is here,
+    {was|has been} dropped off at your`);
 export const deliveredLabels = phrases(`delivered`);
 export const depots = phrases(`
     to {the|our|a} {carrier|courier|shipping}, depot, hub, facility, warehouse, sorting,
@@ -69,8 +81,11 @@ export const depots = phrases(`
 export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,
-    track {and|&} trace {code|number|}, shipment {number|id|no}, track`);
-export const vagueTrackingLabels = phrases(`package, parcel, shipment, consignment, {your|} reference {number|}`);
+    track {and|&} trace {code|number|}, shipment {number|id|no}, track, {connote|pro|docket} {number|no},
+    {parcel|shipment|consignment} {reference|code}`);
+export const vagueTrackingLabels = phrases(`
+    package, parcel, shipment, consignment, {your|} reference {number|}, pin,
+    {shipping|delivery|item} {number|reference}, track {your|this|my} {parcel|package|order|shipment|delivery|item}`);
 export const orderLabels = phrases(`order {number|no|nr|id|ref|reference|#}, order#, order`);
 export const shopLabels = phrases(`
     {package|packages|parcel|shipment|delivery|order|item} from, from, sender, shipper, sent by, shipped by`);

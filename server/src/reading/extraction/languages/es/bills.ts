@@ -3,8 +3,10 @@ import { phrases } from '../words';
 export const titles = phrases(`
     factura, facturas, {recordatorio|aviso|solicitud} de {pago|cobro|vencimiento|cargo}, pago {pendiente|vencido},
     próximo {pago|cobro|cargo|recibo}, estado de cuenta, recibo {pendiente|domiciliado|de luz|de agua|de gas},
-    {tu|su} recibo {ya|está}, renovación, se renovará`);
-export const charges = phrases(`pago, suscripción, cuota, recibo, alquiler, póliza, cuenta`);
+    {tu|su} recibo {ya|está}, renovación, se renovará, boleta, cuenta de cobro, {tu|su} cuota,
+    {orden|cupón|carta} de pago, pago {rechazado|fallido}, impago, próximo vencimiento, {tu|su|nuevo} recibo`);
+export const charges = phrases(`
+    pago, suscripción, cuota, recibo, alquiler, póliza, cuenta, factura, boleta, seguro, plan, mensualidad`);
 export const otherTitles = phrases(`
     nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización,
     albarán, nómina`);
@@ -23,7 +25,8 @@ export const paidStamps = phrases(`pagado, pagada`);
 export const balanceLabels = phrases(`{saldo|importe|total|monto} {pendiente|adeudado}, pendiente de pago`);
 export const debtLabels = phrases(`deuda {total|pendiente}`);
 export const amountDueLabels = phrases(`
-    {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar`);
+    {total|importe|monto|cantidad|saldo|valor} {total|} a {pagar|cobrar|abonar|ingresar}, a pagar, pagarás,
+    {importe|total} a {cargar|domiciliar}, saldo a pagar, pago total`);
 export const statementLabels = phrases(`saldo {al corte|nuevo}, pago para no generar intereses`);
 export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`
@@ -37,7 +40,8 @@ export const otherAmounts = phrases(`
     descuento, ahorr*, último, iva, impuestos, unitario`);
 export const dueDateLabels = phrases(`
     {fecha de|} vencimiento, vence, venció, fecha {límite|máxima} {de pago|}, {pagar|pague|paga} {antes|hasta},
-    límite de pago`);
+    límite de pago, vencimientos, vto, vcto, {fecha|f.} vto, {pagar|pague|paga|pago} antes {de|del}, pagadero,
+    pago oportuno, último día {de|para} {pago|pagar}, {páguese|pagadera} antes`);
 export const collectionDateLabels = phrases(`fecha {de|del|prevista de} {cargo|cobro|adeudo|domiciliación|renovación}`);
 export const paymentDateLabels = phrases(`fecha de pago`);
 export const issueDateLabels = phrases(`fecha {de emisión|de factura|de la factura|factura|de expedición|}`);
@@ -52,11 +56,13 @@ export const discounts = phrases(`descuento, pronto pago`);
 export const demands = phrases(`
     vence, vencerá, venció, vencida, vencido, vencimiento, a pagar, pendiente, pague,
     {debe|debes|puede|puedes} {pagar*|abonar*}, {realice|realiza|realizar|efectúe|efectuar} {el|su|tu} pago,
-    fecha límite, condiciones de pago, abone`);
+    fecha límite, condiciones de pago, abone, {rogamos|agradecemos} {el|su|que} {pago|abono|abone}, regulariza*,
+    liquidar, ingresar, debe`);
 export const collections = phrases(`
     se {le|te|} {cargará*|cobrará*|debitará*|adeudará*|renovará}, será {cargad*|cobrad*|debitad*}, cargaremos,
     cobraremos, pasaremos {al cobro|el recibo|el cobro}, domiciliación, domiciliado, débito automático,
-    cargo en {su|tu|} cuenta`);
+    cargo en {su|tu|} cuenta, se {pasará|girará|emitirá} {al cobro|el recibo|el cargo}, realizaremos el {cargo|cobro},
+    se realizará el {cargo|cobro}, cargo automático`);
 export const paying = phrases(`pagar*, pago, pagues, abonar*, cobro, cobrar*, cargo, cargar*`);
 export const referenceLabels = phrases(`
     {número|n°|nº|no|núm|núm.|n.º} {de|} factura, factura {n°|nº|no|número|n.º|}, folio`);

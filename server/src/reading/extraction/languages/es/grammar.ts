@@ -10,4 +10,6 @@ export const futures = phrases(`será, serán, ser`);
 export const pasts = phrases(`{ha|han} sido, fue, fueron`);
 export const inclusions = phrases(`incluido, incluye, iva incluido, con iva`);
 export const possessives = phrases(`tu, tus, su, sus`);
+export const addresses = phrases(`usted, te, le, por favor, hola, estimad*`);
+export const enclosures = phrases(`adjunt*`);
 export const personal = phrases(`yo, te he, te mandé`);

@@ -3,11 +3,12 @@ import { phrases } from '../words';
 export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
 export const otherTitles = phrases(`
     cancelado, cancelación, devolución, reembolso, {listo|disponible} para {recoger|su recogida|retirar}, valora,
-    opinión, carrito, cesta`);
-export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia`);
+    opinión, carrito, cesta, te {espera|está esperando}, ya {puedes|puede} recoger*`);
+export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia, técnico, restaurante, comida`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
 export const asides = phrases(`
-    cambiar, modificar, elegir, elige, recoger*, cancelar, devol*, válid*, oferta, abierto, atención al cliente, pago`);
+    cambiar, modificar, elegir, elige, recoger*, cancelar, devol*, válid*, oferta, abierto, atención al cliente, pago,
+    disponible, recogida, retirar, reembols*`);
 export const arrivalLabels = phrases(`
     {entrega|llegada} {prevista|estimada|programada|garantizada},
     fecha {prevista|estimada|aproximada|} de {entrega|llegada} {prevista|estimada|}, llega, llegará,
@@ -15,17 +16,20 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`entrega, llegada`);
 export const arrivals = phrases(`
     llega, llegará, llegarán, llegar, {será|ser} entregad*, entregará, entregaremos, entregarte, entregar, recibirás,
-    recibirá, entrega {está|se realizará|será|prevista}, prevista {su|la} entrega, entregártelo, entregarlo, recibir*`);
+    recibirá, entrega {está|se realizará|será|prevista}, prevista {su|la} entrega, entregártelo, entregarlo, recibir*,
+    entregamos, llegan, llegando, recibes, lo tendrás, intentaremos, reparto previsto`);
 export const otherDays = phrases(`
     anteriormente, anterior, inicialmente, original*, en lugar del, pedido del, enviado, realizado, salido, salió,
-    desde, estaba`);
+    desde, estaba, fecha {de|del} {pedido|envío|compra|salida}, admitido, recogido`);
 export const undated = phrases(`próximamente`);
 export const noParcels = phrases(`no hay paquetes`);
 export const slotLabels = phrases(`{franja|horario|hora|ventana} {horaria|de entrega|}`);
 export const slotEndLeads = phrases(`antes de las, hasta las`);
 export const shipped = phrases(`enviado, en camino, ha salido, en tránsito, despachado`);
 export const delayed = phrases(`retraso, retrasado, retrasa, demora, demorado, reprogramad*`);
-export const outForDelivery = phrases(`en reparto, en ruta de entrega, salió a reparto`);
+export const outForDelivery = phrases(`
+    en reparto, en ruta de entrega, salió a reparto, repartidor {está|va} {en|de} camino, en proceso de entrega,
+    salió para entrega`);
 export const delivered = phrases(`
     {ha sido|fue|se ha|hemos|han sido} entregad*, {paquete|pedido|envío} entregado, ha llegado, se entregó`);
 export const deliveredLabels = phrases(`entregado`);

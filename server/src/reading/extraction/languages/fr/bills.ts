@@ -3,10 +3,14 @@ import { phrases } from '../words';
 export const titles = phrases(`
     facture, factures, avis {d'échéance|de prélèvement|de paiement|d'impôt}, échéance, rappel de paiement, relance,
     mise en demeure, prélèvement, appel de {cotisation|fonds|charges|loyer}, impayé*,
-    paiement {à venir|en attente|en retard}, prochain paiement, renouvellement, relevé`);
-export const charges = phrases(`paiement, abonnement, cotisation, loyer, mensualité, contrat, compte`);
+    paiement {à venir|en attente|en retard}, prochain paiement, renouvellement, relevé,
+    {votre|de} {cotisation|loyer|mensualité|prime}, note d'honoraires, demande de {paiement|règlement}, échéancier,
+    {échec|rejet} de {paiement|prélèvement}, solde à régler, somme à payer`);
+export const charges = phrases(`
+    paiement, abonnement, cotisation, loyer, mensualité, contrat, compte, facture, prime, échéance, forfait`);
 export const otherTitles = phrases(`
-    avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire}`);
+    avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire},
+    virement {reçu|émis}, évolution {de nos|des} tarifs`);
 export const adverts = phrases(`économisez, remise, promo*, gagnez`);
 export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter`);
 export const receiptTitles = phrases(`reçu de paiement, votre reçu, quittance`);
@@ -23,12 +27,13 @@ export const balanceLabels = phrases(`{solde|reste|restant} {à payer|à régler
 export const debtLabels = phrases(`capital restant dû`);
 export const amountDueLabels = phrases(`
     {montant|total|net|somme} {total|ttc|} {à payer|à régler|dû|due|à prélever}, à payer, à régler,
-    montant {du prélèvement|prélevé|de l'échéance}`);
+    montant {du prélèvement|prélevé|de l'échéance}, {vous nous devez|vous devez}, montant exigible,
+    {total|montant} à acquitter`);
 export const statementLabels = phrases(`nouveau solde`);
 export const minimums = phrases(`minimum`);
 export const billTotalLabels = phrases(`{montant|total} {total|} {de la|de votre|} facture, montant facturé`);
 export const totalLabels = phrases(`{montant|} total, total général, {total|montant} ttc`);
-export const amountLabels = phrases(`montant, prix, somme`);
+export const amountLabels = phrases(`montant, prix, somme, cotisation, loyer, mensualité`);
 export const arrearsLabels = phrases(`arriéré*, montant impayé`);
 export const amountPaidLabels = phrases(`{déjà|montant|total} {payé|réglé|versé}, acompte*`);
 export const otherAmounts = phrases(`
@@ -36,8 +41,9 @@ export const otherAmounts = phrases(`
     frais, pénalité*, indemnité, remise, escompte, capital, économi*, acompte, tva, unitaire`);
 export const dueDateLabels = phrases(`
     {date d'|}échéance, date limite {de paiement|de règlement|},
-    {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité,
-    due le`);
+    {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité, due le,
+    échéances, {régler|payer|réglée|payée|acquitter} {avant|au plus tard|d'ici}, date de {paiement|règlement} limite,
+    limite de paiement`);
 export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, prélevé, prélevée`);
 export const paymentDateLabels = phrases(`date de {règlement|paiement}`);
 export const issueDateLabels = phrases(`date {de la facture|de facture|de facturation|d'émission|}, émise le`);
@@ -53,10 +59,12 @@ export const discounts = phrases(`escompte`);
 export const demands = phrases(`
     à {payer|régler}, payable, {de|veuillez|vouloir} {la|le|} {payer|régler},
     {procéder au|effectuer le|effectuer votre} {paiement|règlement}, échéance, échue, impayé*, {est|reste} {due|dû},
-    régulariser, conditions de {paiement|règlement}, date limite`);
+    régulariser, conditions de {paiement|règlement}, date limite, acquitter, redevable, reste à,
+    en attente de {paiement|règlement}`);
 export const collections = phrases(`
     {sera|seront|va être} {automatiquement|} {prélevé*|débité*|renouvelé*}, prélèverons,
-    prélèvement {automatique|sepa|aura lieu|sera|de|interviendra}, par prélèvement, prochain prélèvement`);
+    prélèvement {automatique|sepa|aura lieu|sera|de|interviendra}, par prélèvement, prochain prélèvement,
+    {sera|seront} {présenté*|facturé*|encaissé*}, débiterons, procéderons au prélèvement`);
 export const paying = phrases(`payer, payez, paiement, régler, réglez, règlement, prélèvement, prélevé*`);
 export const referenceLabels = phrases(`{numéro|n°|no|référence} {de|de la|} facture, facture {n°|no|numéro|}`);
 export const accountLabels = phrases(`

@@ -5,7 +5,7 @@ export const months = phrases(`
     novembre|nov, décembre|déc`);
 export const weekdays = phrases(`
     lundi|lun, mardi|mar, mercredi|mer, jeudi|jeu, vendredi|ven, samedi|sam, dimanche|dim`);
-export const nearDays = phrases(`aujourd'hui|ce soir, demain, après-demain`);
+export const nearDays = phrases(`aujourd'hui|ce soir|ce jour, demain, après-demain`);
 export const until = phrases(`au, à, et, et le, jusqu'au`);
 export const beforeTime = phrases(`vers`);
 export const afterTime = phrases(`heures`);

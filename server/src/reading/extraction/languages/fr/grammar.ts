@@ -11,4 +11,6 @@ export const futures = phrases(`sera, seront, être`);
 export const pasts = phrases(`{a|ont} {bien|} été`);
 export const inclusions = phrases(`incluant, y compris`);
 export const possessives = phrases(`votre, vos, ton, ta, tes`);
+export const addresses = phrases(`vous, tu, veuillez, merci, bonjour`);
+export const enclosures = phrases(`ci-joint*, pièce jointe`);
 export const personal = phrases(`je, j'ai`);

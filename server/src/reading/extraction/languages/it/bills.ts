@@ -1,10 +1,12 @@
 import { phrases } from '../words';
 
 export const titles = phrases(`
-    fattura, fatture, bolletta, {avviso|promemoria|sollecito|richiesta} {di|} {pagamento|scadenza|addebito},
-    sollecito, estratto conto, {pagamento|rata|premio} in {scadenza|sospeso}, prossimo {addebito|pagamento},
-    rinnovo, conto telefonico`);
-export const charges = phrases(`pagamento, abbonamento, rata, canone, affitto, polizza, conto`);
+    fattura, fatture, bolletta, {avviso|promemoria|sollecito|richiesta} {di|} {pagamento|scadenza|addebito}, sollecito,
+    estratto conto, {pagamento|rata|premio} in {scadenza|sospeso}, prossimo {addebito|pagamento}, rinnovo,
+    conto telefonico, {tuo|suo|nuovo} conto, parcella, avviso di parcella, proforma, {tua|sua|prossima} rata,
+    pagamento {non riuscito|rifiutato}, quota {associativa|annuale}`);
+export const charges = phrases(`
+    pagamento, abbonamento, rata, canone, affitto, polizza, conto, fattura, bolletta, premio, quota`);
 export const otherTitles = phrases(`
     nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
 export const adverts = phrases(`risparmia, sconto, vinci`);
@@ -22,7 +24,7 @@ export const balanceLabels = phrases(`{importo|saldo} residuo, residuo {da pagar
 export const debtLabels = phrases(`debito residuo`);
 export const amountDueLabels = phrases(`
     {totale|importo|netto} {totale|} {da pagare|a pagare|dovuto|da versare|da addebitare}, da pagare,
-    quanto {devo|devi|} pagare`);
+    quanto {devo|devi|} pagare, {importo|totale} {addebito|in scadenza}, pagherai, somma dovuta`);
 export const statementLabels = phrases(`nuovo saldo`);
 export const minimums = phrases(`minimo`);
 export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
@@ -35,7 +37,8 @@ export const otherAmounts = phrases(`
     commission*, sconto, risparmi*, capitale, ultima, iva, imposta, unitario`);
 export const dueDateLabels = phrases(`
     {data di|data|} scadenza {pagamento|del pagamento|}, scade, scadrà, scaduta,
-    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze, entro quando, quando scade`);
+    {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze, entro quando, quando scade,
+    {saldare|versare|versamento} entro, scad, entro il`);
 export const collectionDateLabels = phrases(`data {di|dell'|} addebito, data di rinnovo, addebito {il|previsto}`);
 export const paymentDateLabels = phrases(`data {di|del} pagamento`);
 export const issueDateLabels = phrases(`data {di emissione|emissione|fattura|documento|}, emessa il`);
@@ -48,12 +51,13 @@ export const termUnits = phrases(`giorni, gg`);
 export const atOnce = phrases(`rimessa diretta, vista fattura, pagamento immediato`);
 export const discounts = phrases(`sconto`);
 export const demands = phrases(`
-    scade, scadrà, scadenza, scadut*, da {pagare|saldare|versare},
-    {pagare|pagarla|saldare|versare|paga} {entro|la|il}, {effettuare|effettua|provvedere al} {il|} pagamento,
-    insolut*, dovuto, {termini|condizioni} di pagamento`);
+    scade, scadrà, scadenza, scadut*, da {pagare|saldare|versare}, {pagare|pagarla|saldare|versare|paga} {entro|la|il},
+    {effettuare|effettua|provvedere al} {il|} pagamento, insolut*, dovuto, {termini|condizioni} di pagamento,
+    regolarizzare, sospeso, {risulta|risultano} {ancora|} {non pagat*|da saldare}`);
 export const collections = phrases(`
     {sarà|verrà|saranno|verranno} {automaticamente|} {addebitat*|prelevat*|rinnovat*}, addebiteremo,
-    addebito {diretto|automatico|avverrà|sul|su}, domiciliazione, si rinnoverà`);
+    addebito {diretto|automatico|avverrà|sul|su}, domiciliazione, si rinnoverà, l'addebito, procederemo all'addebito,
+    preleveremo`);
 export const paying = phrases(`pagar*, pagher*, pagamento, saldare, versare, addebit*`);
 export const referenceLabels = phrases(`
     {numero|n|n.|nr|nr.|n°} {della|di|} {fattura|bolletta|documento}, {fattura|bolletta} {n|nr|n°|numero|}`);

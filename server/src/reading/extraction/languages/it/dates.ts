@@ -5,7 +5,7 @@ export const months = phrases(`
     settembre|sett|set, ottobre|ott, novembre|nov, dicembre|dic`);
 export const weekdays = phrases(`
     lunedì|lun, martedì|mar, mercoledì|mer, giovedì|gio, venerdì|ven, sabato|sab, domenica|dom`);
-export const nearDays = phrases(`oggi|stasera, domani, dopodomani`);
+export const nearDays = phrases(`oggi|stasera|in giornata|data odierna, domani, dopodomani`);
 export const until = phrases(`al, alle, e, e il, e le, fino al`);
 export const beforeTime = phrases(`ore, alle, dalle`);
 export const afterTime: string[] = [];

@@ -10,4 +10,6 @@ export const futures = phrases(`sarà, verrà, essere`);
 export const pasts = phrases(`è {stato|stata}, sono {stati|state}`);
 export const inclusions = phrases(`comprensivo, iva {inclusa|compresa}, inclusa, compresa`);
 export const possessives = phrases(`tuo, tua, tuoi, tue, suo, sua, vostro, vostra`);
+export const addresses = phrases(`ti, lei, gentile, ciao, preghiamo`);
+export const enclosures = phrases(`allegat*, allego`);
 export const personal = phrases(`io, ti ho`);

@@ -2,11 +2,13 @@ import { phrases } from '../words';
 
 export const things = phrases(`pacco, pacchi, ordine, spedizione, consegna, articolo, articoli, acquisto`);
 export const otherTitles = phrases(`
-    annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello`);
-export const journeys = phrases(`volo, passegger*, treno, soggiorno`);
+    annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello,
+    ti aspetta {al|in|presso}, in giacenza`);
+export const journeys = phrases(`volo, passegger*, treno, soggiorno, tecnico, ristorante`);
 export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
 export const asides = phrases(`
-    modificare, scegli*, ritirare, annullare, reso, valid*, offerta, apert*, servizio clienti, pagamento`);
+    modificare, scegli*, ritirare, annullare, reso, valid*, offerta, apert*, servizio clienti, pagamento, ritiro,
+    giacenza, disponibile, rimbors*`);
 export const arrivalLabels = phrases(`
     {consegna|arrivo} {prevista|previsto|stimata|stimato|programmata},
     data {prevista|stimata|} {di|} {consegna|arrivo} {prevista|stimata|}, arriverà, arriva, in arrivo,
@@ -14,17 +16,18 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`consegna, arrivo`);
 export const arrivals = phrases(`
     arriva, arriverà, arriveranno, arrivare, in arrivo, {sarà|verrà|essere|saranno|verranno} consegnat*, consegneremo,
-    consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna, consegnar*, ricevere`);
+    consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna, consegnar*, ricevere, arrivando,
+    ricever*, consegniamo, recapit*, passerà`);
 export const otherDays = phrases(`
-    precedentemente, in precedenza, inizialmente, anziché, invece {di|del}, ordine del, spedit*, effettuato,
-    partit*, era, fino al`);
+    precedentemente, in precedenza, inizialmente, anziché, invece {di|del}, ordine del, spedit*, effettuato, partit*,
+    era, fino al, data {ordine|dell'ordine|di spedizione|spedizione}, affidat*, ritirat*, preso in carico`);
 export const undated = phrases(`prossimamente`);
 export const noParcels = phrases(`nessun pacco`);
 export const slotLabels = phrases(`fascia oraria, orario {di consegna|previsto|}`);
 export const slotEndLeads = phrases(`entro le, prima delle`);
 export const shipped = phrases(`spedito, spedita, in viaggio, in transito, partito, partita, affidato`);
 export const delayed = phrases(`ritardo, ritardat*, posticipat*, riprogrammat*`);
-export const outForDelivery = phrases(`in consegna`);
+export const outForDelivery = phrases(`in consegna, corriere {è in arrivo|sta arrivando}`);
 export const delivered = phrases(`
     {è stato|è stata|sono stati|abbiamo} consegnat*, {pacco|ordine|spedizione} consegnat*, è {arrivato|arrivata},
     consegna {effettuata|avvenuta|completata}`);

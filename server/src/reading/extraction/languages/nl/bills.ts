@@ -2,8 +2,10 @@ import { phrases } from '../words';
 
 export const titles = phrases(`
     *factuur, facturen, *rekening, *nota, betalingsherinnering, herinnering, aanmaning, betaalverzoek, *incasso,
-    openstaand*, termijnbedrag, aanslag, verlenging`);
-export const charges = phrases(`betaling, abonnement, premie, huur, contributie, lidmaatschap`);
+    openstaand*, termijnbedrag, aanslag, verlenging, *afrekening, contributie, premie,
+    {incasso|betaling} {mislukt|niet gelukt}, vooraankondiging, betaling {staat open|verwacht}`);
+export const charges = phrases(`
+    betaling, abonnement, premie, huur, contributie, lidmaatschap, *factuur, *rekening, *nota, *bedrag, verzekering`);
 export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
 export const adverts = phrases(`bespaar, korting, win`);
 export const purchases = phrases(`
@@ -22,12 +24,13 @@ export const balanceLabels = phrases(`
     {openstaand|openstaande|resterend|resterende} {bedrag|saldo}, nog te {betalen|voldoen}, restbedrag, openstaand`);
 export const debtLabels = phrases(`restschuld`);
 export const amountDueLabels = phrases(`
-    {totaal|} te {betalen|voldoen} {bedrag|}, verschuldigd bedrag, incassobedrag, bij te betalen`);
+    {totaal|} te {betalen|voldoen} {bedrag|}, verschuldigd bedrag, incassobedrag, bij te betalen,
+    {betaal je|betaalt u|je betaalt|u betaalt}, te incasseren, af te schrijven`);
 export const statementLabels = phrases(`nieuw saldo`);
 export const minimums = phrases(`minimum*, minimaal`);
-export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag, termijnbedrag`);
+export const billTotalLabels = phrases(`factuur{bedrag|totaal}, totaal factuur*, notabedrag`);
 export const totalLabels = phrases(`totaal, totaalbedrag, eindtotaal`);
-export const amountLabels = phrases(`bedrag, prijs`);
+export const amountLabels = phrases(`bedrag, prijs, termijnbedrag, maandbedrag, premie, huur, contributie`);
 export const arrearsLabels = phrases(`achterstand, achterstallig bedrag`);
 export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
 export const otherAmounts = phrases(`
@@ -35,7 +38,8 @@ export const otherAmounts = phrases(`
     bespaar*, tegoed, terug, btw, grondslag`);
 export const dueDateLabels = phrases(`
     verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
-    betaaltermijn, betalingstermijn`);
+    betaaltermijn, betalingstermijn, {betalen|betaald|voldaan|overmaken} {vóór|uiterlijk}, uiterste {datum|betaaldag},
+    uiterlijk betalen`);
 export const collectionDateLabels = phrases(`incassodatum, afschrijfdatum, {datum|} afschrijving, incasso {op|rond}`);
 export const paymentDateLabels = phrases(`betaaldatum`);
 export const issueDateLabels = phrases(`factuurdatum, notadatum, datum`);
@@ -48,12 +52,12 @@ export const termUnits = phrases(`dagen`);
 export const atOnce = phrases(`{direct|per omgaande} te {betalen|voldoen}`);
 export const discounts = phrases(`*korting`);
 export const demands = phrases(`
-    te {betalen|voldoen}, betaal, over te maken, overmaken, maak het, vervalt, vervallen, verlopen,
-    verval{datum|dag}, openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd, graag ontvangen,
-    ontvangen {we|wij} graag`);
+    te {betalen|voldoen}, betaal, over te maken, overmaken, maak het, vervalt, vervallen, verlopen, verval{datum|dag},
+    openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd, graag ontvangen, ontvangen {we|wij} graag,
+    bijbetalen, bij te betalen, {moet|dient} {*|} betalen, verzoeken {u|je|wij|we}, nog niet {betaald|voldaan}`);
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
-    automatisch verlengd`);
+    automatisch verlengd, afschrijven, incasseert`);
 export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, incasso`);
 export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
 export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);

@@ -10,4 +10,6 @@ export const futures = phrases(`wordt, worden, kan, moet`);
 export const pasts = phrases(`is, zijn, werd, hebben`);
 export const inclusions = phrases(`incl, inclusief`);
 export const possessives = phrases(`je, jouw, uw`);
+export const addresses = phrases(`u, jij, graag, beste, geachte, gelieve`);
+export const enclosures = phrases(`bijlage, bijgevoegd*, bijgaand*, hierbij`);
 export const personal = phrases(`ik`);

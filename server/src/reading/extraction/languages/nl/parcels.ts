@@ -5,27 +5,32 @@ export const things = phrases(`
     artikel, artikelen, bezorger`);
 export const otherTitles = phrases(`
     geannuleerd, annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*,
-    winkelmand*`);
-export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf`);
+    winkelmand*, af te halen, op te halen, ligt {*|} {bij|op|in}`);
+export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf, monteur, restaurant, maaltijd`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
 export const asides = phrases(`
-    wijzig*, kies, ophalen, annuleren, retour*, geldig, actie, geopend, bereikbaar, klantenservice, betaal*, betalen`);
+    wijzig*, kies, ophalen, annuleren, retour*, geldig, actie, geopend, bereikbaar, klantenservice, betaal*, betalen,
+    afhalen, klaar, op te halen, voorraad, terugbetal*`);
 export const arrivalLabels = phrases(`
     {verwachte|geplande|nieuwe} {bezorging|levering|aankomst}, {bezorg|lever|aflever}{datum|dag|moment},
     {bezorging|levering} {op|verwacht|tussen}, wordt {bezorgd|geleverd}, komt`);
 export const vagueArrivalLabels = phrases(`bezorging, levering, verwacht, wanneer`);
 export const arrivals = phrases(`
     bezorgd, bezorgen, bezorgt, geleverd, afgeleverd, leveren, komt, komen, in huis, ontvang, ontvangt, verwachten,
-    arriveert, voor de deur, voor {je|uw} deur, op de stoep, staat de bezorger`);
+    arriveert, voor de deur, voor {je|uw} deur, op de stoep, staat de bezorger, brengen, brengt, langs, bezorging,
+    verwacht, bij {je|u|jou}`);
 export const otherDays = phrases(`
-    eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben`);
+    eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben,
+    {bestel|order|verzend}datum, aangemeld, gesorteerd`);
 export const undated = phrases(`binnenkort`);
 export const noParcels = phrases(`geen pakketten`);
 export const slotLabels = phrases(`tijdvak, tijdslot, bezorgtijd, tijd`);
 export const slotEndLeads = phrases(`voor, uiterlijk`);
 export const shipped = phrases(`verzonden, verstuurd, onderweg`);
 export const delayed = phrases(`vertraagd, vertraging, later dan, uitgesteld`);
-export const outForDelivery = phrases(`bezorger is onderweg, chauffeur is onderweg`);
+export const outForDelivery = phrases(`
+    bezorger is onderweg, chauffeur is onderweg, {koerier|bezorger} {komt eraan|is op pad},
+    onderweg voor {levering|bezorging}`);
 export const delivered = phrases(`
     {is|zijn} {zojuist|vandaag|succesvol|} {bezorgd|afgeleverd|geleverd}, {pakket|bestelling} {bezorgd|afgeleverd}`);
 export const deliveredLabels = phrases(`bezorgd, afgeleverd`);

@@ -3,8 +3,10 @@ import { phrases } from '../words';
 export const titles = phrases(`
     faktura, faktury, fakturę, fakturze, e-faktura, efaktura, rachunek, rachunku,
     przypomnienie o {płatności|zapłacie|terminie}, wezwanie do zapłaty, termin* płatności, zaległ*,
-    {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty`);
-export const charges = phrases(`płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz`);
+    {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty, e-faktur*, efaktur*, {nowy|twój} rachunek,
+    nota {obciążeniowa|odsetkowa}, rozliczeni*, płatność {odrzucona|nieudana}, składk*, proforma`);
+export const charges = phrases(`
+    płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz, faktur*, rachun*, polis*, opłat*`);
 export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
 export const adverts = phrases(`oszczędź, rabat*, wygraj`);
 export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
@@ -20,18 +22,21 @@ export const credits = phrases(`zwrócimy, do zwrotu`);
 export const paidStamps = phrases(`zapłacono, opłacona, opłacono`);
 export const balanceLabels = phrases(`{pozostało|pozostaje} do zapłaty, saldo do zapłaty`);
 export const debtLabels = phrases(`zadłużenie`);
-export const amountDueLabels = phrases(`{kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności`);
+export const amountDueLabels = phrases(`
+    {kwota|razem|łącznie|suma|należność|} do zapłaty, należność, kwota płatności, należność ogółem, do uregulowania,
+    kwota do wpłaty`);
 export const statementLabels = phrases(`nowe saldo`);
 export const minimums = phrases(`minimaln*`);
 export const billTotalLabels = phrases(`{kwota|wartość|suma} {faktury|rachunku}`);
 export const totalLabels = phrases(`razem, suma, łącznie, ogółem, {wartość|kwota} brutto`);
-export const amountLabels = phrases(`kwota, ile, cena`);
+export const amountLabels = phrases(`kwota, ile, cena, wartość, składka, czynsz, abonament`);
 export const arrearsLabels = phrases(`{kwota|} zaległości`);
 export const amountPaidLabels = phrases(`zapłacono, wpłacono, kwota wpłaty, zaliczka`);
 export const otherAmounts = phrases(`
     netto, {kwota|suma} vat, minimaln*, poprzedni*, odsetki, rabat*, nadpłata, kapitał, oszczędz*, ostatni*, vat`);
 export const dueDateLabels = phrases(`
-    termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin, do kiedy`);
+    termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin, do kiedy,
+    {wpłatę|wpłaty|uregulować|opłacić|zapłacić} do, termin wpłaty, data wymagalności, w terminie do`);
 export const collectionDateLabels = phrases(`data {obciążenia|pobrania|odnowienia}`);
 export const paymentDateLabels = phrases(`data płatności`);
 export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`);
@@ -45,7 +50,7 @@ export const discounts = phrases(`skonto, rabat*`);
 export const demands = phrases(`
     do zapłaty, termin* {płatności|zapłaty}, zapłać, opłać,
     {prosimy o|dokonaj|dokonanie} {wpłat*|zapłat*|płatnoś*|uregulowanie|opłacenie}, ureguluj, nieopłacon*, zaległ*,
-    płatn{e|a} do`);
+    płatn{e|a} do, {zapłacić|opłacić|uregulować}, nieuregulowan*`);
 export const collections = phrases(`
     {zostanie|będzie} {automatycznie|} {pobran*|obciążon*|odnowion*}, pobierzemy, obciążymy, poleceni* zapłaty,
     odnowi się`);

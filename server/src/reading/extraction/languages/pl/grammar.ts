@@ -9,4 +9,6 @@ export const futures = phrases(`zostanie, będzie, być`);
 export const pasts = phrases(`została, zostało, został`);
 export const inclusions = phrases(`z vat, wraz z`);
 export const possessives = phrases(`twój, twoja, twoje, twoją, twojej, twojego, państwa`);
+export const addresses = phrases(`prosimy, ci, ciebie, dzień dobry, szanown*, cześć`);
+export const enclosures = phrases(`załącz*`);
 export const personal = phrases(`ja, wysłałem, wysłałam`);

@@ -2,26 +2,31 @@ import { phrases } from '../words';
 
 export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
 export const otherTitles = phrases(`
-    anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*`);
-export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt`);
+    anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka`);
+export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt, technik, restauracj*`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
 export const asides = phrases(`
-    zmień, zmienić, wybierz, przekieruj, odbierz, anulować, zwrot*, ważn*, promocj*, czynn*, infolini*, płatnoś*`);
+    zmień, zmienić, wybierz, przekieruj, odbierz, anulować, zwrot*, ważn*, promocj*, czynn*, infolini*, płatnoś*,
+    odbi*, odebra*, czeka`);
 export const arrivalLabels = phrases(`
     {przewidywan*|planowan*|szacowan*|now*} {dostaw*|doręczeni*}, {data|termin|dzień|czas} {dostawy|doręczenia},
     dotrze, {dostawa|doręczenie} {w|we|dnia}`);
 export const vagueArrivalLabels = phrases(`dostawa, doręczenie`);
 export const arrivals = phrases(`
     dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*}, otrzymasz,
-    u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy, spodziewaj się, kurier będzie`);
-export const otherDays = phrases(`pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*`);
+    u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy, spodziewaj się, kurier będzie, przywiezie,
+    trafi, zapuka, planujemy, doręczeni*, dostaw*`);
+export const otherDays = phrases(`
+    pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*,
+    data {zamówienia|nadania|wysyłki|zakupu}`);
 export const undated = phrases(`wkrótce`);
 export const noParcels = phrases(`brak przesyłek`);
 export const slotLabels = phrases(`{godziny|przedział} {doręczenia|dostawy|czasowy}, w godzinach`);
 export const slotEndLeads = phrases(`do godziny, do godz, przed`);
 export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy`);
 export const delayed = phrases(`opóźni*, przełożon*`);
-export const outForDelivery = phrases(`{wydana|przekazana|wydano} do doręczenia, w doręczeniu`);
+export const outForDelivery = phrases(`
+    {wydana|przekazana|wydano} do doręczenia, w doręczeniu, kurier {*|} {jedzie|ruszył|wyruszył}, w trakcie doręcz*`);
 export const delivered = phrases(`
     {została|zostało} {dostarczon*|doręczon*|odebran*}, {paczka|przesyłka|zamówienie} {dostarczon*|doręczon*},
     dostarczyliśmy, doręczyliśmy`);

@@ -2,9 +2,12 @@ import { phrases } from '../words';
 
 export const titles = phrases(`
     fatura, faturas, factura, boleto, {sua|a sua|nova} conta {de|do|da|chegou|está|vence|digital},
-    {lembrete|aviso} de {pagamento|vencimento|cobrança|débito}, cobrança, pagamento {pendente|em atraso},
-    mensalidade, próximo {pagamento|débito}, renovação`);
-export const charges = phrases(`pagamento, assinatura, subscrição, prestação, renda, aluguel, conta`);
+    {lembrete|aviso} de {pagamento|vencimento|cobrança|débito}, cobrança, pagamento {pendente|em atraso}, mensalidade,
+    próximo {pagamento|débito}, renovação, {2ª|segunda} via, carnê, {sua|a sua} {prestação|parcela|anuidade},
+    aviso de {corte|renovação}, pagamento {recusado|não realizado}, nota de {cobrança|débito}`);
+export const charges = phrases(`
+    pagamento, assinatura, subscrição, prestação, renda, aluguel, conta, fatura, boleto, mensalidade, plano, seguro,
+    parcela`);
 export const otherTitles = phrases(`
     nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento`);
 export const adverts = phrases(`economize, poupe, desconto, ganhe`);
@@ -23,7 +26,8 @@ export const paidStamps = phrases(`pago, paga`);
 export const balanceLabels = phrases(`{saldo|valor|total|montante} {em aberto|em dívida|devedor|pendente|em falta}`);
 export const debtLabels = phrases(`dívida total`);
 export const amountDueLabels = phrases(`
-    {total|valor|montante} {total|} a {pagar|debitar}, a pagar, valor {devido|cobrado|do boleto|do documento}`);
+    {total|valor|montante} {total|} a {pagar|debitar}, a pagar, valor {devido|cobrado|do boleto|do documento},
+    {tenho|tem|vai} a pagar, total devido, valor da {parcela|mensalidade|prestação}`);
 export const statementLabels = phrases(`saldo da fatura`);
 export const minimums = phrases(`mínimo`);
 export const billTotalLabels = phrases(`{total|valor} {total|} {da|da sua|} {fatura|factura|conta}`);
@@ -36,7 +40,7 @@ export const otherAmounts = phrases(`
     última, parcel*, iva, impostos, unitário`);
 export const dueDateLabels = phrases(`
     {data de|data do|} vencimento, vence, venceu, vencerá, {data|prazo} {limite|} {de|para} pagamento, data limite,
-    {pagar|pague|pagável|pagamento} até`);
+    {pagar|pague|pagável|pagamento} até, até quando, vencto, venc, {pago|paga|liquidar} até, limite de pagamento`);
 export const collectionDateLabels = phrases(`data {de|do|da} {débito|cobrança|renovação}, débito {em|a partir de}`);
 export const paymentDateLabels = phrases(`data {de|do} pagamento`);
 export const issueDateLabels = phrases(`data {de emissão|da fatura|do documento|}, emitida em`);
@@ -50,10 +54,11 @@ export const atOnce = phrases(`pronto pagamento, pagamento imediato`);
 export const discounts = phrases(`desconto`);
 export const demands = phrases(`
     vence, vencerá, venceu, vencid*, vencimento, a pagar, pague, {efetue|efetuar|realize|realizar|faça} o pagamento,
-    em {aberto|atraso|dívida}, pendente, data limite, condições de pagamento, regulariz*`);
+    em {aberto|atraso|dívida}, pendente, data limite, condições de pagamento, regulariz*, liquidar, quitar,
+    {solicitamos|agradecemos} o pagamento, pagar até`);
 export const collections = phrases(`
     {será|serão|vai ser} {automaticamente|} {debitad*|cobrad*|renovad*}, debitaremos, cobraremos,
-    {por|em|via} débito {automático|direto|em conta}`);
+    {por|em|via} débito {automático|direto|em conta}, será {efetuado|realizado} o débito, débito será, cobrança será`);
 export const paying = phrases(`pagar*, pagamento, débito, cobrança`);
 export const referenceLabels = phrases(`
     {número|n°|nº|n.º} {da|de|} {fatura|factura}, {fatura|factura} {n°|nº|n.º|número|}`);

@@ -10,4 +10,6 @@ export const futures = phrases(`será, serão, ser`);
 export const pasts = phrases(`foi, foram`);
 export const inclusions = phrases(`incluindo, com iva, iva incluído`);
 export const possessives = phrases(`seu, sua, seus, suas, teu, tua`);
+export const addresses = phrases(`você, lhe, por favor, olá, prezad*, caro, cara`);
+export const enclosures = phrases(`anexo, anexa*, está disponível`);
 export const personal = phrases(`eu, enviei, mandei`);

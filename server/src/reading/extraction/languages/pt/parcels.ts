@@ -4,11 +4,12 @@ export const things = phrases(`
     encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
 export const otherTitles = phrases(`
     cancelad*, cancelamento, devolução, reembolso, {disponível|pronto|pronta} para {retirada|levantamento}, avalie,
-    avaliação, carrinho`);
-export const journeys = phrases(`voo, passageiro*, embarque, estadia`);
+    avaliação, carrinho, à sua espera, aguardando retirada`);
+export const journeys = phrases(`voo, passageiro*, embarque, estadia, técnico, restaurante, refeição`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
 export const asides = phrases(`
-    alterar, escolha, retirar, levantar, cancelar, devol*, troca, válid*, oferta, aberto, atendimento, pagamento`);
+    alterar, escolha, retirar, levantar, cancelar, devol*, troca, válid*, oferta, aberto, atendimento, pagamento,
+    retirada, levantamento, disponível, reembols*`);
 export const arrivalLabels = phrases(`
     {entrega|chegada} {prevista|estimada|agendada|programada}, {previsão|prazo|estimativa} de {entrega|chegada},
     data {prevista|estimada|} {de|da|para} entrega {prevista|estimada|}, chega, chegará, será entregue,
@@ -16,16 +17,18 @@ export const arrivalLabels = phrases(`
 export const vagueArrivalLabels = phrases(`entrega, chegada, previsão`);
 export const arrivals = phrases(`
     chega, chegará, chegar, chegam, {será|ser|serão} entregue*, entregaremos, entregar, receberá, vai receber,
-    entrega {está|será|prevista}, receber`);
+    entrega {está|será|prevista}, receber, chegando, entregamos, recebe, vamos entregar, será feita`);
 export const otherDays = phrases(`
-    anteriormente, anterior, inicialmente, em vez de, enviad*, realizado, feito, postado, expedid*, desde, estava`);
+    anteriormente, anterior, inicialmente, em vez de, enviad*, realizado, feito, postado, expedid*, desde, estava,
+    data {do|da|de} {pedido|compra|envio|encomenda|postagem}, coletado, aprovado, faturado`);
 export const undated = phrases(`em breve`);
 export const noParcels = phrases(`nenhuma encomenda`);
 export const slotLabels = phrases(`{horário|janela|período} {de entrega|previsto|}`);
 export const slotEndLeads = phrases(`até às, até as, antes das`);
 export const shipped = phrases(`enviad*, a caminho, expedid*, despachad*, postado, em trânsito`);
 export const delayed = phrases(`atraso, atrasad*, adiad*, reagendad*`);
-export const outForDelivery = phrases(`saiu para {a|} entrega, em distribuição, em rota de entrega`);
+export const outForDelivery = phrases(`
+    saiu para {a|} entrega, em distribuição, em rota de entrega, {entregador|estafeta|motorista} está a caminho`);
 export const delivered = phrases(`
     {foi|foram} entregue*, {pedido|encomenda|pacote|objeto} entregue, entrega {realizada|concluída|efetuada},
     chegou`);

@@ -1,0 +1,69 @@
+/** Weighs the signs that a sheet asks its reader for money. */
+import type { WordMatcher } from '../languages/words';
+import { asksForPayment, type BillNotice } from './bill-amount';
+import { type Evidence, isAskedFor } from './bill-verdict';
+import { isWritten } from './due-date';
+import { affirms, isYours, totalWeight } from './notice';
+
+const WEIGHT_OF_A_BILL = 5;
+const MAX_BRIEF_LENGTH = 1500;
+/** The number of anything that the reader holds, such as a licence or a student's record. */
+const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d -]{3}/i;
+
+/** An invoice that names no day and asks for nothing is usually the record of a purchase. */
+function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNotice): boolean {
+    const { sentences, words, source, text, dates } = notice;
+    const isDue = due?.standing === 'dueField' || due?.standing === 'due';
+    if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
+    if (title !== 'bill') {
+        if (!sum || !due) return false;
+        const isDemand = sum.standing === 'demanded' && sum.row === due.row;
+        if (title === 'purchase') return (isDue || isDemand) && due.day > dates.today;
+        return sum.standing !== 'amount' || hasReference || due.isField || due.standing === 'demanded';
+    }
+    if (!sum) return isWritten(due);
+    if (due) return true;
+    // A bank statement has a balance too, but no day due.
+    if (sum.standing === 'statement') return false;
+    const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
+    return isAsking || isAskedFor(sum) || (sum.standing !== 'total' && source !== 'pdf' && !words.purchases.test(text));
+}
+
+/** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
+function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notice: BillNotice): number {
+    const { news, words, grammar, subject, text, source, senderKind } = notice;
+    const isForm = hasReference || hasAccount || (sum?.isField === true && due?.isField === true);
+    const isEnclosed = news.some(
+        (sentence) => grammar.enclosures.test(sentence.text) && words.titles.test(sentence.text),
+    );
+    const isPersonal = notice.isPersonal && !isEnclosed;
+    const isReaders = (list: WordMatcher): boolean => news.some((sentence) => isYours(sentence.text, list, notice));
+    const signs = totalWeight([
+        [title === 'bill', source === 'pdf' ? 3 : 2],
+        [title === 'purchase', -1],
+        [hasReference, 2],
+        [hasAccount || (!hasReference && ANY_NUMBER.test(text)), 1],
+        [senderKind === 'billing', 1],
+        [isEnclosed || (!isPersonal && [words.titles, words.charges].some(isReaders)), 2],
+        [due?.standing === 'due' || news.some((sentence) => asksForPayment(sentence.text, notice)), 1],
+        [sum && sum.standing !== 'unnamed', 1],
+        [sum?.isField && isAskedFor(sum), 1],
+        [isWritten(due), 1],
+        [due?.isField, 1],
+        [isAskedFor(sum) && isWritten(due) && text.length < MAX_BRIEF_LENGTH, 1],
+        [!sum || !due, isForm || sum?.isField ? -1 : -2],
+        [words.adverts.test(subject), -2],
+    ]);
+    const doubtsOfProse = totalWeight([
+        [isPersonal, 3],
+        [!grammar.addresses.test(text) && !grammar.possessives.test(text), 2],
+        [senderKind === 'marketing', 2],
+        [notice.isBulk, 1],
+        [news.some((sentence) => sentence.row <= (sum?.row ?? 0) && words.adverts.test(sentence.text)), 3],
+    ]);
+    return isForm ? signs : signs - doubtsOfProse;
+}
+
+export function isOwed(evidence: Evidence, notice: BillNotice): boolean {
+    return wantsPaying(evidence, notice) && weightOf(evidence, notice) >= WEIGHT_OF_A_BILL;
+}
