@@ -15,10 +15,19 @@ async function swipe(page: Page, target: Locator, distance: number) {
     await target.hover();
     const { x, y, width, height } = (await target.boundingBox())!;
     const [startX, middleY] = [x + width / 2 - distance / 2, y + height / 2];
-    await page.mouse.move(startX, middleY);
-    await page.mouse.down();
-    await page.mouse.move(startX + distance, middleY, { steps: 12 });
-    await page.mouse.up();
+    const browser = await page.context().newCDPSession(page);
+    const mouse = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', part: number) =>
+        browser.send('Input.dispatchMouseEvent', {
+            type,
+            x: startX + distance * part,
+            y: middleY,
+            button: 'left',
+            clickCount: 1,
+        });
+    // Sent together, or on a slow machine the pause between them would be a long press.
+    await Promise.all([mouse('mousePressed', 0), mouse('mouseMoved', 0.1)]);
+    for (const part of [0.2, 0.4, 0.6, 0.8, 1]) await mouse('mouseMoved', part);
+    await mouse('mouseReleased', 1);
 }
 
 async function nameIt(page: Page, name: string) {
@@ -144,6 +153,19 @@ test('a swipe to the left labels and snoozes, and snoozed mail returns unread at
     await expect(row(app, 'Seed list')).toHaveAccessibleName(/^Unread/);
     const [returned, newer] = [await row(app, 'Seed list').boundingBox(), await row(app, 'Newer').boundingBox()];
     expect(returned!.y).toBeLessThan(newer!.y);
+});
+
+test('holding a row opens its menu, which stays when the finger lifts', async ({ app, server, ann }) => {
+    await server.deliver(ann, { subject: 'Seed list', text: 'Hello' });
+    await row(app, 'Seed list').hover();
+    const { x, y } = (await row(app, 'Seed list').boundingBox())!;
+    const browser = await app.context().newCDPSession(app);
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 100, y: y + 30 }] });
+    await expect(button(app, 'Snooze')).toBeVisible();
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await inspectScreen(app, 'row-menu');
+    await button(app, 'Star').tap();
+    await expect(row(app, 'Seed list')).toHaveAccessibleName(/^Unread.*Starred/);
 });
 
 test('a message moves to a new folder, which is renamed, then deleted without its mail', async ({

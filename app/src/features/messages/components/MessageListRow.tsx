@@ -1,6 +1,6 @@
-import { memo, useContext, type ReactNode } from 'react';
+import { memo, useContext, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { showMenu } from '@/components/dialogs';
@@ -53,6 +53,7 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
     const open = useOpenMessage();
     const isShown = useContext(ReadingPaneContext)?.shownId === row.id;
     const labels = useLabelsAmong(row.labelIds);
+    const isHeld = useRef(false);
     const when = whenOf(row);
     const spoken = [
         !row.isRead && t('mail.unread'),
@@ -70,6 +71,15 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
         snooze && { ...snooze, tone: 'warning' as const },
         label && { ...label, tone: 'accent' as const },
     ];
+
+    const hold = (): void => {
+        isHeld.current = true;
+        showMenu(subjectOf(row), menu);
+    };
+    // A browser may turn the lifted finger into a click, which would land on the menu's backdrop and close it.
+    const lift = (event: GestureResponderEvent): void => {
+        if (isHeld.current) event.preventDefault();
+    };
     return (
         <SwipeActions id={row.id} leading={shelve} trailing={trailing.filter((action) => action !== false)}>
             {(isSwiped) => (
@@ -81,7 +91,9 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
                         menu.find(({ label }) => label === nativeEvent.actionName)?.onPress()
                     }
                     onPress={() => isSwiped || open(row.id)}
-                    onLongPress={() => isSwiped || showMenu(subjectOf(row), menu)}
+                    onLongPress={() => isSwiped || hold()}
+                    onTouchStart={() => (isHeld.current = false)}
+                    onTouchEnd={lift}
                     className={`select-none gap-px px-4 py-3 active:bg-accent-tint ${isShown ? 'bg-accent-tint' : 'bg-surface'}`}
                 >
                     <RowLines row={row} when={when} />
