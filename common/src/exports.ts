@@ -10,8 +10,15 @@ export interface ExportJob {
     format: ExportFormat;
     state: 'queued' | 'running' | 'ready' | 'failed';
     messagesWritten: number;
+    /** Known once it is running. */
+    messagesTotal: number;
+    sizeBytes: number;
     url: string | null;
     expiresAt: Instant | null;
+}
+
+export function isUnderWay({ state }: Pick<ExportJob, 'state'>): boolean {
+    return state === 'queued' || state === 'running';
 }
 
 /** The body of `POST /exports`. */

@@ -1,11 +1,11 @@
 /** Works out a block's next state, outside any transaction: without its deleted messages, and with new ones. */
 import type { Selectable } from 'kysely';
+import { pacer } from '@/runtime/pacing';
 import type { Tables } from '@/storage/schema';
 import type { MailboxStorage } from '@/storage/scope';
 import { stemOf } from '@pfmail/common/search-terms';
 import { bucketOf, openBucket, sealBucket, slotCharacter, type Postings, type SealedBucket } from './buckets';
 import { slotCount, timeAt, withEntries } from './directory';
-import { pacer } from './pacing';
 import { termLists, type TermList } from './term-lists';
 
 export const BLOCK_MESSAGES = 1024;

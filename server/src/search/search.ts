@@ -2,6 +2,7 @@
 import { readCursor, writeCursor } from '@/messages/cursor';
 import { fromRecord, toMessageRow } from '@/messages/stored-message';
 import { labels } from '@/organising/records';
+import { pacer } from '@/runtime/pacing';
 import type { Mailbox } from '@/runtime/services';
 import type { Page } from '@pfmail/common/api';
 import { PAGE_SIZE } from '@pfmail/common/limits';
@@ -10,7 +11,6 @@ import { hasAll, namesALabel, readQuery } from '@pfmail/common/search';
 import { stemOf, type Wanted } from '@pfmail/common/search-terms';
 import { bucketOf, slotsWith } from './buckets';
 import { idAt, timeAt } from './directory';
-import { pacer } from './pacing';
 import { newRanking, type Ranking } from './ranking';
 import { termLists, type Entry } from './term-lists';
 import { LISTS_WORTH_MOVING, tidyIn } from './tidying';

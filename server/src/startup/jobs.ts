@@ -1,4 +1,5 @@
-import { removeExportJob, writeExportJob } from '@/exports/exports';
+import { removeExportJob } from '@/exports/stored-export';
+import { writeExportJob } from '@/exports/writing';
 import { releaseMailJob } from '@/organising/filing';
 import { endSnoozeJob } from '@/organising/snoozing';
 import { releaseJob } from '@/outbound/sending';

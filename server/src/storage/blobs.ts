@@ -9,6 +9,11 @@ export interface NewBlob {
     bytes: Uint8Array;
 }
 
+const UNCOUNTED = 'uncounted/';
+
+/** For a passing copy of what the quota has counted already. */
+export const uncountedBlobId = (id: string): string => UNCOUNTED + id;
+
 const rowOf = (id: string): string => `blobs/${id}`;
 
 /** The ids must be new: to replace a blob, delete it first. */
@@ -59,7 +64,7 @@ export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promi
             .deleteFrom('blobs')
             .where('userId', '=', mailbox.userId)
             .where('id', 'in', ids)
-            .returning(['sizeBytes', 'location'])
+            .returning(['id', 'sizeBytes', 'location'])
             .execute();
         await countStored(mailbox, -totalSize(rows));
         const locations = rows.flatMap((row) => row.location ?? []);
@@ -81,8 +86,8 @@ export async function storedBytes({ db, userId }: MailboxStorage): Promise<numbe
     return user.storedBytes;
 }
 
-function totalSize(rows: { sizeBytes: number }[]): number {
-    return rows.reduce((sum, row) => sum + row.sizeBytes, 0);
+function totalSize(rows: { id: string; sizeBytes: number }[]): number {
+    return rows.reduce((sum, row) => sum + (row.id.startsWith(UNCOUNTED) ? 0 : row.sizeBytes), 0);
 }
 
 async function countStored({ db, userId }: MailboxStorage, bytes: number): Promise<void> {

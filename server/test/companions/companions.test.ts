@@ -23,7 +23,7 @@ async function withMessage(options?: TestServerOptions, fileBytes = 6) {
     return { server, ann, message, list, messageId: message.id as string };
 }
 
-function formWith(filename: string, content: string | Buffer) {
+function formWith(filename: string, content: string | Buffer<ArrayBuffer>) {
     const form = new FormData();
     form.set('file', new Blob([content], { type: 'text/plain' }), filename);
     return form;

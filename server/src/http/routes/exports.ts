@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { object, string } from 'yup';
 import { getExport, listExports, readExport, startExport } from '@/exports/exports';
-import { EXPORT_FILES } from '@/exports/formats';
+import { FORMATS } from '@/exports/formats';
 import { orNotFound } from '@/runtime/errors';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { idSchema } from '@pfmail/common/api';
@@ -21,7 +21,9 @@ export const exportFileRoutes: Routes = (app, services) => {
     app.get('/export-file', async (request, reply) => {
         const { user, id, secret } = checked(linkSchema, request.query);
         const mailbox = orNotFound(await openMailbox(services, user).catch(() => null), 'export');
-        const { format, pieces } = await readExport(mailbox, id, secret);
-        return sendDownload(reply, EXPORT_FILES[format], Readable.from(pieces, { objectMode: false }));
+        const { format, sizeBytes, pieces } = await readExport(mailbox, id, secret);
+        // With a length, a download that is cut short shows as failed.
+        reply.header('content-length', sizeBytes);
+        return sendDownload(reply, FORMATS[format], Readable.from(pieces, { objectMode: false }));
     });
 };
