@@ -10,7 +10,7 @@ import { readParcels } from './parcels';
 
 type Extractor = (letter: Letter) => Partial<Findings>;
 
-const EXTRACTORS: Extractor[] = [readInvitations, readBills, readParcels, readBookings];
+const EXTRACTORS: Extractor[] = [readInvitations, readBills, readBookings, readParcels];
 
 function rethrow(error: unknown): never {
     throw error;
@@ -27,7 +27,10 @@ export async function extractFindings(
 ): Promise<Findings> {
     const findings: Findings = { actionItems: [], bookings: [], updates: [] };
     for (const letter of await lettersOf(mail, receivedAt, onFailure)) {
+        const bookingsBefore = findings.bookings.length;
         for (const extractor of EXTRACTORS) {
+            // What arrives in a booking is the traveller.
+            if (extractor === readParcels && findings.bookings.length > bookingsBefore) continue;
             try {
                 const { actionItems = [], bookings = [], updates = [] } = extractor(letter);
                 findings.actionItems.push(...actionItems);

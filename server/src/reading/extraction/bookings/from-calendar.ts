@@ -7,6 +7,7 @@ import { type CalendarEvent, type EventTime, readCalendar } from '../calendar/ev
 import { isTicket } from '../calendar/tickets';
 import type { Letter, Row } from '../documents/letter';
 import { layOutPlainText } from '../documents/plain-text';
+import { STAYING } from '../languages/booking-words';
 import { hasTime, withZonesAndEnd } from './checks';
 import type { Reservation } from './from-markup';
 import { bookingsOfPage, withSubject } from './from-text';
@@ -14,7 +15,6 @@ import { pageOf, rowOfText } from './layout/page';
 import { readLegs } from './legs/legs';
 import { slotsOf } from './legs/slots';
 import { locatorInSubject } from './references';
-import { STAYING } from './stays/stays';
 
 const MAX_CALENDARS = 12;
 const MAX_EVENTS = 20;

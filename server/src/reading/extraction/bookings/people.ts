@@ -3,7 +3,7 @@ import { bookingMatcher, bookingPattern, SAYS } from '../languages/booking-words
 import { fold } from '../languages/words';
 import { findLabelled } from '../text/labels';
 import type { Page } from './layout/page';
-import { captionsOf, type Piece } from './layout/pieces';
+import { captionsOf, isProse, type Piece } from './layout/pieces';
 
 const NAME = /^\p{Lu}[\p{L}'-]+(?:(?: (?:de|van|von|der|da|di|la|\p{Lu}\.))* \p{Lu}[\p{L}'-]+){1,3}$/u;
 const SURNAME_FIRST = /^([A-Z][A-Z '-]+) ?\/ ?([A-Z][A-Z '-]+?)(?: (MRS?|MS|MISS|MSTR|DR))?$/;
@@ -54,7 +54,9 @@ function namesIn(piece: Piece): string[] {
 
 export function findNames({ pieces }: Page): string[] {
     const names = pieces
-        .filter(({ text, row, isHeader }) => row > 0 && !isHeader && text.length <= 2 * MAX_NAME_LENGTH)
+        .filter(
+            (piece) => piece.row > 0 && !piece.isHeader && piece.text.length <= 2 * MAX_NAME_LENGTH && !isProse(piece),
+        )
         .flatMap(namesIn);
     return [...new Map(names.map((name) => [fold(name), name])).values()];
 }

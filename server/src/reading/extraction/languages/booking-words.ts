@@ -129,9 +129,14 @@ export type BookingList = keyof BookingWords;
 
 const LISTS = [en, de, fr, es, it, nl, pt, pl, neighbours];
 
-function wordsOf(lists: BookingList[]): string[] {
-    return lists.flatMap((list) => LISTS.flatMap((words) => (words[list] ? phrases(words[list]) : [])));
-}
+const WORDS = new Map(
+    (Object.keys(en) as BookingList[]).map((list) => [
+        list,
+        LISTS.flatMap((words) => (words[list] ? phrases(words[list]) : [])),
+    ]),
+);
+
+const wordsOf = (lists: BookingList[]): string[] => lists.flatMap((list) => WORDS.get(list) ?? []);
 
 /** For a larger expression that runs on folded text. */
 export function bookingPattern(...lists: BookingList[]): string {
@@ -143,6 +148,10 @@ export function bookingMatcher(...lists: BookingList[]): WordMatcher {
 }
 
 /** One matcher for each list. English has every list. */
-export const SAYS = Object.fromEntries(
-    (Object.keys(en) as BookingList[]).map((list) => [list, bookingMatcher(list)]),
-) as Record<BookingList, WordMatcher>;
+export const SAYS = Object.fromEntries([...WORDS.keys()].map((list) => [list, bookingMatcher(list)])) as Record<
+    BookingList,
+    WordMatcher
+>;
+
+export const TRAVELLING = bookingMatcher('flight', 'train');
+export const STAYING = bookingMatcher('stay', 'lodging');

@@ -34,30 +34,36 @@ let lastFold = { text: '', folded: '' };
 /** Lower case, with no accents and plain dashes. The length is kept, so positions carry over to the original. */
 export function fold(text: string): string {
     // One line is usually put to several matchers in a row.
-    if (text !== lastFold.text) lastFold = { text, folded: text.replace(NOT_ASCII, foldCharacter).toLowerCase() };
+    if (text === lastFold.text) return lastFold.folded;
+    const isAscii = Buffer.byteLength(text) === text.length;
+    lastFold = { text, folded: (isAscii ? text : text.replace(NOT_ASCII, foldCharacter)).toLowerCase() };
     return lastFold.folded;
 }
 
+const patternOf = (letters: string): string =>
+    letters.replace(/[.+?^${}()|[\]\\]/g, '\\$&').replaceAll('*', '[a-zß]{0,20}');
+const endAfter = (letters: string): string => (/[a-zß*]$/.test(letters) ? '(?![a-zß])' : '');
+
 /** Each letter of the words' beginnings is tried once, however many words share it. Longer words come first. */
 function branchesOf(endings: string[], last: string): string {
+    const [only] = endings;
+    if (only !== undefined && endings.length === 1) return patternOf(only) + endAfter(last + only);
     const byLetter = new Map<string, string[]>();
-    for (const ending of endings.filter(Boolean).sort((a, b) => b.length - a.length)) {
+    for (const ending of endings.filter(Boolean)) {
         const letter = ending.charAt(0);
         const rests = byLetter.get(letter) ?? [];
         byLetter.set(letter, rests);
         rests.push(ending.slice(1));
     }
-    const branches = [...byLetter].map(([letter, rests]) => {
-        const pattern = letter === '*' ? '[a-zß]{0,20}' : letter.replace(/[.+?^${}()|[\]\\]/, '\\$&');
-        return pattern + branchesOf(rests, letter);
-    });
-    if (endings.includes('')) branches.push(/[a-zß*]/.test(last) ? '(?![a-zß])' : '');
+    const branches = [...byLetter].map(([letter, rests]) => patternOf(letter) + branchesOf(rests, letter));
+    if (endings.includes('')) branches.push(endAfter(last));
     return branches.length === 1 ? branches.join('') : `(?:${branches.join('|')})`;
 }
 
 /** The words as one alternation, for a larger expression that runs on folded text. A `*` stands for any letters. */
 export function wordsPattern(words: readonly string[]): string {
-    return words.length > 0 ? `(?:${branchesOf([...new Set(words.map(fold))], '')})` : '(?!)';
+    const longestFirst = [...new Set(words.map(fold))].sort((a, b) => b.length - a.length);
+    return words.length > 0 ? `(?:${branchesOf(longestFirst, '')})` : '(?!)';
 }
 
 /** Matches whole words and phrases. A `*` stands for any letters, so `rechnung*` also finds "Rechnungsbetrag". */
@@ -77,7 +83,7 @@ export function wordMatcher(words: readonly string[]): WordMatcher {
         return match ? spanOf(match) : undefined;
     };
     return {
-        test: (text) => findFrom(text, 0) !== undefined,
+        test: (text) => fold(text).search(patterns().anywhere) >= 0,
         find: (text) => findFrom(text, 0),
         findAll(text) {
             const spans: Span[] = [];

@@ -1,12 +1,11 @@
 /** Which of a page's times may be a departure or an arrival, and which of the two where labels tell. */
-import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words';
 import { underHeadings } from '../layout/headings';
 import type { Page } from '../layout/page';
 import { isProse, type Mark, type Piece, type Role } from '../layout/pieces';
 import { followsUntil, labelFinder, withRoles } from '../layout/roles';
 import { DAY_LABELS } from './days';
 
-const VEHICLE = bookingMatcher('flight', 'train');
 const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
 const DAY_MINUTES = 24 * 60;
 const MAX_ZONE_SHIFT = 8 * 60;
@@ -82,7 +81,7 @@ function mayHoldBareTime(piece: Piece, isDated: boolean): boolean {
     const { text } = piece;
     if (text.length > MAX_UNLABELLED_TEXT || (!isDated && hasUnknownLabel(piece))) return false;
     const isSentence = isProse(piece) || /[?!]/.test(text);
-    return !isSentence || isDated || VEHICLE.test(text) || /\([A-Z]{3}\)/.test(text);
+    return !isSentence || isDated || TRAVELLING.test(text) || /\([A-Z]{3}\)/.test(text);
 }
 
 export function timesOfLegs(page: Page): Mark[] {

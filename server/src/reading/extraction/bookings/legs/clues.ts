@@ -1,7 +1,8 @@
 /** Gathers what stands with each slot. */
 import type { LegFacts } from '@pfmail/common/booking-facts';
+import { bookingMatcher } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import type { Mark, Piece } from '../layout/pieces';
+import { isProse, type Mark, type Piece } from '../layout/pieces';
 import { daysOfSlots, type SlotDays } from './days';
 import { findNumbers } from './numbers';
 import { findPlaces } from './places';
@@ -17,6 +18,7 @@ export interface Clues {
     names?: Route;
 }
 
+const ABOUT_THE_TRIP = bookingMatcher('flight', 'train', 'booking', 'start', 'end', 'station');
 const NUMBER_REACH = 16;
 const PLACE_ROWS = 12;
 const MAX_ROUTE_TEXT = 200;
@@ -26,7 +28,9 @@ export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     const isCurrent = (piece: Piece): boolean => page.sections[piece.index] !== 'old';
     const numbers = findNumbers(page);
     const timed = new Set(slots.flatMap((slot) => [slot.departure.piece, slot.last.piece]));
-    const isSmallPrint = (piece: Piece): boolean => piece.text.length > MAX_ROUTE_TEXT && !timed.has(piece);
+    const isSmallPrint = (piece: Piece): boolean =>
+        !timed.has(piece) &&
+        (piece.text.length > MAX_ROUTE_TEXT || (isProse(piece) && !ABOUT_THE_TRIP.test(piece.text)));
     const isNear = ({ row }: Piece): boolean =>
         slots.some((slot) => row >= slot.departure.piece.row - PLACE_ROWS && row <= slot.last.piece.row + PLACE_ROWS);
     const places = findPlaces(

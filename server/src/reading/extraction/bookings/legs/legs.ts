@@ -3,6 +3,7 @@ import type { Day } from '@pfmail/common/api';
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
 import { addDays } from '@pfmail/common/time';
 import { airportStop } from '../../airports/airports';
+import { bookingMatcher, TRAVELLING } from '../../languages/booking-words';
 import { withZonesAndEnd } from '../checks';
 import type { Page } from '../layout/page';
 import { above, below, isLabelLike, type Mark } from '../layout/pieces';
@@ -11,10 +12,12 @@ import { type Clues, gatherClues } from './clues';
 import { daysLater, tripDays } from './days';
 import { addDetails, type PlacedLeg } from './details';
 import { isSamePlace, withoutDoubtful } from './doubts';
+import { findNumbers } from './numbers';
 import type { Place } from './places';
 import { findSlots, headsReturn, type Slot, slotsOf } from './slots';
 import { judge, type Verdict } from './verdict';
 
+const VENUE = bookingMatcher('stay', 'lodging', 'dining');
 const MAX_ROWS_TO_CONNECTION = 4;
 const MAX_UNTIMED_LEGS = 12;
 
@@ -94,7 +97,8 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
 
 /** A boarding pass or a cancellation may give no departure time. Its legs are then a number, a route and a day. */
 function untimedLegs(page: Page): PlacedLeg[] {
-    if (page.days.some(({ value }) => value === undefined)) return [];
+    const isNumbered = Object.values(findNumbers(page)).some((numbers) => numbers.length > 0);
+    if (!isNumbered || page.days.some(({ value }) => value === undefined)) return [];
     const days = tripDays(page).filter((day) => (day.value ?? '') >= page.context.today && day.piece.row > 0) as Mark[];
     // Two days running may be one overnight leg's.
     if (days.some((day, index) => addDays(day.value, 1) === days[index + 1]?.value)) return [];
@@ -112,7 +116,8 @@ function untimedLegs(page: Page): PlacedLeg[] {
 
 /** A calendar event brings its own slot. */
 export function readLegs(page: Page, ownSlots?: Slot[]): PlacedLeg[] {
-    if (page.days.length === 0) return [];
+    const isAtVenue = VENUE.test(page.letter.subject) && !page.rows.some(({ text }) => TRAVELLING.test(text));
+    if (page.days.length === 0 || isAtVenue) return [];
     const times = ownSlots ? [] : timesOfLegs(page);
     const slots = ownSlots ?? findSlots(page, times);
     // Beside pairs of times, a lone one with no label is seldom a leg, and would take the first leg's route.

@@ -5,6 +5,7 @@ import type { Page } from '../layout/page';
 import { captionsOf, groupByPiece, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
 import { COMPACT_DATE } from '../layout/times';
 
+type Numbers = Record<'flight' | 'train', Mark[]>;
 type Found = Span & { value: string };
 
 /** An airline's two characters (IATA) or three letters (ICAO), then up to four digits. */
@@ -125,7 +126,7 @@ function trainNumbersIn(piece: Piece): Found[] {
         .sort((a, b) => a.start - b.start);
 }
 
-export function findNumbers(page: Page): Record<'flight' | 'train', Mark[]> {
+function numbersOn(page: Page): Numbers {
     const moments = groupByPiece<unknown>([...page.days, ...page.times]);
     const find = (numbersIn: (piece: Piece, page: Page) => Found[]): Mark[] =>
         marksIn(page.pieces, (piece) => (/\d/.test(piece.text) ? numbersIn(piece, page) : [])).filter(
@@ -133,4 +134,12 @@ export function findNumbers(page: Page): Record<'flight' | 'train', Mark[]> {
                 !moments.get(mark.piece)?.some((moment) => overlaps(moment, mark)) && !isOtherNumber(mark.piece, mark),
         );
     return { flight: find(flightNumbersIn), train: find(trainNumbersIn) };
+}
+
+const found = new WeakMap<Page, Numbers>();
+
+export function findNumbers(page: Page): Numbers {
+    const numbers = found.get(page) ?? numbersOn(page);
+    found.set(page, numbers);
+    return numbers;
 }

@@ -1,13 +1,13 @@
 /** Gives each stay its hotel, room and guests, from the part of the page that is about it. */
 import type { Day } from '@pfmail/common/api';
 import type { HotelFacts } from '@pfmail/common/booking-facts';
-import { SAYS } from '../../languages/booking-words';
+import { SAYS, STAYING } from '../../languages/booking-words';
 import { findDays } from '../../text/dates';
 import { findLabelled } from '../../text/labels';
 import { type Page, partOf } from '../layout/page';
 import { findHeadCount } from '../people';
 import { findVenue, rowsOfVenues } from '../venues';
-import { findStays, NOT_A_STAY, type Stay, STAYING, withCheckTime } from './stays';
+import { findStays, NOT_A_STAY, type Stay, withCheckTime } from './stays';
 
 const MAX_ROOM_LENGTH = 60;
 const MAX_LEAD_ROWS = 12;

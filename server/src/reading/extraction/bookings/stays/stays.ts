@@ -1,7 +1,7 @@
 /** Finds the days and times of stays. */
 import type { Day, WallClock } from '@pfmail/common/api';
 import { addDays } from '@pfmail/common/time';
-import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { bookingMatcher, SAYS, STAYING, TRAVELLING } from '../../languages/booking-words';
 import type { WordMatcher } from '../../languages/words';
 import { findDayRanges } from '../../text/dates';
 import { findTimeRanges } from '../../text/times';
@@ -30,10 +30,8 @@ const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
 const CHECK_TIME_LABELS = labelFinder([...OTHER, ...CHECKING, ['roomReady', 'start']]);
 /** A guest's arrival starts a stay, where a traveller's ends a leg. */
 const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
-export const STAYING = bookingMatcher('stay', 'lodging');
 const OF_GUESTS = bookingMatcher('stay', 'lodging', 'people');
 export const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
-const TRAVELLING = bookingMatcher('flight', 'train');
 const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
 const MAX_TIME_GAP = 16;
