@@ -18,6 +18,8 @@ export type Outcome = 'cancelled' | 'paid' | 'delivered';
 export interface CardSender {
     name: string;
     domain: string;
+    /** The domain or, at a mail provider where anyone can have an address, the address. */
+    party: string;
     /** Nothing had come from this sender before. */
     isFirst: boolean;
     isAuthenticated: boolean;

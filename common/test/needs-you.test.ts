@@ -9,7 +9,7 @@ const CARD = {
     messageIds: ['m'],
     status: 'open' as const,
     title: 'A card',
-    sender: { name: '', domain: 'a.example', isFirst: false, isAuthenticated: true },
+    sender: { name: '', domain: 'a.example', party: 'a.example', isFirst: false, isAuthenticated: true },
 };
 
 const bill = (dueDate?: string, more?: Partial<Bill>): Bill => ({ ...CARD, kind: 'bill', dueDate, ...more });

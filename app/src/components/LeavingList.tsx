@@ -1,4 +1,4 @@
-/** A column whose entries fade and close up when they leave, so that what is below slides and does not jump. */
+/** A column whose entries fade as they come and go, while what is below slides and does not jump. */
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,10 +10,13 @@ export interface Entry {
     content: ReactNode;
 }
 
-function Slot({ isLeaving, children }: PropsWithChildren<{ isLeaving: boolean }>): ReactNode {
+function Slot({ isNew, isLeaving, children }: PropsWithChildren<{ isNew: boolean; isLeaving: boolean }>): ReactNode {
     const height = useSharedValue(0);
-    const shown = useSharedValue(1);
+    const shown = useSharedValue(isNew ? 0 : 1);
     const closing = useAnimatedStyle(() => ({
+        // Until a newcomer is measured, it must take no room.
+        position: height.value === 0 && shown.value < 1 ? 'absolute' : 'relative',
+        width: '100%',
         opacity: shown.value ** 2,
         marginBottom: (shown.value - 1) * height.value,
     }));
@@ -44,6 +47,7 @@ function withLeavers(entries: Entry[], drawn: Entry[]): Entry[] {
 }
 
 export function LeavingList({ entries }: { entries: Entry[] }): ReactNode {
+    const [firstEntries] = useState(entries);
     const [last, setLast] = useState({ entries, drawn: entries });
     if (last.entries !== entries) setLast({ entries, drawn: withLeavers(entries, last.drawn) });
     const isLeaving = (key: string): boolean => !entries.some((entry) => entry.key === key);
@@ -56,7 +60,7 @@ export function LeavingList({ entries }: { entries: Entry[] }): ReactNode {
     }, [leavers]);
 
     return last.drawn.map(({ key, content }) => (
-        <Slot key={key} isLeaving={isLeaving(key)}>
+        <Slot key={key} isNew={entries !== firstEntries} isLeaving={isLeaving(key)}>
             {content}
         </Slot>
     ));

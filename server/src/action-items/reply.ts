@@ -18,7 +18,12 @@ export function nextStamp(now: number, lastStamp = 0): number {
 type Line = [name: string, parameters: Record<string, string>, type: string, value: string | number];
 
 const text = (name: string, value: string): Line => [name, {}, 'text', value];
-const time = (name: string, value: Instant | Day): Line => [name, {}, isDay(value) ? 'date' : 'date-time', value];
+const time = (name: string, value: Instant | Day, parameters = {}): Line => [
+    name,
+    parameters,
+    isDay(value) ? 'date' : 'date-time',
+    value,
+];
 
 export function replyTo(
     invitation: Invitation,
@@ -30,10 +35,11 @@ export function replyTo(
     const { status, word, sentence } = ANSWERS[rsvp];
     // Our start of a series is its next occurrence. Echoing that could be taken for a move.
     const isSeries = recurrenceRule !== undefined || laterOccurrences !== undefined;
+    const range = invitation.includesLater ? { range: 'THISANDFUTURE' } : {};
     const lines: Line[] = [
         text('uid', invitation.uid),
         ['sequence', {}, 'integer', invitation.sequence],
-        ...(recurrenceId ? [time('recurrence-id', recurrenceId)] : []),
+        ...(recurrenceId ? [time('recurrence-id', recurrenceId, range)] : []),
         time('dtstamp', instantOf(stamp)),
         ...(isSeries ? [] : [time('dtstart', eventStart), ...(eventEnd ? [time('dtend', eventEnd)] : [])]),
         text('summary', title),

@@ -41,13 +41,13 @@ export function toActionItem(card: Card, present: Present): ActionItem | undefin
     const newest = notices.findLast(isKept) ?? notices.at(-1);
     if (!summary || !first || !newest) return undefined;
     const { facts, outcome } = summary;
-    const { name, domain, isAuthenticated } = first.sender;
+    const { name, domain, party, isAuthenticated } = first.sender;
     const state = {
         id,
         messageId: newest.messageId,
         messageIds: [...new Set(notices.map(({ messageId }) => messageId))],
         status: 'open' as const,
-        sender: { name, domain, isAuthenticated, isFirst: first.isFirstFromSender },
+        sender: { name, domain, party, isAuthenticated, isFirst: first.isFirstFromSender },
         outcome,
         dismissal: choices.dismissal?.reason,
         snoozedUntil: newest.snoozedUntil ?? undefined,

@@ -72,6 +72,12 @@ it.skipIf(!python)("sends a reply that Python's icalendar reads", async () => {
     });
 });
 
+it('answers for this and all later occurrences, when that is what was asked', async () => {
+    const { invite, answer, replies } = await start();
+    await answer(await invite([...FRIDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270312T090000Z']), 'yes');
+    expect((await replies())[0]).toContain('RECURRENCE-ID;RANGE=THISANDFUTURE:20270312T090000Z');
+});
+
 it('sends each change of answer once, with a later DTSTAMP even within a second', async () => {
     const { invite, answer, replies, list } = await start();
     const item = await invite(FRIDAY);

@@ -88,8 +88,12 @@ it('says when a sender is new or not authenticated', async () => {
     expect(await senderOf(billMail('2027-03-11'))).toEqual({
         name: 'Riverside Water',
         domain: 'riverside.example',
+        party: 'riverside.example',
         isFirst: true,
         isAuthenticated: true,
+    });
+    expect(await senderOf(billMail('2027-03-11', { from: 'tom@gmail.example' }))).toMatchObject({
+        party: 'tom@gmail.example',
     });
     expect(await senderOf(billMail('2027-04-11'))).toMatchObject({ isFirst: false });
     expect(await senderOf(billMail('2027-03-11', { from: 'a@pay.other.example' }))).toMatchObject({

@@ -7,6 +7,8 @@ import { readMessage } from '@/reading/read-message';
 import type { Reader } from '@/reading/reading';
 import { recordsResolver } from '@/runtime/dns';
 import { openMailbox } from '@/storage/mailbox-keys';
+import type { ActionItem } from '@pfmail/common/action-items';
+import { presentIn, SHELVES, shelfOf } from '@pfmail/common/needs-you';
 import { change, confirmation, flight, table } from '../support/booking-mail';
 import { billMail, receiptMail } from '../support/card-mail';
 import { serverWithAnn, testServer } from '../support/fixtures';
@@ -47,6 +49,10 @@ it('changes nothing in the demo mailbox, which has every kind and state of card'
         { isCorrected: true },
     ];
     for (const state of states) expect(before[0].items).toContainEqual(expect.objectContaining(state));
+    const present = presentIn('UTC', Date.parse(NOW));
+    expect(before[0].items.map((item: ActionItem) => shelfOf(item, present))).toEqual(
+        expect.arrayContaining([...SHELVES]),
+    );
     await rereadMail(mailbox);
     expect(await lists()).toEqual(before);
 });

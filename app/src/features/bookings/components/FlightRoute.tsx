@@ -5,12 +5,11 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useIsCramped } from '../hooks/useIsCramped';
 import type { Leg } from '../journeys';
-import { clauses, clockText, daysApart, durationText, formerTimeText } from '../wording';
+import { clockText, daysApart, durationText, formerTimeText } from '../wording';
 import { Aside, Clock, Former } from './Details';
 import { Timeline } from './Timeline';
 
 function Airport({ leg, side }: { leg: Leg; side: 'from' | 'to' }): ReactNode {
-    const key = side === 'from' ? 'startLocal' : 'endLocal';
     const { code, name } = leg[side] ?? {};
     const className = side === 'to' ? 'text-right' : '';
     return (
@@ -19,7 +18,7 @@ function Airport({ leg, side }: { leg: Leg; side: 'from' | 'to' }): ReactNode {
                 {code ?? name}
             </Text>
             <Aside text={code && name} className={className} />
-            <Former value={clauses(formerTimeText(leg.was?.[key], leg[key]), leg.was?.[side])} className={className} />
+            <Former value={leg.was?.[side]} className={className} />
         </View>
     );
 }
@@ -28,16 +27,19 @@ function Airport({ leg, side }: { leg: Leg; side: 'from' | 'to' }): ReactNode {
 export function FlightRoute({ leg, isNext }: { leg: Leg; isNext: boolean }): ReactNode {
     const [isCramped, onLayout] = useIsCramped();
     if (isCramped) return <Timeline {...{ leg, isNext }} />;
-    const { startLocal, endLocal } = leg;
+    const { startLocal, endLocal, was } = leg;
     const clock = { booking: leg, size: isNext ? 'display' : 'title' } as const;
     return (
         <View>
             <View className="flex-row flex-wrap items-start gap-x-1.5">
                 <Clock {...clock} text={clockText(startLocal)} />
-                <View className="grow flex-row items-center gap-1 self-center">
-                    <Divider className="flex-1" />
-                    <Icon name="airplane" size={18} tone={leg.outcome ? 'quiet' : 'accent'} />
-                    <Divider className="flex-1" />
+                <View className="grow items-center">
+                    <View className={`flex-row items-center gap-1 self-stretch ${isNext ? 'pt-0.5' : ''}`}>
+                        <Divider className="flex-1" />
+                        <Icon name="airplane" size={16} tone={leg.outcome ? 'quiet' : 'accent'} />
+                        <Divider className="flex-1" />
+                    </View>
+                    <Aside text={durationText(leg)} />
                 </View>
                 <View onLayout={onLayout} className="ml-auto">
                     <Clock
@@ -47,9 +49,12 @@ export function FlightRoute({ leg, isNext }: { leg: Leg; isNext: boolean }): Rea
                     />
                 </View>
             </View>
-            <View className="flex-row gap-2">
+            <View className="flex-row gap-3">
+                <Former value={formerTimeText(was?.startLocal, startLocal)} className="flex-1" />
+                <Former value={formerTimeText(was?.endLocal, endLocal)} className="flex-1 text-right" />
+            </View>
+            <View className="flex-row gap-3">
                 <Airport leg={leg} side="from" />
-                <Aside text={durationText(leg)} />
                 <Airport leg={leg} side="to" />
             </View>
         </View>

@@ -85,7 +85,9 @@ function Table({ table }: { table: Booking & RestaurantFacts }): ReactNode {
             {partySize !== undefined && (
                 <View accessible>
                     <Aside text={t('bookings.partySize')} />
-                    <Headline booking={table} size={time ? 'display' : 'title'} text={String(partySize)} />
+                    <Text size={time ? 'display' : 'title'} weight="bold" tone={table.outcome ? 'quiet' : 'ink'}>
+                        {partySize}
+                    </Text>
                     <Former value={was.partySize} />
                 </View>
             )}

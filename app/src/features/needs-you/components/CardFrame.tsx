@@ -89,13 +89,13 @@ export function Fact({ label, value }: { label: string; value: string | undefine
 
 function SenderNote({ item: { sender, status } }: { item: ActionItem }): ReactNode {
     const { t } = useTranslation();
-    const { domain } = sender;
+    const { party } = sender;
     if (!sender.isAuthenticated)
-        return <Note icon="alert-circle" tone="error" text={t('needsYou.unverifiedSender', { domain })} />;
+        return <Note icon="alert-circle" tone="error" text={t('needsYou.unverifiedSender', { party })} />;
     return (
         <Note
             icon="person-add-outline"
-            text={sender.isFirst && status !== 'dismissed' && t('needsYou.firstSender', { domain })}
+            text={sender.isFirst && status !== 'dismissed' && t('needsYou.firstSender', { party })}
         />
     );
 }
