@@ -31,7 +31,7 @@ export async function contentsAt(env: Record<string, string | undefined>) {
 
 /** A message whose original lies in the blob store. */
 export function largeMail(subject: string) {
-    return { subject, text: 'Attached.', attachments: [{ filename: 'scan.bin', content: randomBytes(300_000) }] };
+    return { subject, text: 'Attached.', attachments: [{ filename: 'scan.bin', content: randomBytes(265_000) }] };
 }
 
 export async function deleteForGood(server: TestServer, user: TestUser, id: string) {
