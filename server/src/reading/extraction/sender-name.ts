@@ -1,5 +1,6 @@
 import { getDomainWithoutSuffix } from 'tldts';
 import type { Letter } from './documents/letter';
+import { fold } from './languages/words';
 
 const DEPARTMENT =
     /(?:^|[ :|,–-]+)(?:billing|accounts?(?: receivable)?|invoic(?:es?|ing)|payments?|orders?|shipping|customer (?:service|care)|support|team|notifications?|no[- ]?reply|via .*)$/i;
@@ -11,18 +12,18 @@ export function senderName({ from }: Letter): string | undefined {
     return name || domain.charAt(0).toUpperCase() + domain.slice(1) || undefined;
 }
 
-export type SenderKind = 'billing' | 'marketing';
+export type SenderKind = 'billing' | 'marketing' | 'person';
 
-const SENDER_KINDS: [SenderKind, RegExp][] = [
-    ['marketing', /news|offer|deal|promo|market|editor|angebot|nieuwsbrief/],
-    [
-        'billing',
-        /bill|invoic|statement|payment|account|renew|rechnung|buchhalt|fa[ckt]?tu[ur]|compta|no.?reply|not.?reply/,
-    ],
-];
+const MARKETING_MAILBOX = /news|offer|deal|promo|marketing|editor|angebot|nieuwsbrief/;
+const BILLING_MAILBOX = /bill|invoic|statement|payment|account|renew|rechnung|buchhalt|fa[ckt]?tu[ur]|compta/;
+const ROBOT_MAILBOX = /not?.?repl|pas.?repondre|n(?:o|ao).?respond/;
 
-/** What the name of the sender's mailbox says that it is for. */
+/** What the name of the sender's mailbox says that it is for. A person's is their own name, at another's domain. */
 export function senderKindOf({ from }: Letter): SenderKind | undefined {
-    const [mailbox = ''] = from.address.split('@');
-    return SENDER_KINDS.find(([, stems]) => stems.test(mailbox))?.[0];
+    const [mailbox = '', domain = ''] = from.address.split('@');
+    const names = fold(from.name).match(/[a-z]{3,}/g) ?? [];
+    const isOwnName = names.length < 4 && names.some((name) => mailbox.includes(name) && !domain.includes(name));
+    if (MARKETING_MAILBOX.test(mailbox)) return 'marketing';
+    if (BILLING_MAILBOX.test(mailbox) || ROBOT_MAILBOX.test(mailbox)) return 'billing';
+    return isOwnName && !DEPARTMENT.test(from.name) ? 'person' : undefined;
 }

@@ -55,8 +55,9 @@ export interface BillWords {
     renewals: string[];
     /** Just before a label or a day, these make it another day than the one due. */
     otherDays: string[];
-    /** In a sentence, the word before the day. */
+    /** In a sentence, the word before the day; and those of them that make it a last day. */
     dayLeads: string[];
+    deadlines: string[];
     /** Stand before and after the number in "within 14 days". */
     termLeads: string[];
     termUnits: string[];

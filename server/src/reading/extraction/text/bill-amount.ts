@@ -3,7 +3,7 @@ import type { BillWords } from '../languages/bill-words';
 import { type CurrencyClues, currencyOf, withUsualPlaces } from './currencies';
 import type { MoneyFigure } from './figures';
 import { cuesIn, isConditional, type Mention, mentionsOf } from './mentions';
-import { isYours, type Notice, reports, states } from './notice';
+import { affirms, isYours, type Notice, reports, states } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface BillNotice extends Notice {
@@ -70,7 +70,7 @@ function standingInSentence({ text, cell }: Mention<MoneyFigure, Cue>, notice: B
     // Small print asks for money too, but names neither a day nor the bill.
     const hasDay = (line: string): boolean => notice.figuresIn(line).some(({ kind }) => kind === 'days');
     if (asksForPayment(text, notice) && (isAboutBill || hasDay(text) || hasDay(cell?.text ?? ''))) return 'demanded';
-    if (hasDay(text) && states(text, words.paying, notice)) return 'demanded';
+    if (hasDay(text) && affirms(text, words.paying, notice)) return 'demanded';
     return isAboutBill || words.totalLabels.test(text) ? 'mentioned' : 'unnamed';
 }
 
@@ -92,6 +92,8 @@ function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum
     if (isConditional(mention, notice)) return 'unnamed';
     const isPlain = cue === 'total' || cue === 'amount' || cue === 'billTotal';
     if (isPlain && setting === 'column') return cue === 'billTotal' ? cue : 'unnamed';
+    // A "Promo balance remaining" is not the bill's, so a label with unknown words yields to one without.
+    if ((cue === 'balance' || cue === 'due') && setting !== 'prose' && !mention.isExact) return 'demanded';
     if (cue && !(isPlain && setting === 'prose')) return cue;
     const standing = value.unit ? standingInSentence(mention, notice) : 'unnamed';
     return cue && (standing === 'unnamed' || standing === 'mentioned') ? cue : standing;
@@ -165,7 +167,7 @@ function carriedDown(total: Sum, sums: Sum[]): Sum | undefined {
         if (standing === 'paid' || size < 0) {
             running -= Math.abs(size);
             isPartPaid ||= standing === 'paid' && size !== 0 && running > 0;
-        } else if (standing === 'other') running += size;
+        } else if (standing === 'other' || (size !== running && size < current.size)) running += size;
         else if (size === running && size !== current.size && (isTotal(total) || standing !== 'unnamed')) {
             current = { ...sum, standing: size < current.size ? 'balance' : total.standing, isField: true };
             isPartPaid = false;
@@ -181,7 +183,7 @@ export function sumAskedFor(sums: Sum[]): Sum | undefined {
         const rivals = sums.filter((sum) => sum.standing === standing && (mayBeNothing || sum.size > 0));
         if (rivals.length === 0) continue;
         const sum = chosen(rivals, sums);
-        return sum?.isField ? carriedDown(sum, sums) : sum;
+        return sum && standing !== 'unnamed' ? carriedDown(sum, sums) : sum;
     }
     return undefined;
 }

@@ -1,12 +1,13 @@
 /** Weighs the signs that a sheet asks its reader for money. */
 import type { WordMatcher } from '../languages/words';
-import { asksForPayment, type BillNotice } from './bill-amount';
+import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
 import { type Evidence, isAskedFor } from './bill-verdict';
 import { isWritten } from './due-date';
 import { affirms, isYours, totalWeight } from './notice';
 
 const WEIGHT_OF_A_BILL = 5;
 const MAX_BRIEF_LENGTH = 1500;
+const FORTUNE = 100_000;
 /** The number of anything that the reader holds, such as a licence or a student's record. */
 const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d -]{3}/i;
 
@@ -29,6 +30,11 @@ function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNo
     return isAsking || isAskedFor(sum) || (sum.standing !== 'total' && source !== 'pdf' && !words.purchases.test(text));
 }
 
+/** Scams and news items name such sums, and a bill for one would have its number. */
+function isFortune(sum: Sum | undefined): boolean {
+    return Number(sum?.amount) >= FORTUNE && ['USD', 'EUR', 'GBP'].includes(sum?.currency ?? '');
+}
+
 /** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
 function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notice: BillNotice): number {
     const { news, words, grammar, subject, text, source, senderKind } = notice;
@@ -46,7 +52,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [senderKind === 'billing', 1],
         [isEnclosed || (!isPersonal && [words.titles, words.charges].some(isReaders)), 2],
         [due?.standing === 'due' || news.some((sentence) => asksForPayment(sentence.text, notice)), 1],
-        [sum && sum.standing !== 'unnamed', 1],
+        [sum && (sum.standing !== 'unnamed' || sum.isField), 1],
         [sum?.isField && isAskedFor(sum), 1],
         [isWritten(due), 1],
         [due?.isField, 1],
@@ -58,8 +64,10 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [isPersonal, 3],
         [!grammar.addresses.test(text) && !grammar.possessives.test(text), 2],
         [senderKind === 'marketing', 2],
-        [notice.isBulk, 1],
-        [news.some((sentence) => sentence.row <= (sum?.row ?? 0) && words.adverts.test(sentence.text)), 3],
+        [senderKind === 'person' && !isEnclosed, 2],
+        [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],
+        [isFortune(sum), 4],
+        [news.some((sentence) => sentence.row <= Math.max(sum?.row ?? 0, due?.row ?? 0) && words.adverts.test(sentence.text)), 3],
     ]);
     return isForm ? signs : signs - doubtsOfProse;
 }

@@ -2,7 +2,6 @@
 import type { BillFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { BILL_WORDS } from '../languages/bill-words';
-import { wordMatcher } from '../languages/words';
 import { type BillNotice, findSums, sumAskedFor } from './bill-amount';
 import { isOwed } from './bill-signs';
 import { type Evidence, hasBalanceLeft, isPaid, titleOf } from './bill-verdict';
@@ -10,7 +9,7 @@ import { currencyCluesIn } from './currencies';
 import { findDueDay, isCollected } from './due-date';
 import { findIdentifier } from './identifiers';
 import { noticeOf, openingOf } from './notice';
-import { vocabularies } from './vocabulary';
+import { hintsIn, vocabularies } from './vocabulary';
 
 export interface BillReading {
     /** `unsure` has facts that may complete another sheet's bill; `void` rules a bill out, as a credit note does. */
@@ -22,30 +21,20 @@ const VOID: BillReading = { verdict: 'void', facts: {} };
 const HORIZON = { back: 120, ahead: 92 };
 
 const vocabularyOf = vocabularies(BILL_WORDS);
-const ANY_LANGUAGE = Object.values(BILL_WORDS);
-const MONEY_HINT = /\p{Sc}|\d[.,]\d\d|[A-Z]{3} ?\d|\d ?(?:[A-Z]{3}|[Ee]uro|zł)/u;
-const SUBJECT_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) => [...words.titles, ...words.receiptTitles, ...words.receipts, ...words.settled]),
-);
-const BODY_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) => [
-        words.titles,
-        words.receipts,
-        words.demands,
-        words.collections,
-        words.amountDueLabels,
-    ])
-        .flat()
-        // Seeking a word at the end of every compound would take most of the time.
-        .map((word) => word.replace(/^\*/, '')),
-);
+const MONEY_HINT = /(?:\p{Sc}|\d[.,]\d\d|[A-Z]{3} ?\d|\d ?(?:[A-Z]{3}|[Ee]uro|zł))[^]{0,100}/gu;
+const MAX_MONEY_HINTS = 8;
+const HINT_REACH = 250;
+const SUBJECT_HINTS = hintsIn(BILL_WORDS, ['titles', 'receiptTitles', 'receipts', 'settled']);
+const BODY_HINTS = hintsIn(BILL_WORDS, ['titles', 'receipts', 'demands', 'collections', 'amountDueLabels', 'dueDateLabels']);
 
-/** Cheap tests that rule out most mail. Without a hint in its subject, a bill must have an amount. */
+/** Cheap tests that rule out most mail. Without a hint in its subject, a bill must have one near an amount. */
 export function mayBeBill(letter: Letter): boolean {
     if (letter.isListPost) return false;
     if (letter.sheets.some((sheet) => sheet.source === 'pdf') || SUBJECT_HINTS.test(letter.subject)) return true;
     const opening = openingOf(letter);
-    return MONEY_HINT.test(opening) && BODY_HINTS.test(opening);
+    return [...opening.matchAll(MONEY_HINT)]
+        .slice(0, MAX_MONEY_HINTS)
+        .some(({ index }) => BODY_HINTS.test(opening.slice(Math.max(0, index - HINT_REACH), index + HINT_REACH)));
 }
 
 function payeeInSubject({ subject, words }: BillNotice): string | undefined {

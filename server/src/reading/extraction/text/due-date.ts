@@ -30,7 +30,7 @@ function isDemanded({ text, value, lead }: DayMention, notice: BillNotice): bool
     // "Pay today" urges; only "collected today" names the day.
     if (value.isRelative) return states(text, words.collections, notice);
     const isAsking = asksForPayment(text, notice);
-    if (value.last > dates.today) return isAsking || (states(text, words.paying, notice) && !words.adverts.test(text));
+    if (value.last > dates.today) return isAsking || (affirms(text, words.paying, notice) && !words.adverts.test(text));
     return isAsking && endsWith(lead, words.dayLeads, notice);
 }
 
@@ -48,10 +48,12 @@ function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotic
     // The record of this month's charge also says when the next one comes.
     const isRecord = sum?.isField && (sum.standing === 'total' || sum.standing === 'billTotal');
     if (isRecord && words.renewals.test(`${label} ${text}`) && !words.renewals.test(subject)) return undefined;
+    if (notice.grammar.negations.test(lead) && cues.length > 0) return undefined;
     if (ahead > 0 && cues.includes('collection')) return 'collection';
     if (ahead > 0 && cues.includes('payment')) return 'payment';
     if (isDemanded(mention, notice)) return 'demanded';
-    const isBesideSum = sum !== undefined && lead === '' && Math.abs(row - sum.row) <= 1;
+    const isAlone = lead === '' && Math.abs(row - (sum?.row ?? Infinity)) <= 1;
+    const isBesideSum = isAlone || (row === sum?.row && endsWith(lead, words.deadlines, notice) && !words.adverts.test(text));
     return isBesideSum && !value.isRelative && ahead > 0 && ahead <= MAX_UNNAMED_DAYS_AHEAD ? 'unnamed' : undefined;
 }
 

@@ -12,6 +12,8 @@ export interface Mention<Value, Cue> extends Sentence {
     /** The lists that its label has words from. */
     cues: Cue[];
     label: string;
+    /** The label has no other words than those, and links. */
+    isExact: boolean;
     /** A label and its value as in a form, a value under a column's heading, or neither. */
     setting: 'field' | 'column' | 'prose';
     /** The words of its clause on each side of it. */
@@ -90,9 +92,11 @@ function mentionOf<Value extends Figure, Cue extends string>(
         // What a total includes does not make it that thing.
         const label = words.slice(0, notice.grammar.inclusions.find(words)?.start);
         const isLabel = isField && wordCount(label) <= MAX_LABEL_WORDS;
-        const cues = isLabel ? cuesIn(label, lists).map(({ cue }) => cue) : cuesAtEnd(words, lists, notice);
+        const spans = isLabel ? cuesIn(label, lists) : [];
+        const cues = isLabel ? spans.map(({ cue }) => cue) : cuesAtEnd(words, lists, notice);
+        const isExact = isLabel && isOnlyLinks(blanked(label, spans), notice);
         const setting = !isLabel ? 'prose' : isHeading ? 'column' : 'field';
-        return { ...sentence, value, lead, trail, label, cues, setting };
+        return { ...sentence, value, lead, trail, label, isExact, cues, setting };
     };
     const own = named({ text: lead, isHeading: false }, isSetOut);
     return own.cues.length > 0 ? own : (captions.map((each) => named(each)).find(({ cues }) => cues.length > 0) ?? own);

@@ -2,8 +2,7 @@
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { GRAMMAR_WORDS } from '../languages/grammar-words';
-import { PARCEL_WORDS, type ParcelWords } from '../languages/parcel-words';
-import { wordMatcher } from '../languages/words';
+import { PARCEL_WORDS } from '../languages/parcel-words';
 import { senderName } from '../sender-name';
 import { type Arrival, findArrivals, findSlot } from './arrival';
 import { carrierIn, carrierOfSender } from './carriers';
@@ -12,7 +11,7 @@ import { findLabelled } from './labels';
 import { affirms, isYours, noticeOf, openingOf, totalWeight } from './notice';
 import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
-import { vocabularies } from './vocabulary';
+import { hintsIn, vocabularies } from './vocabulary';
 
 export interface ParcelReading {
     isDelivered: boolean;
@@ -32,27 +31,22 @@ const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 const NAME = /^[\p{Lu}\d][^\s,:!]*(?: (?:&|[\p{Lu}\d][^\s,:!]*))*/u;
 
 const vocabularyOf = vocabularies(PARCEL_WORDS);
-const ANY_LANGUAGE = Object.values(PARCEL_WORDS);
-const SUBJECT_HINTS = wordMatcher(ANY_LANGUAGE.flatMap((words) => [...titlesIn(words), words.arrivals].flat()));
-const BODY_HINTS = wordMatcher(
-    ANY_LANGUAGE.flatMap((words) => [words.trackingLabels, words.orderLabels, words.vagueTrackingLabels].flat()),
-);
-const POSSESSIVES = wordMatcher(Object.values(GRAMMAR_WORDS).flatMap((words) => words.possessives));
-const HINT_REACH = 24;
-const NUMBER_AFTER_HINT = /^[^]{0,36}\d{4}|\d{9}/;
-
-function titlesIn<List>(words: Record<keyof ParcelWords, List>): List[] {
-    return [words.things, words.shipped, words.outForDelivery, words.deliveredLabels, words.arrivalLabels];
-}
+const TITLES = ['things', 'shipped', 'outForDelivery', 'deliveredLabels', 'arrivalLabels'] as const;
+const SUBJECT_HINTS = hintsIn(PARCEL_WORDS, [...TITLES, 'arrivals']);
+const BODY_HINTS = hintsIn(PARCEL_WORDS, ['trackingLabels', 'orderLabels', 'vagueTrackingLabels', 'outForDelivery', 'arrivalLabels']);
+const POSSESSIVES = hintsIn(GRAMMAR_WORDS, ['possessives']);
+const HINT_REACH = 30;
 
 /** Cheap tests that rule out most mail. Without a hint in its subject, a parcel must be numbered or "yours". */
 export function mayBeParcel(letter: Letter): boolean {
     if (letter.isListPost) return false;
     if (SUBJECT_HINTS.test(letter.subject) || carrierOfSender(letter.from)) return true;
     const opening = openingOf(letter);
+    const hasLongNumber = /\d{9}/.test(opening);
     return BODY_HINTS.findAll(opening).some(
         ({ start, end }) =>
-            NUMBER_AFTER_HINT.test(opening.slice(end, end + 5 * HINT_REACH)) ||
+            hasLongNumber ||
+            /\d{4}/.test(opening.slice(end, end + HINT_REACH)) ||
             POSSESSIVES.test(opening.slice(Math.max(0, start - HINT_REACH), start)),
     );
 }
@@ -110,10 +104,12 @@ function weightOf({ hasTracking, hasOrder, arrival }: Evidence, notice: ParcelNo
         [hasTracking, 3],
         [hasOrder && !hasTracking, 2],
         [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
-        [titlesIn(words).some((title) => title.test(subject)), 1],
+        [TITLES.some((list) => words[list].test(subject)), 1],
         [aboutYours.length > 0, 1],
         [aboutYours.some(isNews), 2],
         [arrival && arrival.standing !== 'unnamed', 1],
+        [aboutYours.includes(subject) && arrival?.label !== undefined, 1],
+        [!isNumbered && notice.senderKind === 'person', -2],
         [notice.senderKind === 'marketing' && !hasOrder, -2],
         [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
         [!isNumbered && notice.isPersonal, -3],

@@ -76,6 +76,15 @@ function vaguelyLabelledNumbers(notice: ParcelNotice): FoundNumber[] {
     return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{10,}$/.test(number));
 }
 
+/** The one code of letters and digits in the sentences about the parcel. A phone number has no letters. */
+function onlyCode({ news, words }: ParcelNotice): FoundNumber[] {
+    const codes = news
+        .filter(({ text }) => words.vagueTrackingLabels.test(text))
+        .flatMap(({ text, row }) => (text.match(LONG_TOKEN) ?? []).map((number) => ({ number, row })))
+        .filter(({ number }) => /[A-Z]/.test(number) && /\d{6}/.test(number));
+    return new Set(codes.map(({ number }) => number)).size === 1 ? codes : [];
+}
+
 /** Links are full of ids, so a number counts only as a whole step or value, and with a format that a carrier has. */
 function linkedNumbers({ links }: Notice, carrier: string | undefined): FoundNumber[] {
     return links.flatMap((link) =>
@@ -98,6 +107,7 @@ export function findTrackingNumbers(
         () => unlabelledNumbers(notice, carrier),
         () => vaguelyLabelledNumbers(notice),
         () => linkedNumbers(notice, carrier),
+        () => onlyCode(notice),
     ];
     const numbers = new Map<string, FoundNumber>();
     for (const search of searches) {

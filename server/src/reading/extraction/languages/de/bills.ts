@@ -53,7 +53,7 @@ export const otherAmounts = phrases(`
     netto, nettobetrag, ohne {mwst|ust}, exkl, zzgl, mindest*, zwischensumme, *gebühr, *gebühren, *zinsen, rabatt,
     skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen, ursprüngliche*,
     mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, zuschläge, abschläge, positionssumme, einzelpreis, übertrag,
-    stammkapital`);
+    stammkapital, *spesen, {mahn|versand|inkasso}kosten`);
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist, zahlungstermin,
     zu zahlen bis, zahlung bis, {zahlen|bezahlen|überweisen} bis, zahlungseingang bis, frist, fälligkeitstag,
@@ -68,6 +68,7 @@ export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
     zahlungseingänge, kündigen, nächste rechnung, {bestell|liefer|leistungs|auftrags}datum`);
 export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
+export const deadlines = phrases(`bis, spätestens`);
 export const termLeads = phrases(`
     innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
     zahlungsbedingungen:, zahlbar, innert, innerhalb *`);

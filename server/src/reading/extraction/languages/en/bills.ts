@@ -36,7 +36,8 @@ export const otherTitles = phrases(`
     {how|tips} to, template, templates, you {spent|sent}`);
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
-    lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}`);
+    lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
+    rebate*, refinance, claim your, winner, prize`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
@@ -81,7 +82,7 @@ export const billTotalLabels = phrases(`
     {invoice|bill|statement|billing} {total|amount|value}, {invoice|bill} balance,
     total {invoice|bill|billed|charges|invoiced} {amount|value|}, total for this {invoice|bill},
     amount {billed|invoiced}, {billed|invoiced} amount, {your|this month's} {latest|new|monthly|} bill,
-    renewal {price|premium}, billing amount`);
+    renewal {price|premium}, billing amount, {tax|vat} {invoice|bill}, {council|property|road|vehicle} tax`);
 export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, {account|current|total|} balance,
     total after {tax|vat|discount|discounts}, gross amount`);
@@ -105,7 +106,7 @@ export const otherAmounts = phrases(`
     {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, year to date,
     if {paid|received|postmarked} after, to {employee|you}, principal, escrow, insured, assured, deductible, excess,
     covered, {finance|service|late} charge, enclosed, {credit|cash} line, written off, points,
-    estimated {cost|value|saving}`);
+    estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
@@ -117,7 +118,7 @@ export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
     trial {ends|will end|expires}, {next billing|direct debit|deduction|auto-debit|processing} date,
-    {collected|debited|taken|charged|withdrawn|drafted} on, scheduled {for|date}`);
+    {collected|debited|taken|charged|withdrawn|drafted} on, scheduled {for|date}, deduction`);
 export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}, payment`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
@@ -130,7 +131,8 @@ export const otherDays = phrases(`
     reading, {order|ship|delivery|service|start|end|transaction|closing|purchase|supply|sale} date, effective, closes,
     dividend, interest`);
 export const dayLeads = phrases(`on, by, before, until, for, around, about, after, than, due, is, from, renews, renew`);
-export const termLeads = phrases(`within, within the next, net, in, terms, terms:, due`);
+export const deadlines = phrases(`by, before, no later than`);
+export const termLeads = phrases(`within, within the next, net, in, terms, terms:, due, term, term:`);
 export const termUnits = phrases(`{calendar|} days, day`);
 export const atOnce = phrases(`
     {due|payable|payment|terms|terms:} {on|upon} receipt, {due|payable} immediately, immediate payment`);
@@ -143,7 +145,7 @@ export const demands = phrases(`
     {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
     {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment, kindly {pay|remit|settle|transfer},
     {grateful|appreciate} {if|payment|your}, {request|ask} {that you|you to|payment}, awaiting payment,
-    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay`);
+    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},
@@ -155,7 +157,7 @@ export const collections = phrases(`
     you are enrolled in {autopay|auto pay}, {your|method|method:} direct debit,
     {you pay|paying|collected} by direct debit, will be paid automatically,
     will be {charging|collecting|debiting|taking}, {is|are} due to be {collected|taken|debited|charged},
-    {*'ll|will} be {paid|processed|claimed|requested} {from|automatically}`);
+    {*'ll|will} be {paid|processed|claimed|requested} {from|automatically}, debit order, deduction on`);
 export const paying = phrases(`
     pay, pays, paying, payment, settle, settled, charge, charging, bill you, debit, collect`);
 export const referenceLabels = phrases(`

@@ -2,7 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`
     package, packages, parcel, parcels, shipment, shipments, consignment, delivery, order, item, items, goods,
-    shipping, tracking, purchase, box, ordered`);
+    shipping, tracking, purchase, box, ordered, ships`);
 export const otherTitles = phrases(`
     cancelled, canceled, cancellation, refund, refunded, return, returned, returns,
     ready {for|to} {pickup|pick up|pick-up|collection|collect}, review, rate your, feedback, how was, cart, basket,
@@ -13,7 +13,7 @@ export const otherTitles = phrases(`
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
-    appointment`);
+    appointment, e-tickets, your {tickets|seats}, doors open, please arrive`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
     free {delivery|shipping}, next order, guaranteed delivery for`);
@@ -31,7 +31,7 @@ export const arrivalLabels = phrases(`
     get it {by|between}, estimated time of arrival, eta, delivers, delivering,
     {is|are} {due|expected|scheduled|estimated} to {be delivered|arrive}, {should|will|to} {arrive|reach you},
     {receive|get|have} it {by|on}, in-home date, delivery estimate,
-    {delivery|arrival} {is|} {booked|set|planned|confirmed} for`);
+    {delivery|arrival} {is|} {booked|set|planned|confirmed} for, {it's|they're} due`);
 export const vagueArrivalLabels = phrases(`
     delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when, standard transit,
     delivered by, booked for`);
@@ -82,7 +82,7 @@ export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,
     track {and|&} trace {code|number|}, shipment {number|id|no}, track, {connote|pro|docket} {number|no},
-    {parcel|shipment|consignment} {reference|code}`);
+    {parcel|shipment|consignment} {reference|code}, trackid, track-id, track id`);
 export const vagueTrackingLabels = phrases(`
     package, parcel, shipment, consignment, {your|} reference {number|}, pin,
     {shipping|delivery|item} {number|reference}, track {your|this|my} {parcel|package|order|shipment|delivery|item}`);

@@ -49,6 +49,7 @@ export const renewals = phrases(`renov*, renueva, prueba, próximo {pago|cobro|c
 export const otherDays = phrases(`
     emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido`);
 export const dayLeads = phrases(`el, del, día, hasta, próximo, al, vence`);
+export const deadlines = phrases(`antes, hasta`);
 export const termLeads = phrases(`en, a, plazo de, dentro de, en los próximos`);
 export const termUnits = phrases(`días`);
 export const atOnce = phrases(`pago {inmediato|al contado}`);

@@ -5,7 +5,7 @@ export const titles = phrases(`
     mise en demeure, prélèvement, appel de {cotisation|fonds|charges|loyer}, impayé*,
     paiement {à venir|en attente|en retard}, prochain paiement, renouvellement, relevé,
     {votre|de} {cotisation|loyer|mensualité|prime}, note d'honoraires, demande de {paiement|règlement}, échéancier,
-    {échec|rejet} de {paiement|prélèvement}, solde à régler, somme à payer`);
+    {échec|rejet} de {paiement|prélèvement}, solde à régler, somme à payer, avis de {taxe|cotisation|somme}`);
 export const charges = phrases(`
     paiement, abonnement, cotisation, loyer, mensualité, contrat, compte, facture, prime, échéance, forfait`);
 export const otherTitles = phrases(`
@@ -52,6 +52,7 @@ export const otherDays = phrases(`
     facture du, émise, datée, éditée, établie, période, depuis, précédent*, prochaine facture, dernière, valable,
     en date, date de {commande|livraison}`);
 export const dayLeads = phrases(`le, au, du, avant, d'ici, tard`);
+export const deadlines = phrases(`avant, au plus tard, d'ici, jusqu'au`);
 export const termLeads = phrases(`sous, à, dans les, dans un délai de, dans`);
 export const termUnits = phrases(`jours`);
 export const atOnce = phrases(`{payable|paiement|règlement|échéance} {à|dès} réception, paiement {immédiat|comptant}`);

@@ -4,7 +4,7 @@ export const titles = phrases(`
     fattura, fatture, bolletta, {avviso|promemoria|sollecito|richiesta} {di|} {pagamento|scadenza|addebito}, sollecito,
     estratto conto, {pagamento|rata|premio} in {scadenza|sospeso}, prossimo {addebito|pagamento}, rinnovo,
     conto telefonico, {tuo|suo|nuovo} conto, parcella, avviso di parcella, proforma, {tua|sua|prossima} rata,
-    pagamento {non riuscito|rifiutato}, quota {associativa|annuale}`);
+    pagamento {non riuscito|rifiutato}, quota {associativa|annuale}, avviso {tari|pagopa|bonario}`);
 export const charges = phrases(`
     pagamento, abbonamento, rata, canone, affitto, polizza, conto, fattura, bolletta, premio, quota`);
 export const otherTitles = phrases(`
@@ -46,6 +46,7 @@ export const renewals = phrases(`rinnov*, prova, prossimo {addebito|pagamento}`)
 export const otherDays = phrases(`
     emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta`);
 export const dayLeads = phrases(`il, entro, al, giorno, data, l', scade`);
+export const deadlines = phrases(`entro`);
 export const termLeads = phrases(`entro, a, tra, fra`);
 export const termUnits = phrases(`giorni, gg`);
 export const atOnce = phrases(`rimessa diretta, vista fattura, pagamento immediato`);

@@ -47,6 +47,7 @@ export const renewals = phrases(`verleng*, proef*, volgende {betaling|incasso}`)
 export const otherDays = phrases(`
     factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt`);
 export const dayLeads = phrases(`op, voor, uiterlijk, rond, omstreeks, per, tot`);
+export const deadlines = phrases(`vóór, uiterlijk`);
 export const termLeads = phrases(`binnen, over, betaaltermijn, betaaltermijn:, betalingstermijn, betalingstermijn:`);
 export const termUnits = phrases(`dagen`);
 export const atOnce = phrases(`{direct|per omgaande} te {betalen|voldoen}`);

@@ -43,6 +43,7 @@ export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`
 export const renewals = phrases(`odnowi*, okres próbny, następna płatność`);
 export const otherDays = phrases(`z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*`);
 export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, minął, w`);
+export const deadlines = phrases(`do`);
 export const termLeads = phrases(`w ciągu, w terminie, za, termin płatności, termin płatności:`);
 export const termUnits = phrases(`dni`);
 export const atOnce = phrases(`płatne {natychmiast|od razu}`);

@@ -23,7 +23,7 @@ export const undated = phrases(`wkrótce`);
 export const noParcels = phrases(`brak przesyłek`);
 export const slotLabels = phrases(`{godziny|przedział} {doręczenia|dostawy|czasowy}, w godzinach`);
 export const slotEndLeads = phrases(`do godziny, do godz, przed`);
-export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy`);
+export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy, wysłał*, nadał*`);
 export const delayed = phrases(`opóźni*, przełożon*`);
 export const outForDelivery = phrases(`
     {wydana|przekazana|wydano} do doręczenia, w doręczeniu, kurier {*|} {jedzie|ruszył|wyruszył}, w trakcie doręcz*`);

@@ -48,6 +48,7 @@ export const renewals = phrases(`renov*, período de teste, próxima cobrança, 
 export const otherDays = phrases(`
     emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*`);
 export const dayLeads = phrases(`em, até, dia, a, de, para, vence`);
+export const deadlines = phrases(`até`);
 export const termLeads = phrases(`em, a, prazo de, dentro de`);
 export const termUnits = phrases(`dias`);
 export const atOnce = phrases(`pronto pagamento, pagamento imediato`);
