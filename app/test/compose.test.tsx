@@ -1,10 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchAsAnn, openTab, press, restart, setConnected } from './support/app';
 import { files } from './support/phone';
 
+/** Compose fills itself in just after it opens, which React must be told to wait for. */
+async function openCompose(name: string | RegExp) {
+    await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
 async function write(to: string) {
-    await press('Compose');
+    await openCompose('Compose');
     fireEvent.changeText(await screen.findByLabelText('To'), to);
     fireEvent.changeText(screen.getByLabelText('Subject'), 'Lunch');
     fireEvent.changeText(screen.getByLabelText('Message'), 'Shall we say one?');
@@ -28,7 +33,7 @@ test('mail written offline, with a file, survives two restarts and goes out once
     await restart();
     await openTab('Folders');
     await press(/^Drafts/);
-    await press(/, Lunch, /);
+    await openCompose(/, Lunch, /);
     expect((await screen.findByLabelText('Message')).props.value).toBe('Shall we say one?');
     await press('Send');
 
