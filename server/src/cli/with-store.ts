@@ -1,16 +1,20 @@
 /** For the commands that look after an installation. They need no mailbox, and never change the format's version. */
+import { existsSync } from 'node:fs';
 import { SetupError } from '@/runtime/errors';
 import { checkMode, recordedMode } from '@/startup/data-checks';
 import { lockSqliteFolder } from '@/startup/folder-lock';
-import { openStore, type Place } from '@/startup/open-storage';
-import type { Access } from '@/storage/database';
+import { openStore, sqliteFileIn, type Place } from '@/startup/open-storage';
 import type { Store } from '@/storage/scope';
+import type { Access } from '@/storage/sqlite';
 
 type Work<Result> = (store: Store) => Promise<Result>;
 
 const nameOf = ({ databaseUrl, dataDir }: Place): string => (databaseUrl ? 'the database of DATABASE_URL' : dataDir);
 
 export async function withStore<Result>(place: Place, access: Access, work: Work<Result>): Promise<Result> {
+    if (!place.databaseUrl && !existsSync(sqliteFileIn(place.dataDir))) {
+        throw new SetupError(`There is no pfmail data in ${place.dataDir}.`);
+    }
     const store = await openStore(place, access);
     try {
         const mode = await recordedMode(store.db);
@@ -23,7 +27,7 @@ export async function withStore<Result>(place: Place, access: Access, work: Work
 }
 
 export async function withEmptyStore<Result>(place: Place, work: Work<Result>): Promise<Result> {
-    const store = await openStore(place, 'create');
+    const store = await openStore(place, 'fill');
     try {
         if (!(await recordedMode(store.db))) return await work(store);
         throw new SetupError(`There is pfmail data in ${nameOf(place)} already, and it is never overwritten.`);

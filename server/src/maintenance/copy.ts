@@ -1,5 +1,5 @@
 /** Copies an installation from one store to another, sealed as it is. A backup, a restore and a move are each this. */
-import { sql, type Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import { holdBlobs } from '@/storage/blob-hold';
 import type { BlobStore } from '@/storage/blob-store';
 import type { Database } from '@/storage/database';
@@ -25,8 +25,6 @@ export async function copyInstallation(source: Store, target: Store): Promise<Co
     const version = await formatVersionOf(source.db);
     const tables = await tablesOf(version);
     await migrate(target.db, target.engine, version);
-    // A write-ahead log would hold the whole copy a second time, and could not be read from a read-only disk.
-    if (target.engine === 'sqlite') await sql`pragma journal_mode = delete`.execute(target.db);
 
     const copied: Copied = { rows: 0, largeBlobs: 0 };
     await withSnapshot(source, (read) =>

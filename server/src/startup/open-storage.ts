@@ -1,17 +1,16 @@
 /** Opens the database, the blob store and the master key that the settings name, and checks that they belong together. */
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
 import { userIdFor } from '@/accounts/users';
 import type { Config } from '@/runtime/config';
-import { SetupError } from '@/runtime/errors';
 import { folderBlobStore } from '@/storage/blob-store';
-import { openDatabase, type Access } from '@/storage/database';
+import { openDatabase } from '@/storage/database';
 import { migrate } from '@/storage/migrate';
 import type { Storage, Store } from '@/storage/scope';
 import { KEY_BYTES, sealingKey } from '@/storage/sealing';
+import type { Access } from '@/storage/sqlite';
 import { checkMasterKey, checkMode, OPERATOR, recordedMode, recordMode } from './data-checks';
 import { keepKeyInFolder, masterKeyFileOf, readKeyFile } from './master-key';
 
@@ -21,26 +20,24 @@ export type Place = Pick<Config, 'mode' | 'masterKeyFile' | 'dataDir' | 'databas
 /** The same installation with all its rows and blobs in one folder, whatever else its settings name. A backup is that. */
 export const inFolder = ({ mode, masterKeyFile }: Place, dataDir: string): Place => ({ mode, masterKeyFile, dataDir });
 
-export async function openStore({ demo, dataDir, databaseUrl }: Place, opening: Access | 'create'): Promise<Store> {
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'mail.sqlite');
+
+export async function openStore({ demo, dataDir, databaseUrl }: Place, access: Access): Promise<Store> {
     const blobStore = folderBlobStore(join(dataDir, 'blobs'));
     if (demo) {
         const db = await openDatabase('sqlite', ':memory:');
         return { db, engine: 'sqlite', blobStore: { ...blobStore, inlineBytes: Infinity } };
     }
-    if (opening === 'create') await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    if (access !== 'read') await mkdir(dataDir, { recursive: true, mode: 0o700 });
     if (databaseUrl) return { db: await openDatabase('postgres', databaseUrl), engine: 'postgres', blobStore };
-
-    const file = join(dataDir, 'mail.sqlite');
-    if (opening !== 'create' && !existsSync(file)) throw new SetupError(`There is no pfmail data in ${dataDir}.`);
-    const db = await openDatabase('sqlite', file, opening === 'read' ? 'read' : 'write');
-    return { db, engine: 'sqlite', blobStore };
+    return { db: await openDatabase('sqlite', sqliteFileIn(dataDir), access), engine: 'sqlite', blobStore };
 }
 
 export async function openStorage(
     config: Config,
     parts: Pick<Storage, 'clock' | 'wake'>,
 ): Promise<Storage & { operatorId: string }> {
-    const store = await openStore(config, 'create');
+    const store = await openStore(config, 'write');
     const { db, engine } = store;
     try {
         const mode = await recordedMode(db);

@@ -1,17 +1,16 @@
 /** Opens SQLite or PostgreSQL behind one Kysely interface, so that every query is written once. */
 import { Kysely, PostgresDialect, type Dialect } from 'kysely';
 import type { Tables } from './schema';
+import type { Access } from './sqlite';
 
 export type Database = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
-/** An SQLite file opened to `read` is left exactly as it is, so it may lie on a read-only disk. */
-export type Access = 'read' | 'write';
 
 /** `location` is a file name or `:memory:` for SQLite, and a URL for PostgreSQL. */
 export async function openDatabase(engine: Engine, location: string, access: Access = 'write'): Promise<Database> {
     if (engine === 'postgres') return new Kysely<Tables>({ dialect: await postgresDialect(location) });
     const { sqliteDialect } = await import('./sqlite');
-    return new Kysely<Tables>({ dialect: sqliteDialect(location, access === 'read') });
+    return new Kysely<Tables>({ dialect: sqliteDialect(location, access) });
 }
 
 async function postgresDialect(connectionString: string): Promise<Dialect> {

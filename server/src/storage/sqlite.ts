@@ -12,11 +12,18 @@ const CHECKPOINT_PAGES = 500;
 /** Twice the usual, which halves the writes that a message takes. */
 const PAGE_BYTES = 8192;
 
-export function sqliteDialect(file: string, readonly: boolean): Dialect {
-    const sqlite = new Sqlite(file, { timeout: 15_000, readonly });
+/**
+ * Only `write` uses a write-ahead log. A file that is to `fill` with one long transaction has none, as the log would
+ * hold all of it a second time. It can then be opened to `read` on a read-only disk.
+ */
+export type Access = 'read' | 'write' | 'fill';
+
+export function sqliteDialect(file: string, access: Access): Dialect {
+    const sqlite = new Sqlite(file, { timeout: 15_000, readonly: access === 'read' });
     sqlite.pragma(`page_size = ${PAGE_BYTES}`);
-    if (!readonly) sqlite.pragma('journal_mode = WAL');
-    sqlite.pragma('synchronous = NORMAL');
+    const usesLog = access === 'write' && !sqlite.memory;
+    if (usesLog) sqlite.pragma('journal_mode = WAL');
+    sqlite.pragma(`synchronous = ${usesLog ? 'NORMAL' : 'EXTRA'}`);
     sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 
     const statements = new LRUCache<string, Sqlite.Statement>({
@@ -45,7 +52,7 @@ export function sqliteDialect(file: string, readonly: boolean): Dialect {
     /** Kysely gives the connection back after each transaction or lone query, and only then answers its caller. */
     class SyncingDriver extends SqliteDriver {
         override async releaseConnection(): Promise<void> {
-            const mustSync = hasWritten && !sqlite.inTransaction && !sqlite.memory;
+            const mustSync = usesLog && hasWritten && !sqlite.inTransaction;
             if (mustSync) hasWritten = false;
             await super.releaseConnection();
             if (mustSync) await syncLog();

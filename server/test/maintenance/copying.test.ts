@@ -37,7 +37,7 @@ async function installationWithMail(env?: Environment) {
 }
 
 async function storeAt(env: Environment) {
-    const store = await openStore(readConfig(env), 'create');
+    const store = await openStore(readConfig(env), 'fill');
     onTestFinished(() => store.db.destroy());
     return store;
 }
