@@ -36,8 +36,15 @@ export async function* messagesIn(file: string): AsyncGenerator<Buffer> {
             separator = next;
         }
     }
-    if (isFirst) throw new SetupError('it is not an .eml or mbox file: it must start with a header or a "From " line');
+    if (isFirst) throw new SetupError(`it is not an .eml or mbox file: ${whyUnreadable(text)}`);
     yield separator ? unwrap(text, separator) : Buffer.from(text, 'latin1');
+}
+
+function whyUnreadable(start: string): string {
+    if (start === '') return 'it is empty';
+    if (start.startsWith('PK\x03\x04')) return 'it is a zip, so unpack it and import the files inside';
+    if (start.includes('\r') && !start.includes('\n')) return 'its lines must end with a line feed';
+    return 'it must start with a header or a "From " line';
 }
 
 /** Takes off the line end that an mbox adds after a message, and one level of mboxrd's `>From ` quoting. */

@@ -12,9 +12,9 @@ export function slotCount(directory: Buffer): number {
     return directory.length / SLOT_BYTES;
 }
 
-/** NaN for a vacant slot. */
+/** NaN for a vacant slot, and for one that was added after this directory was read. */
 export function timeAt(directory: Buffer, slot: number): number {
-    return directory.readDoubleLE(slot * SLOT_BYTES);
+    return slot < slotCount(directory) ? directory.readDoubleLE(slot * SLOT_BYTES) : NaN;
 }
 
 export function idAt(directory: Buffer, slot: number): string {

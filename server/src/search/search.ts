@@ -11,6 +11,7 @@ import { hasAll, namesALabel, readQuery } from '@pfmail/common/search';
 import { stemOf, type Wanted } from '@pfmail/common/search-terms';
 import { bucketOf, slotsWith } from './buckets';
 import { idAt, timeAt } from './directory';
+import { directoriesOf, type BlockVersion } from './directory-cache';
 import { newRanking, type Ranking } from './ranking';
 import { termLists, type Entry } from './term-lists';
 import { LISTS_WORTH_MOVING, tidyIn } from './tidying';
@@ -55,7 +56,7 @@ async function searchBlocks(mailbox: Mailbox, wanted: Wanted[], ranking: Ranking
     const { db, userId } = mailbox;
     const blocks = await db
         .selectFrom('searchBlocks')
-        .select(['id', 'oldest', 'newest'])
+        .select(['id', 'stamp', 'oldest', 'newest'])
         .where('userId', '=', userId)
         .orderBy('newest', 'desc')
         .execute();
@@ -64,9 +65,13 @@ async function searchBlocks(mailbox: Mailbox, wanted: Wanted[], ranking: Ranking
     const pace = pacer();
     for (let size = FIRST_ROUND, left = blocks; ; size = Math.min(4 * size, LARGEST_ROUND)) {
         left = left.filter(({ oldest, newest }) => ranking.canUse(oldest, newest));
-        const round = left.splice(0, size).map(({ id }) => id);
+        const round = left.splice(0, size);
         if (round.length === 0) return;
-        await rankSlots(mailbox, await matchingSlots(mailbox, round, rarestFirst), ranking);
+        const matches = await matchingSlots(mailbox, round, rarestFirst);
+        const matching = round.filter(({ id }) => matches.has(id));
+        for (const [id, directory] of await directoriesOf(mailbox, matching)) {
+            rankSlots(directory, matches.get(id) ?? [], ranking);
+        }
         await pace();
     }
 }
@@ -74,14 +79,14 @@ async function searchBlocks(mailbox: Mailbox, wanted: Wanted[], ranking: Ranking
 /** By block. Blocks without a match are left out. */
 type Matches = Map<string, number[]>;
 
-async function matchingSlots(mailbox: Mailbox, blockIds: string[], wanted: Wanted[]): Promise<Matches> {
+async function matchingSlots(mailbox: Mailbox, blocks: BlockVersion[], wanted: Wanted[]): Promise<Matches> {
     let matches: Matches | undefined;
     for (const each of wanted) {
         if (matches?.size === 0) break;
         const rows = await mailbox.db
             .selectFrom('searchBuckets')
             .select(['blockId', 'bucket', 'sealed'])
-            .where('blockId', 'in', matches ? [...matches.keys()] : blockIds)
+            .where('blockId', 'in', matches ? [...matches.keys()] : blocks.map(({ id }) => id))
             .where('bucket', '=', bucketOf(mailbox, stemOf(each.term)))
             .execute();
         const narrowed: Matches = new Map();
@@ -95,18 +100,12 @@ async function matchingSlots(mailbox: Mailbox, blockIds: string[], wanted: Wante
     return matches ?? new Map();
 }
 
-async function rankSlots({ db }: Mailbox, matches: Matches, ranking: Ranking): Promise<void> {
-    if (matches.size === 0) return;
-    const blocks = await db
-        .selectFrom('searchBlocks')
-        .select(['id', 'directory'])
-        .where('id', 'in', [...matches.keys()])
-        .execute();
-    for (const { id, directory } of blocks) {
-        for (const slot of matches.get(id) ?? []) {
-            const receivedAt = timeAt(directory, slot);
-            if (ranking.canUse(receivedAt, receivedAt)) ranking.add({ messageId: idAt(directory, slot), receivedAt });
-        }
+function rankSlots(directory: Buffer, slots: number[], ranking: Ranking): void {
+    // Slots mostly run from old to new or from new to old. Starting at the newer end, few are ranked in vain.
+    const isRising = timeAt(directory, slots[0] ?? 0) < timeAt(directory, slots.at(-1) ?? 0);
+    for (const slot of isRising ? slots.toReversed() : slots) {
+        const receivedAt = timeAt(directory, slot);
+        if (ranking.canUse(receivedAt, receivedAt)) ranking.add({ messageId: idAt(directory, slot), receivedAt });
     }
 }
 

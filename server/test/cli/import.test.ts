@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { messagesIn } from '@/cli/mail-files';
 import { serverWithAnn } from '../support/fixtures';
 import { runPfmail } from '../support/process';
 import { processWithAnn } from '../support/process-fixtures';
@@ -44,4 +45,27 @@ test('a file that is not mail is named in an error, and the others are still imp
     expect(status).toBe(1);
     expect(stderr).toMatch(/list\.txt.*not an \.eml or mbox file/);
     expect(await ann.list()).toMatchObject([{ subject: 'Kept' }]);
+});
+
+async function readAll(content: string) {
+    const messages: string[] = [];
+    for await (const raw of messagesIn(fileWith('mail', content))) messages.push(`${raw}`);
+    return messages;
+}
+
+test.each([
+    ['a byte order mark and blank lines', (text: string) => `\ufeff\r\n\r\n${text}`],
+    ['Thunderbird’s separators', (text: string) => text.replace(/^From tom.*/gm, 'From - Mon Mar 01 09:30:00 2021')],
+    ['a zone in its separators', (text: string) => text.replaceAll(':00 2021', ':00 +0000 2021')],
+])('an mbox with %s gives the same messages', async (_name, vary) => {
+    const letters = [letter('First', 1, 'Look:\r\n\r\nFrom the hill'), letter('Second', 2)];
+    expect(await readAll(vary(mbox(...letters)))).toEqual(letters);
+});
+
+test.each([
+    ['', /empty/],
+    ['PK\x03\x04', /unpack it/],
+    [mbox(letter('First', 1)).replaceAll('\n', ''), /line feed/],
+])('a file that cannot be read is refused with its cause: %#', async (content, cause) => {
+    await expect(readAll(content)).rejects.toThrow(cause);
 });
