@@ -12,6 +12,10 @@ const COLUMN_GAP = 0.9;
 const SAME_LINE_GAP = 0.45;
 const PARAGRAPH_GAP = 1.9;
 
+/** The library gives each word of letter-spaced type by itself, with spaces between its letters. */
+const SPACED_WORD = /^\S{1,2}(?: \S{1,2})+$/;
+const FOUR_SPACED_LETTERS = /(?: \p{L}){3}(?: |$)/u;
+
 interface Piece extends Span {
     top: number;
     height: number;
@@ -34,17 +38,41 @@ async function piecesOnPage(pdf: PdfDocument, pageNumber: number, deadline: numb
         for (const { str, transform, width, height } of chunk.value.items) {
             if (!str?.trim()) continue;
             const [left = 0, top = 0] = viewport.convertToViewportPoint(transform[4] ?? 0, transform[5] ?? 0);
-            pieces.push({ text: str, left, right: left + width, top, height: height || 1 });
+            pieces.push({
+                text: str,
+                left,
+                right: left + width,
+                top,
+                height: height || 1,
+            });
         }
     }
     return pieces;
 }
 
+/** Justified prose has wide gaps too, but all alike and between single words, of which some are in small letters. */
+function isJustified(pieces: Piece[]): boolean {
+    const gaps = pieces.slice(1).map(({ left, height }, index) => (left - (pieces[index]?.right ?? 0)) / height);
+    const isEven = gaps.length > 2 && gaps.every((gap) => Math.abs(gap - (gaps[0] ?? 0)) < WORD_GAP / 2);
+    return (
+        isEven && pieces.every(({ text }) => !text.includes(' ')) && pieces.some(({ text }) => /^\p{Ll}{3}/u.test(text))
+    );
+}
+
 function spansOfLine(pieces: Piece[]): Span[] {
+    // Some programs make bold type, or a shadow, by printing it twice.
+    const isReprint = (piece: Piece, before?: Piece): boolean =>
+        piece.text === before?.text && piece.left - before.left < WORD_GAP * piece.height;
+    const printed = pieces
+        .sort((one, other) => one.left - other.left)
+        .filter((piece, index) => !isReprint(piece, pieces[index - 1]));
+    const columnGap = isJustified(printed) ? Infinity : COLUMN_GAP;
+    const isSpacedOut = printed.some(({ text }) => SPACED_WORD.test(text) && FOUR_SPACED_LETTERS.test(text));
     const spans: Span[] = [];
-    for (const { text, left, right, height } of pieces.sort((one, other) => one.left - other.left)) {
+    for (const { text: written, left, right, height } of printed) {
+        const text = isSpacedOut && SPACED_WORD.test(written) ? written.replaceAll(' ', '') : written;
         const last = spans.at(-1);
-        if (!last || left - last.right > COLUMN_GAP * height) spans.push({ text, left, right });
+        if (!last || left - last.right > columnGap * height) spans.push({ text, left, right });
         else {
             last.text += left - last.right > WORD_GAP * height ? ` ${text}` : text;
             last.right = Math.max(last.right, right);

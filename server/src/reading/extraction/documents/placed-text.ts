@@ -19,6 +19,9 @@ export interface PlacedLine {
 /** A shorter line ended because its author ended it. */
 const MIN_WRAPPED_LENGTH = 55;
 const MAX_PARAGRAPH_LENGTH = 1500;
+const MAX_LINES_BETWEEN = 2;
+/** Prose in a narrow column breaks between two words in small letters. */
+const NARROW_PROSE = /^(?:\S+ ){4,}\p{Ll}+\n\p{Ll}+[ .,]/u;
 const STARTS_A_FIELD = /^(?:[^:]{1,32}:(?:\s|$)|[-*•>] )/;
 const ENDS_MID_SENTENCE = /(?:(?:^| )\p{Ll}+|,)$/u;
 const STARTS_MID_SENTENCE = /^[\p{Ll}\p{Sc}\d(]/u;
@@ -28,7 +31,8 @@ function isWrapped(above: PlacedLine, line: PlacedLine): boolean {
     if (above.block !== line.block || above.isQuoted !== line.isQuoted) return false;
     const start = above.spans[0]?.text ?? '';
     const rest = line.spans[0]?.text ?? '';
-    if (start.length < MIN_WRAPPED_LENGTH || STARTS_A_FIELD.test(rest)) return false;
+    if (STARTS_A_FIELD.test(rest)) return false;
+    if (start.length < MIN_WRAPPED_LENGTH) return NARROW_PROSE.test(`${start}\n${rest}`);
     return STARTS_MID_SENTENCE.test(rest) || ENDS_MID_SENTENCE.test(start.slice(-30));
 }
 
@@ -44,28 +48,39 @@ function mostOverlapping(span: Span, others: Span[]): Span | undefined {
     return best;
 }
 
-export function rowsOfPlacedLines(lines: PlacedLine[]): DraftRow[] {
+/** The span that this one stands under. A block at its side may have put lines of its own between them. */
+function spanOver(span: Span, line: PlacedLine, linesAbove: PlacedLine[]): Span | undefined {
+    const nearest = linesAbove.at(-1)?.spans ?? [];
+    if (nearest.length === line.spans.length) {
+        // Headings may be centred over values that are not.
+        const isOffset = nearest.length > 2 && line.spans.some((each) => !mostOverlapping(each, nearest));
+        if (line.isDelimited || isOffset) return nearest[line.spans.indexOf(span)];
+    }
+    const over = linesAbove.map(({ spans }) => mostOverlapping(span, spans)).findLast(Boolean);
+    return over && mostOverlapping(over, line.spans) === span ? over : undefined;
+}
+
+export function rowsOfPlacedLines(allLines: PlacedLine[]): DraftRow[] {
+    const lines = allLines.map((line) => ({ ...line, spans: line.spans.slice(0, MAX_CELLS_IN_ROW) }));
     const rows: DraftRow[] = [];
-    const columns = new Map<Span, number>();
-    let above: PlacedLine | undefined;
+    const columns = new Map<Span | undefined, number>();
     let columnCount = 0;
-    for (const line of lines) {
-        const spans = line.spans.slice(0, MAX_CELLS_IN_ROW);
-        const spansAbove = above?.spans.slice(0, MAX_CELLS_IN_ROW) ?? [];
-        const cells = spans.map((span, index): Cell => {
-            const isInOrder = line.isDelimited && spans.length === spansAbove.length;
-            const over = isInOrder ? spansAbove[index] : mostOverlapping(span, spansAbove);
-            const shared = over && (isInOrder || mostOverlapping(over, spans) === span) ? columns.get(over) : undefined;
-            const column = shared ?? columnCount++;
+    for (const [index, line] of lines.entries()) {
+        const linesAbove = lines.slice(Math.max(0, index - MAX_LINES_BETWEEN - 1), index);
+        const above = linesAbove.at(-1);
+        const cells: Cell[] = [];
+        for (const span of line.spans) {
+            const shared = columns.get(spanOver(span, line, linesAbove));
+            const column =
+                shared === undefined || cells.some((cell) => cell.column === shared) ? columnCount++ : shared;
             columns.set(span, column);
-            return { text: span.text, column };
-        });
+            cells.push({ text: span.text, column });
+        }
         const last = rows.at(-1);
         if (last && above && last.text.length < MAX_PARAGRAPH_LENGTH && isWrapped(above, line)) {
             const joined = cells.map((cell) => ({ ...cell, text: `${last.text} ${cell.text}` }));
             rows[rows.length - 1] = rowOf(joined, line.block, line.isQuoted);
         } else rows.push(rowOf(cells, line.block, line.isQuoted));
-        above = line;
     }
     return rows;
 }

@@ -34,6 +34,7 @@ export interface Sum {
     standing: Standing | 'debt' | 'paid' | 'other';
     /** It stands beside its label as in a form, and not in prose. */
     isField: boolean;
+    label: string;
     row: number;
 }
 
@@ -111,6 +112,7 @@ export function findSums(notice: BillNotice): Sum[] {
             size: Math.round(Number(amount) * (isNegative ? -1000 : 1000)),
             standing: standingOf(mention, notice),
             isField: mention.setting !== 'prose' && mention.cues.length > 0,
+            label: mention.label,
             row: mention.row,
         };
     });
@@ -147,7 +149,12 @@ function chosen(rivals: Sum[], sums: Sum[]): Sum | undefined {
     // Totals of sections come before the total of all, as net and tax come before gross in one row.
     if (isTotal(largest) && largest.standing !== 'amount' && largest.row === rivals.at(-1)?.row) return largest;
     // A table of one line has its total under the heading.
-    if (largest.standing === 'unnamed' && rivals.every((sum) => sum.isField === (sum === largest))) return largest;
+    if (
+        largest.standing === 'unnamed' &&
+        largest.isField &&
+        rivals.filter(({ label }) => label === largest.label).length === 1
+    )
+        return largest;
 
     const named = sums.filter(({ standing }) => standing !== 'unnamed' && standing !== 'other');
     const support = ({ size }: Sum): number =>

@@ -23,6 +23,7 @@ interface Search {
 }
 
 const MAX_TABLE_ROWS = 12;
+const MAX_ROWS_APART = 3;
 const MAX_LABEL_LENGTH = 40;
 const WORDY = /\p{L}{2}.* \p{L}{4}|: /u;
 const FINISHED_SENTENCE = / .* .*\p{L}{4}[.!]$/u;
@@ -38,13 +39,16 @@ function isFigureAlone({ text }: Cell, { notice }: Search): boolean {
     return notice.figuresIn(text).length > 0 && isOnlyLinks(wordsOf(text, notice), notice);
 }
 
-/** The cell in the same column, one row up or down. */
-function beyond({ row, cell }: Place, step: 1 | -1, { notice: { rows } }: Search): Place | undefined {
+/** The next cell up or down its column. In a PDF, a block at its side may have rows of its own between. */
+function beyond({ row, cell }: Place, step: 1 | -1, { notice: { rows, source } }: Search): Place | undefined {
+    for (let distance = 1; distance <= (source === 'html' ? 1 : MAX_ROWS_APART); distance++) {
+        const found = rows[row + distance * step]?.cells.find((other) => other.column === cell.column);
+        if (found) return { row: row + distance * step, cell: found };
+    }
     const cells = rows[row + step]?.cells ?? [];
     const upper = step < 0 ? cells : (rows[row]?.cells ?? []);
     const isUnderLine = upper.length === 1 && (step > 0 || rows[row]?.cells[0] === cell);
-    const found = cells.find((other) => other.column === cell.column) ?? (isUnderLine ? cells[0] : undefined);
-    return found && { row: row + step, cell: found };
+    return isUnderLine && cells[0] ? { row: row + step, cell: cells[0] } : undefined;
 }
 
 const cellsAt = ({ row }: Place, { notice }: Search): Cell[] => notice.rows[row]?.cells ?? [];
@@ -72,7 +76,11 @@ function above(place: Place, search: Search): Caption | undefined {
         upper = beyond(upper, -1, search);
     }
     if (!upper || !isFree(upper, search)) return undefined;
-    return { text: upper.cell.text, isHeading: cellsAt(upper, search).length > 1 };
+    const isHeadings = (at: Place): boolean =>
+        cellsAt(at, search).length > 2 && !/\d/.test(search.notice.rows[at.row]?.text ?? '');
+    const firstLine = isHeadings(upper) ? beyond(upper, -1, search) : undefined;
+    const text = firstLine && isHeadings(firstLine) ? `${firstLine.cell.text} ${upper.cell.text}` : upper.cell.text;
+    return { text, isHeading: cellsAt(upper, search).length > 1 };
 }
 
 /** Some designs set each figure large with its label beneath. Such a run starts with a figure and ends with a label. */
