@@ -13,9 +13,17 @@ export function titleOf({ note: { sender }, facts }: Mention): string {
 
 export const placeOf = (facts: BookingFacts): string | undefined => (isLeg(facts) ? facts.from?.name : facts.address);
 
+/** Where a booking names no zone, the traveller is most likely where its neighbour in the message leaves them. */
+function nearbyZone({ note: { bookings }, facts }: Mention): string | undefined {
+    const index = bookings.indexOf(facts);
+    const arrivals = bookings.slice(0, index).map(({ startZone, endZone }) => endZone ?? startZone);
+    const departures = bookings.slice(index + 1).map(({ startZone, endZone }) => startZone ?? endZone);
+    return arrivals.findLast(Boolean) ?? departures.find(Boolean);
+}
+
 export function toBooking(mention: Mention, history: History, userZone: string): Booking {
     const { note, facts } = mention;
-    const [start, end] = momentsOf(facts, userZone);
+    const [start, end] = momentsOf(facts, nearbyZone(mention) ?? userZone);
     const id = idOf(mention);
     return {
         ...facts,

@@ -92,8 +92,8 @@ it('says when a sender is new or not authenticated', async () => {
         isFirst: true,
         isAuthenticated: true,
     });
-    expect(await senderOf(billMail('2027-03-11', { from: 'tom@gmail.example' }))).toMatchObject({
-        party: 'tom@gmail.example',
+    expect(await senderOf(billMail('2027-03-11', { from: 'tom@posteo.example' }))).toMatchObject({
+        party: 'tom@posteo.example',
     });
     expect(await senderOf(billMail('2027-04-11'))).toMatchObject({ isFirst: false });
     expect(await senderOf(billMail('2027-03-11', { from: 'a@pay.other.example' }))).toMatchObject({

@@ -59,6 +59,12 @@ describe('the list', () => {
         expect(await kinds()).toEqual(['hotel', 'flight', 'flight']);
     });
 
+    it("places a stay whose zone is not known where its flight lands, and not in the user's zone", async () => {
+        const { send, upcoming } = await start();
+        await send(confirmation(OUT, stay('2027-03-19T15:00', '2027-03-21T11:00', { address: '4 Harbour Steps' })));
+        expect(await upcoming()).toMatchObject([{ kind: 'flight' }, { start: '2027-03-19T15:00:00Z' }]);
+    });
+
     it('has a booking once when its sender repeats it, even with no reference', async () => {
         const { send, upcoming } = await start();
         const [lunch, dinner] = ['13:00', '19:30'].map((time) => table(`2027-03-13T${time}`, { reference: '' }));

@@ -38,9 +38,10 @@ export const cardsOf = (bookings: Booking[]): Several<Booking>[] => grouped(book
 
 /** The wait between two legs of one journey. A return on the same day is not a connection. */
 export function waitBetween(before: Booking | undefined, after: Booking | undefined): number | undefined {
-    if (!before?.end || !after || !isLeg(before) || !isLeg(after)) return undefined;
+    if (!before || !after || !isLeg(before) || !isLeg(after)) return undefined;
     if (!before.endLocal || isDay(before.endLocal) || isDay(after.startLocal)) return undefined;
-    const wait = Date.parse(after.start) - Date.parse(before.end);
+    // Both times are on one station's clock, whose zone may not be known.
+    const wait = Date.parse(`${after.startLocal}Z`) - Date.parse(`${before.endLocal}Z`);
     const isConnection = isSameTown(before.to, after.from) && !isSameTown(before.from, after.to);
     return isConnection && wait > 0 && wait < DAY_MS ? wait : undefined;
 }

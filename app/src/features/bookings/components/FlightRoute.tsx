@@ -23,10 +23,10 @@ function Airport({ leg, side }: { leg: Leg; side: 'from' | 'to' }): ReactNode {
     );
 }
 
-/** Left to right, as on a boarding pass; or top to bottom, where the two times do not fit on one line. */
+/** Left to right, as on a boarding pass; or top to bottom, where little is known or two times do not fit on a line. */
 export function FlightRoute({ leg, isNext }: { leg: Leg; isNext: boolean }): ReactNode {
     const [isCramped, onLayout] = useIsCramped();
-    if (isCramped) return <Timeline {...{ leg, isNext }} />;
+    if (isCramped || !clockText(leg.startLocal) || !leg.to) return <Timeline {...{ leg, isNext }} />;
     const { startLocal, endLocal, was } = leg;
     const clock = { booking: leg, size: isNext ? 'display' : 'title' } as const;
     return (
