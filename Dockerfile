@@ -8,7 +8,9 @@ COPY common/package.json common/
 RUN npm ci --ignore-scripts --no-audit --no-fund
 
 COPY . .
-RUN npm run build && npm ci --omit=dev --workspaces=false --no-audit --no-fund
+RUN npm run build
+# What is left is the server's own packages, at their locked versions, with SQLite's binary.
+RUN npm pkg delete workspaces devDependencies scripts && npm prune --no-audit --no-fund && npm rebuild
 
 FROM node:22-bookworm-slim
 COPY --from=build /pfmail/package.json /pfmail/

@@ -5,9 +5,10 @@ import { resolve } from 'node:path';
 
 type Environment = Record<string, string | undefined>;
 
-export function startPfmail(args: string[], env: Environment) {
-    const command = resolve('dist/server/pfmail.js');
-    const child = spawn(process.execPath, [command, ...args], { env: { PATH: process.env.PATH, ...env } });
+/** `root` is the package's folder. */
+export function startPfmail(args: string[], env: Environment, root = '.') {
+    const command = resolve(root, 'dist/server/pfmail.js');
+    const child = spawn(process.execPath, [command, ...args], { cwd: root, env: { PATH: process.env.PATH, ...env } });
     const output = { stdout: '', stderr: '' };
     child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
     child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
@@ -20,8 +21,8 @@ export async function runPfmail(args: string[], env: Environment = {}) {
     return { status, ...output };
 }
 
-export async function spawnServer(env: Environment, command = 'serve') {
-    const { child, output, closed } = startPfmail([command], env);
+export async function spawnServer(env: Environment, command = 'serve', root?: string) {
+    const { child, output, closed } = startPfmail([command], env, root);
     const [, port, smtpPort] = await new Promise<RegExpExecArray>((resolve, reject) => {
         child.stdout.on('data', () => {
             const ports = /HTTP: \S+:(\d+)\nSMTP: \S+:(\d+),/.exec(output.stdout);
