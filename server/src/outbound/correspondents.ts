@@ -8,9 +8,9 @@ import type { MessageState } from '@pfmail/common/messages';
 import { recipientsOf, type Correspondent } from '@pfmail/common/sending';
 
 const NEWEST_READ: [MessageState, number][] = [
-    ['sent', 1000],
-    ['inbox', 500],
-    ['archived', 500],
+    ['sent', 500],
+    ['inbox', 250],
+    ['archived', 250],
 ];
 const MAX_CORRESPONDENTS = 500;
 /** Writing to someone once says more than many messages from them. */

@@ -100,6 +100,7 @@ export function ComposeForm({ start }: { start: Draft }): ReactNode {
                 value={draft.subject}
                 onChangeText={(subject) => edit({ subject })}
             />
+            <AttachedFiles files={draft.attachments} onChange={(attachments) => edit({ attachments })} />
             <BodyField text={draft.text} onChange={(text) => edit({ text })} />
             <View className="flex-row flex-wrap gap-x-2">
                 <Chip icon="attach" label={t('compose.attach')} onPress={attaching.fromDevice} />
@@ -114,7 +115,6 @@ export function ComposeForm({ start }: { start: Draft }): ReactNode {
                     <Chip icon="people-outline" label={t('compose.addCopies')} onPress={() => setShowsCopies(true)} />
                 )}
             </View>
-            <AttachedFiles files={draft.attachments} onChange={(attachments) => edit({ attachments })} />
         </DetailFrame>
     );
 }
