@@ -19,6 +19,8 @@ export interface BillWords {
     adverts: string[];
     /** An order or a booking has totals too, so it is a bill only with both an amount and a day due. */
     purchases: string[];
+    /** Ways of paying on the spot. An invoice that names one, and asks for nothing, has been paid. */
+    cards: string[];
     receiptTitles: string[];
     /** A payment arrived, though perhaps for an earlier bill. */
     receipts: string[];

@@ -14,6 +14,7 @@ export interface GrammarWords {
     /** What follows these in a sentence has not happened, and may not. */
     conditions: string[];
     negations: string[];
+    choices: string[];
     /** Before "paid" or "delivered", these put it in the future. */
     futures: string[];
     /** These put it in the past, where they may stand far before it. */

@@ -49,15 +49,15 @@ const UBL: typeof CII = {
 
 const localName = (element: Element): string => element.name.slice(element.name.indexOf(':') + 1);
 
-/** Payment terms with a discount name the day for paying early. */
+/** Payment terms with a discount may name the day for paying early. */
 const offersDiscount = (element: Element): boolean =>
     element.children.some((child) => isTag(child) && localName(child) === 'ApplicableTradePaymentDiscountTerms');
 
 /** An element's own child comes before one further down, such as the ID in a signature. */
-function textAtPath(root: Element, path: string): string {
+function textAtPath(root: Element, path: string, isAllowed: (element: Element) => boolean): string {
     let element: Element | null = root;
     for (const step of path.split(' ')) {
-        const fits = (each: Element): boolean => localName(each) === step && !offersDiscount(each);
+        const fits = (each: Element): boolean => localName(each) === step && isAllowed(each);
         element = element && (findOne(fits, element.children, false) ?? findOne(fits, element.children));
     }
     return element ? tidy(textContent(element)) : '';
@@ -75,8 +75,8 @@ export function readEInvoice(xml: string, letter: Letter): BillReading | undefin
     const root = findOne((each) => ROOTS.includes(localName(each)), parseDocument(xml, { xmlMode: true }).children);
     if (!root) return undefined;
     const paths = localName(root).startsWith('CrossIndustry') ? CII : UBL;
-    const field = (name: keyof typeof CII): string | undefined =>
-        paths[name].map((path) => textAtPath(root, path)).find(Boolean);
+    const field = (name: keyof typeof CII, isAllowed: (element: Element) => boolean = () => true): string | undefined =>
+        paths[name].map((path) => textAtPath(root, path, isAllowed)).find(Boolean);
     const amountOf = (name: keyof typeof CII): number => Number(DECIMAL.exec(field(name) ?? '')?.[0]);
 
     // ZUGFeRD 1 need not state what is left to pay.
@@ -94,9 +94,10 @@ export function readEInvoice(xml: string, letter: Letter): BillReading | undefin
         reference: field('reference'),
     };
     if (payable === 0) return { verdict: 'paid', facts };
-    const terms = field('terms');
+    const isFullPrice = (element: Element): boolean => !offersDiscount(element);
+    const terms = field('terms', isFullPrice) ?? field('terms') ?? '';
     const dueDate =
-        dayOfMarkup(field('dueDate')) ?? (terms && dayInTerms(terms, dayOfMarkup(field('issueDate')), letter));
+        dayOfMarkup(field('dueDate', isFullPrice)) ?? dayInTerms(terms, dayOfMarkup(field('issueDate')), letter);
     const isCollected = DIRECT_DEBITS.has(field('means') ?? '') || undefined;
     return { verdict: 'owed', facts: { ...facts, dueDate, isCollected } };
 }

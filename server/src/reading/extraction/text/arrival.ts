@@ -84,6 +84,15 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
     return mayBeArrival(mention, notice) && !words.asides.test(text) ? 'unnamed' : undefined;
 }
 
+/** "Tuesday or Wednesday" is a range too. */
+function daysOf({ text, value }: DayMention, notice: ParcelNotice): Days {
+    const next = notice.figuresIn(text).find(({ start }) => start >= value.end);
+    const isChoice = next?.kind === 'days' && notice.grammar.choices.isExactly(text.slice(value.end, next.start));
+    return isChoice && next.last > value.last
+        ? { arrivalFrom: value.first ?? value.last, arrivalDate: next.last }
+        : { arrivalFrom: value.first, arrivalDate: value.last };
+}
+
 /** The arrivals with the surest standing, best first. */
 export function findArrivals(notice: ParcelNotice): Arrival[] {
     const { words, dates } = notice;
@@ -91,9 +100,9 @@ export function findArrivals(notice: ParcelNotice): Arrival[] {
     const arrivals = mentionsOf(notice, 'days', lists)
         .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
         .flatMap((mention): Arrival | [] => {
-            const { text, row, value, label, setting } = mention;
+            const { text, row, label, setting } = mention;
             const standing = standingOf(mention, notice);
-            const days = { arrivalFrom: value.first, arrivalDate: value.last };
+            const days = daysOf(mention, notice);
             const isListed = standing === 'labelled' && setting !== 'prose' && row >= 0;
             return standing ? { text, row, days, standing, label: isListed ? label : undefined } : [];
         });

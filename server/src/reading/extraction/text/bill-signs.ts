@@ -1,15 +1,15 @@
 /** Weighs the signs that a sheet asks its reader for money. */
 import type { WordMatcher } from '../languages/words';
-import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
 import { type Evidence, isAskedFor } from './bill-verdict';
 import { isWritten } from './due-date';
 import { affirms, isYours, totalWeight } from './notice';
+import { asksForPayment, type BillNotice, type Sum } from './sums';
 
 const WEIGHT_OF_A_BILL = 5;
 const MAX_BRIEF_LENGTH = 1500;
 const FORTUNE = 100_000;
 /** The number of anything that the reader holds, such as a licence or a student's record. */
-const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d -]{3}/i;
+const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d /-]{3}/i;
 
 /** An invoice that names no day and asks for nothing is usually the record of a purchase. */
 function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNotice): boolean {
@@ -23,11 +23,14 @@ function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNo
         return sum.standing !== 'amount' || hasReference || due.isField || due.standing === 'demanded';
     }
     if (!sum) return isWritten(due);
-    if (due) return true;
+    if (due)
+        return due.standing !== 'unnamed' || sum.standing !== 'unnamed' || sum.isField || due.isField || hasReference;
     // A bank statement has a balance too, but no day due.
     if (sum.standing === 'statement') return false;
     const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
-    return isAsking || isAskedFor(sum) || (sum.standing !== 'total' && source !== 'pdf' && !words.purchases.test(text));
+    const mayBeRecord =
+        sum.standing === 'total' || source === 'pdf' || words.purchases.test(text) || words.cards.test(text);
+    return isAsking || isAskedFor(sum) || !mayBeRecord;
 }
 
 /** Scams and news items name such sums, and a bill for one would have its number. */
@@ -66,8 +69,14 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [senderKind === 'marketing', 2],
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],
-        [isFortune(sum), 4],
-        [news.some((sentence) => sentence.row <= Math.max(sum?.row ?? 0, due?.row ?? 0) && words.adverts.test(sentence.text)), 3],
+        [isFortune(sum), 6],
+        [
+            news.some(
+                (sentence) =>
+                    sentence.row <= Math.max(sum?.row ?? 0, due?.row ?? 0) && words.adverts.test(sentence.text),
+            ),
+            3,
+        ],
     ]);
     return isForm ? signs : signs - doubtsOfProse;
 }

@@ -1,7 +1,7 @@
 /** Tells what a sheet calls itself, and whether it says that it is paid. */
-import type { BillNotice, Sum } from './bill-amount';
 import { type DueDay, isWritten } from './due-date';
 import { reports, reportsDone, wordsOf } from './notice';
+import type { BillNotice, Sum } from './sums';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
 

@@ -2,13 +2,14 @@
 import type { BillFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { BILL_WORDS } from '../languages/bill-words';
-import { type BillNotice, findSums, sumAskedFor } from './bill-amount';
+import { sumAskedFor } from './bill-amount';
 import { isOwed } from './bill-signs';
 import { type Evidence, hasBalanceLeft, isPaid, titleOf } from './bill-verdict';
 import { currencyCluesIn } from './currencies';
 import { findDueDay, isCollected } from './due-date';
 import { findIdentifier } from './identifiers';
 import { noticeOf, openingOf } from './notice';
+import { type BillNotice, findSums } from './sums';
 import { hintsIn, vocabularies } from './vocabulary';
 
 export interface BillReading {
@@ -21,11 +22,19 @@ const VOID: BillReading = { verdict: 'void', facts: {} };
 const HORIZON = { back: 120, ahead: 92 };
 
 const vocabularyOf = vocabularies(BILL_WORDS);
+/** It takes the text that follows along, so that the prices of a list count once. */
 const MONEY_HINT = /(?:\p{Sc}|\d[.,]\d\d|[A-Z]{3} ?\d|\d ?(?:[A-Z]{3}|[Ee]uro|zł))[^]{0,100}/gu;
 const MAX_MONEY_HINTS = 8;
 const HINT_REACH = 250;
 const SUBJECT_HINTS = hintsIn(BILL_WORDS, ['titles', 'receiptTitles', 'receipts', 'settled']);
-const BODY_HINTS = hintsIn(BILL_WORDS, ['titles', 'receipts', 'demands', 'collections', 'amountDueLabels', 'dueDateLabels']);
+const BODY_HINTS = hintsIn(BILL_WORDS, [
+    'titles',
+    'receipts',
+    'demands',
+    'collections',
+    'amountDueLabels',
+    'dueDateLabels',
+]);
 
 /** Cheap tests that rule out most mail. Without a hint in its subject, a bill must have one near an amount. */
 export function mayBeBill(letter: Letter): boolean {

@@ -1,11 +1,11 @@
 /** Finds the day on which a bill is due or will be collected. */
 import type { Day } from '@pfmail/common/api';
 import { daysBetween } from '@pfmail/common/time';
-import { asksForPayment, type BillNotice, type Sum } from './bill-amount';
 import type { DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
 import { affirms, endsWith, states } from './notice';
 import { atFullPrice, dayByTerms } from './payment-terms';
+import { asksForPayment, type BillNotice, type Sum } from './sums';
 
 const MAX_DAYS_AWAY = 400;
 const MAX_UNNAMED_DAYS_AHEAD = 62;
@@ -53,14 +53,18 @@ function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotic
     if (ahead > 0 && cues.includes('payment')) return 'payment';
     if (isDemanded(mention, notice)) return 'demanded';
     const isAlone = lead === '' && Math.abs(row - (sum?.row ?? Infinity)) <= 1;
-    const isBesideSum = isAlone || (row === sum?.row && endsWith(lead, words.deadlines, notice) && !words.adverts.test(text));
+    const isBesideSum =
+        isAlone || (row === sum?.row && endsWith(lead, words.deadlines, notice) && !words.adverts.test(text));
     return isBesideSum && !value.isRelative && ahead > 0 && ahead <= MAX_UNNAMED_DAYS_AHEAD ? 'unnamed' : undefined;
 }
 
-function issueDay(mentions: DayMention[]): Day | undefined {
-    const issued = mentions.filter(({ cues, value }) => cues.includes('issue') && !value.first && !value.isRelative);
-    // "Invoice date" is surer than "Order date", of which only "date" is known.
-    return issued.find(({ cues }) => !cues.includes('other'))?.value.last;
+/** The day labelled so, or else the only one on the sheet if it stands alone, as at the head of a letter. */
+function issueDay(mentions: DayMention[], today: Day): Day | undefined {
+    const days = mentions.filter(({ value }) => !value.first && !value.isRelative);
+    const labelled = days.find(({ cues, isExact }) => cues.includes('issue') && (isExact || !cues.includes('other')));
+    const [only, second] = days;
+    const isLetterhead = only?.lead === '' && !second && !only.cues.includes('other') && only.value.last <= today;
+    return (labelled ?? (isLetterhead ? only : undefined))?.value.last;
 }
 
 /** Of several labelled days, such as instalments, the next one, or the last if all have passed. Others must agree. */
@@ -87,7 +91,7 @@ export function findDueDay(notice: BillNotice, sum?: Sum): DueDay | undefined {
         const isField = mention.setting !== 'prose' && mention.cues.length > 0 && mention.row >= 0;
         return standing ? { day: mention.value.last, standing, isField, row: mention.row } : [];
     });
-    const byTerms = dayByTerms(notice, issueDay(mentions));
+    const byTerms = dayByTerms(notice, issueDay(mentions, dates.today));
     if (byTerms) days.push({ day: byTerms, standing: 'terms', isField: false });
     const surest = STANDINGS.find((standing) => days.some((day) => day.standing === standing));
     return chosen(

@@ -33,6 +33,8 @@ const MAX_LABEL_WORDS = 7;
 const MAX_FIELD_TRAIL_WORDS = 3;
 const MAX_LEAD_LENGTH = 100;
 const EARLIER_SENTENCES = /^.*\p{Ll}{4}[.!?] (?=\p{Lu})/u;
+/** Words that end in a colon are the next figure's label. */
+const TRAIL = /^[^,;:|•·!?]*?(?=[,;|•·!?]|\. |$)/;
 const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] /g;
 
 const wordCount = (text: string): number => text.match(/\p{L}{2,}/gu)?.length ?? 0;
@@ -80,7 +82,7 @@ function mentionOf<Value extends Figure, Cue extends string>(
     const { text, row, cell } = sentence;
     const start = leadStart(line, value, notice);
     const lead = wordsLeftIn(rest.slice(start, value.start));
-    const trail = wordsLeftIn(rest.slice(value.end).split(/[,;:|•·!?]|\. /, 1)[0] ?? '');
+    const trail = wordsLeftIn(TRAIL.exec(rest.slice(value.end))?.[0] ?? '');
     const isSentence = wordCount(trail) > MAX_FIELD_TRAIL_WORDS || (/[.!]$/.test(text) && wordCount(lead) > 2);
     const isSetOut = lead.endsWith(':') || (start === 0 && !isSentence);
     const isBare = sentence.opensCell && start === 0 && isOnlyLinks(lead, notice);

@@ -23,6 +23,8 @@ const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]| (?:i[nst]|u[sp]|o[np]|me|[dt]o|
 const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
 /** Not the full stop in "7. Mai" or "Thu. March 5". */
 const SENTENCE_END = new RegExp(`(?<=${AFTER_WORD}|${AFTER_FIGURE}) (?=[A-ZÀ-ÞĄ-Ż¡¿])`);
+/** Companies start a subject with a capital. */
+const CASUAL_SUBJECT = /^\p{Ll}{3}[\p{Ll} ',?!]*$/u;
 const RATE = /\d+(?:[.,]\d+)? ?%/g;
 const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
 
@@ -115,7 +117,10 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
         subject,
         sender: letter.from.address,
         text,
-        isPersonal: isReply(letter.subject) || news.slice(0, GREETING_SENTENCES).some(isSpoken),
+        isPersonal:
+            isReply(letter.subject) ||
+            CASUAL_SUBJECT.test(letter.subject) ||
+            news.slice(0, GREETING_SENTENCES).some(isSpoken),
         sentences,
         news,
         isBulk: letter.isBulk,

@@ -1,4 +1,4 @@
-/** Weighs the evidence that one sheet tells of a parcel on its way, or of one delivered. */
+/** Reads one sheet as news of parcels. */
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { GRAMMAR_WORDS } from '../languages/grammar-words';
@@ -8,7 +8,8 @@ import { type Arrival, findArrivals, findSlot } from './arrival';
 import { carrierIn, carrierOfSender } from './carriers';
 import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
-import { affirms, isYours, noticeOf, openingOf, totalWeight } from './notice';
+import { noticeOf, openingOf } from './notice';
+import { isShipment, TITLES } from './parcel-signs';
 import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { hintsIn, vocabularies } from './vocabulary';
@@ -18,22 +19,18 @@ export interface ParcelReading {
     facts: Omit<ParcelFacts, 'kind'>;
 }
 
-interface Evidence {
-    hasTracking: boolean;
-    hasOrder: boolean;
-    arrival: Arrival | undefined;
-}
-
 const HORIZON = { back: 14, ahead: 21 };
-const WEIGHT_OF_A_PARCEL = 4;
-/** Not the count, year or free phone number that follows "order" in an advert. */
-const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 const NAME = /^[\p{Lu}\d][^\s,:!]*(?: (?:&|[\p{Lu}\d][^\s,:!]*))*/u;
 
 const vocabularyOf = vocabularies(PARCEL_WORDS);
-const TITLES = ['things', 'shipped', 'outForDelivery', 'deliveredLabels', 'arrivalLabels'] as const;
 const SUBJECT_HINTS = hintsIn(PARCEL_WORDS, [...TITLES, 'arrivals']);
-const BODY_HINTS = hintsIn(PARCEL_WORDS, ['trackingLabels', 'orderLabels', 'vagueTrackingLabels', 'outForDelivery', 'arrivalLabels']);
+const BODY_HINTS = hintsIn(PARCEL_WORDS, [
+    'trackingLabels',
+    'orderLabels',
+    'vagueTrackingLabels',
+    'outForDelivery',
+    'arrivalLabels',
+]);
 const POSSESSIVES = hintsIn(GRAMMAR_WORDS, ['possessives']);
 const HINT_REACH = 30;
 
@@ -90,53 +87,17 @@ function separateArrivals(arrivals: Arrival[]): Arrival[] {
         .sort((one, other) => one.row - other.row);
 }
 
-/** An advert promises delivery too, and a friend posts parcels, but seldom with many of these signs. */
-function weightOf({ hasTracking, hasOrder, arrival }: Evidence, notice: ParcelNotice): number {
-    const { subject, news, words, text, grammar } = notice;
-    const aboutYours = news
-        .map((sentence) => sentence.text)
-        .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
-    const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
-    const isNews = (line: string): boolean =>
-        !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
-    const isNumbered = hasTracking || hasOrder;
-    return totalWeight([
-        [hasTracking, 3],
-        [hasOrder && !hasTracking, 2],
-        [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
-        [TITLES.some((list) => words[list].test(subject)), 1],
-        [aboutYours.length > 0, 1],
-        [aboutYours.some(isNews), 2],
-        [arrival && arrival.standing !== 'unnamed', 1],
-        [aboutYours.includes(subject) && arrival?.label !== undefined, 1],
-        [!isNumbered && notice.senderKind === 'person', -2],
-        [notice.senderKind === 'marketing' && !hasOrder, -2],
-        [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
-        [!isNumbered && notice.isPersonal, -3],
-        [!isNumbered && notice.isBulk, -1],
-        [!isNumbered && news.some((sentence) => words.offers.test(sentence.text)), -1],
-        [!hasTracking && (words.journeys.test(text) || words.offers.test(subject)), -6],
-    ]);
-}
-
 export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const plain = noticeOf(letter, sheet, HORIZON);
     const words = vocabularyOf(plain.dates.language);
     const notice = { ...plain, subject: letter.subject, words };
-    const { subject, dates } = notice;
-    if (words.otherTitles.test(subject) && !words.shipped.test(subject) && !words.arrivals.test(subject)) return [];
-
+    const { dates } = notice;
     const sendingCarrier = carrierOfSender(letter.from);
     const namedCarrier = sendingCarrier ?? carrierIn(notice.text);
     const orderNumber = findIdentifier(notice, words.orderLabels);
     const numbers = findTrackingNumbers(notice, namedCarrier, orderNumber);
     const arrivals = findArrivals(notice);
-    const evidence = {
-        hasTracking: numbers.length > 0,
-        hasOrder: ORDER_NUMBER.test(orderNumber ?? ''),
-        arrival: arrivals[0],
-    };
-    if (weightOf(evidence, notice) < WEIGHT_OF_A_PARCEL) return [];
+    if (!isShipment({ hasTracking: numbers.length > 0, orderNumber, arrival: arrivals[0] }, notice)) return [];
 
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),

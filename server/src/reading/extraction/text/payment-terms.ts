@@ -2,8 +2,8 @@
 import type { Day } from '@pfmail/common/api';
 import { addDays } from '@pfmail/common/time';
 import { spanOf } from '../languages/words';
-import { asksForPayment, type BillNotice } from './bill-amount';
 import { blanked } from './figures';
+import { asksForPayment, type BillNotice } from './sums';
 
 const COUNT_OF_DAYS = /\b(\d{1,3})\)? ?(\p{L}*(?: \p{L}+)?)/gu;
 /** Terms counted from the end of the month, or in working days, are not worked out. */

@@ -16,7 +16,10 @@ export function vocabularies<Words extends Record<keyof Words, string[]>>(
 }
 
 /** Some lists of every language as one matcher, for a first look before the language is known. */
-export function hintsIn<Name extends string>(table: Record<Language, Record<Name, string[]>>, names: Name[]): WordMatcher {
+export function hintsIn<Name extends string>(
+    table: Record<Language, Record<Name, string[]>>,
+    names: Name[],
+): WordMatcher {
     const words = Object.values(table).flatMap((lists) => names.flatMap((name) => lists[name]));
     // "Due" alone is too common to tell anything.
     return wordMatcher(words.filter((word) => word !== 'due'));

@@ -16,6 +16,7 @@ export const adverts = phrases(`sparen, spare, rabatt, gewinnen, wechseln, nur h
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
     fahrkarte, reise, newsletter, versandbestätigung`);
+export const cards = phrases(`kreditkarte, sofortüberweisung, barzahlung, ec-karte`);
 export const receiptTitles = phrases(`quittung, zahlungsbeleg`);
 export const receipts = phrases(`
     zahlungsbestätigung, zahlungseingang, zahlung {ist|war|} {erhalten|eingegangen|erfolgreich},
@@ -25,7 +26,7 @@ export const settled = phrases(`
     dankend erhalten, {bereits|vollständig|wurde|ist} {bezahlt|beglichen|gezahlt}, bezahlt {per|mit|am|via|über},
     {status|status:} bezahlt, {bereits|wurde} {per|mit|über|via} * {bezahlt|beglichen},
     zahlung {erfolgte|bereits erfolgt}, {betrag|zahlung} {dankend|bereits} erhalten,
-    nichts mehr {zu zahlen|überweisen}`);
+    nichts mehr {zu zahlen|überweisen}, sie haben {*|} {*|} {gezahlt|bezahlt}`);
 export const credits = phrases(`
     gutgeschrieben, erstatten wir, wir erstatten, überweisen wir, wir überweisen,
     {ihr|dein} guthaben {beträgt|von|in höhe}`);
@@ -53,7 +54,7 @@ export const otherAmounts = phrases(`
     netto, nettobetrag, ohne {mwst|ust}, exkl, zzgl, mindest*, zwischensumme, *gebühr, *gebühren, *zinsen, rabatt,
     skonto, guthaben, letzte*, vorherige*, alter, bisherige*, sparen, bonus, steuerbetrag, positionen, ursprüngliche*,
     mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, zuschläge, abschläge, positionssumme, einzelpreis, übertrag,
-    stammkapital, *spesen, {mahn|versand|inkasso}kosten`);
+    stammkapital, *spesen, {mahn|versand|inkasso}kosten, *steuer`);
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist, zahlungstermin,
     zu zahlen bis, zahlung bis, {zahlen|bezahlen|überweisen} bis, zahlungseingang bis, frist, fälligkeitstag,
@@ -68,7 +69,7 @@ export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
     zahlungseingänge, kündigen, nächste rechnung, {bestell|liefer|leistungs|auftrags}datum`);
 export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
-export const deadlines = phrases(`bis, spätestens`);
+export const deadlines = phrases(`bis, spätestens, zum`);
 export const termLeads = phrases(`
     innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
     zahlungsbedingungen:, zahlbar, innert, innerhalb *`);
@@ -79,7 +80,7 @@ export const demands = phrases(`
     fällig, überfällig, zahlbar, überweisen, überweise, begleichen, begleiche, {zahlen|bezahlen} sie,
     bitte {zahle|bezahle}, zu {zahlen|bezahlen}, {noch|ist|steht} {offen|aus}, offene*, ausstehend*, zahlungsziel,
     zahlungsbedingung*, um {zahlung|überweisung|ausgleich}, bezahle, zahle, ausgleichen, nachzahlen, zahlungsfrist,
-    {keinen|kein} zahlungseingang`);
+    {keinen|kein} zahlungseingang, entrichten`);
 export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
     wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug}, abbuchung erfolgt,

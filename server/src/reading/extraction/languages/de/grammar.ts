@@ -7,6 +7,7 @@ export const links = phrases(`
     diese, dieser, datum, frühestens, etwa, sind`);
 export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
+export const choices = phrases(`oder, oder am`);
 export const futures = phrases(`wird, werden, kann, muss`);
 export const pasts = phrases(`wurde, wurden, haben wir, wir haben, ist`);
 export const inclusions = phrases(`inkl, inklusive, einschließlich, einschl`);

@@ -22,7 +22,8 @@ export const titles = phrases(`
     payment {failed|declined|unsuccessful}, {charge|bill} your {card|account},
     {instalment|installment|rent|premium|dues|fee|tuition|balance|renewal} {reminder|notice|request}, fee note,
     request for payment, payment {needed|pending}, next {billing|bill}, {new|outstanding} balance, dunning,
-    {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice`);
+    {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice,
+    new charge, {take|collect|process} your payment`);
 export const charges = phrases(`
     payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment, installment,
     fees, loan, mortgage, domain, licence, license, dues, tuition, account, statement, invoice, direct debit`);
@@ -33,7 +34,7 @@ export const otherTitles = phrases(`
     {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast, replied,
     commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses, reimburs*,
     {has been|was} approved, deposit {received|posted}, {low|daily} balance, {price|rate|tariff} {change|increase},
-    {how|tips} to, template, templates, you {spent|sent}`);
+    {how|tips} to, template, templates, you {spent|sent}, paid your`);
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
@@ -41,6 +42,8 @@ export const adverts = phrases(`
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
+export const cards = phrases(`
+    visa, mastercard, amex, paypal, {credit|debit} card, card ending, {apple|google} pay, cash`);
 export const receiptTitles = phrases(`receipt`);
 export const receipts = phrases(`
     payment
@@ -106,7 +109,7 @@ export const otherAmounts = phrases(`
     {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, year to date,
     if {paid|received|postmarked} after, to {employee|you}, principal, escrow, insured, assured, deductible, excess,
     covered, {finance|service|late} charge, enclosed, {credit|cash} line, written off, points,
-    estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget`);
+    estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget, avoid, cgst, sgst, igst`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
@@ -118,7 +121,8 @@ export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
     trial {ends|will end|expires}, {next billing|direct debit|deduction|auto-debit|processing} date,
-    {collected|debited|taken|charged|withdrawn|drafted} on, scheduled {for|date}, deduction`);
+    {collected|debited|taken|charged|withdrawn|drafted} on, scheduled {for|date}, deduction, {try|retry|attempt} again,
+    retry, next attempt`);
 export const paymentDateLabels = phrases(`{payment|next payment} date, next {payment|billing date}, payment`);
 export const issueDateLabels = phrases(`
     {invoice|bill|statement|issue|billing|document} date, date {of issue|issued|of invoice}, issued {on|}, dated,
@@ -132,7 +136,8 @@ export const otherDays = phrases(`
     dividend, interest`);
 export const dayLeads = phrases(`on, by, before, until, for, around, about, after, than, due, is, from, renews, renew`);
 export const deadlines = phrases(`by, before, no later than`);
-export const termLeads = phrases(`within, within the next, net, in, terms, terms:, due, term, term:`);
+export const termLeads = phrases(`
+    within, within the next, net, in, terms, terms:, due, term, term:, of payment, of payment:`);
 export const termUnits = phrases(`{calendar|} days, day`);
 export const atOnce = phrases(`
     {due|payable|payment|terms|terms:} {on|upon} receipt, {due|payable} immediately, immediate payment`);
@@ -145,7 +150,7 @@ export const demands = phrases(`
     {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
     {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment, kindly {pay|remit|settle|transfer},
     {grateful|appreciate} {if|payment|your}, {request|ask} {that you|you to|payment}, awaiting payment,
-    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term`);
+    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term, terms of payment`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},

@@ -13,6 +13,7 @@ export const conditions = phrases(`
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);
+export const choices = phrases(`or, or on`);
 export const futures = phrases(`be, being, get, gets`);
 export const pasts = phrases(`was, were, {has|have} been`);
 export const inclusions = phrases(`incl, inc, including, includes, inclusive, included`);

@@ -9,7 +9,7 @@ export const otherTitles = phrases(`
     back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
     {collection|pickup} {is|} {booked|scheduled|confirmed},
     {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by,
-    picked up your order, download, digital, e-gift, undeliverable`);
+    picked up your order, e-gift, undeliverable, {digital|download} {order|purchase|code|is ready}`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
@@ -45,7 +45,7 @@ export const arrivals = phrases(`
     {should|will} be with you, {is|are} expected to arrive, look for it, be with you, {have|get} it {with|to} you,
     see you, {aim|aiming|plan|planning|expect|expects|expecting|hope|due} to {deliver|have|get|bring},
     {will|*'ll} {bring|drop off|land|show up|turn up|be in your}, on your doorstep, {at|to} your door,
-    delivery {for|on|by|due}, {will|should} {reach|come}, landing`);
+    delivery {for|on|by|due}, {will|should} {reach|come}, landing, expect them, next attempt`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
     {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
@@ -60,7 +60,8 @@ export const slotLabels = phrases(`
 export const slotEndLeads = phrases(`by, before, until`);
 export const shipped = phrases(`
     shipped, dispatched, despatched, on {its|the|their} way, in transit, has been sent, we've sent, we've got your,
-    en route, left {our|the} {warehouse|facility|building}, {headed|heading|coming} your way`);
+    en route, left {our|the} {warehouse|facility|building}, {headed|heading|coming} your way, in the {mail|post},
+    on the move`);
 export const delayed = phrases(`
     delayed, delay, running late, rescheduled, later than, {missed|tried to deliver}, {delivery|shipment} exception`);
 export const outForDelivery = phrases(`

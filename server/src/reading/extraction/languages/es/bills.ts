@@ -12,6 +12,7 @@ export const otherTitles = phrases(`
     albarán, nómina`);
 export const adverts = phrases(`ahorra, ahorre, descuento, gana`);
 export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín`);
+export const cards = phrases(`tarjeta, efectivo, bizum`);
 export const receiptTitles = phrases(`{recibo|comprobante|justificante} {de|del} pago`);
 export const receipts = phrases(`
     confirmación {de|del} pago, pago {recibido|confirmado|realizado|exitoso|completado|aprobado},

@@ -6,6 +6,7 @@ export const links = phrases(`
     siguiente`);
 export const conditions = phrases(`si, cuando, en cuanto, una vez, en caso, tan pronto`);
 export const negations = phrases(`no, ningún, ninguna, sin, rechazado, fallido`);
+export const choices = phrases(`o, o el`);
 export const futures = phrases(`será, serán, ser`);
 export const pasts = phrases(`{ha|han} sido, fue, fueron`);
 export const inclusions = phrases(`incluido, incluye, iva incluido, con iva`);

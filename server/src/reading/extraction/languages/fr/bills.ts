@@ -12,7 +12,8 @@ export const otherTitles = phrases(`
     avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire},
     virement {reçu|émis}, évolution {de nos|des} tarifs`);
 export const adverts = phrases(`économisez, remise, promo*, gagnez`);
-export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter`);
+export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter, achat`);
+export const cards = phrases(`carte {bancaire|bleue|de crédit}, cb, espèces`);
 export const receiptTitles = phrases(`reçu de paiement, votre reçu, quittance`);
 export const receipts = phrases(`
     confirmation de {votre|} {paiement|règlement},

@@ -7,6 +7,7 @@ export const links = phrases(`
 export const conditions = phrases(`
     si, s'il, dès que, lorsque, quand, une fois, au cas où, dans le cas, en cas, sauf si`);
 export const negations = phrases(`pas, aucun*, jamais, échec, échoué, refusé, impossible`);
+export const choices = phrases(`ou, ou le`);
 export const futures = phrases(`sera, seront, être`);
 export const pasts = phrases(`{a|ont} {bien|} été`);
 export const inclusions = phrases(`incluant, y compris`);

@@ -11,6 +11,7 @@ export const otherTitles = phrases(`
     nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
 export const adverts = phrases(`risparmia, sconto, vinci`);
 export const purchases = phrases(`ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter`);
+export const cards = phrases(`carta di {credito|debito}, contanti, contrassegno`);
 export const receiptTitles = phrases(`ricevuta`);
 export const receipts = phrases(`
     conferma {di|del|} pagamento, pagamento {ricevuto|confermato|effettuato|riuscito|completato|avvenuto},

@@ -6,6 +6,7 @@ export const links = phrases(`
     stimata, e non oltre, l', seguente, fissata`);
 export const conditions = phrases(`se, qualora, quando, appena, nel caso, in caso, una volta`);
 export const negations = phrases(`non, nessun*, mancato, rifiutato, fallito`);
+export const choices = phrases(`o, oppure`);
 export const futures = phrases(`sarà, verrà, essere`);
 export const pasts = phrases(`è {stato|stata}, sono {stati|state}`);
 export const inclusions = phrases(`comprensivo, iva {inclusa|compresa}, inclusa, compresa`);

@@ -3,13 +3,15 @@ import { phrases } from '../words';
 export const titles = phrases(`
     *factuur, facturen, *rekening, *nota, betalingsherinnering, herinnering, aanmaning, betaalverzoek, *incasso,
     openstaand*, termijnbedrag, aanslag, verlenging, *afrekening, contributie, premie,
-    {incasso|betaling} {mislukt|niet gelukt}, vooraankondiging, betaling {staat open|verwacht}`);
+    {incasso|betaling} {mislukt|niet gelukt}, vooraankondiging, betaling {staat open|verwacht},
+    {niet|vergeten} te betalen`);
 export const charges = phrases(`
     betaling, abonnement, premie, huur, contributie, lidmaatschap, *factuur, *rekening, *nota, *bedrag, verzekering`);
 export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
 export const adverts = phrases(`bespaar, korting, win`);
 export const purchases = phrases(`
     bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);
+export const cards = phrases(`ideal, creditcard, bancontact, contant`);
 export const receiptTitles = phrases(`betaalbewijs, kwitantie`);
 export const receipts = phrases(`
     betaalbevestiging, betalingsbevestiging, betaling {is|} {ontvangen|gelukt|geslaagd|verwerkt},
@@ -35,7 +37,7 @@ export const arrearsLabels = phrases(`achterstand, achterstallig bedrag`);
 export const amountPaidLabels = phrases(`{reeds|al|totaal|} betaald, aanbetaling`);
 export const otherAmounts = phrases(`
     excl, exclusief, ex, subtotaal, {totaal|bedrag} btw, btw-bedrag, minimum*, vorige, *kosten, rente, korting,
-    bespaar*, tegoed, terug, btw, grondslag`);
+    bespaar*, tegoed, terug, btw, grondslag, voorkom, extra *kosten`);
 export const dueDateLabels = phrases(`
     verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
     betaaltermijn, betalingstermijn, {betalen|betaald|voldaan|overmaken} {vóór|uiterlijk}, uiterste {datum|betaaldag},
@@ -59,7 +61,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
     automatisch verlengd, afschrijven, incasseert`);
-export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, incasso`);
+export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, incasso, betaalkenmerk`);
 export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
 export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);
 export const payeeLeads = phrases(`namens`);

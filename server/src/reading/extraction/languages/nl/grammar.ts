@@ -6,6 +6,7 @@ export const links = phrases(`
     nu, deze maand, per`);
 export const conditions = phrases(`als, indien, zodra, wanneer, mocht, tenzij, heeft u al, heb je al, hebt u al`);
 export const negations = phrases(`niet, geen, mislukt, helaas`);
+export const choices = phrases(`of`);
 export const futures = phrases(`wordt, worden, kan, moet`);
 export const pasts = phrases(`is, zijn, werd, hebben`);
 export const inclusions = phrases(`incl, inclusief`);

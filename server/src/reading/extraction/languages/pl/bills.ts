@@ -10,6 +10,7 @@ export const charges = phrases(`
 export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
 export const adverts = phrases(`oszczędź, rabat*, wygraj`);
 export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
+export const cards = phrases(`kart*, blik, gotówk*`);
 export const receiptTitles = phrases(`paragon`);
 export const receipts = phrases(`
     potwierdzenie {płatności|wpłaty|zapłaty}, {otrzymaliśmy|zaksięgowaliśmy} {twoją|} {płatność|wpłatę},

@@ -5,6 +5,7 @@ export const links = phrases(`
     przesyłki, paczki, zamówienia, faktury, brutto, z vat, najpóźniej, wysokości, już, około`);
 export const conditions = phrases(`jeśli, jeżeli, gdy, kiedy, o ile, w przypadku, w razie, jak tylko`);
 export const negations = phrases(`nie, brak*, nieudan*, odrzucon*`);
+export const choices = phrases(`lub, albo`);
 export const futures = phrases(`zostanie, będzie, być`);
 export const pasts = phrases(`została, zostało, został`);
 export const inclusions = phrases(`z vat, wraz z`);

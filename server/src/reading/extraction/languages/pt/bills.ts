@@ -13,6 +13,7 @@ export const otherTitles = phrases(`
 export const adverts = phrases(`economize, poupe, desconto, ganhe`);
 export const purchases = phrases(`
     pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter`);
+export const cards = phrases(`cartão, mb way, numerário`);
 export const receiptTitles = phrases(`recibo, {comprovante|comprovativo} {de|do} pagamento`);
 export const receipts = phrases(`
     confirmação {de|do} pagamento, pagamento {foi|} {recebido|confirmado|aprovado|efetuado|realizado},

@@ -6,6 +6,7 @@ export const links = phrases(`
 export const conditions = phrases(`
     caso, se já, se você, se o, se a, se não, quando, assim que, logo que, após o pagamento`);
 export const negations = phrases(`não, nenhum*, sem, recusado, falhou`);
+export const choices = phrases(`ou`);
 export const futures = phrases(`será, serão, ser`);
 export const pasts = phrases(`foi, foram`);
 export const inclusions = phrases(`incluindo, com iva, iva incluído`);

@@ -1,0 +1,59 @@
+/** Weighs the signs that a sheet tells of a parcel on its way to the reader, or of one delivered. */
+import type { Arrival } from './arrival';
+import { affirms, isYours, totalWeight } from './notice';
+import { isDelivered, type ParcelNotice, stageOf } from './parcel-status';
+
+interface Evidence {
+    hasTracking: boolean;
+    orderNumber: string | undefined;
+    arrival: Arrival | undefined;
+}
+
+/** The lists whose words, in a subject, announce a parcel. */
+export const TITLES = ['things', 'shipped', 'outForDelivery', 'deliveredLabels', 'arrivalLabels'] as const;
+
+const WEIGHT_OF_A_PARCEL = 4;
+/** Not the count, year or free phone number that follows "order" in an advert. */
+const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
+/** A product's name may hold any word. */
+const QUOTED = /["“„«][^"“”»]*["“”»]/g;
+
+/** An advert promises delivery too, and a friend posts parcels, but seldom with many of these signs. */
+function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: ParcelNotice): number {
+    const { subject, news, words, text, grammar } = notice;
+    const aboutYours = news
+        .map((sentence) => sentence.text)
+        .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
+    const verbs = [words.shipped, words.arrivals, words.delivered, words.outForDelivery];
+    const isNews = (line: string): boolean =>
+        !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
+    const hasOrder = ORDER_NUMBER.test(orderNumber);
+    const isJourney =
+        !words.vagueTrackingLabels.test(text) &&
+        news.some((line) => words.journeys.test(line.text.replace(QUOTED, '')));
+    const isNumbered = hasTracking || hasOrder;
+    return totalWeight([
+        [hasTracking, 3],
+        [hasOrder && !hasTracking, 2],
+        [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
+        [TITLES.some((list) => words[list].test(subject)), 1],
+        [aboutYours.length > 0, 1],
+        [aboutYours.some(isNews), 2],
+        [arrival && arrival.standing !== 'unnamed', 1],
+        [aboutYours.includes(subject) && arrival?.label !== undefined, 1],
+        [notice.senderKind === 'person' && !hasTracking, -2],
+        [notice.senderKind === 'marketing' && !hasOrder, -2],
+        [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
+        [!isNumbered && notice.isPersonal, -3],
+        [!isNumbered && notice.isBulk, -1],
+        [!isNumbered && news.some((sentence) => words.offers.test(sentence.text)), -1],
+        [!hasTracking && (isJourney || words.offers.test(subject)), -6],
+    ]);
+}
+
+export function isShipment(evidence: Evidence, notice: ParcelNotice): boolean {
+    const { otherTitles, shipped, arrivals } = notice.words;
+    const subject = notice.subject.replace(QUOTED, '');
+    if (otherTitles.test(subject) && !shipped.test(subject) && !arrivals.test(subject)) return false;
+    return weightOf(evidence, notice) >= WEIGHT_OF_A_PARCEL;
+}
