@@ -1,7 +1,7 @@
 export const search = {
     field: 'Search mail',
     clear: 'Clear the search',
-    prompt: 'Search by person, subject, words or file name',
+    prompt: 'Search by name, word or file',
     noResults: 'Nothing matches',
     noResultsDetail: 'Try fewer words, or take off a filter.',
     offline: 'Offline, search covers only the mail saved on this device.',

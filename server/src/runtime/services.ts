@@ -3,6 +3,7 @@ import type { Assistant } from '@/assistant/assistant';
 import type { Companions } from '@/companions/companions';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Reader } from '@/reading/reading';
+import type { PostingsMerger } from '@/search/postings-thread';
 import { afterCommit, type MailboxIdentity, type Storage } from '@/storage/scope';
 import type { Change } from '@pfmail/common/api';
 import type { Config } from './config';
@@ -17,6 +18,7 @@ export interface Services extends Storage {
     /** The mailbox that belongs to no person: it holds the server's own secrets, and mail for the postmaster. */
     operatorId: string;
     read: Reader;
+    mergePostings: PostingsMerger;
     network: Network;
     assistant: Assistant;
     companions: Companions;

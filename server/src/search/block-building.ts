@@ -1,10 +1,9 @@
 /** Works out a block's next state, outside any transaction: without its deleted messages, and with new ones. */
 import type { Selectable } from 'kysely';
 import { pacer } from '@/runtime/pacing';
+import type { Mailbox } from '@/runtime/services';
 import type { Tables } from '@/storage/schema';
-import type { MailboxStorage } from '@/storage/scope';
-import { stemOf } from '@pfmail/common/search-terms';
-import { bucketOf, openBucket, sealBucket, slotCharacter, type Postings, type SealedBucket } from './buckets';
+import { bucketOf, openBucket, sealBucket, type SealedBucket } from './buckets';
 import { slotCount, timeAt, withEntries } from './directory';
 import { termLists, type TermList } from './term-lists';
 
@@ -24,62 +23,53 @@ export interface BuiltBlock {
     lists: TermList[];
 }
 
-export async function buildBlock(mailbox: MailboxStorage, block: Draft): Promise<BuiltBlock> {
-    const postings = await livePostings(mailbox, block);
+export async function buildBlock(mailbox: Mailbox, block: Draft): Promise<BuiltBlock> {
     const firstSlot = slotCount(block.directory);
-    const lists = block.isFull ? [] : await addLists(mailbox, postings, firstSlot);
+    const slots = Array.from({ length: firstSlot }, (_, slot) => slot);
+    const lists = block.isFull ? [] : await takeLists(mailbox, BLOCK_MESSAGES - firstSlot);
+    const byStem = await mailbox.mergePostings({
+        postings: await postingsOf(mailbox, block.id),
+        vacantSlots: slots.filter((slot) => Number.isNaN(timeAt(block.directory, slot))),
+        added: lists.map(({ terms }) => terms),
+        firstSlot,
+    });
     const directory = withEntries(block.directory, lists);
-    const buckets = await sealBuckets(mailbox, block.id, postings);
+    const buckets = await sealBuckets(mailbox, block.id, byStem);
     const bytes = buckets.reduce((sum, { sealed }) => sum + sealed.length, 0);
     return { directory, buckets, lists, isFull: slotCount(directory) === BLOCK_MESSAGES || bytes >= BLOCK_BYTES };
 }
 
-async function livePostings(mailbox: MailboxStorage, { id, directory }: Draft): Promise<Postings> {
-    const rows = await mailbox.db.selectFrom('searchBuckets').selectAll().where('blockId', '=', id).execute();
-    const slots = Array.from({ length: slotCount(directory) }, (_, slot) => slot);
-    const vacant = slots.filter((slot) => Number.isNaN(timeAt(directory, slot))).map(slotCharacter);
-    const anyVacant = new RegExp(`[${vacant.join('')}]`, 'g');
-    const postings: Postings = new Map();
-    const pace = pacer();
-    for (const row of rows) {
-        for (const [term, slots] of openBucket(mailbox, row)) postings.set(term, slots.replace(anyVacant, ''));
-        await pace();
-    }
-    return postings;
+async function postingsOf(mailbox: Mailbox, blockId: string): Promise<string> {
+    const rows = await mailbox.db.selectFrom('searchBuckets').selectAll().where('blockId', '=', blockId).execute();
+    return Buffer.concat(rows.map((row) => openBucket(mailbox, row))).toString();
 }
 
-async function addLists(mailbox: MailboxStorage, postings: Postings, firstSlot: number): Promise<TermList[]> {
-    const added: TermList[] = [];
+async function takeLists(mailbox: Mailbox, room: number): Promise<TermList[]> {
+    const taken: TermList[] = [];
     const pace = pacer();
     let bytes = 0;
     for await (const page of termLists(mailbox)) {
         for (const list of page) {
-            const slot = slotCharacter(firstSlot + added.length);
-            for (const term of list.terms.split(' ')) if (term) postings.set(term, (postings.get(term) ?? '') + slot);
-            added.push(list);
+            taken.push(list);
             bytes += list.terms.length;
-            if (firstSlot + added.length === BLOCK_MESSAGES || bytes >= BLOCK_BYTES) return added;
-            await pace();
+            if (taken.length === room || bytes >= BLOCK_BYTES) return taken;
         }
+        await pace();
     }
-    return added;
+    return taken;
 }
 
-async function sealBuckets(mailbox: MailboxStorage, blockId: string, postings: Postings): Promise<SealedBucket[]> {
-    const buckets: Postings[] = [];
-    const byStem = new Map<string, Postings>();
+async function sealBuckets(mailbox: Mailbox, blockId: string, byStem: Map<string, string>): Promise<SealedBucket[]> {
+    const buckets = new Map<number, string>();
     const pace = pacer();
-    let count = 0;
-    for (const [term, slots] of postings) {
-        if (!slots) continue;
-        const stem = stemOf(term);
-        const bucket = byStem.get(stem) ?? (buckets[bucketOf(mailbox, stem)] ??= new Map());
-        byStem.set(stem, bucket.set(term, slots));
-        if (++count % 256 === 0) await pace();
+    for (const [stem, postings] of byStem) {
+        const bucket = bucketOf(mailbox, stem);
+        buckets.set(bucket, (buckets.get(bucket) ?? '') + postings);
+        await pace();
     }
     const sealed: SealedBucket[] = [];
-    for (const [number, bucket] of buckets.entries()) {
-        if (bucket) sealed.push(sealBucket(mailbox, blockId, number, bucket));
+    for (const [bucket, postings] of buckets) {
+        sealed.push(sealBucket(mailbox, blockId, bucket, postings));
         await pace();
     }
     return sealed;

@@ -4,8 +4,9 @@ import type { MailboxStorage } from '@/storage/scope';
 import { withMarks } from '@pfmail/common/search';
 import { labelTerm, stemOf, termsOf, type Terms } from '@pfmail/common/search-terms';
 import type { Block } from './block-building';
-import { bucketOf, openBucket, sealBucket, slotCharacter, type Postings } from './buckets';
+import { bucketOf, openBucket, sealBucket } from './buckets';
 import { fillSlot, slotOf, spanOf, VACANT } from './directory';
+import { readPostings, slotCharacter, writePostings } from './postings';
 import { addTermList, newStamp, takeTermList, type Entry } from './term-lists';
 import { LISTS_WORTH_MOVING, QUIET_MS, tidyIn, tidyWhenWorthIt } from './tidying';
 
@@ -94,11 +95,11 @@ async function setTerm(mailbox: MailboxStorage, { block, slot }: Place, term: st
         .where('bucket', '=', bucket)
         .returningAll()
         .executeTakeFirst();
-    const postings: Postings = old ? openBucket(mailbox, old) : new Map();
+    const postings = readPostings(old ? openBucket(mailbox, old).toString() : '');
     const others = postings.get(term)?.replaceAll(slotCharacter(slot), '') ?? '';
     postings.set(term, isSet ? others + slotCharacter(slot) : others);
     await mailbox.db
         .insertInto('searchBuckets')
-        .values({ userId: mailbox.userId, ...sealBucket(mailbox, block.id, bucket, postings) })
+        .values({ userId: mailbox.userId, ...sealBucket(mailbox, block.id, bucket, writePostings(postings)) })
         .execute();
 }

@@ -9,9 +9,10 @@ import { PAGE_SIZE } from '@pfmail/common/limits';
 import type { MessageRow } from '@pfmail/common/messages';
 import { hasAll, namesALabel, readQuery } from '@pfmail/common/search';
 import { stemOf, type Wanted } from '@pfmail/common/search-terms';
-import { bucketOf, slotsWith } from './buckets';
+import { bucketOf, openBucket } from './buckets';
 import { idAt, timeAt } from './directory';
 import { directoriesOf, type BlockVersion } from './directory-cache';
+import { slotsWith } from './postings';
 import { newRanking, type Ranking } from './ranking';
 import { termLists, type Entry } from './term-lists';
 import { LISTS_WORTH_MOVING, tidyIn } from './tidying';
@@ -91,7 +92,7 @@ async function matchingSlots(mailbox: Mailbox, blocks: BlockVersion[], wanted: W
             .execute();
         const narrowed: Matches = new Map();
         for (const row of rows) {
-            const slots = slotsWith(mailbox, row, each);
+            const slots = slotsWith(openBucket(mailbox, row), each);
             const shared = matches?.get(row.blockId)?.filter((slot) => slots.has(slot)) ?? [...slots];
             if (shared.length > 0) narrowed.set(row.blockId, shared);
         }

@@ -1,5 +1,6 @@
 /** The job that keeps the index quick: it moves term lists into blocks, and clears deleted messages out of blocks. */
 import { v7 as newId } from 'uuid';
+import type { Mailbox } from '@/runtime/services';
 import { defineJob, enqueue } from '@/storage/jobs';
 import { changeMailbox, type MailboxStorage } from '@/storage/scope';
 import { flag } from '@/storage/tables/flag';
@@ -19,7 +20,7 @@ class ChangedMeanwhile extends Error {}
 export const tidyIndexJob = defineJob({
     kind: 'tidy-search-index',
     concurrency: 1,
-    async run(mailbox: MailboxStorage, _payload: null) {
+    async run(mailbox: Mailbox, _payload: null) {
         const outcome = await tidyOneBlock(mailbox);
         if (outcome === 'overtaken') await tidyIn(mailbox, QUIET_MS);
         else if (await findBlock(mailbox, 'isStale', 1)) await tidyIn(mailbox, 0);
@@ -28,7 +29,7 @@ export const tidyIndexJob = defineJob({
 });
 
 /** For a command that has added much mail, and may have no server beside it to run the job. */
-export async function tidyIndex(mailbox: MailboxStorage): Promise<void> {
+export async function tidyIndex(mailbox: Mailbox): Promise<void> {
     while ((await tidyOneBlock(mailbox)) !== 'idle');
 }
 
@@ -42,7 +43,7 @@ export async function tidyWhenWorthIt(mailbox: MailboxStorage): Promise<void> {
     if (count >= LISTS_WORTH_MOVING) await tidyIn(mailbox, count === BLOCK_MESSAGES ? 0 : QUIET_MS);
 }
 
-async function tidyOneBlock(mailbox: MailboxStorage): Promise<'written' | 'overtaken' | 'idle'> {
+async function tidyOneBlock(mailbox: Mailbox): Promise<'written' | 'overtaken' | 'idle'> {
     const block = (await findBlock(mailbox, 'isStale', 1)) ?? (await findBlock(mailbox, 'isFull', 0));
     if (!block?.isStale && (await countTermLists(mailbox, 1)) === 0) return 'idle';
     const id = block?.id ?? newId();

@@ -8,6 +8,7 @@ import { resolverFor } from '@/runtime/dns';
 import { createLog } from '@/runtime/log';
 import { connectDirectly } from '@/runtime/network';
 import type { Services } from '@/runtime/services';
+import { postingsThread } from '@/search/postings-thread';
 import { MESSAGE_LISTENERS } from './message-listeners';
 import { openStorage } from './open-storage';
 
@@ -23,6 +24,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
     const { clock = Date, wake = () => {} } = overrides;
     const storage = await openStorage(config, { clock, wake });
     const readers = createReaderPool(config);
+    const postings = postingsThread();
     const assistant = threadedAssistant();
     const services: Services = {
         ...storage,
@@ -30,6 +32,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
         log: createLog(config.logLevel),
         nodeId: randomUUID(),
         read: readers.read,
+        mergePostings: postings.merge,
         network: { resolve: resolverFor(config), connect: connectDirectly },
         assistant,
         companions: config.demo ? memoryCompanions() : storedCompanions(),
@@ -41,7 +44,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
     return {
         services,
         async close() {
-            await Promise.all([readers.close(), assistant.close()]);
+            await Promise.all([readers.close(), postings.close(), assistant.close()]);
             await storage.db.destroy();
         },
     };

@@ -35,6 +35,7 @@ test('.eml and mbox files are imported once, with their dates, while the server 
         ['Second', '2021-03-02T08:30:00.000Z'],
         ['First', '2021-03-01T08:30:00.000Z'],
     ]);
+    expect((await ann.get('/search?q=hill')).items).toMatchObject([{ subject: 'First' }]);
     expect((await ann.get(`/messages/${rows[2].id}`)).text).toMatch(/^From the hill/m);
 });
 

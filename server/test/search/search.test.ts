@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createImporter } from '@/inbound/import';
 import { rereadMail } from '@/inbound/reread';
 import { openBucket } from '@/search/buckets';
+import { readPostings } from '@/search/postings';
 import { LISTS_WORTH_MOVING, QUIET_MS, tidyIndex } from '@/search/tidying';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { DAY_MS } from '@pfmail/common/time';
@@ -57,7 +58,7 @@ describe.each([
         await server.advanceClock(QUIET_MS);
 
         const buckets = await mailbox.db.selectFrom('searchBuckets').selectAll().execute();
-        const terms = buckets.flatMap((bucket) => [...openBucket(mailbox, bucket).keys()]);
+        const terms = buckets.flatMap((bucket) => [...readPostings(`${openBucket(mailbox, bucket)}`).keys()]);
         expect([terms.includes('shared'), terms.includes('marrow')]).toEqual([isInBlock, false]);
         expect(await textOfTables(mailbox)).not.toContain(id);
     });

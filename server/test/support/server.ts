@@ -3,6 +3,7 @@ import { readMessage } from '@/reading/read-message';
 import { readConfig } from '@/runtime/config';
 import { recordsResolver, type DnsRecords } from '@/runtime/dns';
 import { createLog } from '@/runtime/log';
+import { mergePostings } from '@/search/postings';
 import type { Overrides } from '@/startup/open-services';
 import { startServer } from '@/startup/start-server';
 import { apiClient, newUser, signIn, type TestUser } from './client';
@@ -30,6 +31,7 @@ export async function startTestServer({ now = Date.now(), overrides, webRoot, ..
                 clock,
                 log: createLog('debug', { write: (line) => logLines.push(line) }),
                 read: (task) => readMessage(task, recordsResolver(dns)),
+                mergePostings: async (merge) => mergePostings(merge),
                 ...overrides,
             },
             webRoot,

@@ -1,0 +1,56 @@
+/** Postings as text: for each term a line break, the term, a space, and one character for each slot that has the term. */
+import { stemOf, type Terms, type Wanted } from '@pfmail/common/search-terms';
+
+/** Slots are the characters that UTF-8 writes in two bytes, of which there are 1,920. */
+const FIRST_SLOT_CHARACTER = 0x80;
+
+export const slotCharacter = (slot: number): string => String.fromCharCode(FIRST_SLOT_CHARACTER + slot);
+
+const lineOf = (term: string, slots: string): string => (slots ? `\n${term} ${slots}` : '');
+
+export function readPostings(text: string): Map<string, string> {
+    const lines = text.split('\n').filter(Boolean);
+    return new Map(lines.map((line) => line.split(' ') as [string, string]));
+}
+
+export function writePostings(postings: Map<string, string>): string {
+    return [...postings].map(([term, slots]) => lineOf(term, slots)).join('');
+}
+
+/** Decodes only the lines that match. */
+export function slotsWith(postings: Buffer, { term, isPrefix }: Wanted): Set<number> {
+    const start = Buffer.from(isPrefix ? `\n${term}` : `\n${term} `);
+    const found = new Set<number>();
+    for (let at = postings.indexOf(start); at >= 0; at = postings.indexOf(start, at + 1)) {
+        const end = postings.indexOf(0x0a, at + 1);
+        const slots = postings.toString('utf8', postings.indexOf(0x20, at) + 1, end < 0 ? undefined : end);
+        for (let each = 0; each < slots.length; each++) found.add(slots.charCodeAt(each) - FIRST_SLOT_CHARACTER);
+    }
+    return found;
+}
+
+export interface Merge {
+    /** A block's postings so far. */
+    postings: string;
+    vacantSlots: number[];
+    /** The messages that take the slots from `firstSlot` on. */
+    added: Terms[];
+    firstSlot: number;
+}
+
+/** Gives the block's new postings by stem. This is most of the work of making a block. */
+export function mergePostings({ postings, vacantSlots, added, firstSlot }: Merge): Map<string, string> {
+    const slotsOf = readPostings(postings);
+    const anyVacant = new RegExp(`[${vacantSlots.map(slotCharacter).join('')}]`, 'g');
+    for (const [term, slots] of slotsOf) slotsOf.set(term, slots.replace(anyVacant, ''));
+    for (const [at, terms] of added.entries()) {
+        const slot = slotCharacter(firstSlot + at);
+        for (const term of terms.split(' ')) if (term) slotsOf.set(term, (slotsOf.get(term) ?? '') + slot);
+    }
+    const byStem = new Map<string, string>();
+    for (const [term, slots] of slotsOf) {
+        const stem = stemOf(term);
+        if (slots) byStem.set(stem, (byStem.get(stem) ?? '') + lineOf(term, slots));
+    }
+    return byStem;
+}

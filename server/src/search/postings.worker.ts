@@ -1,0 +1,1 @@
+export { mergePostings as default } from './postings';
