@@ -12,7 +12,7 @@ import { type Draft, type Reservation, reservationsOfMarkup } from './from-marku
 import { bookingsOfPage, withSubject } from './from-text';
 import { type Page, pageOf } from './layout/page';
 import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
-import { findReferences, isPlainLabel, locatorInSubject, type Reference, referencesFor } from './references';
+import { bareLocator, findReferences, isPlainLabel, locatorInSubject, type Reference, referencesFor } from './references';
 import { type Standing, standingOf } from './standing';
 
 interface Reading {
@@ -37,7 +37,7 @@ function isBought(letter: Letter, standing: Standing, references: Reference[]): 
     if (standing.isNotBought || isMarkedAsOther) return false;
     const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
     if (references.some(({ list }) => isPlainLabel(list))) return !mayBeAdvert || isSubjectOnBooking;
-    if (references.length > 0 || locatorInSubject(letter.subject))
+    if (references.length > 0 || (locatorInSubject(letter.subject) ?? bareLocator(letter)))
         return !mayBeAdvert || (isSubjectOnBooking && confirmation !== 'none');
     return (
         confirmation !== 'none' &&
@@ -85,7 +85,7 @@ function draftsWith(status: Reservation['status'], reservations: Reservation[]):
 /** The reference is often in the body while the legs are in an attachment. */
 function withReference(draft: Draft, letter: Letter, references: Reference[]): Draft {
     const labelled = draft.reference ?? referencesFor(draft.kind, references)[0]?.value;
-    const bare = labelled ?? locatorInSubject(letter.subject);
+    const bare = labelled ?? locatorInSubject(letter.subject) ?? (draft.kind === 'flight' ? bareLocator(letter) : undefined);
     const isItsNumber = !labelled && isLegDraft(draft) && draft.number?.replace(' ', '') === bare;
     return { ...draft, reference: isItsNumber ? undefined : bare };
 }

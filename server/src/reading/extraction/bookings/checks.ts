@@ -14,6 +14,7 @@ const PACE = {
 };
 /** With a zone unknown, a flight may seem this much shorter than it is. */
 const UNKNOWN_SHIFT_MS = 3 * HOUR_MS;
+const SHORTEST_FLIGHT_KM = 60;
 const MAX_TEXT_LENGTH = 160;
 const MAX_HEAD_COUNT = 200;
 const MAX_LIST_LENGTH = 20;
@@ -85,8 +86,15 @@ export function withoutImplausible<Facts extends object>(facts: Facts): Facts {
     return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Facts;
 }
 
+/** A town and its own airport were taken for the two ends. */
+function isNoJourney(leg: LegFacts): boolean {
+    const [from, to] = leg.kind === 'flight' && !(leg.from?.code && leg.to?.code) ? endsOf(leg) : [];
+    return from !== undefined && to !== undefined && kilometresBetween(from, to) < SHORTEST_FLIGHT_KM;
+}
+
 export function checked(booking: BookingFacts): BookingFacts {
     const result = withoutImplausible(withZonesAndEnd(booking));
+    if (isLeg(result) && isNoJourney(result)) return withoutImplausible({ ...result, from: undefined, to: undefined, endZone: undefined });
     if (isLeg(result) && !result.from?.name) delete result.from;
     if (isLeg(result) && !result.to?.name) delete result.to;
     return result;

@@ -13,7 +13,7 @@ import { endsOf, zoneOfAddress } from '../airports/zones';
 import type { Letter, MarkupItem } from '../documents/letter';
 import { itemsAt, textAt } from '../markup/items';
 import { findTimes } from '../text/times';
-import { tripDateContext } from './layout/page';
+import { tripDateContext } from './layout/trip-dates';
 import { type ClockContext, wallClockOf } from './markup-times';
 
 type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
@@ -30,9 +30,20 @@ const KINDS = new Map<string, BookingKind>([
     ['TrainReservation', 'train'],
     ['LodgingReservation', 'hotel'],
     ['FoodEstablishmentReservation', 'restaurant'],
+    ['Reservation of Flight', 'flight'],
+    ['Reservation of TrainTrip', 'train'],
+    ['Reservation of LodgingBusiness', 'hotel'],
+    ['Reservation of Hotel', 'hotel'],
+    ['Reservation of FoodEstablishment', 'restaurant'],
+    ['Reservation of Restaurant', 'restaurant'],
 ]);
 const MAX_ITEMS = 100;
 const ADDRESS_PARTS = ['streetAddress', 'addressLocality', 'addressRegion', 'postalCode', 'addressCountry'];
+
+function kindOf(item: MarkupItem): BookingKind | undefined {
+    const type = item['@type'] ?? '';
+    return KINDS.get(type) ?? KINDS.get(`${type} of ${itemsAt(item, 'reservationFor')[0]?.['@type']}`);
+}
 
 function firstText(item: MarkupItem, ...names: string[]): string | undefined {
     return names.map((name) => textAt(item, ...name.split('.'))).find(Boolean);
@@ -132,7 +143,7 @@ function statusOf(item: MarkupItem): Reservation['status'] {
 }
 
 function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] {
-    const kind = KINDS.get(item['@type'] ?? '');
+    const kind = kindOf(item);
     if (!kind) return [];
     const shared: Partial<BookingFacts> = {
         reference: firstText(item, 'reservationNumber', 'reservationId'),
@@ -153,7 +164,7 @@ function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] 
 export function reservationsOfMarkup(letter: Letter, isShown: ClockContext['isShown']): Reservation[] {
     const items = letter.markup
         .flatMap((item) => [item, ...['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name))])
-        .filter((item) => KINDS.has(item['@type'] ?? ''))
+        .filter((item) => kindOf(item))
         .slice(0, MAX_ITEMS);
     return items.flatMap((item) => reservationsOf(item, { ...tripDateContext(letter), isShown }));
 }

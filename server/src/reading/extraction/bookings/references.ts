@@ -1,7 +1,7 @@
 /** Finds booking references by their labels. */
 import type { BookingKind } from '@pfmail/common/booking-facts';
 import { townsCalled } from '../airports/towns';
-import type { Row } from '../documents/letter';
+import type { Letter, Row } from '../documents/letter';
 import { type BookingList, bookingMatcher, SAYS } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { datePatternsOf } from '../text/date-patterns';
@@ -34,6 +34,10 @@ const AIRLINE_PREFIX = /^[A-Z\d]{2}\/(?=[A-Z\d]{6}$)/;
 const DATE_OR_TIME =
     /^(?:\d\d?[-/]\d\d?(?:[-/]\d{2,4})?|20\d\d-\d\d-\d\d.*|\d\d?-?[A-Za-z]{3}-?(?:\d\d|20\d\d)?|\d\d?(?:h\d\d|[ap]m|st|nd|rd|th))$/;
 const RECORD_LOCATOR = /^(?=.*[A-Z])[A-Z\d]{6}$/;
+/** Letters and digits, but not a flight's number, a day or a quantity. */
+const MIXED_LOCATOR = /^(?![A-Z\d]{2}\d{4}$|\d\d?[A-Z]{3}\d*$|\d+[A-Z]{1,2}$)(?=.*\d)(?=.*[A-Z])[A-Z\d]{6}$/;
+const UNSPEAKABLE = /^(?=[A-Z]{6}$).*[^AEIOUY]{4}/;
+const OPENING_ROWS = 30;
 const KNOWN_WORD = bookingMatcher(
     ...(['notAPlace', 'booking', 'flight', 'train', 'person', 'schedule', 'start', 'end', 'from', 'inbound'] as const),
     ...(['changed', 'cancelled', 'lodging', 'stay', 'people', 'seat', 'terminal', 'otherDay', 'otherTime'] as const),
@@ -86,8 +90,20 @@ export function findReferences(rows: Row[]): Reference[] {
 
 /** With no label in any language that we know, a subject may still hold a plain record locator or a #number. */
 export function locatorInSubject(subject: string): string | undefined {
-    const codes = subject.match(/\b(?![A-Z\d]{2}\d{4}|\d\d?[A-Z]{3})(?=[A-Z]*\d)(?=\d*[A-Z])[A-Z\d]{6}\b/g);
-    return codes?.length === 1 ? codes[0] : /#(\d{5,})\b/.exec(subject)?.[1];
+    const words = /\p{Ll}/u.test(subject) ? subject.split(/[^\p{L}\d]+/u) : [];
+    const codes = words.filter((word) => MIXED_LOCATOR.test(word) || (UNSPEAKABLE.test(word) && !isWord(word)));
+    return codes.length === 1 ? codes[0] : /#(\d{5,})\b/.exec(subject)?.[1];
+}
+
+/** The one record locator that has a cell of its own near the top, under no label that makes it something else. */
+export function bareLocator(letter: Letter): string | undefined {
+    const codes = letter.sheets.flatMap(({ rows }) =>
+        rows.slice(0, OPENING_ROWS).flatMap(({ cells, text }, index) => {
+            const found = cells.filter((cell) => MIXED_LOCATOR.test(cell.text));
+            return found.length > 0 && !SAYS.otherParty.test(`${rows[index - 1]?.text} ${text}`) ? found : [];
+        }),
+    );
+    return new Set(codes.map(({ text }) => text)).size === 1 ? codes[0]?.text : undefined;
 }
 
 export function kindNamedIn(text: string): BookingKind | undefined {

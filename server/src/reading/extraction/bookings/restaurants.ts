@@ -1,7 +1,7 @@
 /** Reads a table booking: one day and one time, for a party. */
 import type { Day } from '@pfmail/common/api';
 import type { RestaurantFacts } from '@pfmail/common/booking-facts';
-import { bookingMatcher, SAYS } from '../languages/booking-words';
+import { bookingMatcher, SAYS, STAYING } from '../languages/booking-words';
 import { findTimeRanges } from '../text/times';
 import type { Page } from './layout/page';
 import { captionsOf, cheapest, distance, type Mark } from './layout/pieces';
@@ -34,7 +34,8 @@ function isAboutAMeal({ rows, letter }: Page, timeRow: number, partySize: number
     const textTo = (end: number): string =>
         [letter.from.name, ...rows.slice(0, end).map(({ text }) => text.slice(0, MAX_ROW_LENGTH))].join('\n');
     const [opening, lead] = [textTo(OPENING_ROWS), textTo(timeRow + 2)];
-    if (SAYS.checkIn.test(opening) && SAYS.checkOut.test(opening)) return false;
+    const isStay = SAYS.checkIn.test(opening) && SAYS.checkOut.test(opening);
+    if (isStay && (STAYING.test(letter.subject) || !SAYS.dining.test(letter.subject))) return false;
     const dining = SAYS.dining.findAll(opening).length;
     if (dining === 0)
         return (
@@ -54,6 +55,11 @@ function mayBeTheDay(day: Mark<Day | undefined>, today: Day): boolean {
     const label = [day.piece, ...captionsOf(day.piece)].map(({ text }) => text).join(' ');
     const isBookingDate = SAYS.booking.test(label) && !SAYS.cancelled.test(label);
     return day.role !== 'other' || ((day.value ?? '') > today && isBookingDate);
+}
+
+/** Dinner "at 7:30" is not in the morning, but the message does not say so. */
+function isHalfUnknown({ piece, start, end }: Mark): boolean {
+    return /^[1-9][:.]\d\d$/.test(piece.text.slice(start, end));
 }
 
 interface Sitting {
@@ -103,7 +109,7 @@ export function readRestaurant(page: Page): { booking: RestaurantFacts; row: num
             !page.times.some((other) => other.piece === time.piece && other.role === 'old'),
     );
     const [startLocal, endLocal] = [
-        `${day.value}T${range?.first ?? time.value}`,
+        isHalfUnknown(time) && !range ? best.day.value : `${day.value}T${range?.first ?? time.value}`,
         range && `${day.value}T${range.last}`,
     ];
     return [

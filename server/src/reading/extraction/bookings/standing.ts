@@ -17,6 +17,7 @@ const OPENING_LENGTH = 1500;
 const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
 const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
 const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
+const TWO_AIRPORTS = /\([A-Z]{3}\)[^(]{1,80}\([A-Z]{3}\)/;
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
 
 /** The top of each sheet, where a letter says what it is. */
@@ -42,7 +43,7 @@ export function standingOf(letter: Letter): Standing | undefined {
     const { subject } = letter;
     const opening = openingOf(letter);
     const text = `${subject}\n${opening}`;
-    if (!WORTH_READING.test(text)) return undefined;
+    if (!WORTH_READING.test(text) && !TWO_AIRPORTS.test(opening)) return undefined;
 
     const confirmation = SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none';
     // A newsletter may speak of tickets and flights, but not of the reader's own.
@@ -59,7 +60,7 @@ export function standingOf(letter: Letter): Standing | undefined {
         confirmation,
         isSubjectOnBooking: ABOUT_BOOKINGS.test(subject) || SAYS.confirmed.test(subject),
         isNotBought:
-            SAYS.notBought.test(subject) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
+            SAYS.notBought.test(subject) || (confirmation !== 'plain' && SAYS.unfinished.test(opening)) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
         invitesToBook: SAYS.offer.test(text),
         showsChange:
             cancellation !== undefined || SAYS.changed.test(`${subject}\n${opening.slice(0, OPENING_LENGTH / 4)}`),

@@ -99,6 +99,8 @@ export interface BookingWords {
     street?: string;
     /** Anywhere near the top, says that nothing is booked. */
     notYet?: string;
+    /** Says the same, unless the message is plainly a confirmation that sells extras. */
+    unfinished?: string;
     /** Before a time at a hotel, makes it neither check-in nor check-out. */
     otherHotelTime?: string;
     until?: string;

@@ -6,7 +6,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** Frequent words that the other seven languages seldom use, folded. */
 const TELLING_WORDS: Record<Language, string> = {
-    en: 'the and your you for with from this please have will is of our at thank dear booking departure due',
+    en: 'the and your you for with from this please have will is of our at thank dear booking departure due flight departs arrives',
     de:
         'der die und ihre ihr sie fur mit von ist wir nach uhr bitte zum wird vom ihnen dank buchung rechnung deine ' +
         'zahlbar gesamt zustellung lieferung am den bis auf dein datum abfahrt ankunft paket sendung betrag bestellung',
@@ -45,6 +45,8 @@ const LANGUAGES_BY_COUNTRY = new Map<string, Language>([
 ]);
 
 const SAMPLE_LENGTH = 3000;
+/** Los Angeles, La Guardia, DEN and DE say nothing of the language around them. */
+const PART_OF_A_NAME = /\b(?:L[aeo]s?|El|De[nl]?|Van|Sao|São)(?= \p{Lu})|\b(?:LAS?|LOS|DE[NL]?|EL|IL)\b/gu;
 const LINK_OR_ADDRESS = /[/@]|\.[a-z]/;
 
 function sampleOf(letter: Letter): string {
@@ -61,7 +63,7 @@ export function languageOf(letter: Letter): Language {
     // In a few terse lines, the sender's country may be all that tells.
     const home = LANGUAGES_BY_COUNTRY.get(letter.from.address.slice(letter.from.address.lastIndexOf('.') + 1));
     const counts = new Map<Language, number>(home && [[home, 0.5]]);
-    for (const word of fold(sampleOf(letter)).split(/[\s,:;!?()']+/)) {
+    for (const word of fold(sampleOf(letter).replace(PART_OF_A_NAME, ' ')).split(/[\s,:;!?()']+/)) {
         if (LINK_OR_ADDRESS.test(word)) continue;
         for (const language of languagesByWord.get(word) ?? []) counts.set(language, (counts.get(language) ?? 0) + 1);
     }

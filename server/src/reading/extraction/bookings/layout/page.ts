@@ -3,12 +3,13 @@ import type { Day } from '@pfmail/common/api';
 import type { Letter, Row } from '../../documents/letter';
 import { rowOf } from '../../documents/rows';
 import { fold, type Span, spanOf } from '../../languages/words';
-import { type DateContext, dateContextOf } from '../../text/date-context';
+import type { DateContext } from '../../text/date-context';
 import { datePatternsOf } from '../../text/date-patterns';
 import { findDays } from '../../text/dates';
 import { type Age, agesOfSections, markOld } from './changes';
 import { below, layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
 import { timesOn } from './times';
+import { tripDateContext } from './trip-dates';
 
 export interface Page {
     letter: Letter;
@@ -25,7 +26,6 @@ export interface Page {
 
 const MAX_CELLS = 2500;
 const MAX_DAYS = 300;
-const LOOK_BACK_DAYS = 10;
 
 const BARE_DAY = /^\d\d\.\d\d \d\d:\d\d/;
 const NUMERIC_DATE = /(?<![\d/])[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d(?![\d/])/g;
@@ -60,7 +60,7 @@ function daysIn(piece: Piece, pieces: Piece[], context: DateContext): (Span & { 
     if (!/\d/.test(text)) return [];
     const { nearDays } = datePatternsOf(context.language);
     // Right before a time, 19.03 is a day even without its closing dot.
-    const next = pieces[piece.index + 1];
+    const { next } = piece;
     const isBareDay = BARE_DAY.test(next?.row === piece.row ? `${text} ${next.text}` : text);
     const days = findDays(isBareDay ? `${text.slice(0, 5)}.` : text, context);
     const dates = days.filter((day) => day.form !== 'relative');
@@ -73,11 +73,6 @@ function daysIn(piece: Piece, pieces: Piece[], context: DateContext): (Span & { 
         ...(dates.length > 0 ? dates : near).map(({ start, end, day }) => ({ start, end, value: day })),
         ...unread.map((span) => ({ ...span, value: undefined })),
     ].sort((a, b) => a.start - b.start);
-}
-
-/** Trips lie ahead, so a date without a year is hardly ever in the past. */
-export function tripDateContext(letter: Letter): DateContext {
-    return { ...dateContextOf(letter), lookBackDays: LOOK_BACK_DAYS };
 }
 
 /** Some rows as a page of their own, which the subject and the sender say nothing of. */

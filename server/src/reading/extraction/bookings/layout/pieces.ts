@@ -14,6 +14,7 @@ export interface Piece {
     /** It is in a row of column headings. */
     isHeader: boolean;
     previous?: Piece;
+    next?: Piece;
     /** The heading of its column. */
     header?: Piece;
 }
@@ -134,6 +135,7 @@ export function layOut(sheetRows: Row[]): { rows: Row[]; pieces: Piece[] } {
         }
         if (isHeader) headers = pieces.slice(-cells.length);
     }
+    for (const piece of pieces) piece.next = pieces[piece.index + 1];
     return { rows, pieces };
 }
 

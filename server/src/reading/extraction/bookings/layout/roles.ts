@@ -72,6 +72,13 @@ function roleInRow(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labe
     return undefined;
 }
 
+/** A timeline has the time first, and what happens then in the next cell. */
+function roleAfter({ piece, start, end }: Mark<unknown>, labelsOf: LabelFinder): Role | undefined {
+    const { next, row } = piece;
+    const isWholeRow = piece.previous?.row !== row && next?.row === row && next.next?.row !== row;
+    return isWholeRow && end - start === piece.text.length && isLabelLike(next) ? roleOfCaption(next, labelsOf) : undefined;
+}
+
 /** The labels that stand on lines of their own between the earlier mark and this one. */
 function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labelsOf: LabelFinder): Piece[] {
     const labels: Piece[] = [];
@@ -114,6 +121,7 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
             mark.role ??
             roleInPiece(mark, earlier, labelsOf) ??
             (isFirstInPiece ? roleInRow(mark, earlier, labelsOf) : undefined) ??
+            (header ? undefined : roleAfter(mark, labelsOf)) ??
             (fromHeader === 'other' || (isFirstInPiece && !isStackedUnderHeader) ? fromHeader : undefined);
         return { ...mark, role };
     });

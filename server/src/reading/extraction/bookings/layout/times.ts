@@ -78,7 +78,7 @@ function isOpeningHours(text: string, { language }: DateContext): boolean {
 
 function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
     // A large time may have its AM or PM in a cell of its own.
-    const neighbours = BARE_TIME.test(piece.text) ? [below(piece, pieces), pieces[piece.index + 1]] : [];
+    const neighbours = BARE_TIME.test(piece.text) ? [below(piece, pieces), piece.next] : [];
     const half = neighbours.map((each) => HALF_OF_DAY.exec(each?.text ?? '')?.[0]).find(Boolean);
     const text = half ? `${piece.text} ${half}` : piece.text;
     const times = findTimes(text, context).map(({ start, end, time }) => ({

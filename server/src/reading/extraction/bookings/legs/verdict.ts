@@ -61,6 +61,8 @@ function kindOf(page: Page, { slot, numbers, codes, names }: Clues, heading: Tal
         heading.otherTransport +
         (isAnnounced ? 0 : whole.otherTransport);
     if (Math.max(flight, train) <= against || (!codes && !names && near.otherTransport > 0)) return undefined;
+    const own = tallyRows(page, slot.departure.piece.row, bottom);
+    if (own.otherTransport > 0 && own.flight + own.train === 0 && !hasAirlineCode && !trainNumber) return undefined;
     // Stations tell of airports too, and a flight nearly always has a number or codes.
     const isOnlyTalkOfFlights = !hasCodes && !numbers.flight && heading.flight === 0;
     if (train >= flight || (train > 0 && isOnlyTalkOfFlights)) return 'train';

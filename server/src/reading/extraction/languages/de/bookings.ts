@@ -66,8 +66,8 @@ export const bookings: BookingWords = {
     venue: `im, bei, in der`,
     address: `adresse, anschrift`,
     street: `*straße, *strasse, *str, *gasse, *platz, *weg, *allee, *ufer, *damm, *ring, *markt`,
-    notYet: `noch nicht gebucht, noch nicht bestätigt, keine buchungsbestätigung, buchung abschließen, unverbindliches
-        angebot, ihre anfrage erhalten`,
+    notYet: `noch nicht gebucht, noch nicht bestätigt, keine buchungsbestätigung, unverbindliches angebot,
+        ihre anfrage erhalten`,
     otherHotelTime: `rezeption, frühstück, voraussichtlich*`,
     until: `bis`,
     otherParty: `kunden*, zahlung*, ust*, hrb`,
@@ -82,4 +82,5 @@ export const bookings: BookingWords = {
     roomReady: `zimmer steht, bezugsfertig, bezugsbereit`,
     code: `code`,
     columnTitle: `strecke`,
+    unfinished: `buchung abschließen`,
 };

@@ -8,7 +8,7 @@ export const bookings: BookingWords = {
         trip confirm*, table confirm*, stay confirm*, confirmation of, confirmed:, is booked, been booked, is reserved,
         been reserved, you're booked, pleased to confirm, happy to confirm, we confirm, thank you for booking,
         thanks for booking, we have reserved, we've reserved, you're confirmed, you are confirmed, all set, all booked,
-        have booked, i've booked, we've booked, see you {soon|tomorrow|tonight|then|on}`,
+        we've booked, see you {soon|tomorrow|tonight|then|on}, booked you`,
     yours: `your booking, your reservation, your e-ticket*, your ticket*, your boarding pass*, e-ticket, electronic
         ticket, your itinerary`,
     notBought: `quote, quotation, price alert, fare alert, price drop*, prices dropped, complete your booking, finish
@@ -101,7 +101,7 @@ export const bookings: BookingWords = {
     freeCancellation: `free cancellation, cancel for free, cancel free, free of charge, fully refundable`,
     people: `people, person, persons, person(s), guest, guests, guest(s), adult, adults, adult(s), diners, covers, pax`,
     children: `child, children, kids`,
-    party: `party size, party of, table for, party, guest num, no. of guests`,
+    party: `party size, party of, table for, party, guest num, no. of guests, {dinner|lunch|brunch} for`,
     dining: `restaurant*, table, dinner, lunch, brunch, dining, dine, diners, covers, party size, party of, seating
         time, bistro*, brasserie, tasting menu, grill, kitchen, café, afternoon tea`,
     venue: `at, staying at, welcome to, thank you for choosing, thanks for booking, thank you for booking, thanks for
@@ -111,11 +111,9 @@ export const bookings: BookingWords = {
         parade, wharf, walk, crescent, highway, gardens, hill`,
     notYet: `not yet booked, not been booked, not booked yet, not yet confirmed, not confirmed yet,
         not yet been confirmed, is not confirmed, not a confirmation, not a booking, not a confirmed, not a reservation,
-        not ticketed, no reservation has been made, no seats are held, nothing is booked, complete your booking,
-        finish your booking, complete your reservation, this quote, this quotation, on the waiting list,
-        on the waitlist, status: pending, received your request, received your booking request,
-        received your reservation request, option 1, option a, not a ticket, hold reference, to secure your booking,
-        host payout, your payout, you earn, your listing`,
+        not ticketed, no reservation has been made, no seats are held, nothing is booked, this quote, this quotation,
+        on the waiting list, on the waitlist, status: pending, received your request, received your booking request,
+        received your reservation request, hold reference, host payout, your payout, you earn, your listing`,
     otherHotelTime: `early check-in, late check-out, late checkout, late check-in, online check-in, reception, front
         desk, breakfast, estimated, expected`,
     until: `until, till, before, by`,
@@ -140,4 +138,5 @@ export const bookings: BookingWords = {
     roomReady: `room {is|will be} {ready|available}, rooms are {ready|available}`,
     code: `code`,
     columnTitle: `route, stop, last, zone, duration`,
+    unfinished: `{complete|finish} your {booking|reservation}, option 1, option a, to secure your booking`,
 };

@@ -55,7 +55,7 @@ export const bookings: BookingWords = {
     venue: `en, en el`,
     address: `dirección`,
     street: `calle, c/, avenida, avda, av, plaza, paseo, carrer, camino`,
-    notYet: `no está confirmad*, completa tu reserva, este presupuesto`,
+    notYet: `no está confirmad*, este presupuesto`,
     otherHotelTime: `recepción, desayuno`,
     until: `hasta, antes`,
     otherParty: `cliente, pago, iva`,
@@ -72,4 +72,5 @@ export const bookings: BookingWords = {
     orderNumber: `número de {pedido|orden|compra}`,
     roomReady: `habitación {está|estará} {disponible|lista}`,
     code: `código`,
+    unfinished: `completa tu reserva`,
 };

@@ -57,7 +57,7 @@ export const bookings: BookingWords = {
     venue: `chez, au, à l', à la, à`,
     address: `lieu`,
     street: `rue, quai, chemin, impasse, cours, route, bd`,
-    notYet: `pas encore confirmé*, finalisez votre, ce devis`,
+    notYet: `pas encore confirmé*, ce devis`,
     otherHotelTime: `réception, petit-déjeuner`,
     until: `jusqu'à, jusqu'au, avant`,
     otherParty: `paiement, tva`,
@@ -73,4 +73,5 @@ export const bookings: BookingWords = {
     orderNumber: `{numéro|n°} de commande`,
     roomReady: `chambre {est|sera} {disponible|prête|à votre disposition}`,
     columnTitle: `fin`,
+    unfinished: `finalisez votre`,
 };

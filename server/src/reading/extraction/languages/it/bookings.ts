@@ -53,7 +53,7 @@ export const bookings: BookingWords = {
     venue: `presso, da, al, all'`,
     address: `indirizzo`,
     street: `via, viale, piazza, corso, largo, vicolo, lungomare`,
-    notYet: `non è ancora confermat*, completa la prenotazione, questo preventivo`,
+    notYet: `non è ancora confermat*, questo preventivo`,
     otherHotelTime: `colazione`,
     until: `fino, entro`,
     otherParty: `pagamento`,
@@ -69,4 +69,5 @@ export const bookings: BookingWords = {
     roomReady: `camera {è|sarà} {disponibile|pronta}`,
     code: `codice`,
     columnTitle: `ore, ora, tratta`,
+    unfinished: `completa la prenotazione`,
 };

@@ -53,7 +53,7 @@ export const bookings: BookingWords = {
     dining: `restauracj*, stolik*, kolacj*`,
     venue: `w`,
     street: `ul, ulica, al, aleja, plac, rynek`,
-    notYet: `nie jest jeszcze potwierdzona, dokończ rezerwację`,
+    notYet: `nie jest jeszcze potwierdzona`,
     otherHotelTime: `recepcja, śniadanie`,
     until: `do`,
     otherParty: `klienta, płatności, nip`,
@@ -69,4 +69,5 @@ export const bookings: BookingWords = {
     roomReady: `doba hotelowa`,
     code: `kod`,
     columnTitle: `stacja, relacja`,
+    unfinished: `dokończ rezerwację`,
 };

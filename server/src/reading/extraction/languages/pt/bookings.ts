@@ -50,7 +50,7 @@ export const bookings: BookingWords = {
     venue: `no, na, em`,
     address: `endereço, morada`,
     street: `rua, praça, travessa, estrada, alameda`,
-    notYet: `não está confirmad*, conclua a sua reserva, este orçamento`,
+    notYet: `não está confirmad*, este orçamento`,
     otherHotelTime: `receção, café da manhã`,
     until: `até`,
     inTown: `em`,
@@ -64,4 +64,5 @@ export const bookings: BookingWords = {
     legal: `cnpj, ltda, lda, caixa postal`,
     orderNumber: `{número|nº} {do pedido|de compra|da compra}`,
     roomReady: `quarto {está|estará} disponível`,
+    unfinished: `conclua a sua reserva`,
 };
