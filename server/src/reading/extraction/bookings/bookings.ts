@@ -2,7 +2,6 @@
 import type { BookingFacts, BookingUpdate } from '@pfmail/common/booking-facts';
 import { isLeg } from '@pfmail/common/bookings';
 import { addDays } from '@pfmail/common/time';
-import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
 import type { Findings } from '../findings';
 import { cancellationOf, replacedLegs, statedCancellations } from './cancellations';
@@ -12,8 +11,8 @@ import { type Draft, type Reservation, reservationsOfMarkup } from './from-marku
 import { bookingsOfPage, withSubject } from './from-text';
 import { type Page, pageOf } from './layout/page';
 import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
-import { bareLocator, findReferences, isPlainLabel, locatorInSubject, type Reference, referencesFor } from './references';
-import { type Standing, standingOf } from './standing';
+import { bareLocator, findReferences, locatorInSubject, type Reference, referencesFor } from './references';
+import { proofOfPurchase, type Standing, standingOf } from './standing';
 
 interface Reading {
     page: Page;
@@ -21,7 +20,6 @@ interface Reading {
 }
 
 const MAX_BOOKINGS = 30;
-const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
 
 const isDated = (draft: Draft): draft is BookingFacts => draft.startLocal !== undefined;
 
@@ -30,25 +28,8 @@ function referencesOf(letter: Letter): Reference[] {
     return sheets.flatMap(({ rows }) => findReferences(withSubject(letter, rows)));
 }
 
-/** Adverts and people's own plans have routes and times too. Text counts when something says that it was bought. */
-function isBought(letter: Letter, standing: Standing, references: Reference[]): boolean {
-    const { confirmation, isSubjectOnBooking, invitesToBook } = standing;
-    const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
-    if (standing.isNotBought || isMarkedAsOther) return false;
-    const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
-    if (references.some(({ list }) => isPlainLabel(list))) return !mayBeAdvert || isSubjectOnBooking;
-    if (references.length > 0 || (locatorInSubject(letter.subject) ?? bareLocator(letter)))
-        return !mayBeAdvert || (isSubjectOnBooking && confirmation !== 'none');
-    return (
-        confirmation !== 'none' &&
-        isSubjectOnBooking &&
-        !mayBeAdvert &&
-        (confirmation === 'plain' || !isReply(letter.subject))
-    );
-}
-
-const wholeLegsIn = ({ drafts }: Reading): number =>
-    drafts.filter((draft) => isLegDraft(draft) && draft.number && draft.endLocal).length;
+const isWholeLeg = (draft: Draft): boolean => isLegDraft(draft) && Boolean(draft.number && draft.endLocal);
+const wholeLegsIn = ({ drafts }: Reading): number => drafts.filter(isWholeLeg).length;
 
 /** What is all over is the subject of a receipt, or of a request for a review. */
 function isOver(bookings: BookingFacts[], letter: Letter, standing: Standing | undefined): boolean {
@@ -85,7 +66,8 @@ function draftsWith(status: Reservation['status'], reservations: Reservation[]):
 /** The reference is often in the body while the legs are in an attachment. */
 function withReference(draft: Draft, letter: Letter, references: Reference[]): Draft {
     const labelled = draft.reference ?? referencesFor(draft.kind, references)[0]?.value;
-    const bare = labelled ?? locatorInSubject(letter.subject) ?? (draft.kind === 'flight' ? bareLocator(letter) : undefined);
+    const bare =
+        labelled ?? locatorInSubject(letter.subject) ?? (draft.kind === 'flight' ? bareLocator(letter) : undefined);
     const isItsNumber = !labelled && isLegDraft(draft) && draft.number?.replace(' ', '') === bare;
     return { ...draft, reference: isItsNumber ? undefined : bare };
 }
@@ -114,17 +96,17 @@ export function readBookings(letter: Letter): Partial<Findings> {
     if (!standing && markup.length === 0 && letter.calendars.length === 0) return {};
 
     const references = standing || markup.length > 0 ? referencesOf(letter) : [];
-    const isTextBought = standing !== undefined && isBought(letter, standing, references);
-    const calendar = reservationsOfCalendars(letter, isTextBought);
+    const proof = standing ? proofOfPurchase(letter, standing, references) : 'none';
+    const calendar = reservationsOfCalendars(letter, proof === 'whole');
     const structured = [...markup, ...calendar];
     const cancelled = draftsWith('cancelled', structured);
     const hasConfirmed = structured.some(({ status }) => status === 'confirmed');
-    if (structured.length > 0 ? !hasConfirmed : !isTextBought) return findingsOf([], cancelled.map(cancellationOf));
+    if (structured.length > 0 ? !hasConfirmed : proof === 'none') return findingsOf([], cancelled.map(cancellationOf));
 
     const readings = readSheets(pagesOf(), standing, references);
     const sources = [
         draftsWith('confirmed', markup),
-        ...readings.map(({ drafts }) => drafts),
+        ...readings.map(({ drafts }) => (proof === 'legs' && !hasConfirmed ? drafts.filter(isWholeLeg) : drafts)),
         draftsWith('confirmed', calendar),
     ];
     const drafts = mergeSources(sources, isShown)

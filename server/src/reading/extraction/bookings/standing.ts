@@ -1,6 +1,8 @@
 /** What a letter says of its booking as a whole: bought, only offered, changed or cancelled. */
+import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
+import { bareLocator, isPlainLabel, locatorInSubject, type Reference } from './references';
 
 export interface Standing {
     /** Plainly, as in "is confirmed"; in passing, as in "your booking"; or not at all. */
@@ -18,6 +20,7 @@ const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
 const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
 const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
 const TWO_AIRPORTS = /\([A-Z]{3}\)[^(]{1,80}\([A-Z]{3}\)/;
+const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
 
 /** The top of each sheet, where a letter says what it is. */
@@ -60,10 +63,34 @@ export function standingOf(letter: Letter): Standing | undefined {
         confirmation,
         isSubjectOnBooking: ABOUT_BOOKINGS.test(subject) || SAYS.confirmed.test(subject),
         isNotBought:
-            SAYS.notBought.test(subject) || (confirmation !== 'plain' && SAYS.unfinished.test(opening)) || (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
+            SAYS.notBought.test(subject) ||
+            (confirmation !== 'plain' && SAYS.unfinished.test(opening)) ||
+            (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
         invitesToBook: SAYS.offer.test(text),
         showsChange:
             cancellation !== undefined || SAYS.changed.test(`${subject}\n${opening.slice(0, OPENING_LENGTH / 4)}`),
         cancellation,
     };
+}
+
+/**
+ * Adverts and people's own plans have routes and times too, so text counts when something says that it was bought.
+ * An advert that quotes a reference sells extras for a real trip: its numbered legs count, and nothing else.
+ */
+export function proofOfPurchase(
+    letter: Letter,
+    standing: Standing,
+    references: Reference[],
+): 'whole' | 'legs' | 'none' {
+    const { confirmation, isSubjectOnBooking, invitesToBook } = standing;
+    const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
+    if (standing.isNotBought || isMarkedAsOther) return 'none';
+    const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
+    if (references.length > 0 || (locatorInSubject(letter.subject) ?? bareLocator(letter))) {
+        const isLabelled = references.some(({ list }) => isPlainLabel(list));
+        if (!mayBeAdvert || (isSubjectOnBooking && (isLabelled || confirmation !== 'none'))) return 'whole';
+        return references.some(({ list }) => list !== 'code') ? 'legs' : 'none';
+    }
+    const isSaid = confirmation === 'plain' || (confirmation === 'passing' && !isReply(letter.subject));
+    return isSaid && isSubjectOnBooking && !mayBeAdvert ? 'whole' : 'none';
 }

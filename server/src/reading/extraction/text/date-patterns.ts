@@ -8,7 +8,7 @@ export interface DatePatterns {
     months: Map<string, number>;
     weekdays: Map<string, number>;
     nearDays: Map<string, number>;
-    /** Other languages' months, which count only before a year: "2 out of 3" is not October. */
+    /** Other languages' months, which count only in full or before a year: "2 out of 3" is not October. */
     foreignMonths: Map<string, number>;
     date: RegExp;
     relativeDay: RegExp;

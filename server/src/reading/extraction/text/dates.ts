@@ -58,7 +58,8 @@ function namedDate(match: RegExpExecArray, patterns: DatePatterns, context: Date
     const hasOtherNumber = year !== undefined && !isYear(year, gap, /^\d+[a-z]{3} /.test(match[0]), context);
     const yearDigits = hasOtherNumber ? undefined : (year ?? laterYear);
     const name = month ?? leadingMonth ?? '';
-    const index = patterns.months.get(name) ?? (yearDigits ? patterns.foreignMonths.get(name) : undefined);
+    const isPlainlyDate = yearDigits !== undefined || (month?.length ?? 0) > 3;
+    const index = patterns.months.get(name) ?? (isPlainlyDate ? patterns.foreignMonths.get(name) : undefined);
     const end = spanOf(match).end - (hasOtherNumber ? gap.length + year.length : 0);
     if (index === undefined) return [[], end];
     return [

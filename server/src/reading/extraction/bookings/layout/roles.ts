@@ -9,9 +9,9 @@ export type LabelFinder = (piece: Piece) => Label[];
 /** How many characters may stand between a label and its value. */
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
-const PAIRING = /^ ?(?:[/&–-]|and) ?$/;
+const PAIRING = /^ ?(?:(?:[/&–-]|and) ?.|(?:[Tt]imes? )?\p{Lu})$/u;
 const LIST_GAP = 16;
-const LAST_WORD_BUT_AN_ARTICLE = /(\S+) (?:(?:las?|les?|el|il|zum|às) )?$/;
+const LAST_WORD_BUT_AN_ARTICLE = /(\S*[^\s.,]) (?:(?:las?|les?|el|il|zum|às) )?$/;
 /** "ab" and "an" are labels only right before their value. */
 const SHORT_LABEL_LENGTH = 2;
 
@@ -72,11 +72,20 @@ function roleInRow(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labe
     return undefined;
 }
 
+/** A wrapped line may leave a label behind: "Tue 6 Apr, arrival:". */
+function roleOnLineAbove({ piece: { previous }, start }: Mark<unknown>, labelsOf: LabelFinder): Role | undefined {
+    const label =
+        start === 0 && previous?.isAlone && previous.text.endsWith(':') ? labelsOf(previous).at(-1) : undefined;
+    return label && label.start > 0 && label.end === (previous?.text.length ?? 0) - 1 ? label.role : undefined;
+}
+
 /** A timeline has the time first, and what happens then in the next cell. */
 function roleAfter({ piece, start, end }: Mark<unknown>, labelsOf: LabelFinder): Role | undefined {
     const { next, row } = piece;
     const isWholeRow = piece.previous?.row !== row && next?.row === row && next.next?.row !== row;
-    return isWholeRow && end - start === piece.text.length && isLabelLike(next) ? roleOfCaption(next, labelsOf) : undefined;
+    return isWholeRow && end - start === piece.text.length && isLabelLike(next)
+        ? roleOfCaption(next, labelsOf)
+        : undefined;
 }
 
 /** The labels that stand on lines of their own between the earlier mark and this one. */
@@ -104,9 +113,9 @@ function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
 function followsBothLabels(mark: Mark<unknown>, labelsOf: LabelFinder): Label[] | undefined {
     const caption = mark.start === 0 ? mark.piece.previous : mark.piece;
     const labels = caption ? labelsOf(caption).filter(({ end }) => caption !== mark.piece || end <= mark.start) : [];
-    const [first, second] = labels;
-    const isPair = first && second && labels.length === 2 && first.role !== second.role;
-    return isPair && PAIRING.test(caption?.text.slice(first.end, second.start) ?? '') ? labels : undefined;
+    const [first, second] = labels.slice(-2);
+    const isPair = first && second && first.role !== second.role;
+    return isPair && PAIRING.test(caption?.text.slice(first.end, second.start + 1) ?? '') ? [first, second] : undefined;
 }
 
 /** Gives each mark its role. The marks are of one kind and in reading order. */
@@ -121,6 +130,7 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
             mark.role ??
             roleInPiece(mark, earlier, labelsOf) ??
             (isFirstInPiece ? roleInRow(mark, earlier, labelsOf) : undefined) ??
+            (earlier?.piece === mark.piece.previous ? roleOnLineAbove(mark, labelsOf) : undefined) ??
             (header ? undefined : roleAfter(mark, labelsOf)) ??
             (fromHeader === 'other' || (isFirstInPiece && !isStackedUnderHeader) ? fromHeader : undefined);
         return { ...mark, role };
@@ -130,7 +140,7 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         const isFirstOfTwo =
             earlier?.piece !== mark.piece && later?.piece.row === mark.piece.row && mark.role !== 'old';
         const both = isFirstOfTwo && followsBothLabels(mark, labelsOf);
-        if (both) [mark.role, later.role] = both.map(({ role }) => role);
+        if (both && !roleInPiece(later, mark, labelsOf)) [mark.role, later.role] = both.map(({ role }) => role);
         if (mark.role) continue;
         if (earlier?.piece === mark.piece) {
             // The rest of "open 08:00 - 20:00".

@@ -7,7 +7,7 @@ import { followsUntil, labelFinder, withRoles } from '../layout/roles';
 import { DAY_LABELS } from './days';
 
 const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 const MAX_ZONE_SHIFT = 8 * 60;
 /** Few legs leave before this, and many take less. */
 const SMALL_HOURS = '05:00';
@@ -40,7 +40,7 @@ function withRolesOfColumns({ pieces }: Page, times: Mark[]): Mark[] {
     return times.map((time) => ({ ...time, role: roles.get(time) ?? time.role }));
 }
 
-const minutesOf = (time: Mark | undefined): number =>
+export const minutesOf = (time: Mark | undefined): number =>
     Number(time?.value.slice(0, 2)) * 60 + Number(time?.value.slice(3));
 
 /** A sender writes all clock times one way, so "1h56" beside "08:00" or "08h00" is a length of time. */

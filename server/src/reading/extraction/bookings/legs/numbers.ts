@@ -45,7 +45,10 @@ function isOtherNumber(piece: Piece, { start, end }: Span): boolean {
     // Telephone and tax numbers run on in groups; in a reservation system's line, times follow.
     if (/^ \d{3,}\b/.test(piece.text.slice(end)) && !COMPACT_DATE.test(piece.text)) return true;
     return (
-        end - start === piece.text.length && captionsOf(piece).some(({ text }) => OTHER_NUMBER_LABEL.isExactly(text))
+        end - start === piece.text.length &&
+        captionsOf(piece).some(
+            ({ text }) => OTHER_NUMBER_LABEL.isExactly(text) || (SAYS.looseReference.test(text) && text.endsWith(':')),
+        )
     );
 }
 

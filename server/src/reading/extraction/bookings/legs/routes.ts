@@ -22,6 +22,8 @@ const JOINED_WORTH = 2;
 const MAX_COST = 34;
 /** A route that costs more than this does not stand right by its times. */
 export const MAX_LOOSE_COST = 12;
+const BELOW_COST = 0.5;
+const NEXT_BLOCK_COST = 7;
 const UNSURE_COST = 2;
 const UNSURE_REACH = 5.5;
 
@@ -49,8 +51,10 @@ function costOf(from: Place, to: Place, slot: Slot): number {
         if (place.isSure) return 0;
         return (ends[end] ?? 0) <= UNSURE_REACH ? UNSURE_COST : Infinity;
     });
+    // What follows the times in a block of its own is more often about the next leg.
     const isBelow = from.piece.row > slot.last.piece.row;
-    return [...ends, ...doubt].reduce((sum, each) => sum + each) + lopsidedness(from, to, slot) + (isBelow ? 0.5 : 0);
+    const lateness = isBelow ? (from.piece.block === slot.last.piece.block ? BELOW_COST : NEXT_BLOCK_COST) : 0;
+    return [...ends, ...doubt].reduce((sum, each) => sum + each) + lopsidedness(from, to, slot) + lateness;
 }
 
 /** The likeliest routes of a slot, which are among the places nearest to it. */

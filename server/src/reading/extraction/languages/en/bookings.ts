@@ -46,7 +46,7 @@ export const bookings: BookingWords = {
         transaction code`,
     ticketNumber: `ticket number, ticket no, ticket #, ticket code, ticket id`,
     flight: `flight, flights, flt, airline*, airways, airport, boarding pass, aircraft`,
-    train: `train, trains, rail, railway*, railcard, carriage`,
+    train: `train, trains, rail, railway*, railcard, carriage, at the station`,
     station: `station, central, street, parkway, junction, cross, international, union`,
     otherTransport: `bus, buses, coach station, coach ticket*, by coach, ferry, sailing, cruise, car hire, car rental,
         rental car, pick-up, pickup, drop-off, parking, car park, shuttle, taxi, parcel, shipment, freight, cargo,
@@ -102,8 +102,8 @@ export const bookings: BookingWords = {
     people: `people, person, persons, person(s), guest, guests, guest(s), adult, adults, adult(s), diners, covers, pax`,
     children: `child, children, kids`,
     party: `party size, party of, table for, party, guest num, no. of guests, {dinner|lunch|brunch} for`,
-    dining: `restaurant*, table, dinner, lunch, brunch, dining, dine, diners, covers, party size, party of, seating
-        time, bistro*, brasserie, tasting menu, grill, kitchen, café, afternoon tea`,
+    dining: `restaurant*, table, dinner, lunch, brunch, dining, dine, diners, covers, party size, party of,
+        seating time, bistro*, brasserie, tasting menu, grill, kitchen, café, afternoon tea, tables`,
     venue: `at, staying at, welcome to, thank you for choosing, thanks for booking, thank you for booking, thanks for
         choosing`,
     address: `address, location, where, find us`,

@@ -1,0 +1,59 @@
+/** How to read a letter's dates, given that they are a trip's. */
+import type { Day } from '@pfmail/common/api';
+import { daysBetween } from '@pfmail/common/time';
+import type { Letter } from '../../documents/letter';
+import { type DateContext, dateContextOf } from '../../text/date-context';
+import { calendarDay } from '../../text/dates';
+
+type Order = DateContext['order'];
+
+const ORDERS = ['day-first', 'month-first'] as const;
+/** Trips lie ahead, so a date without a year is hardly ever in the past. */
+const LOOK_BACK_DAYS = 10;
+const SHORT_TRIP_DAYS = 21;
+const MAX_DATES = 40;
+const NUMERIC_DATE = /(?<![\d/-])(\d\d?)([/-])(\d\d?)\2(?:20)?(\d\d)(?![\d/])/g;
+const AMERICAN_HABIT = /\$|\bUSD\b|\d ?[ap]\.?m\b/i;
+
+function onlyOrder(fits: (order: NonNullable<Order>) => boolean): Order {
+    const fitting = ORDERS.filter(fits);
+    return fitting.length === 1 ? fitting[0] : undefined;
+}
+
+/**
+ * English is written both ways. Read the right way, one date is often the day of writing, and the others are days
+ * apart and not months. Where that disagrees with what the sender's country suggests, neither is trusted.
+ */
+function orderOfTrip(letter: Letter, { language, order: suggested, today }: DateContext): Order {
+    if (language !== 'en') return suggested;
+    const text = letter.sheets.flatMap(({ rows }) => rows.map((row) => row.text)).join('\n');
+    const dates = [...text.matchAll(NUMERIC_DATE)].slice(0, MAX_DATES).map((match) => match.map(Number));
+    const daysIn = (order: Order): (Day | undefined)[] =>
+        dates.map(([, first = 0, , second = 0, year = 0]) =>
+            order === 'day-first' ? calendarDay(2000 + year, second, first) : calendarDay(2000 + year, first, second),
+        );
+    if (dates.length === 0 || ORDERS.some((order) => daysIn(order).includes(undefined))) return suggested;
+
+    const isShortTrip = (order: Order): boolean => {
+        const days = [...new Set(daysIn(order) as Day[])].sort();
+        const [first = today, last = today] = [days[0], days.at(-1)];
+        return days.length > 1 && first >= today && daysBetween(first, last) <= SHORT_TRIP_DAYS;
+    };
+    const byToday = onlyOrder((order) => daysIn(order).includes(today));
+    const byLength = onlyOrder(isShortTrip);
+    const byCountry = suggested === 'month-first' && !AMERICAN_HABIT.test(text) ? undefined : suggested;
+    return byToday ?? (byLength && byCountry && byLength !== byCountry ? undefined : (byLength ?? byCountry));
+}
+
+const contexts = new WeakMap<Letter, DateContext>();
+
+export function tripDateContext(letter: Letter): DateContext {
+    const usual = dateContextOf(letter);
+    const context = contexts.get(letter) ?? {
+        ...usual,
+        order: orderOfTrip(letter, usual),
+        lookBackDays: LOOK_BACK_DAYS,
+    };
+    contexts.set(letter, context);
+    return context;
+}

@@ -1,0 +1,71 @@
+import { describe, expect, test } from 'vitest';
+import { jsonLd } from '../messages';
+import { linesIn, tables } from './samples';
+
+const FLIGHT = 'Fri 9 April 2027|Flight ZL 412\n07:25|Dublin (DUB)\n10:10|Lisbon (LIS)';
+const LINE = 'flight K7PQ2M 2027-04-09T07:25 2027-04-09T10:10; from: DUB; number: ZL 412; to: LIS';
+
+function linesOf(text: string, subject = 'Your booking is confirmed'): Promise<string[]> {
+    return linesIn({ subject, body: tables(`Booking reference: K7PQ2M\n\n${text}`) });
+}
+
+describe('a flight stays as it is', () => {
+    test.each([
+        ['under a stamp', `Date|1 Mar 2027\nTime|14:32\n\n${FLIGHT}`],
+        ['over a deadline', `${FLIGHT}\n\nOnline check-in opens|7 Apr 2027|06:15`],
+        ['over other flights on offer', `${FLIGHT}\n\nLisbon (LIS) - Faro (FAO)|20 Apr 2027|06:10 - 06:55|from £29`],
+        ['over a hotel on offer', `${FLIGHT}\n\nCheck-in|9 Apr 2027\nCheck-out|12 Apr 2027\nHotel Aurora\nBook now`],
+        ['over extras to buy', `${FLIGHT}\n\nComplete your booking with a bag. This is not a ticket.`],
+        ['beside the number of the order', `Order number: 99887766\n\n${FLIGHT}`],
+    ])('%s', async (_, text) => {
+        expect(await linesOf(text)).toEqual([LINE]);
+    });
+});
+
+describe('there is no card', () => {
+    test.each([
+        [
+            'for times that no plane could keep',
+            'Fri 9 April 2027|Flight ZL 412\n10:10|Dublin (DUB)\n07:25|Lisbon (LIS)',
+        ],
+        ['for three times that nothing tells apart', '9 April 2027|Flight ZL 412|DUB|LIS|06:40|07:25|10:10'],
+        ['for a day that reads both ways', 'Flight ZL 412|05/06/2027|Dublin (DUB) 07:25|Lisbon (LIS) 10:10'],
+        [
+            'for journeys side by side that have lost their columns',
+            'Flight ZL 881\nFlight ZL 882\nDublin to Faro\nFaro to Dublin\n10 Apr 2027\n17 Apr 2027\nDeparts 06:15\nDeparts 10:05\nArrives 09:20\nArrives 13:00',
+        ],
+        [
+            'for the hours of an open ticket',
+            'Reading to London Paddington\nValid on 9 April 2027. Not valid on trains leaving between 16:00 and 19:00.',
+        ],
+        ['for parking', 'Long Stay South\nArrival|9 Apr 2027 04:30\nDeparture|16 Apr 2027 23:00\nFlight|ZL 8061'],
+        ['for a kennel', 'Happy Paws Kennels\nCheck-in|9 April 2027\nCheck-out|12 April 2027'],
+        ["for a host's own guest", 'Check-in|9 April 2027\nCheck-out|12 April 2027\n2 guests\nHost payout|$412.00'],
+    ])('%s', async (_, text) => {
+        expect(await linesOf(text)).toEqual([]);
+    });
+});
+
+test.each([
+    ['04/09/2027', '04/12/2027', ['2027-04-09', '2027-04-12']],
+    ['05/06/2027', '12/06/2027', ['2027-06-05', '2027-06-12']],
+])('%s and %s are read as a short trip', async (out, back, days) => {
+    const lines = await linesOf(
+        `Flight 1422|DEN - PHX|${out}|07:30 - 08:25\nFlight 1423|PHX - DEN|${back}|17:30 - 20:15`,
+    );
+    expect(lines.map((line) => line.split(/[ T]/)[2])).toEqual(days);
+});
+
+test('dinner at 7:30, with no PM, keeps only its day', async () => {
+    const lines = await linesOf('Dinner for 2 on Friday, April 9 at 7:30');
+    expect(lines).toEqual(['restaurant K7PQ2M 2027-04-09 -; partySize: 2']);
+});
+
+test.each([
+    ['marked as UTC', '2027-04-09T23:15:00Z'],
+    ['in UTC with an offset of zero', '2027-04-09T21:15:00+00:00'],
+])('a time in markup that is %s is read as the text shows it', async (_, departureTime) => {
+    const reservationFor = { departureAirport: { iataCode: 'VIE' }, departureTime };
+    const body = `${jsonLd({ '@type': 'FlightReservation', reservationFor })}<p>See you at 23:15</p>`;
+    expect(await linesIn({ subject: 'Your flight', body })).toEqual(['flight - 2027-04-09T23:15 -; from: VIE']);
+});
