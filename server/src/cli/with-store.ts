@@ -11,14 +11,17 @@ type Work<Result> = (store: Store) => Promise<Result>;
 
 const nameOf = ({ databaseUrl, dataDir }: Place): string => (databaseUrl ? 'the database of DATABASE_URL' : dataDir);
 
+const noDataIn = (place: Place): SetupError =>
+    new SetupError(`There is no pfmail data in ${nameOf(place)}, or only an unfinished copy.`);
+
 export async function withStore<Result>(place: Place, access: Access, work: Work<Result>): Promise<Result> {
-    if (!place.databaseUrl && !existsSync(sqliteFileIn(place.dataDir))) {
-        throw new SetupError(`There is no pfmail data in ${place.dataDir}.`);
-    }
+    const file = sqliteFileIn(place.dataDir);
+    // Only a copy that is under way, or was killed, has a rollback journal.
+    if (!place.databaseUrl && (!existsSync(file) || existsSync(`${file}-journal`))) throw noDataIn(place);
     const store = await openStore(place, access);
     try {
         const mode = await recordedMode(store.db);
-        if (!mode) throw new SetupError(`There is no pfmail data in ${nameOf(place)}, or only an unfinished copy.`);
+        if (!mode) throw noDataIn(place);
         checkMode(mode, place);
         return await work(store);
     } finally {
