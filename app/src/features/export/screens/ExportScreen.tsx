@@ -24,7 +24,7 @@ export function ExportScreen(): ReactNode {
         if (isOnline) void run(() => start(format));
     };
     const failure =
-        (wasTriedOffline && !isOnline && t('exporting.needsConnection')) ||
+        (wasTriedOffline && t('exporting.needsConnection')) ||
         error ||
         (job?.state === 'failed' && t('exporting.failed'));
 
