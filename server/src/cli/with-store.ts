@@ -1,6 +1,7 @@
 /** For the commands that look after an installation. They need no mailbox, and never change the format's version. */
 import { existsSync } from 'node:fs';
 import { SetupError } from '@/runtime/errors';
+import { checkBucket } from '@/startup/blob-checks';
 import { checkMode, recordedMode } from '@/startup/data-checks';
 import { lockSqliteFolder } from '@/startup/folder-lock';
 import { openStore, sqliteFileIn, type Place } from '@/startup/open-storage';
@@ -30,6 +31,7 @@ export async function withStore<Result>(place: Place, access: Access, work: Work
 }
 
 export async function withEmptyStore<Result>(place: Place, work: Work<Result>): Promise<Result> {
+    await checkBucket(place);
     const store = await openStore(place, 'fill');
     try {
         if (!(await recordedMode(store.db))) return await work(store);

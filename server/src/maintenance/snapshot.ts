@@ -3,8 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Kysely } from 'kysely';
 import type { Store } from '@/storage/scope';
 
-/** A row may hold a blob of 256 KB. */
-const BATCH_ROWS = 100;
+/** A blob that waits to be moved to the blob store may be a whole message. */
+const batchRows = (table: string): number => (table === 'blobs' ? 8 : 100);
 
 export type Row = Record<string, unknown>;
 export type AnyTables = Record<string, Row>;
@@ -27,7 +27,7 @@ export function withSnapshot<Result>(store: Store, work: (read: ReadTable) => Pr
 async function* postgresBatches(db: Kysely<AnyTables>, table: string): AsyncGenerator<Row[]> {
     await sql`declare batches no scroll cursor for select * from ${sql.table(table)}`.execute(db);
     for (;;) {
-        const { rows } = await sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from batches`.execute(db);
+        const { rows } = await sql<Row>`fetch ${sql.lit(batchRows(table))} from batches`.execute(db);
         if (rows.length === 0) break;
         yield rows;
     }
@@ -37,7 +37,7 @@ async function* postgresBatches(db: Kysely<AnyTables>, table: string): AsyncGene
 async function* sqliteBatches(db: Kysely<AnyTables>, table: string): AsyncGenerator<Row[]> {
     const rows: Row[] = [];
     for await (const row of db.selectFrom(table).selectAll().stream()) {
-        if (rows.push(row) < BATCH_ROWS) continue;
+        if (rows.push(row) < batchRows(table)) continue;
         yield rows.splice(0);
         // SQLite answers without ever waiting, which would starve timers.
         await nextTurn();

@@ -1,5 +1,6 @@
 /** The settings, read once from the environment. docs/settings.md describes each. */
 import { resolve, sep } from 'node:path';
+import type { Bucket } from '@/storage/s3-store';
 import { SetupError } from './errors';
 
 export type Environment = Record<string, string | undefined>;
@@ -19,6 +20,7 @@ export interface Config {
     smtpPort: number;
     dataDir: string;
     databaseUrl?: string;
+    bucket?: Bucket;
     masterKeyFile?: string;
     mailDomain: string;
     publicUrl?: URL;
@@ -42,6 +44,8 @@ const NEEDED_IN_REAL_MODE = [
     'OIDC_CLIENT_ID',
 ];
 
+const NEEDED_FOR_S3 = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
+
 export const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 export function readConfig(environment: Environment): Config {
@@ -55,6 +59,7 @@ export function readConfig(environment: Environment): Config {
         smtpPort: wholeNumber(env, 'SMTP_PORT', 2525, 65535),
         dataDir: resolve(env.DATA_DIR ?? 'data'),
         databaseUrl: env.DATABASE_URL,
+        bucket: bucket(env),
         masterKeyFile: env.MASTER_KEY_FILE && resolve(env.MASTER_KEY_FILE),
         mailDomain: (env.MAIL_DOMAIN ?? 'mail.test').toLowerCase(),
         trustProxy: env.TRUSTED_PROXIES,
@@ -90,6 +95,18 @@ function withRealMode(config: Config, env: Environment): Config {
 function smtpTls({ SMTP_TLS_KEY_FILE: keyFile, SMTP_TLS_CERT_FILE: certFile }: Environment): Config['smtpTls'] {
     if (keyFile && certFile) return { keyFile, certFile };
     if (keyFile || certFile) throw new SetupError('Set both SMTP_TLS_KEY_FILE and SMTP_TLS_CERT_FILE, or neither.');
+}
+
+function bucket(env: Environment): Config['bucket'] {
+    const missing = NEEDED_FOR_S3.filter((name) => !env[name]);
+    if (missing.length === NEEDED_FOR_S3.length) return undefined;
+    if (missing.length > 0) throw new SetupError(`An S3 store also needs: ${missing.join(', ')}.`);
+    return {
+        url: webAddress(env, 'S3_URL').href.replace(/\/$/, ''),
+        region: env.S3_REGION ?? 'us-east-1',
+        accessKeyId: env.S3_ACCESS_KEY_ID ?? '',
+        secretAccessKey: env.S3_SECRET_ACCESS_KEY ?? '',
+    };
 }
 
 function wholeNumber(env: Environment, name: string, fallback: number, max: number): number {

@@ -9,14 +9,15 @@ import { fetchPicturesJob } from '@/pictures/fetching';
 import { announceJob } from '@/runtime/announce-job';
 import type { Mailbox } from '@/runtime/services';
 import { tidyIndexJob } from '@/search/tidying';
-import { removeBlobsJob } from '@/storage/blobs';
 import type { Job } from '@/storage/jobs';
+import { moveBlobJob, removeBlobsJob } from '@/storage/large-blobs';
 
 /** Every kind of job that the server runs. */
 export const JOBS: Job<Mailbox, never>[] = [
     announceJob,
     endSnoozeJob,
     fetchPicturesJob,
+    moveBlobJob,
     releaseJob,
     releaseMailJob,
     removeBlobsJob,

@@ -8,27 +8,31 @@ import type { Config } from '@/runtime/config';
 import { folderBlobStore } from '@/storage/blob-store';
 import { openDatabase } from '@/storage/database';
 import { migrate } from '@/storage/migrate';
+import { s3BlobStore } from '@/storage/s3-store';
 import type { Storage, Store } from '@/storage/scope';
 import { KEY_BYTES, sealingKey } from '@/storage/sealing';
 import type { Access } from '@/storage/sqlite';
+import { checkBlobsAreThere, checkBucket } from './blob-checks';
 import { checkMasterKey, checkMode, OPERATOR, recordedMode, recordMode } from './data-checks';
 import { keepKeyInFolder, masterKeyFileOf, readKeyFile } from './master-key';
 
 /** The settings that say where an installation lies. */
-export type Place = Pick<Config, 'mode' | 'masterKeyFile' | 'dataDir' | 'databaseUrl' | 'demo'>;
+export type Place = Pick<Config, 'mode' | 'masterKeyFile' | 'dataDir' | 'databaseUrl' | 'bucket' | 'demo'>;
 
 /** The same installation with all its rows and blobs in one folder, whatever else its settings name. A backup is that. */
 export const inFolder = ({ mode, masterKeyFile }: Place, dataDir: string): Place => ({ mode, masterKeyFile, dataDir });
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'mail.sqlite');
 
-export async function openStore({ demo, dataDir, databaseUrl }: Place, access: Access): Promise<Store> {
-    const blobStore = folderBlobStore(join(dataDir, 'blobs'));
+export async function openStore(place: Place, access: Access): Promise<Store> {
+    const { demo, dataDir, databaseUrl, bucket, masterKeyFile } = place;
+    const blobStore = bucket ? s3BlobStore(bucket) : folderBlobStore(join(dataDir, 'blobs'));
     if (demo) {
         const db = await openDatabase('sqlite', ':memory:');
         return { db, engine: 'sqlite', blobStore: { ...blobStore, inlineBytes: Infinity } };
     }
-    if (access !== 'read') await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    const isStateless = databaseUrl && bucket && masterKeyFile;
+    if (access !== 'read' && !isStateless) await mkdir(dataDir, { recursive: true, mode: 0o700 });
     if (databaseUrl) return { db: await openDatabase('postgres', databaseUrl), engine: 'postgres', blobStore };
     return { db: await openDatabase('sqlite', sqliteFileIn(dataDir), access), engine: 'sqlite', blobStore };
 }
@@ -37,6 +41,7 @@ export async function openStorage(
     config: Config,
     parts: Pick<Storage, 'clock' | 'wake'>,
 ): Promise<Storage & { operatorId: string }> {
+    await checkBucket(config);
     const store = await openStore(config, 'write');
     const { db, engine } = store;
     try {
@@ -48,6 +53,7 @@ export async function openStorage(
         const storage: Storage = { ...parts, ...store, masterKey, mailboxKeys: new LRUCache({ max: 10_000 }) };
         const operatorId = await userIdFor(storage, OPERATOR);
         await checkMasterKey(db, masterKey);
+        await checkBlobsAreThere(store);
         return { ...storage, operatorId };
     } catch (error) {
         await db.destroy();

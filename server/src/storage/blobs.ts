@@ -1,8 +1,7 @@
 /** A mailbox's sealed byte strings: raw mail, bodies, attachments, pictures. They are what its quota counts. */
-import { v7 as newId } from 'uuid';
-import { blobsHeldUntil } from './blob-hold';
-import { defineJob, enqueue, type Job } from './jobs';
-import { changeMailbox, type MailboxStorage } from './scope';
+import { enqueue } from './jobs';
+import { moveBlobJob, removeBlobsJob, writeToStore } from './large-blobs';
+import { changeMailbox, readFromStore, type MailboxStorage } from './scope';
 
 export interface NewBlob {
     id: string;
@@ -18,19 +17,20 @@ const rowOf = (id: string): string => `blobs/${id}`;
 
 /** The ids must be new: to replace a blob, delete it first. */
 export async function putBlobs(mailbox: MailboxStorage, blobs: NewBlob[]): Promise<void> {
-    if (blobs.length === 0) return;
-    const { userId, key, blobStore } = mailbox;
-    const rows = await Promise.all(
-        blobs.map(async ({ id, bytes }) => {
-            const sealed = key.seal(rowOf(id), bytes);
-            const location = sealed.length > blobStore.inlineBytes ? newId() : null;
-            if (location) await blobStore.write(location, sealed);
-            return { userId, id, sizeBytes: bytes.length, location, bytes: location ? null : sealed };
-        }),
-    );
+    for (const blob of blobs) await putBlob(mailbox, blob);
+}
+
+async function putBlob(mailbox: MailboxStorage, { id, bytes }: NewBlob): Promise<void> {
+    const sealed = mailbox.key.seal(rowOf(id), bytes);
+    const isLarge = sealed.length > mailbox.blobStore.inlineBytes;
+    const written = isLarge && !mailbox.transaction ? await writeToStore(mailbox, sealed) : undefined;
+    const place = written ? { location: written.location } : { bytes: sealed };
+    const row = { userId: mailbox.userId, id, sizeBytes: bytes.length, ...place };
     await changeMailbox(mailbox, async (mailbox) => {
-        await mailbox.db.insertInto('blobs').values(rows).execute();
-        await countStored(mailbox, totalSize(rows));
+        await mailbox.db.insertInto('blobs').values(row).execute();
+        await countStored(mailbox, totalSize([row]));
+        if (written) await written.claim(mailbox);
+        else if (isLarge) await enqueue(mailbox, moveBlobJob, id);
     });
 }
 
@@ -41,7 +41,7 @@ export async function readBlob(mailbox: MailboxStorage, id: string): Promise<Buf
         .where('userId', '=', mailbox.userId)
         .where('id', '=', id)
         .executeTakeFirst();
-    const sealed = row?.location ? await mailbox.blobStore.read(row.location) : row?.bytes;
+    const sealed = row?.location ? await readFromStore(mailbox, row.location) : row?.bytes;
     return sealed ? mailbox.key.open(rowOf(id), sealed) : undefined;
 }
 
@@ -71,15 +71,6 @@ export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promi
         if (locations.length > 0) await enqueue(mailbox, removeBlobsJob, locations);
     });
 }
-
-export const removeBlobsJob: Job<MailboxStorage, string[]> = defineJob({
-    kind: 'remove-blobs',
-    async run(mailbox: MailboxStorage, locations: string[]) {
-        const runAt = await blobsHeldUntil(mailbox.db);
-        if (runAt > mailbox.clock.now()) return enqueue(mailbox, removeBlobsJob, locations, { runAt });
-        for (const location of locations) await mailbox.blobStore.remove(location);
-    },
-});
 
 export async function storedBytes({ db, userId }: MailboxStorage): Promise<number> {
     const user = await db.selectFrom('users').select('storedBytes').where('id', '=', userId).executeTakeFirstOrThrow();

@@ -22,7 +22,15 @@ export interface Storage extends Store {
     clock: Clock;
     /** Tells this node's workers that a job of this kind, or the `spool`, has something new. */
     wake(kind: string): void;
-    transaction?: { afterCommit: (() => void)[]; lockedMailboxes: Set<string> };
+    transaction?: Transaction;
+}
+
+interface Transaction {
+    afterCommit: (() => void)[];
+    lockedMailboxes: Set<string>;
+    /** By location: the large blobs that it asked for and lacks, and those that were fetched for it. */
+    lackedBlobs: Set<string>;
+    fetchedBlobs: Map<string, Buffer>;
 }
 
 export interface MailboxIdentity {
@@ -32,16 +40,43 @@ export interface MailboxIdentity {
 
 export type MailboxStorage = Storage & MailboxIdentity;
 
-/** Runs `work` in one transaction, or in the one that is already open. Inside, use only the scope that it is given. */
+/**
+ * Runs `work` in one transaction, or in the one that is already open. Inside, use only the scope that it is given.
+ * It never waits for the blob store: if `work` reads from there, it is rolled back, and run again with the blob at hand.
+ */
 export async function transact<Scope extends Storage, Result>(
     scope: Scope,
     work: (scope: Scope) => Promise<Result>,
+    fetchedBlobs = new Map<string, Buffer>(),
 ): Promise<Result> {
     if (scope.transaction) return work(scope);
-    const transaction: Storage['transaction'] = { afterCommit: [], lockedMailboxes: new Set() };
-    const result = await scope.db.transaction().execute((db) => work({ ...scope, db, transaction }));
+    const lackedBlobs = new Set<string>();
+    const transaction: Transaction = { afterCommit: [], lockedMailboxes: new Set(), lackedBlobs, fetchedBlobs };
+    let result: Result;
+    try {
+        result = await scope.db.transaction().execute(async (db) => {
+            const result = await work({ ...scope, db, transaction });
+            // `work` may have caught the error, and gone on without the blob.
+            if (lackedBlobs.size > 0) throw blobNotAtHand();
+            return result;
+        });
+    } catch (error) {
+        if (lackedBlobs.size === 0) throw error;
+        for (const location of lackedBlobs) fetchedBlobs.set(location, await scope.blobStore.read(location));
+        return transact(scope, work, fetchedBlobs);
+    }
     for (const action of transaction.afterCommit) action();
     return result;
+}
+
+const blobNotAtHand = (): Error => new Error('A large blob must be fetched before the transaction can go on');
+
+export async function readFromStore({ blobStore, transaction }: Storage, location: string): Promise<Buffer> {
+    if (!transaction) return blobStore.read(location);
+    const fetched = transaction.fetchedBlobs.get(location);
+    if (fetched) return fetched;
+    transaction.lackedBlobs.add(location);
+    throw blobNotAtHand();
 }
 
 /** A transaction that is the only one changing this mailbox, on either engine, so it may read and then write. */

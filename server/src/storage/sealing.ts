@@ -10,7 +10,7 @@ import {
 } from 'node:crypto';
 
 export const KEY_BYTES = 32;
-const NONCE_BYTES = 12;
+export const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 export interface SealingKey {

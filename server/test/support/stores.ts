@@ -39,3 +39,9 @@ export async function deleteForGood(server: TestServer, user: TestUser, id: stri
     await user.delete(`/messages/${id}`);
     await server.settle();
 }
+
+/** The large blobs that rows name. */
+export async function locationsIn({ db }: Store) {
+    const rows = await db.selectFrom('blobs').select('location').execute();
+    return rows.flatMap(({ location }) => location ?? []).sort();
+}
