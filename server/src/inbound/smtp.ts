@@ -10,47 +10,61 @@ import { openMailbox } from '@/storage/mailbox-keys';
 import { spoolMessage } from '@/storage/spool';
 import { MAX_MESSAGE_BYTES, MAX_RECIPIENTS } from '@pfmail/common/limits';
 import { SECOND_MS } from '@pfmail/common/time';
+import { createReceiver } from './smtp-buffers';
+import { MAX_CONNECTIONS, trackClients } from './smtp-clients';
+import { SmtpRefusal } from './smtp-refusal';
 import { smtpCertificate } from './smtp-tls';
 
-const MAX_CONNECTIONS = 500;
+/** A smaller message is taken if its mailbox had any room left, which spares ordinary mail a second look. */
+const WEIGHED_BYTES = 128 * 1024;
 
 export interface Listener {
     port: number;
     close(): Promise<void>;
 }
 
-class SmtpRefusal extends Error {
-    constructor(
-        readonly responseCode: number,
-        message: string,
-    ) {
-        super(message);
-    }
-}
-
 export async function listenForMail(services: Services): Promise<Listener> {
-    const { config, log } = services;
+    const { config, log, clock } = services;
     const commit = groupCommit(services);
     const recipients = new WeakMap<SMTPServerAddress, Recipient>();
+    const clients = trackClients(clock);
+    const receive = createReceiver();
 
-    async function checkRecipient(address: SMTPServerAddress): Promise<void> {
+    async function checkRoom(userIds: string[], bytes: number): Promise<void> {
+        for (const userId of userIds) if (await hasRoomFor(await openMailbox(services, userId), bytes)) return;
+        throw new SmtpRefusal(452, 'This message would take the mailbox over its storage quota');
+    }
+
+    async function checkRecipient(address: SMTPServerAddress, { envelope }: SMTPServerSession): Promise<void> {
         const recipient = await findRecipient(services, address.address);
         if (!recipient) {
             const isOurs = isOurDomain(services, address.address);
             throw new SmtpRefusal(550, isOurs ? 'No such mailbox here' : 'Relaying is not allowed');
         }
-        if (!(await hasRoomFor(await openMailbox(services, recipient.userId), 1))) {
-            throw new SmtpRefusal(452, 'This mailbox is over its storage quota');
-        }
+        await checkRoom([recipient.userId], declaredSize(envelope.mailFrom));
         recipients.set(address, recipient);
     }
 
     async function accept(stream: SMTPServerDataStream, session: SMTPServerSession): Promise<void> {
-        const raw = await collect(stream);
+        const visit = clients.visitOf(session);
+        await receive(stream, visit, (raw) => {
+            visit.since = null;
+            return spool(raw, session);
+        }).finally(() => Object.assign(visit, { since: clock.now(), bytes: 0 }));
+        visit.hasBroughtMail = true;
+    }
+
+    async function spool(raw: Buffer, session: SMTPServerSession): Promise<void> {
         const { mailFrom, rcptTo } = session.envelope;
         const client = { ip: session.remoteAddress, helo: session.hostNameAppearsAs };
         const from = mailFrom ? mailFrom.address : '';
         const copies = oneForEachMailbox(rcptTo.map((to) => ({ rcptTo: to.address, ...recipients.get(to)! })));
+        // SMTP has one answer for all recipients here, so one full mailbox must not refuse it for the others.
+        if (raw.length > WEIGHED_BYTES)
+            await checkRoom(
+                copies.map(({ userId }) => userId),
+                raw.length,
+            );
         await commit(copies[0]?.userId ?? '', async (services) => {
             for (const { userId, ...to } of copies) {
                 await spoolMessage(await openMailbox(services, userId), raw, { ...to, mailFrom: from, client });
@@ -59,11 +73,15 @@ export async function listenForMail(services: Services): Promise<Listener> {
     }
 
     /** Whatever goes wrong on our side is a temporary failure, so the sender keeps the message and tries again. */
-    function answer(work: Promise<void>, reply: (error?: Error | null) => void): void {
+    function answer(work: Promise<void>, session: SMTPServerSession, reply: (error?: Error | null) => void): void {
         work.then(
             () => reply(),
             (error: unknown) => {
                 if (error instanceof SmtpRefusal) return reply(error);
+                // A sender that hangs up half-way is no fault of ours.
+                if (!session.canReply?.()) return reply(new SmtpRefusal(451, 'The connection was lost'));
+                // Nor are its tries counted against it while the fault is ours.
+                clients.visitOf(session).hasBroughtMail = true;
                 log.error({ error }, 'could not accept mail');
                 reply(new SmtpRefusal(451, 'Mail cannot be stored just now; try again later'));
             },
@@ -82,25 +100,30 @@ export async function listenForMail(services: Services): Promise<Listener> {
         greetingDelay: 0,
         closeTimeout: 2 * SECOND_MS,
         noDelay: true,
-        onRcptTo: (address, _session, reply) => answer(checkRecipient(address), reply),
-        onData: (stream, session, reply) => answer(accept(stream, session), reply),
+        onConnect: (session, reply) => reply(clients.admit(session)),
+        onClose: clients.leave,
+        onRcptTo: (address, session, reply) => answer(checkRecipient(address, session), session, reply),
+        onData: (stream, session, reply) => answer(accept(stream, session), session, reply),
     });
     server.on('error', (error) => log.debug({ error }, 'an SMTP connection failed'));
     await once(server.listen(config.smtpPort, config.host), 'listening');
+    const patrol = setInterval(() => {
+        for (const connection of server.connections) {
+            if (clients.isOverdue(connection.session)) connection.send(421, 'The message took too long to arrive');
+        }
+    }, SECOND_MS);
     return {
         port: (server.server.address() as AddressInfo).port,
-        close: () => new Promise((resolve) => server.close(() => resolve())),
+        close() {
+            clearInterval(patrol);
+            return new Promise((resolve) => server.close(() => resolve()));
+        },
     };
 }
 
-async function collect(stream: SMTPServerDataStream): Promise<Buffer> {
-    const chunks: Buffer[] = [];
-    for await (const chunk of stream) {
-        if (stream.sizeExceeded) chunks.length = 0;
-        else chunks.push(chunk);
-    }
-    if (stream.sizeExceeded) throw new SmtpRefusal(552, `Messages may be at most ${MAX_MESSAGE_BYTES} bytes`);
-    return Buffer.concat(chunks);
+/** What MAIL FROM gave as SIZE (RFC 1870 §6), or else the least that a message can be. */
+function declaredSize(mailFrom: SMTPServerAddress | false): number {
+    return Number(mailFrom && mailFrom.args && mailFrom.args.SIZE) || 1;
 }
 
 /** Two addresses of one person get one copy. The order is the one in which every node locks mailboxes. */
