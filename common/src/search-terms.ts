@@ -1,4 +1,5 @@
 /** How text becomes search terms. The server's index and the app's offline search both use it, so they agree. */
+import { withoutExcessMarks } from './combining-marks';
 
 /** A word of at least this many letters also finds the longer words that it starts. */
 const PREFIX_LENGTH = 3;
@@ -50,13 +51,14 @@ const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 export type Terms = string;
 
 export function foldText(text: string): string {
-    return text
+    const folded = withoutExcessMarks(text)
         .replace(/[™℠]/g, ' ')
         .normalize('NFKD')
         .toLowerCase()
         .replace(IGNORED, '')
-        .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
-        .normalize('NFC');
+        .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter);
+    // Taking out what does not show can join short runs of marks into a long one.
+    return withoutExcessMarks(folded).normalize('NFC');
 }
 
 function* wordsOf(text: string): Generator<string> {

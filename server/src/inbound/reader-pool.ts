@@ -1,21 +1,27 @@
 /** Reads mail in worker threads, where a message that hangs or exhausts memory cannot take the server with it. */
 import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
 import type { Reader, Reading, ReadingTask } from '@/reading/reading';
 import type { DnsConfig } from '@/runtime/dns';
+import { laneBySize } from '@/storage/spool';
 import { SECOND_MS } from '@pfmail/common/time';
+import { readerThread, TASKS_PER_THREAD, type ReaderThread } from './reader-thread';
 
-const TIME_LIMIT_MS = 60 * SECOND_MS;
-const MEMORY_LIMIT_MB = 1024;
-const NICENESS = 5;
+const SMALL_LIMIT_MS = 2 * SECOND_MS;
+const LARGE_LIMIT_MS = 10 * SECOND_MS;
+const PATIENT_LIMIT_MS = 20 * SECOND_MS;
 const THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
-/** A task mostly waits for DNS, so each thread has several. */
-const TASKS_PER_THREAD = 16;
 
-/** How many messages may be in reading at once. */
+/** How many small messages may be in reading at once. */
 export const READING_CAPACITY = THREADS * TASKS_PER_THREAD;
+/** A large message has a thread to itself. */
+export const LARGE_READING_CAPACITY = Math.min(3, THREADS);
 
-type Pool = Piscina<ReadingTask, Reading>;
+/** What is left out, try by try, of a message that overruns a patient reading too. */
+const RETREATS: Partial<ReadingTask>[] = [
+    { depth: 'without-cards' },
+    { depth: 'plain' },
+    { depth: 'plain', smtp: undefined },
+];
 
 export interface ReaderPool {
     read: Reader;
@@ -23,49 +29,36 @@ export interface ReaderPool {
 }
 
 export function createReaderPool({ mode, dnsRecordsFile }: DnsConfig): ReaderPool {
-    const startPool = (maxThreads: number, concurrentTasksPerWorker: number): Pool =>
-        new Piscina({
-            filename: new URL('reader.worker.js', import.meta.url).href,
-            workerData: { mode, dnsRecordsFile },
-            minThreads: 0,
-            maxThreads,
-            concurrentTasksPerWorker,
-            idleTimeout: 30 * SECOND_MS,
-            // A thread that blocks while it waits for tasks would not hear its DNS answers.
-            atomics: 'disabled',
-            resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
-            // On a busy machine, answering users and senders comes first.
-            niceIncrement: NICENESS,
-        });
-    let shared = startPool(THREADS, TASKS_PER_THREAD);
-    const alone = startPool(1, 1);
-    let lastAlone: Promise<unknown> = Promise.resolve();
+    const startThread = (limitMs: number): ReaderThread => readerThread({ mode, dnsRecordsFile }, limitMs);
+    const quickThreads = {
+        'small-mail': Array.from({ length: THREADS }, () => startThread(SMALL_LIMIT_MS)),
+        'large-mail': Array.from({ length: LARGE_READING_CAPACITY }, () => startThread(LARGE_LIMIT_MS)),
+    };
+    const patientThread = startThread(PATIENT_LIMIT_MS);
 
-    async function readShared(task: ReadingTask): Promise<Reading> {
-        const pool = shared;
-        const watchdog = setTimeout(() => {
-            if (shared === pool) shared = startPool(THREADS, TASKS_PER_THREAD);
-            void pool.destroy();
-        }, TIME_LIMIT_MS);
-        return pool.run(task).finally(() => clearTimeout(watchdog));
+    function readQuickly(task: ReadingTask): Promise<Reading> {
+        const threads = quickThreads[laneBySize(task.raw)];
+        return threads.reduce((idlest, thread) => (thread.load() < idlest.load() ? thread : idlest)).read(task);
     }
 
-    /** A thread that dies takes all its tasks along. Reading each again by itself shows which was to blame. */
-    function readAlone(task: ReadingTask): Promise<Reading> {
-        const run = (): Promise<Reading> => alone.run(task, { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
-        return (lastAlone = lastAlone.then(run, run));
-    }
-
-    async function readPlainly(task: ReadingTask, error: unknown): Promise<Reading> {
-        const reading = await (await import('@/reading/read-message')).readPlainly(task.raw);
-        return { ...reading, failures: [{ step: 'worker', error }] };
+    async function readPatiently(task: ReadingTask, [retreat, ...later] = RETREATS): Promise<Reading> {
+        try {
+            return await patientThread.read(task);
+        } catch (error) {
+            if (!retreat) throw error;
+            const reading = await readPatiently({ ...task, ...retreat }, later);
+            return { ...reading, failures: [{ step: 'worker', error }, ...reading.failures] };
+        }
     }
 
     return {
-        read: (task) =>
-            readShared(task)
-                .catch(() => readAlone(task))
-                .catch((error) => readPlainly(task, error)),
-        close: async () => void (await Promise.all([shared.destroy(), alone.destroy()])),
+        read(task, pace) {
+            if (pace === 'patient') return readPatiently(task);
+            return pace === 'quick' ? readQuickly(task) : readQuickly(task).catch(() => readPatiently(task));
+        },
+        async close() {
+            const threads = [...Object.values(quickThreads).flat(), patientThread];
+            await Promise.all(threads.map((thread) => thread.close()));
+        },
     };
 }

@@ -1,23 +1,43 @@
 /** Takes accepted mail from the spool, reads it, and delivers it. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { arrivalOf } from '@/messages/arrival';
+import { SlowMessage } from '@/reading/reading';
 import type { Services } from '@/runtime/services';
 import { readBlob } from '@/storage/blobs';
 import { groupCommit } from '@/storage/group-commit';
 import { createLane, type Lane } from '@/storage/lane';
 import { openMailbox } from '@/storage/mailbox-keys';
-import { envelopeOf, oldestSpooled, postponeSpooled, rawBlobId, removeSpooled, type SpoolEntry } from '@/storage/spool';
+import {
+    envelopeOf,
+    moveToSlowLane,
+    oldestSpooled,
+    postponeSpooled,
+    rawBlobId,
+    removeSpooled,
+    type SpoolEntry,
+} from '@/storage/spool';
+import type { SpoolLane } from '@/storage/tables/storage';
 import { SECOND_MS } from '@pfmail/common/time';
 import { deliver } from './deliver';
 import { giveWay } from './giving-way';
-import { READING_CAPACITY } from './reader-pool';
+import { LARGE_READING_CAPACITY, READING_CAPACITY } from './reader-pool';
 
 /** A DNS error holds a message back for 35 seconds at most. It is then delivered, and the error is no failure. */
 const DNS_RETRIES = 3;
 /** Once mail has waited this long, delivery stops giving way, and so slows the senders down instead. */
 const BEHIND_MS = 3 * SECOND_MS;
 
-export function spoolLane(services: Services): Lane {
+/** How many messages each lane holds at once also bounds the memory that they take. */
+export function spoolLanes(services: Services): [SpoolLane, Lane][] {
+    return [
+        ['small-mail', spoolLane(services, 'small-mail', READING_CAPACITY)],
+        ['large-mail', spoolLane(services, 'large-mail', LARGE_READING_CAPACITY)],
+        ['slow-mail', spoolLane(services, 'slow-mail', 1)],
+    ];
+}
+
+function spoolLane(services: Services, name: SpoolLane, concurrency: number): Lane {
+    const pace = name === 'slow-mail' ? 'patient' : 'quick';
     let hasNewMail = false;
     let isBehind = false;
     const commit = groupCommit(services, () => {
@@ -35,7 +55,7 @@ export function spoolLane(services: Services): Lane {
         if (!raw) return;
         const envelope = envelopeOf(mailbox, entry);
         const smtp = envelope.client ? { ...envelope.client, mailFrom: envelope.mailFrom } : undefined;
-        const reading = await services.read({ raw, receivedAt, smtp });
+        const reading = await services.read({ raw, receivedAt, smtp }, pace);
         if (reading.authentication?.isInconclusive && entry.attempts < DNS_RETRIES)
             return postponeSpooled(services, entry);
         const arrival = arrivalOf(mailbox, reading, { id, receivedAt, addressId: envelope.addressId, envelope });
@@ -43,14 +63,18 @@ export function spoolLane(services: Services): Lane {
     }
 
     const lane = createLane<SpoolEntry>({
-        concurrency: READING_CAPACITY,
+        concurrency,
         async take(count, running) {
-            const oldest = await oldestSpooled(services, services.nodeId, count + running.size);
+            const oldest = await oldestSpooled(services, services.nodeId, name, count + running.size);
             isBehind = oldest.some(({ receivedAt }) => services.clock.now() - receivedAt > BEHIND_MS);
             return oldest.filter((entry) => !running.has(entry.id)).slice(0, count);
         },
         run: (entry) =>
             deliverEntry(entry).catch((error: unknown) => {
+                if (error instanceof SlowMessage) {
+                    services.log.warn({ messageId: entry.id }, 'a message is slow to read, and was set aside');
+                    return moveToSlowLane(services, entry.id);
+                }
                 onError(error);
                 return postponeSpooled(services, entry);
             }),

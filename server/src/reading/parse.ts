@@ -1,6 +1,7 @@
 import type { Document } from 'domhandler';
 import { parseDocument } from 'htmlparser2';
 import PostalMime, { type Email } from 'postal-mime';
+import { clipLongBodies } from './long-bodies';
 import { decodeSplitWords } from './split-words';
 import { repairWindows1252 } from './windows-1252';
 
@@ -12,12 +13,14 @@ export interface ParsedMail {
     html: Document | undefined;
 }
 
+const MIME_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000 };
+
 const [CR, LF] = [0x0d, 0x0a];
 
 export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
     // Old Mac programs saved messages with a bare CR after each line.
     const lines = raw.includes(LF) ? raw : raw.map((byte) => (byte === CR ? LF : byte));
-    const email = await PostalMime.parse(lines, { forceRfc822Attachments: true, maxNestingDepth: 50 });
+    const email = clipLongBodies(await PostalMime.parse(lines, { forceRfc822Attachments: true, ...MIME_LIMITS }));
     const mail = { email, html: email.html ? parseDocument(email.html) : undefined };
     if (email.subject?.includes('\ufffd')) email.subject = decodeSplitWords(headerOf(mail, 'subject') ?? '');
     return mail;

@@ -23,7 +23,14 @@ const NOTHING_CHECKED = {
     failures: [],
 };
 
-export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolve: DnsResolver): Promise<Reading> {
+/** Runs the part of a reading that only computes. The checks before it mostly wait for DNS. */
+export type Turn = (compute: () => Promise<Reading>) => Promise<Reading>;
+
+export async function readMessage(
+    { raw, receivedAt, smtp, depth }: ReadingTask,
+    resolve: DnsResolver,
+    inTurn: Turn = (compute) => compute(),
+): Promise<Reading> {
     const failures: Reading['failures'] = [];
     async function attempt<Result>(step: string, run: () => Result | Promise<Result>): Promise<Result | undefined> {
         try {
@@ -35,20 +42,25 @@ export async function readMessage({ raw, receivedAt, smtp }: ReadingTask, resolv
 
     const bytes = Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength);
     const authentication = smtp && (await attempt('authenticate', () => authenticate(bytes, smtp, resolve)));
-    const mail = await attempt('parse', () => parseMail(bytes));
-    const isReadable = mail && !lacksItsParts(mail, bytes);
-    const content = isReadable ? await attempt('sanitise', () => readContent(mail)) : undefined;
-    const onFailure = (error: unknown): void => void failures.push({ step: 'extract', error });
-    const findings = mail && (await attempt('extract', () => extractFindings(mail, new Date(receivedAt), onFailure)));
-    const hasCards = findings && findings.actionItems.length + findings.bookings.length > 0;
-    return {
-        ...(content ?? (await readPlainly(bytes))),
-        // Mail with a card keeps a row of its own.
-        ...(hasCards && { category: 'none' }),
-        authentication: authentication ?? null,
-        findings: findings ?? NO_FINDINGS,
-        failures,
-    };
+    return inTurn(async () => {
+        const mail = depth === 'plain' ? undefined : await attempt('parse', () => parseMail(bytes));
+        const isReadable = mail && !lacksItsParts(mail, bytes);
+        const content = isReadable ? await attempt('sanitise', () => readContent(mail)) : undefined;
+        const onFailure = (error: unknown): void => void failures.push({ step: 'extract', error });
+        const findings =
+            mail && !depth
+                ? await attempt('extract', () => extractFindings(mail, new Date(receivedAt), onFailure))
+                : undefined;
+        const hasCards = findings && findings.actionItems.length + findings.bookings.length > 0;
+        return {
+            ...(content ?? (await readPlainly(bytes))),
+            // Mail with a card keeps a row of its own.
+            ...(hasCards && { category: 'none' }),
+            authentication: authentication ?? null,
+            findings: findings ?? NO_FINDINGS,
+            failures,
+        };
+    });
 }
 
 function readContent(mail: ParsedMail): Omit<Reading, keyof typeof NOTHING_CHECKED> {
@@ -70,7 +82,7 @@ export async function readOwnMessage(raw: Uint8Array): Promise<Reading> {
 }
 
 /** The last resort, in bounded time: the headers, the start of the body as it stands, and the original attached. */
-export async function readPlainly(raw: Uint8Array): Promise<Reading> {
+async function readPlainly(raw: Uint8Array): Promise<Reading> {
     const source = Buffer.from(raw.subarray(0, MAX_PLAIN_HEADER + MAX_PLAIN_BODY));
     const blankLine = source.toString('latin1', 0, MAX_PLAIN_HEADER).search(/\n\r?\n/);
     const headerEnd = blankLine < 0 ? MAX_PLAIN_HEADER : blankLine;

@@ -12,6 +12,8 @@ export interface ReadingTask {
     receivedAt: number;
     /** Left out for mail that needs no checking: imported, or sent by one of our own mailboxes. */
     smtp?: { ip: string; helo: string; mailFrom: string };
+    /** For a message that could not be read whole within the limits. */
+    depth?: 'without-cards' | 'plain';
 }
 
 export interface Reading {
@@ -30,5 +32,13 @@ export interface Reading {
     failures: { step: string; error: unknown }[];
 }
 
-/** Never rejects: whatever happens, there is a reading to deliver. */
-export type Reader = (task: ReadingTask) => Promise<Reading>;
+/** A message took more time or memory to read than it was allowed. */
+export class SlowMessage extends Error {
+    override name = 'SlowMessage';
+}
+
+/**
+ * A `quick` reading rejects with SlowMessage rather than keep other mail waiting. A `patient` one has a thread to
+ * itself, and gives a reading to deliver whatever the message holds. Without a pace, one follows the other.
+ */
+export type Reader = (task: ReadingTask, pace?: 'quick' | 'patient') => Promise<Reading>;

@@ -1,9 +1,9 @@
 /** The work that no request waits for: delivering from the spool, and the jobs. */
-import { spoolLane } from '@/inbound/spool-lane';
+import { spoolLanes } from '@/inbound/spool-lane';
 import type { Services } from '@/runtime/services';
 import { jobLane, releaseLeases } from '@/storage/job-lane';
 import type { Lane } from '@/storage/lane';
-import { SPOOL, takeOverSpooled } from '@/storage/spool';
+import { takeOverSpooled } from '@/storage/spool';
 import { SECOND_MS } from '@pfmail/common/time';
 import { JOBS } from './jobs';
 
@@ -19,7 +19,7 @@ export interface Background {
 
 export async function startBackground(services: Services): Promise<Background> {
     const { log, nodeId, engine } = services;
-    const lanes = new Map<string, Lane>([[SPOOL, spoolLane(services)]]);
+    const lanes = new Map<string, Lane>(spoolLanes(services));
     for (const job of JOBS) {
         lanes.set(
             job.kind,

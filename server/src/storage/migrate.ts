@@ -7,6 +7,7 @@ import { actionItems } from './migrations/0004-action-items';
 import { organising } from './migrations/0005-organising';
 import { bookings } from './migrations/0006-bookings';
 import { search } from './migrations/0007-search';
+import { spoolLanes } from './migrations/0008-spool-lanes';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -18,6 +19,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0005-organising': organising,
     '0006-bookings': bookings,
     '0007-search': search,
+    '0008-spool-lanes': spoolLanes,
 };
 
 /** The format's version is the number of steps taken. */

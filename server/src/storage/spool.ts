@@ -7,8 +7,10 @@ import { SECOND_MS } from '@pfmail/common/time';
 import { putBlobs } from './blobs';
 import { retryDelay } from './job-lane';
 import { afterCommit, changeMailbox, type MailboxStorage, type Storage } from './scope';
+import type { SpoolLane } from './tables/storage';
 
 const HOLD_MS = 30 * SECOND_MS;
+const MAX_SMALL_BYTES = 1024 * 1024;
 
 export const SPOOL = 'spool';
 
@@ -36,6 +38,10 @@ export const rawBlobId = (messageId: string): string => `${messageId}/raw`;
 
 const rowOf = (id: string): string => `spool/${id}`;
 
+export function laneBySize(raw: Uint8Array): Exclude<SpoolLane, 'slow-mail'> {
+    return raw.length > MAX_SMALL_BYTES ? 'large-mail' : 'small-mail';
+}
+
 export async function spoolMessage(
     mailbox: MailboxStorage & { nodeId: string },
     raw: Uint8Array,
@@ -44,14 +50,15 @@ export async function spoolMessage(
     const { userId, nodeId, key, clock } = mailbox;
     const id = newId();
     const receivedAt = clock.now();
+    const lane = laneBySize(raw);
     const sealed = key.sealJson(rowOf(id), envelope);
     await changeMailbox(mailbox, async (mailbox) => {
         await putBlobs(mailbox, [{ id: rawBlobId(id), bytes: raw }]);
         await mailbox.db
             .insertInto('spool')
-            .values({ id, userId, receivedAt, nodeId, heldUntil: receivedAt + HOLD_MS, attempts: 0, sealed })
+            .values({ id, userId, receivedAt, nodeId, heldUntil: receivedAt + HOLD_MS, lane, attempts: 0, sealed })
             .execute();
-        afterCommit(mailbox, () => mailbox.wake(SPOOL));
+        afterCommit(mailbox, () => mailbox.wake(lane));
     });
 }
 
@@ -59,8 +66,15 @@ export function envelopeOf({ key }: MailboxStorage, entry: SpoolEntry): Envelope
     return key.openJson(rowOf(entry.id), entry.sealed);
 }
 
-export function oldestSpooled({ db }: Storage, nodeId: string, count: number): Promise<SpoolEntry[]> {
-    return db.selectFrom('spool').selectAll().where('nodeId', '=', nodeId).orderBy('id').limit(count).execute();
+export function oldestSpooled({ db }: Storage, nodeId: string, lane: SpoolLane, count: number): Promise<SpoolEntry[]> {
+    return db
+        .selectFrom('spool')
+        .selectAll()
+        .where('nodeId', '=', nodeId)
+        .where('lane', '=', lane)
+        .orderBy('id')
+        .limit(count)
+        .execute();
 }
 
 /** Takes over mail that is due for another try, or that its node has held too long. At start-up, all that is held. */
@@ -87,6 +101,11 @@ export async function postponeSpooled({ db, clock }: Storage, entry: SpoolEntry)
         .set({ nodeId: null, attempts, heldUntil: clock.now() + retryDelay(attempts) })
         .where('id', '=', entry.id)
         .execute();
+}
+
+export async function moveToSlowLane({ db, wake }: Storage, id: string): Promise<void> {
+    await db.updateTable('spool').set({ lane: 'slow-mail' }).where('id', '=', id).execute();
+    wake('slow-mail');
 }
 
 /** False when another node has delivered it already. */

@@ -2,6 +2,8 @@ import { escapeHtml } from './escape';
 import { linkAttributes } from './links';
 
 const MAX_QUOTE_DEPTH = 10;
+/** A quote's markup is far longer than its `>`. Past this many, the marks stay as they were written. */
+const MAX_QUOTES = 2000;
 const QUOTE_MARKS = new RegExp(`^(?:> ?){1,${MAX_QUOTE_DEPTH}}`);
 const WEB_ADDRESS = /\b((?:https?:\/\/|www\.)[^\s<>"]{1,4096})/i;
 const SENTENCE_PUNCTUATION = ".,;:!?'*]";
@@ -11,11 +13,13 @@ const QUOTE_START = '<blockquote style="margin:0;padding-left:12px;border-left:3
 export function htmlOfPlainText(text: string): string {
     let html = '';
     let depth = 0;
+    let quotes = 0;
     for (const line of text.trimEnd().split(/\r?\n/)) {
-        const marks = QUOTE_MARKS.exec(line)?.[0] ?? '';
+        const marks = quotes < MAX_QUOTES ? (QUOTE_MARKS.exec(line)?.[0] ?? '') : '';
         const lineDepth = marks.replaceAll(' ', '').length;
         html += lineDepth > depth ? QUOTE_START.repeat(lineDepth - depth) : '</blockquote>'.repeat(depth - lineDepth);
         html += `${withLinks(line.slice(marks.length))}\n`;
+        quotes += Math.max(0, lineDepth - depth);
         depth = lineDepth;
     }
     return `<div style="white-space:pre-wrap;overflow-wrap:anywhere;">${html}${'</blockquote>'.repeat(depth)}</div>`;

@@ -1,3 +1,6 @@
+/** Large mail, and mail that proved slow to read, each wait apart, so that neither holds up the rest. */
+export type SpoolLane = 'small-mail' | 'large-mail' | 'slow-mail';
+
 export interface StorageTables {
     installation: { name: string; value: string };
     /** A small blob lies in `bytes`; a large one in the blob store, under `location`. */
@@ -21,6 +24,7 @@ export interface StorageTables {
         /** The node that is to deliver it. After `heldUntil`, any node may take it over. */
         nodeId: string | null;
         heldUntil: number;
+        lane: SpoolLane;
         attempts: number;
         sealed: Buffer;
     };

@@ -1,3 +1,4 @@
+import { withoutExcessMarks } from '@pfmail/common/combining-marks';
 import type { Cell, Row } from './letter';
 
 /** No card stands further down than this, so reading stops here. */
@@ -16,7 +17,9 @@ const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
 const NOT_ASCII = /[\u0080-\uffff]/;
 
 export function tidy(text: string): string {
-    const visible = NOT_ASCII.test(text) ? text.replace(INVISIBLE, '').normalize().replaceAll('’', "'") : text;
+    const visible = NOT_ASCII.test(text)
+        ? withoutExcessMarks(text.replace(INVISIBLE, '')).normalize().replaceAll('’', "'")
+        : text;
     return visible.replace(UNTIDY_SPACE, ' ').trim().slice(0, MAX_CELL_LENGTH);
 }
 
