@@ -22,24 +22,24 @@ const TABLE = table('2027-03-13T19:30');
 const card = (page: Page, kind: string) => page.getByRole('group', { name: new RegExp(`^${kind}: `) });
 const open = (page: Page, { id }: { id: string }) => page.goto(`/app/message/${id}`);
 
-test('each kind shows its details as on the ticket, with its reference in view', async ({ app, server, ann }) => {
-    const kinds: [string, object[], string[]][] = [
-        ['Flight', [OUT, ...HOME], ['In 9 days', 'ZL 214', '07:25', 'LGW', '2 h 50', 'South', '23', '14A', 'Ann Lee']],
-        [
-            'Train',
-            TRAINS,
-            ['Cross to Harrogate', 'NR 118', '09:06', '1 h 56', '14 min to change at York', 'Platform 8'],
-        ],
-        ['Hotel', [STAY], ['Casa do Rio', 'from 15:00', '2 nights', 'until 11:00', 'Double, river view']],
-        ['Restaurant', [TABLE], ['The Copper Pot', 'In 3 days', '8 Mill Lane, York', '19:30', 'Table for4']],
-    ];
-    for (const [kind, reservations, texts] of kinds) {
+const KINDS: [string, object[], string[]][] = [
+    ['Flight', [OUT, ...HOME], ['In 9 days', 'ZL 214', '07:25', 'LGW', '2 h 50', 'South', '23', '14A', 'Ann Lee']],
+    ['Train', TRAINS, ['Cross to Harrogate', 'NR 118', '09:06', '1 h 56', '14 min to change at York', 'Platform 8']],
+    ['Hotel', [STAY], ['Casa do Rio', 'from 15:00', '2 nights', 'until 11:00', 'Double, river view']],
+    ['Restaurant', [TABLE], ['The Copper Pot', 'In 3 days', '8 Mill Lane, York', '19:30', 'Table for4']],
+];
+
+for (const [kind, reservations, texts] of KINDS) {
+    test(`${kind}: the details are as on the ticket, with the reference in view`, async ({ app, server, ann }) => {
         await open(app, await server.deliver(ann, confirmation(...reservations)));
         for (const text of texts) await expect(card(app, kind)).toContainText(text);
         await expect(button(app, 'Copy booking reference')).toBeInViewport({ ratio: 1 });
         await inspectScreen(app, `booking-${kind}`);
-    }
+    });
+}
 
+test('the reference and the address can be copied', async ({ app, server, ann }) => {
+    await open(app, await server.deliver(ann, confirmation(TABLE)));
     await app.context().grantPermissions(['clipboard-read', 'clipboard-write']);
     const copied = () => app.evaluate(() => navigator.clipboard.readText());
     await button(app, 'Copy booking reference').click();
