@@ -3,10 +3,13 @@ import { sql } from 'kysely';
 import { SetupError } from '@/runtime/errors';
 import type { Database } from '@/storage/database';
 import { isWrappedBy, rewrapKey } from '@/storage/mailbox-keys';
+import type { Tables } from '@/storage/schema';
 import type { Store } from '@/storage/scope';
 import type { SealingKey } from '@/storage/sealing';
 
 const PAGE_ROWS = 1000;
+
+type UserRow = Tables['users'];
 
 /**
  * One transaction, so an interruption leaves the old key in force. A key that is under the new one already is left
@@ -16,17 +19,28 @@ export function rewrapMailboxKeys({ db, engine }: Store, oldKey: SealingKey, new
     return db.transaction().execute(async (db) => {
         if (engine === 'postgres') await keepNodesOut(db);
         let changed = 0;
-        for await (const { id, wrappedKey } of wrappedKeys(db)) {
-            if (isWrappedBy(oldKey, id, wrappedKey)) {
-                const rewrapped = rewrapKey(oldKey, newKey, id, wrappedKey);
-                await db.updateTable('users').set({ wrappedKey: rewrapped }).where('id', '=', id).execute();
-                changed++;
-            } else if (!isWrappedBy(newKey, id, wrappedKey)) {
-                throw new SetupError(`Neither master key opens the mailbox ${id}. Nothing was changed.`);
-            }
+        for await (const users of pagesOfUsers(db)) {
+            const rewrapped = users.flatMap((user) => underNewKey(user, oldKey, newKey) ?? []);
+            if (rewrapped.length === 0) continue;
+            // An upsert gives many rows each its own value in one statement, on either engine.
+            await db
+                .insertInto('users')
+                .values(rewrapped)
+                .onConflict((conflict) =>
+                    conflict.column('id').doUpdateSet((row) => ({ wrappedKey: row.ref('excluded.wrappedKey') })),
+                )
+                .execute();
+            changed += rewrapped.length;
         }
         return changed;
     });
+}
+
+function underNewKey(user: UserRow, oldKey: SealingKey, newKey: SealingKey): UserRow | undefined {
+    const { id, wrappedKey } = user;
+    if (isWrappedBy(oldKey, id, wrappedKey)) return { ...user, wrappedKey: rewrapKey(oldKey, newKey, id, wrappedKey) };
+    if (isWrappedBy(newKey, id, wrappedKey)) return undefined;
+    throw new SetupError(`Neither master key opens the mailbox ${id}. Nothing was changed.`);
 }
 
 /**
@@ -44,11 +58,11 @@ async function keepNodesOut(db: Database): Promise<void> {
         throw new SetupError('The database is in use by another pfmail. Stop every node first.');
 }
 
-async function* wrappedKeys(db: Database): AsyncGenerator<{ id: string; wrappedKey: Buffer }> {
-    const users = db.selectFrom('users').select(['id', 'wrappedKey']).orderBy('id').limit(PAGE_ROWS);
+async function* pagesOfUsers(db: Database): AsyncGenerator<UserRow[]> {
+    const users = db.selectFrom('users').selectAll().orderBy('id').limit(PAGE_ROWS);
     for (let after: string | undefined = ''; after !== undefined;) {
-        const page: { id: string; wrappedKey: Buffer }[] = await users.where('id', '>', after).execute();
-        yield* page;
+        const page: UserRow[] = await users.where('id', '>', after).execute();
+        yield page;
         after = page.at(-1)?.id;
     }
 }

@@ -46,6 +46,8 @@ const NEEDED_IN_REAL_MODE = [
 
 const NEEDED_FOR_S3 = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
 export const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 export function readConfig(environment: Environment): Config {
@@ -58,18 +60,18 @@ export function readConfig(environment: Environment): Config {
         port: wholeNumber(env, 'PORT', 8080, 65535),
         smtpPort: wholeNumber(env, 'SMTP_PORT', 2525, 65535),
         dataDir: resolve(env.DATA_DIR ?? 'data'),
-        databaseUrl: env.DATABASE_URL,
+        databaseUrl: withScheme(env, 'DATABASE_URL', ['postgres://', 'postgresql://']),
         bucket: bucket(env),
         masterKeyFile: env.MASTER_KEY_FILE && resolve(env.MASTER_KEY_FILE),
         mailDomain: (env.MAIL_DOMAIN ?? 'mail.test').toLowerCase(),
         trustProxy: env.TRUSTED_PROXIES,
-        relayUrl: env.SMTP_RELAY_URL,
+        relayUrl: withScheme(env, 'SMTP_RELAY_URL', ['smtp://', 'smtps://']),
         postmasterAddress: env.POSTMASTER_ADDRESS,
         smtpTls: smtpTls(env),
         dnsRecordsFile: env.DNS_RECORDS_FILE,
         fetchAllowedHosts: env.FETCH_ALLOWED_HOSTS?.toLowerCase().split(/[\s,]+/) ?? [],
         quotaBytes: wholeNumber(env, 'QUOTA_MB', 15_360, 2 ** 30) * 1024 * 1024,
-        logLevel: env.LOG_LEVEL ?? 'info',
+        logLevel: logLevel(env),
     };
     return config.mode === 'real' ? withRealMode(config, env) : config;
 }
@@ -107,6 +109,18 @@ function bucket(env: Environment): Config['bucket'] {
         accessKeyId: env.S3_ACCESS_KEY_ID ?? '',
         secretAccessKey: env.S3_SECRET_ACCESS_KEY ?? '',
     };
+}
+
+function logLevel({ LOG_LEVEL: level = 'info' }: Environment): string {
+    if (LOG_LEVELS.includes(level)) return level;
+    throw new SetupError(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}, not "${level}".`);
+}
+
+/** These may hold a password, so the refusal does not quote them. */
+function withScheme(env: Environment, name: string, schemes: string[]): string | undefined {
+    const url = env[name];
+    if (!url || schemes.some((scheme) => url.startsWith(scheme))) return url;
+    throw new SetupError(`${name} must start with ${schemes.join(' or ')}.`);
 }
 
 function wholeNumber(env: Environment, name: string, fallback: number, max: number): number {

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { userIdFor } from '@/accounts/users';
+import { transact } from '@/storage/scope';
 import { serverWithAnn, testServer } from '../support/fixtures';
 import { runPfmail } from '../support/process';
 import { newMasterKeyFile } from '../support/real-mode';
@@ -21,6 +23,12 @@ test('once the server is stopped, a rewrap leaves all mail under the new key alo
 
 test('a rewrap that stops half-way changes nothing', async () => {
     const { server } = await serverWithAnn();
+    // More than one page, so that some keys are already changed when the last is found damaged.
+    await transact(server.running.services, async (services) => {
+        for (let count = 0; count < 1000; count++) {
+            await userIdFor(services, { issuer: 'test', subject: `${count}`, name: null });
+        }
+    });
     const bob = await server.newUser('bob.ray');
     const damaged = server.running.services.db.updateTable('users').set({ wrappedKey: Buffer.alloc(60) });
     await damaged.where('id', '=', bob.user.id).execute();
