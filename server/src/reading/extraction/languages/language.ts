@@ -47,8 +47,8 @@ const LANGUAGES_BY_COUNTRY = new Map<string, Language>([
 const SAMPLE_LENGTH = 3000;
 /** Los Angeles, La Guardia, DEN and DE say nothing of the language around them. */
 const PART_OF_A_NAME = /\b(?:L[aeo]s?|El|De[nl]?|Van|Sao|São)(?= \p{Lu})|\b(?:LAS?|LOS|DE[NL]?|EL|IL)\b/gu;
-const LEADING_WORDS = 80;
-const LATER_WEIGHT = 0.2;
+/** A word this far in counts a quarter as much as the first. */
+const FADING_WORDS = 25;
 const LINK_OR_ADDRESS = /[/@]|\.[a-z]/;
 
 function sampleOf(letter: Letter): string {
@@ -64,12 +64,12 @@ function sampleOf(letter: Letter): string {
 export function languageOf(letter: Letter): Language {
     // In a few terse lines, the sender's country may be all that tells.
     const home = LANGUAGES_BY_COUNTRY.get(letter.from.address.slice(letter.from.address.lastIndexOf('.') + 1));
-    const counts = new Map<Language, number>(home && [[home, 0.5]]);
+    const counts = new Map<Language, number>(home && [[home, 0.3]]);
     const words = fold(sampleOf(letter).replace(PART_OF_A_NAME, ' ')).split(/[\s,:;!?()']+/);
     for (const [index, word] of words.entries()) {
         if (LINK_OR_ADDRESS.test(word)) continue;
         // A translation or foreign small print may follow the message and outweigh it.
-        const weight = index < LEADING_WORDS ? 1 : LATER_WEIGHT;
+        const weight = 1 / (1 + index / FADING_WORDS) ** 2;
         for (const language of languagesByWord.get(word) ?? [])
             counts.set(language, (counts.get(language) ?? 0) + weight);
     }

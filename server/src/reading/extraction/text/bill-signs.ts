@@ -1,6 +1,6 @@
 /** Weighs the signs that a sheet asks its reader for money. */
 import type { WordMatcher } from '../languages/words';
-import { type Evidence, isAskedFor } from './bill-verdict';
+import { CLOSING_ROWS, type Evidence, isAskedFor } from './bill-verdict';
 import { isWritten } from './due-date';
 import { affirms, isYours, totalWeight } from './notice';
 import { asksForPayment, type BillNotice, type Sum } from './sums';
@@ -40,7 +40,9 @@ function isFortune(sum: Sum | undefined): boolean {
 
 /** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
 function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notice: BillNotice): number {
-    const { news, words, grammar, subject, text, source, senderKind } = notice;
+    const { words, grammar, subject, text, source, senderKind } = notice;
+    const lastRow = Math.max(sum?.row ?? 0, due?.row ?? 0);
+    const news = notice.news.filter(({ row }) => row <= lastRow + CLOSING_ROWS);
     const isForm = hasReference || hasAccount || (sum?.isField === true && due?.isField === true);
     const isEnclosed = news.some(
         (sentence) => grammar.enclosures.test(sentence.text) && words.titles.test(sentence.text),
@@ -70,13 +72,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],
         [isFortune(sum), 6],
-        [
-            news.some(
-                (sentence) =>
-                    sentence.row <= Math.max(sum?.row ?? 0, due?.row ?? 0) && words.adverts.test(sentence.text),
-            ),
-            3,
-        ],
+        [news.some((sentence) => sentence.row <= lastRow && words.adverts.test(sentence.text)), 3],
     ]);
     return isForm ? signs : signs - doubtsOfProse;
 }

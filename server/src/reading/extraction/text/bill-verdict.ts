@@ -1,6 +1,6 @@
 /** Tells what a sheet calls itself, and whether it says that it is paid. */
 import { type DueDay, isWritten } from './due-date';
-import { reports, reportsDone, wordsOf } from './notice';
+import { reports, reportsDone, type Sentence, wordsOf } from './notice';
 import type { BillNotice, Sum } from './sums';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
@@ -17,6 +17,8 @@ export interface Evidence {
 const HEADING_ROWS = { html: 12, text: 12, pdf: 40 };
 const MAX_HEADING_LENGTH = 60;
 const OPENING_SENTENCES = 8;
+/** This many rows after its figures, a sheet's small print begins. */
+export const CLOSING_ROWS = 3;
 
 /** "Due on receipt" is no receipt, and in some languages a receipt that is ready is a bill. */
 function isTitledReceipt(text: string, notice: BillNotice): boolean {
@@ -95,7 +97,8 @@ export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
     if (title === 'receipt' || sum?.size === 0) return true;
     if (paid && paid.amount === sum?.amount && !(isAskedFor(sum) && isWritten(due))) return true;
     // A statement thanks for the last payment and then asks for the next.
-    const thanking = isAskedFor(sum) ? notice.sentences.slice(0, OPENING_SENTENCES) : notice.sentences;
+    const isNearSum = ({ row }: Sentence): boolean => !isAskedFor(sum) && row <= (sum?.row ?? Infinity) + CLOSING_ROWS;
+    const thanking = notice.sentences.filter((sentence, index) => index < OPENING_SENTENCES || isNearSum(sentence));
     const thanks = thanking.some(({ text }) => reports(text, notice.words.receipts, notice));
     const asksAgain = isWritten(due) && (title === 'bill' || paid !== undefined);
     return (thanks && !asksAgain) || hasPaidStamp(notice) || saysSettled(notice, sum);

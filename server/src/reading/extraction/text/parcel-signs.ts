@@ -20,7 +20,7 @@ const QUOTED = /["“„«][^"“”»]*["“”»]/g;
 
 /** An advert promises delivery too, and a friend posts parcels, but seldom with many of these signs. */
 function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: ParcelNotice): number {
-    const { subject, news, words, text, grammar } = notice;
+    const { subject, news, words, grammar } = notice;
     const aboutYours = news
         .map((sentence) => sentence.text)
         .filter((line) => isYours(line, words.things, notice) && !words.offers.test(line));
@@ -29,7 +29,7 @@ function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: 
         !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
     const hasOrder = ORDER_NUMBER.test(orderNumber);
     const isJourney =
-        !words.vagueTrackingLabels.test(text) &&
+        !aboutYours.some((line) => words.vagueTrackingLabels.test(line)) &&
         news.some((line) => words.journeys.test(line.text.replace(QUOTED, '')));
     const isNumbered = hasTracking || hasOrder;
     return totalWeight([
