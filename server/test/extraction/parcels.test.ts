@@ -131,6 +131,29 @@ const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
         },
     ],
     [
+        'a day in a wording that no list has',
+        { subject: 'Order 5512 has shipped', body: 'Keep an eye out on Friday, March 5.\nReturns end on March 12.' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-05', progress: 'shipped' },
+    ],
+    [
+        'two days joined by "or"',
+        { subject: 'Your parcel', body: `We expect to deliver ${POSTAL} on Tuesday 2 March or Wednesday 3 March.` },
+        { shop: 'Acme', trackingNumber: POSTAL, arrivalFrom: '2027-03-02', arrivalDate: '2027-03-03' },
+    ],
+    [
+        'a range that breaks after its dash',
+        { subject: 'Your order 5512', body: table(['Arriving:<br>3 March -<br>5 March', 'Address:<br>Ann<br>Oakby']) },
+        { shop: 'Acme', orderNumber: '5512', arrivalFrom: '2027-03-03', arrivalDate: '2027-03-05' },
+    ],
+    [
+        'a second attempt, and not the first',
+        {
+            subject: 'Sorry',
+            body: `We tried to deliver your parcel ${POSTAL} today but nobody was in. We'll try again on Tuesday.`,
+        },
+        { shop: 'Acme', trackingNumber: POSTAL, arrivalDate: '2027-03-02', progress: 'delayed' },
+    ],
+    [
         'German',
         {
             subject: 'Ihr Paket kommt morgen',
@@ -216,6 +239,12 @@ describe('a delivered parcel is no longer arriving', () => {
         ],
         ['Order #1042 has been delivered', 'Estimated delivery: March 3, 2027', { orderNumber: '1042' }],
         ['Delivered: Desk lamp', 'Order 112-555', { orderNumber: '112-555' }],
+        [
+            'Your shipment',
+            `Delivered Mon, March 1 at 11:02.\nTracking: ${POSTAL}\nScheduled delivery: March 1`,
+            { trackingNumber: POSTAL },
+        ],
+        ['Je pakket', `Je pakket ${POSTAL} is vandaag om 14.12 uur bij de buren bezorgd.`, { trackingNumber: POSTAL }],
         ['Ihre Sendung', `Ihr Paket ${POSTAL} wurde heute zugestellt.`, { trackingNumber: POSTAL }],
         [
             'Hello',
@@ -267,6 +296,8 @@ describe('mail about parcels that announces none', () => {
         ['Last chance for delivery', 'Order by midnight and your order will arrive by Sunday 7 March.'],
         ['your parcel', 'Hi love, I posted your parcel this morning, it should arrive on Wednesday.'],
         ['Your return', `Estimated arrival: March 25. Tracking number: ${UPS}`],
+        ['Your order 551234', 'Your pizza will arrive today at about 7:15 pm.'],
+        ['Your parcel is waiting for you', `Collect ${POSTAL} by Thursday 4 March.`],
         ['Your item sold', 'Order 12-34567\nEstimated delivery: March 10'],
         ['New package arriving Friday', 'The new package will arrive on Friday. Please test your package against it.'],
         ['Your transfer is on its way', 'Your money should arrive by Wednesday. Order number: 99887766'],

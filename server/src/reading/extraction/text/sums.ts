@@ -1,7 +1,7 @@
 /** Lists a sheet's amounts, each with what it stands as: the total, what is left, a payment, a fee. */
 import type { BillWords } from '../languages/bill-words';
 import type { Span } from '../languages/words';
-import { type CurrencyClues, currencyOf, withUsualPlaces } from './currencies';
+import { type CurrencyClues, currencyOf, findUnits, withUsualPlaces } from './currencies';
 import type { MoneyFigure } from './figures';
 import { cuesIn, isConditional, type Mention, mentionsOf } from './mentions';
 import { affirms, endsWith, isYours, type Notice, reports, states, wordsOf } from './notice';
@@ -108,11 +108,12 @@ function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum
     return cue && (standing === 'unnamed' || standing === 'mentioned') ? cue : standing;
 }
 
-/** Every amount of the notice. A bare number takes the currency that the sheet uses most. */
+/** Every amount of the notice. A bare number takes the currency of its row, or the one that the sheet uses most. */
 export function findSums(notice: BillNotice): Sum[] {
-    const { sender, clues, words, text } = notice;
+    const { sender, clues, words, text, rows } = notice;
     const sums = mentionsOf(notice, 'money', labelsOf(notice)).map((mention): Sum => {
-        const { amount, unit = clues.usualUnit, isNegative } = mention.value;
+        const { amount, isNegative } = mention.value;
+        const unit = mention.value.unit ?? findUnits(rows[mention.row]?.text ?? '')[0] ?? clues.usualUnit;
         const currency = unit && currencyOf(unit, sender, clues);
         return {
             amount: withUsualPlaces(amount, currency),

@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+import type { BillFacts } from '@pfmail/common/action-item-facts';
+import { type Draft, findingsIn, pdfFile, table } from './messages';
+
+type Bill = Partial<Omit<BillFacts, 'kind'>>;
+
+const BILL = { kind: 'bill', payee: 'Acme', amount: '120.00', currency: 'USD', dueDate: '2027-03-22' };
+const DUE = '\n\nDue date: March 22';
+
+async function expectBill(draft: Draft, differences: Bill = {}): Promise<void> {
+    expect(await findingsIn(draft)).toEqual({ actionItems: [{ ...BILL, ...differences }], bookings: [], updates: [] });
+}
+
+describe('wordings that no list has', () => {
+    it.each<[string, string, Bill?]>([
+        ['the only amount', `This month it's $120.00${DUE}`],
+        [
+            'the amount that the others add up to',
+            table(['$120.00'], ['Valve', '100.00'], ['Levy', '20.00'], ['Due March 22']),
+        ],
+        ['a total carried past its tax', `Total  $100.00\nVAT  $20.00\nAltogether  $120.00${DUE}`],
+        ['a total carried past a credit', `Total  $150.00\nGoodwill  -$30.00\nLeaves  $120.00${DUE}`],
+        ['a balance carried past a fee', `Balance due  $115.00\nLate fee  $5.00\nAmount to pay  $120.00${DUE}`],
+        ['a plain label before a qualified one', `Amount due: $120.00\nLoyalty balance remaining: $0.00${DUE}`],
+        ['a last day beside the amount', 'Your bill comes to $120.00. Kindly clear it before March 22.'],
+        ['a price with raised cents', '<p>Amount due: $120<sup>00</sup></p><p>Due March 22</p>'],
+        [
+            'a dollar that an address settles',
+            `Amount due: $120.00${DUE}\n\n1 Elm St, Toronto, ON M5V 3G5`,
+            { currency: 'CAD' },
+        ],
+        [
+            'no amount, where part is paid and the rest not shown',
+            `Total  $120.00\nAmount paid  $20.00${DUE}`,
+            { amount: undefined, currency: undefined },
+        ],
+    ])('%s', (_, body, differences) => expectBill({ subject: 'Your bill', body }, differences));
+});
+
+describe('tables', () => {
+    it.each<[string, string, Bill?]>([
+        ['columns divided by bars', 'Minimum due | Statement balance | Due date\n$9.00 | $120.00 | March 22'],
+        ['all the labels, then all the values', 'Minimum due\nStatement balance\nDue date\n$9.00\n$120.00\nMarch 22'],
+        ['captions beneath', '$120.00\nStatement balance\n$9.00\nMinimum due\nMarch 22\nDue date'],
+        ['net, tax and gross in a line', `Total $100.00 $20.00 $120.00${DUE}`],
+        [
+            'headings of two lines',
+            table(['Previous<br>balance', 'Amount<br>due', 'Due<br>date'], ['$9.00', '$120.00', 'March 22']),
+        ],
+        [
+            'no amount from a row that has lost its cells',
+            `Minimum due Statement balance\n$9.00 $120.00${DUE}`,
+            { amount: undefined, currency: undefined },
+        ],
+    ])('%s', (_, body, differences) => expectBill({ subject: 'Your bill', body }, differences));
+});
+
+describe('a PDF by itself', () => {
+    it.each<[string, string[][]]>([
+        [
+            'with a block at the side',
+            [
+                ['Invoice 77'],
+                ['Ann Lee', 'Due date'],
+                ['1 Elm Street'],
+                ['Oakby', '22 March 2027'],
+                ['', 'Total', '$120.00'],
+            ],
+        ],
+        [
+            'in letter-spaced type',
+            [['I N V O I C E', '', ''], ['Invoice 77'], ['T o t a l', '$ 1 2 0 . 0 0'], ['Due date', '22 March 2027']],
+        ],
+        [
+            'with terms from a date that has no label',
+            [['Invoice 77'], ['20 February 2027'], ['Please remit $120 within 30 days.']],
+        ],
+    ])('%s', (_, rows) =>
+        expectBill({ subject: 'Hello', body: 'Regards', files: [pdfFile(...rows)] }, { reference: '77' }),
+    );
+});
+
+describe('who asks', () => {
+    const PERSON = 'Dana Lee <dana@home.example>';
+
+    it('a plain demand needs no title', () =>
+        expectBill({ subject: 'Hello', body: 'Your licence runs out soon. Please pay $120.00 by March 22.' }));
+
+    it('a person may send an invoice', () =>
+        expectBill(
+            {
+                from: PERSON,
+                subject: 'February invoice',
+                body: "I've attached my invoice. The total is $120, due March 22.",
+            },
+            { payee: 'Dana Lee' },
+        ));
+
+    it('a short German letter is read above a long English notice', () =>
+        expectBill(
+            {
+                subject: 'Ihre Rechnung',
+                body: `Bitte zahlen Sie den Betrag von 120,00 € bis zum 22. März.\n\n${'Nobody but the addressee may read, copy or keep this message. '.repeat(30)}`,
+            },
+            { currency: 'EUR' },
+        ));
+
+    it.each<[string, string, string?]>([
+        ['Invoice from the caterer', "Their invoice is $1,200 and it's due March 22. Shall we pay it?", PERSON],
+        ['Overdue bill for clean-up grows', 'A payment of $400 is due on Friday, a court said.'],
+        ['Final notice', 'Your payment of $950,000.00 is outstanding. You must claim it by March 22.'],
+        [
+            'Your invoice',
+            table(['Invoice 77'], ['Storage<br>Renews 1 Apr 2027', '$2.99'], ['Total', '$2.99'], ['Visa 4242']),
+        ],
+        ['Your invoice 77', 'Amount: $49.90\nMethod: PayPal'],
+        ['Goodbye', 'Your subscription has ended. You will not be charged $12.00 on April 1.'],
+        ['Upcoming payment', 'Your salary of $3,100.00 will be paid on March 22.'],
+    ])('"%s" is no bill', async (subject, body, from) => {
+        expect((await findingsIn({ from, subject, body })).actionItems).toEqual([]);
+    });
+});
