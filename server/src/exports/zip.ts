@@ -1,6 +1,6 @@
 /**
- * A zip of .eml files, by PKWARE's APPNOTE 6.3. It keeps about 100 bytes a message until its end. yazl looks through
- * all earlier files for each new one, which a large mailbox cannot wait for.
+ * A zip of .eml files, by PKWARE's APPNOTE 6.3. It keeps about 100 bytes a message until its end. The libraries do not
+ * suit a large mailbox: yazl takes quadratic time, and client-zip miscounts past 65,535 files.
  */
 import { promisify } from 'node:util';
 import { crc32, deflateRaw, deflateRawSync } from 'node:zlib';
