@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { completionsOf, endsEntry, splitRecipients } from '@/features/compose/recipients';
 import { withSignatureSwapped } from '@/features/compose/signature';
 import type { Address } from '@pfmail/common/addresses';
@@ -50,4 +51,14 @@ test('a signature is swapped in place, goes above quoted mail, and is left alone
     expect(withSignatureSwapped(`Yes${quote}`, none, ann!)).toBe(`Yes\n\n-- \nAnn${quote}`);
     expect(withSignatureSwapped('Yes\n\n-- \nAnn', ann, none!)).toBe('Yes');
     expect(withSignatureSwapped('Yes\n\n-- \nAnnie', ann, shop!)).toBe('Yes\n\n-- \nAnnie');
+});
+
+test('whatever is pasted before an address on a line of its own, the address is kept and no entry holds a line break', () => {
+    const piece = fc.oneof(fc.constantFrom(...'"<>(),;:@\'\t\r\n .', IDA), fc.string({ unit: 'binary', maxLength: 4 }));
+    const property = fc.property(fc.array(piece, { maxLength: 30 }), (pieces) => {
+        const entries = splitRecipients(`${pieces.join('')}\n${BOB}`);
+        expect(entries.at(-1)).toBe(BOB);
+        expect(entries.join()).not.toMatch(/[\r\n]/);
+    });
+    fc.assert(property, { seed: 5, numRuns: 1000 });
 });

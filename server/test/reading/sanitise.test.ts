@@ -1,13 +1,12 @@
-import { isTag, type Element } from 'domhandler';
-import { findAll, textContent } from 'domutils';
 import fc from 'fast-check';
-import { parseDocument } from 'htmlparser2';
 import { describe, expect, test } from 'vitest';
 import { parseMail } from '@/reading/parse';
 import { MAX_PICTURES } from '@/reading/sanitising/picture-list';
 import { fillPictures } from '@/reading/sanitising/picture-references';
 import { sanitiseBody, type SanitisedBody } from '@/reading/sanitising/sanitise';
+import { runs } from './fuzz/mutations';
 import { hostileMarkup } from './hostile-markup';
+import { loadsIn } from './loads';
 
 const URL = 'https://sender.example/a.png';
 
@@ -15,37 +14,6 @@ async function sanitise(body: string, type = 'text/html'): Promise<SanitisedBody
     const raw = `From: a@sender.example\r\nContent-Type: ${type}; charset=utf-8\r\n\r\n${body}`;
     const sanitised = sanitiseBody(await parseMail(Buffer.from(raw)));
     return { ...sanitised, html: fillPictures(sanitised.html, (index) => `/proxy?u=${index}`) };
-}
-
-const ACTIVE_ELEMENT =
-    /^(?:audio|base|embed|form|frame|iframe|image|input|link|math|meta|noscript|object|script|source|svg|track|video)$/;
-const LOADING_ATTRIBUTE = /^(?:on.*|action|background|data|formaction|lowsrc|ping|poster|srcdoc|srcset|xlink:href)$/;
-const OUR_PICTURE = /^\/proxy\?u=\d+$/;
-
-/** What a browser could load or run from a fragment, worked out with none of the sanitiser's own code. */
-function loadsIn(html: string): string[] {
-    const elements = findAll(isTag, parseDocument(html).children);
-    return elements.flatMap((element) => [...loadsOfElement(element), ...loadsOfCss(cssOf(element))]);
-}
-
-function loadsOfElement({ name, attribs }: Element): string[] {
-    const attributes = Object.entries(attribs).filter(([attribute, value]) => {
-        if (attribute === 'src') return !OUR_PICTURE.test(value);
-        if (attribute === 'href') return name !== 'a' || !/^(?:https?|mailto|tel):/.test(value);
-        return LOADING_ATTRIBUTE.test(attribute);
-    });
-    return [...(ACTIVE_ELEMENT.test(name) ? [name] : []), ...attributes.map(String)];
-}
-
-const cssOf = (element: Element): string =>
-    element.name === 'style' ? textContent(element) : (element.attribs.style ?? '');
-
-function loadsOfCss(css: string): string[] {
-    const bare = css
-        .replace(/url\('\/proxy\?u=\d+'\)|'(?:[^'\\\n]|\\[^])*'|\\['"]/g, ' ')
-        .replace(/\\([0-9a-f]{1,6})\s?/gi, (_escape, code: string) => String.fromCharCode(parseInt(code, 16)))
-        .replaceAll('\\', '');
-    return bare.match(/(?:url|src|image|image-set|expression)\(|@import|@font-face|\/\*|["']/gi) ?? [];
 }
 
 describe('nothing in a body can load from its sender', () => {
@@ -80,7 +48,7 @@ describe('nothing in a body can load from its sender', () => {
         const property = fc.asyncProperty(fc.array(htmlPiece, { maxLength: 8 }), async (pieces) => {
             expect(loadsIn((await sanitise(pieces.join(''))).html)).toEqual([]);
         });
-        await fc.assert(property, { seed: 5, numRuns: 3000 });
+        await fc.assert(property, runs(3000));
     });
 
     test('a sender cannot write a picture reference', async () => {

@@ -12,8 +12,8 @@ export function sendOverSmtp(port: number, mail: Mail) {
 }
 
 /** A bare connection, for saying exactly what a client would. `say` resolves with the server's whole reply. */
-export async function openSmtp(port: number) {
-    const socket = connect({ port, host: '127.0.0.1', noDelay: true });
+export async function openSmtp(port: number, localAddress?: string) {
+    const socket = connect({ port, host: '127.0.0.1', localAddress, noDelay: true });
     const input = createInterface({ input: socket });
     // A server that has gone shows as an empty reply. The socket can still fail after its lines have ended.
     for (const source of [socket, input]) source.on('error', () => input.close());
@@ -34,6 +34,6 @@ export async function openSmtp(port: number) {
         return say('DATA');
     }
 
-    await reply();
-    return { socket, say, startData, features: await say('EHLO sender.example') };
+    const greeting = await reply();
+    return { socket, greeting, reply, say, startData, features: await say('EHLO sender.example') };
 }
