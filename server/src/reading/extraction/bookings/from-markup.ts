@@ -1,13 +1,6 @@
 /** Bookings from schema.org reservations. */
 import type { WallClock } from '@pfmail/common/api';
-import type {
-    BookingFacts,
-    BookingKind,
-    HotelFacts,
-    LegFacts,
-    RestaurantFacts,
-    Stop,
-} from '@pfmail/common/booking-facts';
+import type { BookingKind, HotelFacts, LegFacts, RestaurantFacts, Stop } from '@pfmail/common/booking-facts';
 import { airportStop } from '../airports/airports';
 import { endsOf, zoneOfAddress } from '../airports/zones';
 import type { Letter, MarkupItem } from '../documents/letter';
@@ -49,6 +42,8 @@ function firstText(item: MarkupItem, ...names: string[]): string | undefined {
     return names.map((name) => textAt(item, ...name.split('.'))).find(Boolean);
 }
 
+const referenceOf = (item: MarkupItem): string | undefined => firstText(item, 'reservationNumber', 'reservationId');
+
 function countAt(item: MarkupItem, name: string): number | undefined {
     return Number.parseInt(firstText(item, `${name}.value`, name) ?? '') || undefined;
 }
@@ -88,9 +83,12 @@ function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], conte
     const [from, to] = [stopOf(trip, 'departure', kind), stopOf(trip, 'arrival', kind)];
     const [start, end] = endsOf({ kind, from, to });
     const barcode = firstText(item, 'ticketToken', 'reservedTicket.ticketToken');
+    const [startLocal, boarding] = [firstText(trip, 'departureTime', 'departureDay'), textAt(trip, 'boardingTime')].map(
+        (text) => wallClockOf(text, start?.zone, context, barcode),
+    );
     return {
         kind,
-        startLocal: wallClockOf(firstText(trip, 'departureTime', 'departureDay'), start?.zone, context, barcode),
+        startLocal: startLocal ?? boarding?.slice(0, 10),
         endLocal: wallClockOf(textAt(trip, 'arrivalTime'), end?.zone, context, barcode),
         operator: firstText(trip, 'airline', 'trainCompany', 'provider', 'seller'),
         number: kind === 'flight' ? flightNumberOf(trip) : firstText(trip, 'trainNumber', 'trainName'),
@@ -145,10 +143,7 @@ function statusOf(item: MarkupItem): Reservation['status'] {
 function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] {
     const kind = kindOf(item);
     if (!kind) return [];
-    const shared: Partial<BookingFacts> = {
-        reference: firstText(item, 'reservationNumber', 'reservationId'),
-        names: namesOf(item),
-    };
+    const shared = { reference: referenceOf(item), names: namesOf(item) };
     const subjects = itemsAt(item, 'reservationFor');
     return (subjects.length > 0 ? subjects : [{}]).map((subject) => {
         const own =
@@ -157,13 +152,19 @@ function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] 
                 : kind === 'restaurant'
                   ? restaurantOf(item, subject, context)
                   : legOf(item, subject, kind, context);
-        return { draft: { ...own, reference: shared.reference, names: shared.names }, status: statusOf(item) };
+        return { draft: { ...own, ...shared }, status: statusOf(item) };
     });
+}
+
+/** The parts of a package share its reference, unless they have their own. */
+function partsOf(item: MarkupItem): MarkupItem[] {
+    const parts = ['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name));
+    return parts.map((part) => ({ ...part, reservationNumber: referenceOf(part) ?? referenceOf(item) }));
 }
 
 export function reservationsOfMarkup(letter: Letter, isShown: ClockContext['isShown']): Reservation[] {
     const items = letter.markup
-        .flatMap((item) => [item, ...['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name))])
+        .flatMap((item) => [item, ...partsOf(item)])
         .filter((item) => kindOf(item))
         .slice(0, MAX_ITEMS);
     return items.flatMap((item) => reservationsOf(item, { ...tripDateContext(letter), isShown }));

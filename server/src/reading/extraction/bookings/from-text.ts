@@ -52,20 +52,13 @@ function findBookings(page: Page, placedLegs: PlacedLeg[]): Found[] {
     const isJourney = placedLegs.some(
         ({ leg, route }) => route && (leg.number ?? kindNamedIn(page.letter.subject) === leg.kind),
     );
-    if (isJourney)
-        return [
-            ...legs,
-            ...readHotels(
-                page,
-                legs.map(({ row }) => row),
-            ),
-        ];
-    const hotels = readHotels(page, []);
-    if (hotels.length > 0)
-        return [
-            ...legs.filter(({ booking, row }) => booking.from?.code && booking.to?.code && row < (hotels[0]?.row ?? 0)),
-            ...hotels,
-        ];
+    const hotels = readHotels(page, isJourney ? legs.map(({ row }) => row) : []);
+    const [hotel] = hotels;
+    if (isJourney) return [...legs, ...hotels];
+    if (hotel) {
+        const flights = legs.filter(({ booking, row }) => booking.from?.code && booking.to?.code && row < hotel.row);
+        return [...flights, ...hotels];
+    }
     const restaurants = readRestaurant(page);
     return restaurants.length > 0 ? restaurants : legs;
 }

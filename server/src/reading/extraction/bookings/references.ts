@@ -27,7 +27,7 @@ const FILLER =
     /^(?:\([^)\d]{0,40}\)(?=[\s:]+\w)|[\s:#.[\]()"'«“-]|[Nn][°º]|I[Dd](?=[ :])|N[ro](?=[ .:])|[A-Z]{2,9}: |(?:no|nr|number|is|IS|ist|lautet|est|es|è|é|to|le|el|il|o)(?=[\s:.])){0,12}/;
 const PLAIN_TAIL = /^(?:s?[ -](?:id|nr|no|n[°º]))?[\s:.#\]]*$/i;
 const TAIL = /^(?: [^\s\d]{1,7}){0,2}\s*(?:\([^)]*\))?[\s:.#*]*$|^[^\d.!?]*:$/;
-const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? /;
+const LATER_IS = /^[^.:]{0,60}? (?:is|ist|lautet|est|es|è|é):? |^[^.:\d]{1,30}: /;
 const CODE = /^(?:\d{3,4}(?:[ .]\d{3,4}){1,3}(?![\w/-])|[A-Za-z\d]+(?:[-/_][A-Za-z\d]+){0,5})(?![\p{L}\d@%€]|[.,:]\d)/u;
 /** Reservation systems put the airline before the record locator. */
 const AIRLINE_PREFIX = /^[A-Z\d]{2}\/(?=[A-Z\d]{6}$)/;

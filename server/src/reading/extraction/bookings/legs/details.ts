@@ -30,7 +30,7 @@ const CLOSING_SEATS = /(?<=^| )\d\d?[A-K](?:,? \d\d?[A-K]){0,8}$/;
 const AFTER_JOINT = /\p{L}\)? (?:[-–→]|to) \p{Lu}[\p{L} ]{1,40}$/u;
 const CARRIER_NAME =
     /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
-const OTHER_TITLE = bookingMatcher('flight', 'seat', 'start', 'end', 'schedule', 'notAPlace');
+const OTHER_TITLE = bookingMatcher('flight', 'person', 'seat', 'start', 'end', 'schedule', 'notAPlace');
 const MAX_DETAIL_LENGTH = 200;
 const MAX_BARE_LENGTH = 20;
 const REACH = 12;
@@ -70,7 +70,7 @@ function seatsListedFor({ kind, number, from, to }: LegFacts, pieces: Piece[], r
     const digits = /\d{2,}$/.exec(number ?? '')?.[0];
     const isOfLeg = (text = ''): boolean =>
         Boolean(route && route.test(text)) ||
-        text.match(/\d+/g)?.some((each) => Number(each) === Number(digits)) === true;
+        text.match(/\d+\b/g)?.some((each) => Number(each) === Number(digits)) === true;
     return marksIn(pieces, ({ text, row }) => {
         const seats = CLOSING_SEATS.exec(text);
         const areSeats = seats && !SAYS.terminal.test(text) && !SAYS.gate.test(text) && isOfLeg(rows[row]?.text);

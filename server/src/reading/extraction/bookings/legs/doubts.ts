@@ -28,7 +28,11 @@ function isMispaired({ leg, slot: { departure, arrival } }: PlacedLeg, { rows }:
 function isContested({ leg, slot: { departure, arrival } }: PlacedLeg, strays: Mark[]): boolean {
     return strays.some((stray) => {
         const rowsAbove = departure.piece.row - stray.piece.row;
-        if (!arrival && departure.role && leg.from) return stray.role === 'start' && Math.abs(rowsAbove) === 1;
+        // An arrival before a lone departure is a guest's; two departures running are two journeys mixed up.
+        if (!arrival && departure.role && leg.from)
+            return stray.role === 'end'
+                ? rowsAbove >= 0 && rowsAbove <= NEARBY_ROWS
+                : stray.role === 'start' && Math.abs(rowsAbove) === 1;
         if (!arrival) return Math.abs(rowsAbove) <= NEARBY_ROWS;
         if (departure.role) return false;
         const isSpacedAlike = rowsAbove === arrival.piece.row - departure.piece.row;

@@ -18,7 +18,7 @@ const TRAIN_CATEGORIES =
     'ICE|ECE|IC|EC|EN|NJ|RJX|RJ|IRE|IR|RE|RB|REX|TGV(?: INOUI| Lyria)?|TER|AVE|MD|FR|EIP|EIC|TLK|AP|FLX|EST|SC|S';
 const TRAIN_NAMES = 'intercit[yé]s?|eurocity|railjet|nightjet|freccia[a-z]+|regionale(?: veloce)?|alvia|avant|sprinter';
 const TRAIN_NUMBERS = [
-    new RegExp(String.raw`(?<![\p{L}\d])(${TRAIN_CATEGORIES}) ?(?:[Nn]° ?)?(\d{1,5})(?![\p{L}\d:]|[.,/]\d)`, 'gu'),
+    new RegExp(String.raw`(?<![\p{L}\d])(${TRAIN_CATEGORIES}) ?(?:[Nn]° ?)?(\d{1,6})(?![\p{L}\d:]|[.,/]\d)`, 'gu'),
     new RegExp(String.raw`(?<!\p{L})(${TRAIN_NAMES}) (?:1000 |n[.°] ?)?(\d{2,5})(?![\d:])`, 'giu'),
 ];
 const NUMBER_WORD = String.raw`(?:[ .:#]|n[°º]|n[or]\b|number|nummer|numer[oa]?)*`;
@@ -132,7 +132,9 @@ function trainNumbersIn(piece: Piece): Found[] {
 function numbersOn(page: Page): Numbers {
     const moments = groupByPiece<unknown>([...page.days, ...page.times]);
     const find = (numbersIn: (piece: Piece, page: Page) => Found[]): Mark[] =>
-        marksIn(page.pieces, (piece) => (/\d/.test(piece.text) ? numbersIn(piece, page) : [])).filter(
+        marksIn(page.pieces, (piece) =>
+            /\d/.test(piece.text) && !SAYS.legal.test(piece.text) ? numbersIn(piece, page) : [],
+        ).filter(
             (mark) =>
                 !moments.get(mark.piece)?.some((moment) => overlaps(moment, mark)) && !isOtherNumber(mark.piece, mark),
         );

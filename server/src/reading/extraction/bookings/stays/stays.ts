@@ -6,7 +6,7 @@ import type { WordMatcher } from '../../languages/words';
 import { findDayRanges } from '../../text/dates';
 import { findTimeRanges } from '../../text/times';
 import type { Page } from '../layout/page';
-import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
+import { cheapest, distance, isProse, type Mark, orderOf } from '../layout/pieces';
 import { followsUntil, type LabelFinder, labelFinder, withRoles } from '../layout/roles';
 import { findHeadCount, findNights } from '../people';
 
@@ -90,7 +90,7 @@ function stayOfRange(page: Page): Stay[] {
 function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
     const count = (words: WordMatcher, end?: number): number =>
         rows.slice(0, end).filter(({ text }) => words.test(text)).length;
-    return count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.firstRow + 3);
+    return count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.lastRow + 1);
 }
 
 /** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
@@ -122,7 +122,9 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
         );
     const named = withRoles(page.times, CHECK_TIME_LABELS).filter((time) => time.role === role);
     const near = withRoles(page.times, ARRIVAL_LABELS).filter(
-        (time) => (time.role === role && apart(time) <= MAX_TIME_DISTANCE) || (!time.role && isByDay(time)),
+        (time) =>
+            (time.role === role && apart(time) <= (isProse(time.piece) ? 1 : MAX_TIME_DISTANCE)) ||
+            (!time.role && isByDay(time)),
     );
     const time = cheapest(named, apart) ?? named[0] ?? near[0];
     if (!time) return day;

@@ -63,7 +63,7 @@ export const bookings: BookingWords = {
     children: `kind, kinder`,
     party: `tisch für, personenzahl, personenanzahl`,
     dining: `tisch*, abendessen, mittagessen, wirtshaus, gasthaus`,
-    venue: `im, bei, in der`,
+    venue: `im, bei, in der, in der unterkunft`,
     address: `adresse, anschrift`,
     street: `*straße, *strasse, *str, *gasse, *platz, *weg, *allee, *ufer, *damm, *ring, *markt`,
     notYet: `noch nicht gebucht, noch nicht bestätigt, keine buchungsbestätigung, unverbindliches angebot,

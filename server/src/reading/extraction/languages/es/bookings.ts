@@ -1,7 +1,7 @@
 import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
-    booking: `reserva*, billete*, boleto*, vuelo*, viaje, embarque, estancia, localizador`,
+    booking: `reserva*, billete*, boleto*, vuelo*, viaje, embarque, estancia, localizador, reservación`,
     confirmed: `confirmada, confirmado, confirmación de, confirmamos`,
     yours: `tu reserva, su reserva, tu billete, su billete, tarjeta de embarque`,
     notBought: `presupuesto, cotización, alerta de precio*, completa tu reserva, finaliza tu, tu búsqueda, solicitud de
@@ -13,11 +13,12 @@ export const bookings: BookingWords = {
     old: `anterior*, en lugar de, cancelado`,
     new: `nuevo*, nueva*, ahora`,
     schedule: `horario*, hora, fecha*, itinerario, reserva`,
-    reference: `localizador, localizador de reserva, código de reserva, código de la reserva, número de reserva, nº de
-        reserva, n.º de reserva, referencia de reserva, referencia de la reserva, código de confirmación, número de
-        confirmación, reserva nº`,
+    reference: `localizador, localizador de reserva, código de reserva, código de la reserva, número de reserva,
+        nº de reserva, n.º de reserva, referencia de reserva, referencia de la reserva, código de confirmación,
+        número de confirmación, reserva nº, {clave|código|número} de reservación, clave de {reserva|confirmación},
+        código de compra`,
     airlineReference: `localizador de la aerolínea`,
-    looseReference: `referencia, reserva, confirmación`,
+    looseReference: `referencia, reserva, confirmación, reservación`,
     ticketNumber: `número de billete, nº de billete`,
     flight: `vuelo, vuelos, aeropuerto, aerolínea`,
     train: `tren, trenes, andén`,

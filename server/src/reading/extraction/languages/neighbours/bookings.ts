@@ -2,12 +2,12 @@
 import type { BookingWords } from '../booking-words';
 
 export const bookings: BookingWords = {
-    booking: `bokning*, bestilling*, biljett*, billett*, resa, rejse, varaus*, jízdenk*, rezervace`,
+    booking: `bokning*, bestilling*, biljett*, billett*, resa, rejse, varaus*, jízdenk*, rezervace, doklad`,
     confirmed: `*bekräftelse, *bekreftelse, *bekræftelse`,
     reference: `bokningsreferens, bokningsnummer, bestillingsreferanse, bestillingsnummer, bookingreferanse,
         bookingnummer, referansenummer, reservationsnummer, varaustunnus, varausnumero, kód rezervace, číslo rezervace,
         rezervační kód`,
-    looseReference: `bokning`,
+    looseReference: `bokning, kód transakce`,
     ticketNumber: `jízdenka č, číslo jízdenky, biljettnummer`,
     flight: `flyg, flygning, flyvning, lento`,
     train: `tåg, tog, vlak*, juna`,
@@ -24,4 +24,5 @@ export const bookings: BookingWords = {
     seat: `plats, sete`,
     checkIn: `incheckning`,
     checkOut: `utcheckning`,
+    orderNumber: `číslo objednávky`,
 };
