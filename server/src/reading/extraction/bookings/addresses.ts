@@ -25,6 +25,7 @@ const OTHER_MATTER = bookingMatcher(
     'terminal',
     'coach',
 );
+const WORDS_OF_A_SENTENCE = /(?: \p{Ll}{3,}){3}|\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}{3}/u;
 const PARTS = /, | [-–|·•] /;
 const LABEL = /^([^:\d]{3,30}): /;
 const MAX_LENGTH = 130;
@@ -37,6 +38,7 @@ const hasPostcode = (text: string): boolean => POSTCODE.test(text.replace(/^\d+ 
 function isStreet(text: string): boolean {
     if (text.length > MAX_LENGTH || !/\d/.test(text) || NOT_AN_ADDRESS.test(text) || OTHER_MATTER.test(text))
         return false;
+    if (WORDS_OF_A_SENTENCE.test(text) || !/.\p{Lu}|^\p{Lu}\S+ \d/u.test(text)) return false;
     const isBeforeTown =
         /^\p{Lu}[\p{L} .]+ \d{1,3}[a-z]?, /u.test(text) && townsCalled(text.split(', ')[1] ?? '').length > 0;
     return (

@@ -20,6 +20,7 @@ export interface Reference {
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber', 'orderNumber', 'code'] as const;
 const ANY_LABEL = bookingMatcher(...LISTS);
 const MAX_REFERENCES = 60;
+const MIN_TABLE_COLUMNS = 4;
 const LABEL_LEAD = 24;
 const MAX_LABELLED_LENGTH = 1500;
 
@@ -69,6 +70,18 @@ export function isPlainLabel(list: BookingList): boolean {
     return list === 'airlineReference' || list === 'reference' || list === 'ticketNumber';
 }
 
+/** In a table with a row for each leg, a column may have a reference for each. */
+function furtherDown(rows: Row[], first: Reference, text: string): Reference[] {
+    const column = rows[first.row + 1]?.cells.find((cell) => cell.text === text)?.column;
+    const found: Reference[] = [];
+    for (let row = first.row + 2; (rows[row]?.cells.length ?? 0) >= MIN_TABLE_COLUMNS; row++) {
+        const value = rows[row]?.cells.find((cell) => cell.column === column)?.text;
+        if (value?.length !== first.value.length || codeAtStart(value, true) !== value) break;
+        found.push({ ...first, value, row });
+    }
+    return found;
+}
+
 export function findReferences(rows: Row[]): Reference[] {
     const labelled = rows.map((row) =>
         ANY_LABEL.test(row.text.slice(0, MAX_LABELLED_LENGTH)) ? row : { ...row, text: '' },
@@ -84,7 +97,10 @@ export function findReferences(rows: Row[]): Reference[] {
                 const isPhoneOrCount = isLoose && row > 0 && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text);
                 return !isOtherCode && !isPhoneOrCount && !SAYS.otherParty.test(before.slice(-LABEL_LEAD));
             })
-            .map(({ value, row, label, before }) => ({ value, row, list, label: before.slice(-LABEL_LEAD) + label }))
+            .flatMap(({ value, row, label, before, place, text }) => {
+                const first = { value, row, list, label: before.slice(-LABEL_LEAD) + label };
+                return place === 'below' ? [first, ...furtherDown(rows, first, text)] : [first];
+            })
             .slice(0, MAX_REFERENCES);
     });
 }

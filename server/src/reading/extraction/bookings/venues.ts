@@ -18,7 +18,7 @@ type Sign = keyof typeof VOTES;
 
 const VOTES = {
     labelled: 8,
-    inPhrase: 4,
+    inPhrase: 6,
     overAddress: 4,
     saysItsKind: 3,
     inSubject: 2,
@@ -35,6 +35,7 @@ const PROPER_NAME = new RegExp(
     String.raw`^ ?(?:(?:the|restaurant|restaurante|ristorante|restauracji|hotelu?) )?(${WORD}(?: (?:${PARTICLE} ?)?${WORD}){0,6})`,
     'u',
 );
+const LEADING_KIND = /^(?:the|hotelu?|restaurante?|ristorante) /;
 const NOT_A_NAME = bookingMatcher(
     ...(['booking', 'notAPlace', 'checkIn', 'checkOut', 'schedule', 'person', 'title', 'address', 'people'] as const),
     ...(['looseReference', 'button', 'greeting', 'legal', 'room', 'party', 'otherTime', 'cancelled'] as const),
@@ -114,8 +115,9 @@ function nameOf(page: Page, list: VenueList, addresses: Address[]): string | und
         names.filter((name) => isName(name) && !dated.has(name)).map((name) => ({ name, sign: sign as Sign })),
     );
     const guests = findNames(page).map(fold);
-    const tallies = [...groupBy(mentions, ({ name }) => fold(name).replace(/^the /, '')).values()].map((all) => {
-        const name = all.reduce((longest, each) => (each.name.length > longest.length ? each.name : longest), '');
+    const tallies = [...groupBy(mentions, ({ name }) => fold(name).replace(LEADING_KIND, '')).values()].map((all) => {
+        // In a sentence a name may be inflected or cut short.
+        const name = cheapest(all, (each) => (each.sign === 'inPhrase' ? 0 : -each.name.length))?.name ?? '';
         const signs = new Set(all.map(({ sign }) => sign));
         if (SAYS[list].test(name) && !SAYS.chain.test(name)) signs.add('saysItsKind');
         if (fold(letter.subject).includes(fold(name))) signs.add('inSubject');

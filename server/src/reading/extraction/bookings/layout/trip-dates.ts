@@ -13,6 +13,9 @@ const LOOK_BACK_DAYS = 10;
 const SHORT_TRIP_DAYS = 21;
 const MAX_DATES = 40;
 const NUMERIC_DATE = /(?<![\d/-])(\d\d?)([/-])(\d\d?)\2(?:20)?(\d\d)(?![\d/])/g;
+/** A British postcode, or the money of a country that puts the day first. */
+const DAY_FIRST_COUNTRY =
+    /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|₹|\b(?:AUD|NZD|INR|SGD|THB|SEK|NOK|DKK|PLN|CZK|BRL|AED)\b/;
 const AMERICAN_HABIT = /\$|\bUSD\b|\d ?[ap]\.?m\b/i;
 
 function onlyOrder(fits: (order: NonNullable<Order>) => boolean): Order {
@@ -41,7 +44,8 @@ function orderOfTrip(letter: Letter, { language, order: suggested, today }: Date
     };
     const byToday = onlyOrder((order) => daysIn(order).includes(today));
     const byLength = onlyOrder(isShortTrip);
-    const byCountry = suggested === 'month-first' && !AMERICAN_HABIT.test(text) ? undefined : suggested;
+    const isDoubtful = suggested === 'month-first' && !AMERICAN_HABIT.test(text);
+    const byCountry = isDoubtful ? undefined : (suggested ?? (DAY_FIRST_COUNTRY.test(text) ? 'day-first' : undefined));
     return byToday ?? (byLength && byCountry && byLength !== byCountry ? undefined : (byLength ?? byCountry));
 }
 

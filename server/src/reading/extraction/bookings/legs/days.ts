@@ -98,9 +98,9 @@ function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark |
     return ahead >= -1 && ahead <= MAX_LEG_DAYS ? nearest : undefined;
 }
 
-/** The "+1" after an arrival time. */
-export function daysLater({ arrival }: Slot): number | undefined {
-    const mark = arrival && NEXT_DAY_MARK.exec(arrival.piece.text.slice(arrival.end));
+/** The "+1" after a time. */
+export function daysLater(time: Mark | undefined): number | undefined {
+    const mark = time && NEXT_DAY_MARK.exec(time.piece.text.slice(time.end));
     return mark ? Number(mark[1]) : undefined;
 }
 

@@ -75,11 +75,21 @@ function isApart(placed: PlacedLeg, all: PlacedLeg[]): boolean {
     );
 }
 
+/** An itinerary may still list a leg that has been replaced. */
+function isMarkedCancelled({ slot }: PlacedLeg, { rows }: Page): boolean {
+    return rows
+        .slice(slot.departure.piece.row, slot.last.piece.row + 1)
+        .some(({ cells }) => cells.some(({ text }) => SAYS.cancelled.isExactly(text)));
+}
+
 /** `times` are all that might have been a leg's. */
 export function withoutDoubtful(page: Page, legs: PlacedLeg[], times: Mark[]): PlacedLeg[] {
     const used = new Set(legs.flatMap(({ slot }) => [slot.departure.value, slot.last.value]));
     const strays = times.filter((time) => !used.has(time.value));
-    const sound = legs.filter((leg) => !isMispaired(leg, page) && !isContested(leg, strays));
+    const current = SAYS.cancelled.test(page.letter.subject)
+        ? legs
+        : legs.filter((leg) => !isMarkedCancelled(leg, page));
+    const sound = current.filter((leg) => !isMispaired(leg, page) && !isContested(leg, strays));
     const clashes = (leg: PlacedLeg, index: number): boolean =>
         isRival(leg, sound[index - 1]) ||
         isRival(leg, sound[index + 1]) ||

@@ -3,7 +3,7 @@ import type { Day } from '@pfmail/common/api';
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
 import { addDays } from '@pfmail/common/time';
 import { airportStop } from '../../airports/airports';
-import { bookingMatcher, TRAVELLING } from '../../languages/booking-words';
+import { bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words';
 import { withZonesAndEnd } from '../checks';
 import type { Page } from '../layout/page';
 import { above, below, isLabelLike, type Mark } from '../layout/pieces';
@@ -18,6 +18,7 @@ import { findSlots, headsReturn, type Slot, slotsOf } from './slots';
 import { judge, type Verdict } from './verdict';
 
 const VENUE = bookingMatcher('stay', 'lodging', 'dining');
+const A_DAY_OR_MORE = /\b(?:2[4-9]|[3-9]\d) ?(?:h|std|uur|godz)|\b\d ?(?:d|days?|tage?|jours?)\b/i;
 const MAX_ROWS_TO_CONNECTION = 4;
 const MAX_UNTIMED_LEGS = 12;
 
@@ -43,6 +44,8 @@ function inheritedDay(
             new Set(tripDays(page).map(({ value }) => value)).size === 1;
         return isDayTrip ? endLocal.slice(0, 10) : undefined;
     }
+    const between = page.rows.slice(previous.slot.last.piece.row + 1, clues.slot.departure.piece.row);
+    if (between.some(({ text }) => SAYS.stopover.test(text) && A_DAY_OR_MORE.test(text))) return undefined;
     const isConnection = isSamePlace(leg.from, previous.leg.to);
     const rowsDown = clues.slot.departure.piece.row - previous.slot.last.piece.row;
     if (!isConnection && (rowsDown > MAX_ROWS_TO_CONNECTION || (!leg.from && previous.leg.to))) return undefined;
@@ -84,8 +87,11 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
         const isStamp =
             day !== undefined && day <= page.context.today && day < (legs.at(-1)?.leg.startLocal.slice(0, 10) ?? day);
         if (!day || isStamp) continue;
-        const later = daysLater(slot) ?? Number(slot.last.value < slot.departure.value && kind === 'train');
-        const endLocal = slot.arrival && `${days.arrival ?? addDays(day, later)}T${slot.arrival.value}`;
+        // Both ends count their "+1" from the day on which the journey began.
+        const later =
+            (daysLater(slot.arrival) ?? Number(slot.last.value < slot.departure.value && kind === 'train')) -
+            (daysLater(slot.departure) ?? 0);
+        const endLocal = slot.arrival && `${days.arrival ?? addDays(day, Math.max(0, later))}T${slot.arrival.value}`;
         legs.push({
             slot,
             route,

@@ -1,5 +1,5 @@
 /** Flight and train numbers. */
-import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
+import { type BookingList, bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
 import type { Page } from '../layout/page';
 import { captionsOf, groupByPiece, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
@@ -77,7 +77,7 @@ function afterLabel(piece: Piece, list: BookingList): Found[] {
         if (
             !match?.[1] ||
             /\p{Ll}/u.test(match[1]) ||
-            [SAYS.platform, SAYS.coach, SAYS.station].some((other) => other.isExactly(word))
+            [SAYS.platform, SAYS.coach, SAYS.station].some((other) => other.test(word))
         )
             return [];
         return [{ start: end + match[0].length - match[1].length, end: end + match[0].length, value: match[1] }];
@@ -93,6 +93,7 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
         const isWeak = isInProse || code.length === 3 || (digits.length < 3 && text.includes(' '));
         const isBacked =
             label !== undefined ||
+            /\([A-Z]{3}\)/.test(piece.text) ||
             text.length === piece.text.length ||
             COMPACT_DATE.test(page.rows[piece.row]?.text ?? '');
         const opensPostcode =
@@ -129,12 +130,13 @@ function trainNumbersIn(piece: Piece): Found[] {
         .sort((a, b) => a.start - b.start);
 }
 
+const mayHoldNumber = ({ text }: Piece): boolean =>
+    /\d/.test(text) && (!SAYS.legal.test(text) || SAYS.operatedBy.test(text) || TRAVELLING.test(text));
+
 function numbersOn(page: Page): Numbers {
     const moments = groupByPiece<unknown>([...page.days, ...page.times]);
     const find = (numbersIn: (piece: Piece, page: Page) => Found[]): Mark[] =>
-        marksIn(page.pieces, (piece) =>
-            /\d/.test(piece.text) && !SAYS.legal.test(piece.text) ? numbersIn(piece, page) : [],
-        ).filter(
+        marksIn(page.pieces, (piece) => (mayHoldNumber(piece) ? numbersIn(piece, page) : [])).filter(
             (mark) =>
                 !moments.get(mark.piece)?.some((moment) => overlaps(moment, mark)) && !isOtherNumber(mark.piece, mark),
         );

@@ -26,7 +26,7 @@ const CODE = /(?<![\p{L}\d])[A-Z]{3}(?![\p{L}\d])/gu;
 const JOINED_CODES = /(?<![A-Z\d])([A-Z]{3})([A-Z]{3})(?![A-Z\d])/g;
 /** Airports whose codes are far more often money, zones or words. */
 const USUALLY_NO_AIRPORT =
-    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|EST|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|IDA|INR|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
+    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|[PMCE][SD]T|BST|MEZ|HRS|UHR|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|IDA|INR|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
 
 const PARTICLE =
     "(?:de la|de|del|al|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";

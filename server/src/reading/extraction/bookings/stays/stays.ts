@@ -6,7 +6,7 @@ import type { WordMatcher } from '../../languages/words';
 import { findDayRanges } from '../../text/dates';
 import { findTimeRanges } from '../../text/times';
 import type { Page } from '../layout/page';
-import { cheapest, distance, isProse, type Mark, orderOf } from '../layout/pieces';
+import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
 import { followsUntil, type LabelFinder, labelFinder, withRoles } from '../layout/roles';
 import { findHeadCount, findNights } from '../people';
 
@@ -123,7 +123,7 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
     const named = withRoles(page.times, CHECK_TIME_LABELS).filter((time) => time.role === role);
     const near = withRoles(page.times, ARRIVAL_LABELS).filter(
         (time) =>
-            (time.role === role && apart(time) <= (isProse(time.piece) ? 1 : MAX_TIME_DISTANCE)) ||
+            (time.role === role && apart(time) <= MAX_TIME_DISTANCE && !SAYS.otherTransport.test(time.piece.text)) ||
             (!time.role && isByDay(time)),
     );
     const time = cheapest(named, apart) ?? named[0] ?? near[0];

@@ -65,7 +65,7 @@ export const bookings: BookingWords = {
     dining: `tisch*, abendessen, mittagessen, wirtshaus, gasthaus`,
     venue: `im, bei, in der, in der unterkunft`,
     address: `adresse, anschrift`,
-    street: `*straße, *strasse, *str, *gasse, *platz, *weg, *allee, *ufer, *damm, *ring, *markt`,
+    street: `*straße, *strasse, *str, *gasse, *platz, *weg, *allee, *ufer, *damm, *markt, ring`,
     notYet: `noch nicht gebucht, noch nicht bestätigt, keine buchungsbestätigung, unverbindliches angebot,
         ihre anfrage erhalten`,
     otherHotelTime: `rezeption, frühstück, voraussichtlich*`,

@@ -21,7 +21,7 @@ export const bookings: BookingWords = {
     looseReference: `référence, réf, réservation`,
     ticketNumber: `numéro de billet, n° de billet`,
     flight: `vol, vols, aéroport, compagnie aérienne`,
-    train: `gare, quai, voie`,
+    train: `gare, quai, voie, couchette*, intercités, tgv`,
     station: `gare, ville, midi, est`,
     otherTransport: `autocar, gare routière, traversée, location de voiture, colis`,
     otherOuting: `billet*, visite guidée, spectacle, rendez-vous, séance`,
