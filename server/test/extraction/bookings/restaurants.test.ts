@@ -65,7 +65,7 @@ test.each<Case>([
                 Wo?|Lindenstraße 3, 50674 Köln
                 Reservierungsnummer|QX7-221`),
         lines: [
-            'restaurant QX7-221 2027-03-20T19:00 -; address: Lindenstraße 3, 50674 Köln; name: Restaurant Zur Linde; partySize: 2',
+            'restaurant QX7-221 2027-03-20T19:00 -; address: Lindenstraße 3, 50674 Köln; name: Zur Linde; partySize: 2',
         ],
     },
     {

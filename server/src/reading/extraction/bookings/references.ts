@@ -59,7 +59,7 @@ function codeAtStart(text: string, isLoose: boolean): string | undefined {
         return isTooPlain || (DATE_OR_TIME.test(code) && !RECORD_LOCATOR.test(code)) ? undefined : code;
     }
     const isShouted = /^[A-Z]+ \p{Lu}{2}/u.test(text.replace(FILLER, ''));
-    if (/^[A-Z]+:$/.test(text)) return undefined;
+    if (text.includes(`${code}:`)) return undefined;
     return (isLoose ? /^[A-Z]{6}$/ : /^[A-Z]{5,8}$/).test(code) && !isWord(code) && !(isLoose && isShouted)
         ? code
         : undefined;

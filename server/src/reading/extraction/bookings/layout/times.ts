@@ -102,6 +102,8 @@ function withoutStamps(times: Mark[], { days, rows, context: { today } }: DatedS
             STAMP_REACH,
         );
         const isLaterInRow = days.some(({ piece, value = '' }) => piece.row === time.piece.row && value > today);
+        // A stamp gives a date, and never says "tonight".
+        if (!/\d/.test(nearest?.piece.text.slice(nearest.start, nearest.end) ?? '')) return false;
         return nearest?.value !== undefined && nearest.value <= today && !isLaterInRow;
     });
     return times.filter((time, index) => {

@@ -63,7 +63,7 @@ function signsOf(clues: Clues, words: Record<Kind, number>): Record<Kind, number
     const readsAsFlight = isEither
         ? words.flight + Number(hasCodes) > words.train + Number(isAtStation)
         : flight !== train;
-    const hasAirlineCode = readsAsFlight && /^\w{2,3} \d/.test(flight);
+    const hasAirlineCode = readsAsFlight && (words.flight >= 1 || hasCodes ? /^\w{2,3} \d/ : /^\w\w \d/).test(flight);
     const trainSigns = hasAirlineCode && isEither ? [] : [/^\D{2}/.test(train), train !== '' && !hasAirlineCode];
     return {
         flight:
@@ -89,7 +89,9 @@ export function kindOf(page: Page, clues: Clues, { heading, body, footer }: Page
         heading.otherTransport +
         (isAnnounced ? 0 : body.otherTransport + FOOTER_WEIGHT * footer.otherTransport);
     const own = tallyRows(page, first, last);
-    const isOtherLeg = own.otherTransport > 0 && own.flight + own.train + signs.flight + signs.train === 0;
+    const isOtherLeg =
+        (own.otherTransport > 0 && own.flight + own.train + signs.flight + signs.train === 0) ||
+        [names?.from, names?.to].every((place) => SAYS.otherTransport.test(place?.value ?? ''));
     if (Math.max(flight, train) <= against || isOtherLeg || (!codes && !names && near.otherTransport > 0))
         return undefined;
 

@@ -77,7 +77,7 @@ function afterLabel(piece: Piece, list: BookingList): Found[] {
         if (
             !match?.[1] ||
             /\p{Ll}/u.test(match[1]) ||
-            [SAYS.platform, SAYS.coach, SAYS.station].some((other) => other.test(word))
+            [SAYS.platform, SAYS.coach, SAYS.seat, SAYS.station].some((other) => other.test(word))
         )
             return [];
         return [{ start: end + match[0].length - match[1].length, end: end + match[0].length, value: match[1] }];

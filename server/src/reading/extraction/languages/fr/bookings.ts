@@ -41,7 +41,7 @@ export const bookings: BookingWords = {
     gate: `porte`,
     platform: `quai, voie`,
     coach: `voiture`,
-    seat: `place, places, siège, sièges`,
+    seat: `place, places, siège, sièges, couchette`,
     operatedBy: `opéré par, assuré par, compagnie, transporteur`,
     person: `passager*, voyageur*, nom du client`,
     title: `m., mme, monsieur, madame`,
