@@ -21,6 +21,7 @@ const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber'
 const ANY_LABEL = bookingMatcher(...LISTS);
 const MAX_REFERENCES = 60;
 const MIN_TABLE_COLUMNS = 4;
+const MAX_FIELD_ROW_LENGTH = 150;
 const LABEL_LEAD = 24;
 const MAX_LABELLED_LENGTH = 1500;
 
@@ -92,10 +93,17 @@ export function findReferences(rows: Row[]): Reference[] {
             codeAtStart(text, isLoose) ??
             (!isLoose && LATER_IS.test(text) ? codeAtStart(text.replace(LATER_IS, ''), true) : undefined);
         return findLabelled(labelled, SAYS[list], read, (after) => (isLoose ? PLAIN_TAIL : TAIL).test(after))
-            .filter(({ before, label, text, row }) => {
+            .filter(({ before, label, text, row, value }) => {
+                const isWordInSmallPrint =
+                    isLoose && !/\d/.test(value) && (rows[row]?.text.length ?? 0) > MAX_FIELD_ROW_LENGTH;
                 const isOtherCode = before !== '' && SAYS.code.isExactly(label);
                 const isPhoneOrCount = isLoose && row > 0 && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text);
-                return !isOtherCode && !isPhoneOrCount && !SAYS.otherParty.test(before.slice(-LABEL_LEAD));
+                return (
+                    !isOtherCode &&
+                    !isWordInSmallPrint &&
+                    !isPhoneOrCount &&
+                    !SAYS.otherParty.test(before.slice(-LABEL_LEAD))
+                );
             })
             .flatMap(({ value, row, label, before, place, text }) => {
                 const first = { value, row, list, label: before.slice(-LABEL_LEAD) + label };

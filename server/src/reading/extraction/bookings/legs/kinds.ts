@@ -63,7 +63,8 @@ function signsOf(clues: Clues, words: Record<Kind, number>): Record<Kind, number
     const readsAsFlight = isEither
         ? words.flight + Number(hasCodes) > words.train + Number(isAtStation)
         : flight !== train;
-    const hasAirlineCode = readsAsFlight && (words.flight >= 1 || hasCodes ? /^\w{2,3} \d/ : /^\w\w \d/).test(flight);
+    const hasAirlineCode =
+        readsAsFlight && (words.flight >= words.train || hasCodes ? /^\w{2,3} \d/ : /^\w\w \d/).test(flight);
     const trainSigns = hasAirlineCode && isEither ? [] : [/^\D{2}/.test(train), train !== '' && !hasAirlineCode];
     return {
         flight:
