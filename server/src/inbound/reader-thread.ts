@@ -3,19 +3,26 @@ import { Piscina } from 'piscina';
 import { SlowMessage, type Reading, type ReadingTask } from '@/reading/reading';
 import type { DnsConfig } from '@/runtime/dns';
 import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
+import { workedMs } from './thread-time';
 
 const MEMORY_LIMIT_MB = 512;
 const LOOK_MS = 100;
+const SUSPECT_MS = 300;
 /** For what the watch cannot see: a reading that never ends and takes no turn, or no processor time. */
-const LONGEST_READING_MS = 2 * MINUTE_MS;
+const LONGEST_READING_MS = 5 * MINUTE_MS;
 const NICENESS = 5;
 /** A task mostly waits for DNS, so a thread can have several. */
 export const TASKS_PER_THREAD = 16;
 
-export interface ThreadData {
-    dns: DnsConfig;
-    /** Shared memory: the ticket of the message that the thread is computing on, or 0. */
+/** What a thread writes in shared memory, where it can be read even when the thread is stuck. */
+interface Gauges {
+    /** The ticket of the message that it is computing on, or 0. */
     computing: Int32Array;
+    threadId: Int32Array;
+}
+
+export interface ThreadData extends Gauges {
+    dns: DnsConfig;
 }
 
 export interface Ticketed {
@@ -31,18 +38,18 @@ export interface ReaderThread {
 }
 
 /** A thread from its start until it is stopped. */
-interface Life {
+interface Life extends Gauges {
     worker: Piscina<Ticketed, Reading>;
-    computing: Int32Array;
     culprit?: number;
 }
 
+/** `limitMs` is processor time, so a busy machine is not held against a message. */
 export function readerThread(dns: DnsConfig, limitMs: number): ReaderThread {
     let life = start(dns);
     let load = 0;
     let lastTicket = 0;
     let watch: NodeJS.Timeout | undefined;
-    let seen = { ticket: 0, ...usage() };
+    let seen = { ticket: 0, workedMs: 0, bytes: 0 };
     let isClosed = false;
 
     function stop(ended: Life, culprit: number): void {
@@ -54,12 +61,14 @@ export function readerThread(dns: DnsConfig, limitMs: number): ReaderThread {
 
     function look(): void {
         const ticket = Atomics.load(life.computing, 0);
-        const now = usage();
-        if (ticket === 0 || ticket !== seen.ticket) seen = { ticket, ...now };
-        // Time in which the machine ran other programs is not held against a message.
-        const spentMs = Math.min(now.wallMs - seen.wallMs, now.processorMs - seen.processorMs);
-        // A PDF inflates outside the heap, where the thread's own limit does not reach.
-        if (spentMs > limitMs || now.memoryMb - seen.memoryMb > MEMORY_LIMIT_MB) stop(life, ticket);
+        if (ticket === 0) return;
+        const now = { workedMs: workedMs(Atomics.load(life.threadId, 0)), bytes: process.memoryUsage.rss() };
+        if (ticket !== seen.ticket) seen = { ticket, ...now };
+        const spentMs = now.workedMs - seen.workedMs;
+        // A PDF inflates outside the heap, where the thread's own limit does not reach. Only the whole process can be
+        // measured, so a message that has hardly worked is not blamed for its growth.
+        const isSwelling = spentMs > SUSPECT_MS && now.bytes - seen.bytes > MEMORY_LIMIT_MB * 2 ** 20;
+        if (spentMs > limitMs || isSwelling) stop(life, ticket);
     }
 
     async function run(task: ReadingTask): Promise<Reading> {
@@ -96,10 +105,11 @@ export function readerThread(dns: DnsConfig, limitMs: number): ReaderThread {
 
 /** The thread itself starts with its first task, and rests when it has none. */
 function start(dns: DnsConfig): Life {
-    const computing = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+    const gauge = (): Int32Array => new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+    const gauges = { computing: gauge(), threadId: gauge() };
     const worker = new Piscina<Ticketed, Reading>({
         filename: new URL('reader.worker.js', import.meta.url).href,
-        workerData: { dns, computing } satisfies ThreadData,
+        workerData: { dns, ...gauges } satisfies ThreadData,
         minThreads: 0,
         maxThreads: 1,
         concurrentTasksPerWorker: TASKS_PER_THREAD,
@@ -113,15 +123,5 @@ function start(dns: DnsConfig): Life {
     });
     // A thread that dies between tasks has harmed none, and the next task starts another.
     worker.on('error', () => {});
-    return { worker, computing };
-}
-
-/** Of the whole process: Node measures neither memory nor processor time by thread. */
-function usage(): { wallMs: number; processorMs: number; memoryMb: number } {
-    const { user, system } = process.cpuUsage();
-    return {
-        wallMs: performance.now(),
-        processorMs: (user + system) / 1000,
-        memoryMb: process.memoryUsage.rss() / 2 ** 20,
-    };
+    return { worker, ...gauges };
 }

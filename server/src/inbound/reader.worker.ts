@@ -3,8 +3,11 @@ import { readMessage, type Turn } from '@/reading/read-message';
 import type { Reading } from '@/reading/reading';
 import { resolverFor } from '@/runtime/dns';
 import type { ThreadData, Ticketed } from './reader-thread';
+import { ownThreadId } from './thread-time';
 
-const { dns, computing }: ThreadData = workerData;
+const { dns, computing, threadId }: ThreadData = workerData;
+Atomics.store(threadId, 0, ownThreadId());
+
 const resolve = resolverFor(dns);
 let lastTurn: Promise<unknown> = Promise.resolve();
 

@@ -18,6 +18,7 @@ const MAX_FORWARD_AGE_DAYS = 360;
 const MAX_OPENED_FILES = 6;
 const MAX_PDF_BYTES = 10_000_000;
 const MAX_XML_BYTES = 2_000_000;
+const MAX_XML_FILES = 6;
 
 export type FailureListener = (error: unknown) => void;
 
@@ -93,7 +94,8 @@ function lettersOfBodies(heading: Heading, bodies: Body[], depth: number): Lette
 }
 
 function addXml(letter: Letter, bytes: Uint8Array): void {
-    if (bytes.length <= MAX_XML_BYTES) letter.xmlFiles.push(decoder.decode(bytes));
+    if (bytes.length <= MAX_XML_BYTES && letter.xmlFiles.length < MAX_XML_FILES)
+        letter.xmlFiles.push(decoder.decode(bytes));
 }
 
 /** Adds what a file holds to the letter. An attached message gives letters of its own. */
