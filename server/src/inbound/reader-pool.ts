@@ -14,7 +14,7 @@ const THREADS = Math.min(8, Math.max(1, availableParallelism() - 1));
 /** How many small messages may be in reading at once. */
 export const READING_CAPACITY = THREADS * TASKS_PER_THREAD;
 /** A large message has a thread to itself. */
-export const LARGE_READING_CAPACITY = Math.min(3, THREADS);
+export const LARGE_READING_CAPACITY = Math.min(2, THREADS);
 
 /** What is left out, try by try, of a message that overruns a patient reading too. */
 const RETREATS: Partial<ReadingTask>[] = [

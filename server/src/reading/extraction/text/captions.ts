@@ -26,7 +26,7 @@ const MAX_TABLE_ROWS = 12;
 const MAX_ROWS_APART = 3;
 const MAX_LABEL_LENGTH = 40;
 const WORDY = /\p{L}{2}.* \p{L}{4}|: /u;
-const FINISHED_SENTENCE = / .* .*\p{L}{4}[.!]$/u;
+const FINISHED_SENTENCE = /^(?:[^ ]* ){2}.*\p{L}{4}[.!]$/u;
 
 const holds = ({ text }: Pick<Cell, 'text'>, { notice, kind }: Search): boolean =>
     notice.figuresIn(text).some((figure) => figure.kind === kind);
