@@ -26,6 +26,8 @@ import { LARGE_READING_CAPACITY, READING_CAPACITY } from './reader-pool';
 const DNS_RETRIES = 3;
 /** Once mail has waited this long, delivery stops giving way, and so slows the senders down instead. */
 const BEHIND_MS = 3 * SECOND_MS;
+/** Each look at the spool also finds the mail that is in hand, so a backlog is fetched well ahead. */
+const LANEFULS_A_LOOK = 4;
 
 /** How many messages each lane holds at once also bounds the memory that they take. */
 export function spoolLanes(services: Services): [SpoolLane, Lane][] {
@@ -40,6 +42,7 @@ function spoolLane(services: Services, name: SpoolLane, concurrency: number): La
     const pace = name === 'slow-mail' ? 'patient' : 'quick';
     let hasNewMail = false;
     let isBehind = false;
+    let upcoming: SpoolEntry[] = [];
     const commit = groupCommit(services, () => {
         const isBurst = hasNewMail && !isBehind;
         hasNewMail = false;
@@ -65,9 +68,13 @@ function spoolLane(services: Services, name: SpoolLane, concurrency: number): La
     const lane = createLane<SpoolEntry>({
         concurrency,
         async take(count, running) {
-            const oldest = await oldestSpooled(services, services.nodeId, name, count + running.size);
-            isBehind = oldest.some(({ receivedAt }) => services.clock.now() - receivedAt > BEHIND_MS);
-            return oldest.filter((entry) => !running.has(entry.id)).slice(0, count);
+            if (upcoming.length < count) {
+                const oldest = await oldestSpooled(services, services.nodeId, name, LANEFULS_A_LOOK * concurrency);
+                upcoming = oldest.filter((entry) => !running.has(entry.id));
+            }
+            const taken = upcoming.splice(0, count);
+            isBehind = taken.some(({ receivedAt }) => services.clock.now() - receivedAt > BEHIND_MS);
+            return taken;
         },
         run: (entry) =>
             deliverEntry(entry).catch((error: unknown) => {
