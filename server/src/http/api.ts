@@ -8,6 +8,7 @@ import { MINUTE_MS } from '@pfmail/common/time';
 import { answerFailures } from './failures';
 import { serveLiveUpdates, type LiveUpdates } from './live-updates';
 import { isAllowedCaller } from './local-guard';
+import { sharedRateStore } from './rate-store';
 import { requireSession, tokenOf } from './requests';
 import { MAILBOX_ROUTES, PUBLIC_ROUTES } from './routes';
 import { serveWebApp } from './web-app';
@@ -30,11 +31,11 @@ export interface Api {
 export async function createApi(services: Services, webRoot: string): Promise<Api> {
     const { config, log } = services;
     const app = Fastify({ trustProxy: config.trustProxy, requestTimeout: 10 * MINUTE_MS });
-    const live = serveLiveUpdates(app.server, services);
+    const live = await serveLiveUpdates(app.server, services);
     const routes: Api['routes'] = [];
 
     app.addHook('onRoute', ({ method, url }) => void routes.push({ method: String(method), url }));
-    app.addHook('preClose', async () => live.close());
+    app.addHook('preClose', () => live.close());
     app.addHook('onRequest', async (request, reply) => {
         reply.headers(SAFE_HEADERS);
         if (!isAllowedCaller(config, request.headers)) {
@@ -42,7 +43,9 @@ export async function createApi(services: Services, webRoot: string): Promise<Ap
         }
     });
     answerFailures(app, log);
-    await app.register(rateLimit, { global: false });
+    // The one server of an SQLite database can count in memory.
+    const store = services.engine === 'postgres' ? sharedRateStore(services) : undefined;
+    await app.register(rateLimit, { global: false, store });
     await serveWebApp(app, webRoot);
 
     for (const addRoutes of PUBLIC_ROUTES) await addRoutes(app, services);

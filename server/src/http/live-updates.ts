@@ -6,6 +6,7 @@ import { Refusal } from '@/runtime/errors';
 import type { Services } from '@/runtime/services';
 import type { Change } from '@pfmail/common/api';
 import { isAllowedCaller } from './local-guard';
+import { joinOtherNodes, type News } from './other-nodes';
 
 /** A burst of mail is one event in this time, not one for each message. */
 const GATHER_MS = 100;
@@ -13,10 +14,10 @@ const GATHER_MS = 100;
 export interface LiveUpdates {
     publish(userId: string, change: Change): void;
     disconnect(token: string): void;
-    close(): void;
+    close(): Promise<void>;
 }
 
-export function serveLiveUpdates(httpServer: HttpServer, services: Services): LiveUpdates {
+export async function serveLiveUpdates(httpServer: HttpServer, services: Services): Promise<LiveUpdates> {
     const io = new Server<object, { changed(change: Change): void }>(httpServer, {
         serveClient: false,
         maxHttpBufferSize: 4096,
@@ -28,23 +29,44 @@ export function serveLiveUpdates(httpServer: HttpServer, services: Services): Li
             await socket.join([await userIdOfSession(services, token), hashOfToken(token)]);
             next();
         } catch (error) {
-            next(new Error(error instanceof Refusal ? error.code : 'unavailable'));
+            // An app tries again after a lost connection, but not after a refusal.
+            if (error instanceof Refusal) next(new Error(error.code));
+            else socket.conn.close();
         }
     });
 
-    const gathered = new Set<string>();
+    function tellOwnSockets(news: News): void {
+        if ('change' in news) io.to(news.userId).emit('changed', news.change);
+        else io.in(news.endedSession).disconnectSockets(true);
+    }
+    /** Closing the transports, not the sockets, makes the apps reconnect, show their token again, and reload. */
+    const closeTransports = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
+    const otherNodes = await joinOtherNodes(services, tellOwnSockets, closeTransports);
+
+    function tellAll(list: News[]): void {
+        list.forEach(tellOwnSockets);
+        otherNodes.tell(list);
+    }
+
+    const gathered = new Map<string, News>();
+    let gathering: NodeJS.Timeout | undefined;
+    function tellGathered(): void {
+        clearTimeout(gathering);
+        gathering = undefined;
+        if (gathered.size > 0) tellAll([...gathered.values()]);
+        gathered.clear();
+    }
+
     return {
         publish(userId, change) {
-            const key = `${userId} ${change.topic} ${change.id}`;
-            if (gathered.has(key)) return;
-            gathered.add(key);
-            setTimeout(() => {
-                gathered.delete(key);
-                io.to(userId).emit('changed', change);
-            }, GATHER_MS).unref();
+            gathered.set(`${userId} ${change.topic} ${change.id}`, { userId, change });
+            gathering ??= setTimeout(tellGathered, GATHER_MS).unref();
         },
-        disconnect: (token) => io.in(hashOfToken(token)).disconnectSockets(true),
-        // Closing the transports, rather than the sockets, leaves the apps trying to reconnect.
-        close: () => void io.engine.close(),
+        disconnect: (token) => tellAll([{ endedSession: hashOfToken(token) }]),
+        close() {
+            tellGathered();
+            io.engine.close();
+            return otherNodes.close();
+        },
     };
 }

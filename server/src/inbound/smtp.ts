@@ -2,12 +2,13 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
+import { v7 as newId } from 'uuid';
 import { findRecipient, isOurDomain, type Recipient } from '@/addresses/recipients';
 import { hasRoomFor } from '@/messages/quota';
 import type { Services } from '@/runtime/services';
 import { groupCommit } from '@/storage/group-commit';
 import { openMailbox } from '@/storage/mailbox-keys';
-import { spoolMessage } from '@/storage/spool';
+import { spoolMessage, wasSpooled } from '@/storage/spool';
 import { MAX_MESSAGE_BYTES, MAX_RECIPIENTS } from '@pfmail/common/limits';
 import { SECOND_MS } from '@pfmail/common/time';
 import { createReceiver } from './smtp-buffers';
@@ -58,18 +59,27 @@ export async function listenForMail(services: Services): Promise<Listener> {
         const { mailFrom, rcptTo } = session.envelope;
         const client = { ip: session.remoteAddress, helo: session.hostNameAppearsAs };
         const from = mailFrom ? mailFrom.address : '';
-        const copies = oneForEachMailbox(rcptTo.map((to) => ({ rcptTo: to.address, ...recipients.get(to)! })));
+        const copies = oneForEachMailbox(
+            rcptTo.map((to) => ({ id: newId(), rcptTo: to.address, ...recipients.get(to)! })),
+        );
         // SMTP has one answer for all recipients here, so one full mailbox must not refuse it for the others.
         if (raw.length > WEIGHED_BYTES)
             await checkRoom(
                 copies.map(({ userId }) => userId),
                 raw.length,
             );
-        await commit(copies[0]?.userId ?? '', async (services) => {
-            for (const { userId, ...to } of copies) {
-                await spoolMessage(await openMailbox(services, userId), raw, { ...to, mailFrom: from, client });
-            }
-        });
+        let tries = 0;
+        // A commit can fail and yet have happened. So the ids are fixed, and a later try looks for them first.
+        const store = (): Promise<void> =>
+            commit(copies[0]?.userId ?? '', async (services) => {
+                tries++;
+                for (const { id, userId, ...to } of copies) {
+                    const mailbox = await openMailbox(services, userId);
+                    if (tries > 1 && (await wasSpooled(mailbox, id))) continue;
+                    await spoolMessage(mailbox, raw, { ...to, mailFrom: from, client }, id);
+                }
+            });
+        await store().catch(store);
     }
 
     /** Whatever goes wrong on our side is a temporary failure, so the sender keeps the message and tries again. */

@@ -7,7 +7,7 @@ import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
 import { sealedCollection } from '@/storage/collections';
 import { defineJob, enqueue } from '@/storage/jobs';
 import { openMailbox } from '@/storage/mailbox-keys';
-import { changeMailbox, transact } from '@/storage/scope';
+import { changeMailbox, lockMailboxes, transact } from '@/storage/scope';
 import { spoolMessage, type Envelope } from '@/storage/spool';
 import type { SendFailure } from '@pfmail/common/messages';
 import { expectBounces, noteFailures } from './failures';
@@ -85,6 +85,9 @@ function deliverLocally(
         const recipient = await findRecipient(mailbox, rcptTo);
         if (!recipient) return refuse('There is no such mailbox.');
         const target = await openMailbox(mailbox, recipient.userId);
+        await lockMailboxes(mailbox, [mailbox.userId, target.userId]);
+        // A node that was only slow may have done this since its job was taken over.
+        if (!(await transfers.find(mailbox, id))?.pending.includes(rcptTo)) return;
         if (!(await hasRoomFor(target, raw.length))) return refuse('Their mailbox is full.');
         await spoolMessage(target, raw, { addressId: recipient.addressId, mailFrom, rcptTo, client: null, ...origin });
         await conclude(mailbox, id, [rcptTo], []);

@@ -33,7 +33,7 @@ export async function openStore(place: Place, access: Access): Promise<Store> {
     }
     const isStateless = databaseUrl && bucket && masterKeyFile;
     if (access !== 'read' && !isStateless) await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    if (databaseUrl) return { db: await openDatabase('postgres', databaseUrl), engine: 'postgres', blobStore };
+    if (databaseUrl) return { db: await openDatabase('postgres', databaseUrl, access), engine: 'postgres', blobStore };
     return { db: await openDatabase('sqlite', sqliteFileIn(dataDir), access), engine: 'sqlite', blobStore };
 }
 

@@ -41,6 +41,7 @@ export async function startServer(
         });
         closers.push(close);
         const api = (started.api = await createApi(services, webRoot));
+        closers.push(api.live.close);
         const background = (started.background = await startBackground(services));
         closers.push(background.stop);
         const smtp = await listenForMail(services);

@@ -8,6 +8,7 @@ import { organising } from './migrations/0005-organising';
 import { bookings } from './migrations/0006-bookings';
 import { search } from './migrations/0007-search';
 import { spoolLanes } from './migrations/0008-spool-lanes';
+import { callCounts } from './migrations/0009-call-counts';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -20,6 +21,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0006-bookings': bookings,
     '0007-search': search,
     '0008-spool-lanes': spoolLanes,
+    '0009-call-counts': callCounts,
 };
 
 /** The format's version is the number of steps taken. */

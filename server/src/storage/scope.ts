@@ -85,14 +85,20 @@ export function changeMailbox<Scope extends MailboxStorage, Result>(
     work: (mailbox: Scope) => Promise<Result>,
 ): Promise<Result> {
     return transact(mailbox, async (mailbox) => {
-        const { db, engine, userId, transaction } = mailbox;
-        // SQLite has one writer at a time already.
-        if (engine === 'postgres' && !transaction?.lockedMailboxes.has(userId)) {
-            await db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
-            transaction?.lockedMailboxes.add(userId);
-        }
+        await lockMailboxes(mailbox, [mailbox.userId]);
         return work(mailbox);
     });
+}
+
+/** Inside a transaction. Every node locks mailboxes in the same order, so two never wait for each other. */
+export async function lockMailboxes({ db, engine, transaction }: Storage, userIds: string[]): Promise<void> {
+    // SQLite has one writer at a time already.
+    if (engine === 'sqlite') return;
+    for (const userId of userIds.toSorted()) {
+        if (transaction?.lockedMailboxes.has(userId)) continue;
+        await db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+        transaction?.lockedMailboxes.add(userId);
+    }
 }
 
 export function afterCommit(scope: Storage, action: () => void): void {

@@ -4,7 +4,7 @@
  */
 import { v7 as newId } from 'uuid';
 import { SECOND_MS } from '@pfmail/common/time';
-import { putBlobs } from './blobs';
+import { blobSizes, putBlobs } from './blobs';
 import { retryDelay } from './job-lane';
 import { afterCommit, changeMailbox, type MailboxStorage, type Storage } from './scope';
 import type { SpoolLane } from './tables/storage';
@@ -46,9 +46,9 @@ export async function spoolMessage(
     mailbox: MailboxStorage & { nodeId: string },
     raw: Uint8Array,
     envelope: Envelope,
+    id = newId(),
 ): Promise<void> {
     const { userId, nodeId, key, clock } = mailbox;
-    const id = newId();
     const receivedAt = clock.now();
     const lane = laneBySize(raw);
     const sealed = key.sealJson(rowOf(id), envelope);
@@ -60,6 +60,11 @@ export async function spoolMessage(
             .execute();
         afterCommit(mailbox, () => mailbox.wake(lane));
     });
+}
+
+/** Also true once it is delivered. */
+export async function wasSpooled(mailbox: MailboxStorage, id: string): Promise<boolean> {
+    return (await blobSizes(mailbox, [rawBlobId(id)])).size > 0;
 }
 
 export function envelopeOf({ key }: MailboxStorage, entry: SpoolEntry): Envelope {

@@ -32,8 +32,24 @@ export function sqliteDialect(file: string, access: Access): Dialect {
         memoMethod: (sql) => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
     });
     let log: FileHandle | undefined;
-    const syncLog = sharedRuns(async () => (log ??= await open(`${file}-wal`, 'r+')).datasync());
     let hasWritten = false;
+    /** After a failed sync, the system may drop those pages and yet report the next sync a success. */
+    let syncFailure: unknown;
+
+    const syncLog = sharedRuns(async () => {
+        if (syncFailure) throw syncFailure;
+        try {
+            await (log ??= await open(`${file}-wal`, 'r+')).datasync();
+        } catch (error) {
+            throw (syncFailure = error);
+        }
+    });
+
+    /** A hole in the log would take every later commit with it, so all of it is copied out, synced, and emptied. */
+    function renewLog(): void {
+        const isBusy = sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
+        if (!isBusy) syncFailure = undefined;
+    }
 
     const config: SqliteDialectConfig = {
         database: {
@@ -54,7 +70,11 @@ export function sqliteDialect(file: string, access: Access): Dialect {
         override async releaseConnection(): Promise<void> {
             const mustSync = usesLog && hasWritten && !sqlite.inTransaction;
             if (mustSync) hasWritten = false;
-            await super.releaseConnection();
+            try {
+                if (mustSync && syncFailure) renewLog();
+            } finally {
+                await super.releaseConnection();
+            }
             if (mustSync) await syncLog();
         }
 

@@ -1,23 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { changeMailbox } from '@/storage/scope';
 import { HOUR_MS } from '@pfmail/common/time';
 import { sendOverSmtp } from '../support/smtp';
-import { largeMail, locationsIn } from '../support/stores';
+import { blobFilesIn, largeMail, locationsIn } from '../support/stores';
 import { annAndBob, openNewest } from '../support/writing';
 
 async function withStore() {
     const { server, ann, ...rest } = await annAndBob();
     const mailbox = await openMailbox(server.running.services, ann.user.id);
-    const files = () =>
-        readdirSync(join(server.env.DATA_DIR!, 'blobs'), { recursive: true, withFileTypes: true })
-            .filter((entry) => entry.isFile())
-            .map(({ name }) => name)
-            .sort();
+    const files = () => blobFilesIn(server.env.DATA_DIR!);
 
     /** Makes the store hang. `reached` resolves when it is first called. */
     function hang(method: 'read' | 'write') {

@@ -11,6 +11,9 @@ export async function startRelay() {
     const relay = {
         url: '',
         isDown: false,
+        /** It reads a message, and then never answers. */
+        isStuck: false,
+        openConnections: (): number => smtp.connections.size,
         refusesWith: 0,
         refuses: {} as Record<string, number>,
         received: [] as { from: string; to: string[]; raw: Buffer }[],
@@ -27,10 +30,14 @@ export async function startRelay() {
         },
         async onData(stream, { envelope: { mailFrom, rcptTo } }, reply) {
             const from = mailFrom ? mailFrom.address : '';
-            relay.received.push({ from, to: rcptTo.map(({ address }) => address), raw: await buffer(stream) });
-            reply(null);
+            const raw = await buffer(stream).catch(() => undefined);
+            if (!raw) return;
+            relay.received.push({ from, to: rcptTo.map(({ address }) => address), raw });
+            if (!relay.isStuck) reply(null);
         },
     });
+    // A client that is killed resets its connection, and may leave its message cut short.
+    smtp.on('error', () => {});
     await once(smtp.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => smtp.close());
     relay.url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;

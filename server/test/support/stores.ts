@@ -1,4 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { readConfig } from '@/runtime/config';
 import { openStore } from '@/startup/open-storage';
 import type { Store } from '@/storage/scope';
@@ -17,7 +19,7 @@ export async function contentsOf(store: Store) {
         Object.entries(row)
             .map(([column, value]) => `${column}=${Buffer.isBuffer(value) ? hashOf(value) : JSON.stringify(value)}`)
             .join(' ');
-    const locations = tables.blobs.flatMap(({ location }) => (location as string) ?? []).sort();
+    const locations = await locationsIn(store);
     return {
         rows: Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, rows.map(textOf).sort()])),
         largeBlobs: await Promise.all(locations.map(async (location) => hashOf(await store.blobStore.read(location)))),
@@ -44,4 +46,9 @@ export async function deleteForGood(server: TestServer, user: TestUser, id: stri
 export async function locationsIn({ db }: Store) {
     const rows = await db.selectFrom('blobs').select('location').execute();
     return rows.flatMap(({ location }) => location ?? []).sort();
+}
+
+export function blobFilesIn(dataDir: string) {
+    const entries = readdirSync(join(dataDir, 'blobs'), { recursive: true, withFileTypes: true });
+    return entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort();
 }

@@ -6,6 +6,8 @@ export interface StorageTables {
     /** A small blob lies in `bytes`; a large one in the blob store, under `location`. */
     blobs: { userId: string; id: string; sizeBytes: number; location: string | null; bytes: Buffer | null };
     records: { userId: string; kind: string; id: string; createdAt: number; sealed: Buffer };
+    /** For rate limits that hold across nodes. The id is a keyed hash of the route and the caller. */
+    callCounts: { id: string; calls: number; endsAt: number };
     jobs: {
         id: string;
         userId: string;
