@@ -37,7 +37,7 @@ const clauseBefore = (text: string, end: number): string =>
 function isAboutParcel({ text, row }: Sentence, verbStart: number, notice: ParcelNotice): boolean {
     const { words, grammar } = notice;
     const isShort = wordsOf(clauseBefore(text, verbStart), notice).split(' ').length <= MAX_PRONOUN_WORDS;
-    return row < 0 || isShort || words.things.test(text) || grammar.possessives.test(text);
+    return row < 0 || isShort || [words.things, grammar.possessives, grammar.addresses].some((list) => list.test(text));
 }
 
 /** An advert's promise, a choice still to be made, or the heading of an empty list. */

@@ -18,6 +18,12 @@ function isSumOfOthers(whole: Sum, sums: Sum[]): boolean {
     });
 }
 
+/** With the amount that follows it, it makes the one after that, as a net price and its tax do. */
+function isPartOfMore(part: Sum, sums: Sum[]): boolean {
+    const [addition, whole] = sums.slice(sums.indexOf(part) + 1);
+    return addition !== undefined && addition.size > 0 && part.size + addition.size === whole?.size;
+}
+
 /** One of the rivals for a standing, if the rest of the sheet speaks for it. */
 function chosen(rivals: Sum[], sums: Sum[]): Sum | undefined {
     const largest = rivals.reduce((most, next) => (next.size >= most.size ? next : most));
@@ -63,7 +69,8 @@ export function sumAskedFor(sums: Sum[]): Sum | undefined {
         const rivals = sums.filter((sum) => sum.standing === standing && (mayBeNothing || sum.size > 0));
         if (rivals.length === 0) continue;
         const sum = chosen(rivals, sums);
-        return sum && standing !== 'unnamed' ? carriedDown(sum, sums) : sum;
+        if (sum && standing === 'unnamed') return isPartOfMore(sum, sums) ? undefined : sum;
+        return sum && carriedDown(sum, sums);
     }
     return undefined;
 }

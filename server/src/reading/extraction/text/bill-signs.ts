@@ -47,7 +47,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
     const isEnclosed = news.some(
         (sentence) => grammar.enclosures.test(sentence.text) && words.titles.test(sentence.text),
     );
-    const isPersonal = notice.isPersonal && !isEnclosed;
+    const isPersonal = notice.isPersonal && !isEnclosed && source !== 'pdf';
     const isReaders = (list: WordMatcher): boolean => news.some((sentence) => isYours(sentence.text, list, notice));
     const signs = totalWeight([
         [title === 'bill', source === 'pdf' ? 3 : 2],
@@ -58,7 +58,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [isEnclosed || (!isPersonal && [words.titles, words.charges].some(isReaders)), 2],
         [due?.standing === 'due' || news.some((sentence) => asksForPayment(sentence.text, notice)), 1],
         [sum && (sum.standing !== 'unnamed' || sum.isField), 1],
-        [sum?.isField && isAskedFor(sum), 1],
+        [sum?.isField && (isAskedFor(sum) || sum.standing === 'billTotal'), 1],
         [isWritten(due), 1],
         [due?.isField, 1],
         [isAskedFor(sum) && isWritten(due) && text.length < MAX_BRIEF_LENGTH, 1],
@@ -67,7 +67,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
     ]);
     const doubtsOfProse = totalWeight([
         [isPersonal, 3],
-        [!grammar.addresses.test(text) && !grammar.possessives.test(text), 2],
+        [![grammar.addresses, grammar.possessives, ANY_NUMBER].some((sign) => sign.test(text)), 2],
         [senderKind === 'marketing', 2],
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],

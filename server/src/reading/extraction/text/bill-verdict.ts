@@ -55,10 +55,15 @@ export function titleOf(notice: BillNotice, coveringSubject: string): Title {
     return title === 'bill' && purchases.test(coveringSubject) ? 'purchase' : title;
 }
 
-function hasPaidStamp(notice: BillNotice): boolean {
+/** A "paid" beside a deposit is about the deposit. */
+function isBesidePart(row: number, { paid, sum }: Evidence): boolean {
+    return paid !== undefined && sum !== undefined && paid.amount !== sum.amount && Math.abs(row - paid.row) <= 1;
+}
+
+function hasPaidStamp(evidence: Evidence, notice: BillNotice): boolean {
     const { paidStamps } = notice.words;
-    return notice.rows.some(({ cells, text }) => {
-        if (cells.length > 2 || !paidStamps.test(text)) return false;
+    return notice.rows.some(({ cells, text }, row) => {
+        if (cells.length > 2 || isBesidePart(row, evidence) || !paidStamps.test(text)) return false;
         // "Paid" before an amount only lists a payment.
         const money = notice.figuresIn(text).find(({ kind }) => kind === 'money');
         if (money) return money.start === 0 && cells.length === 1 && paidStamps.isExactly(text.slice(money.end));
@@ -67,7 +72,7 @@ function hasPaidStamp(notice: BillNotice): boolean {
 }
 
 /** A sentence says that this very bill is paid. With another amount, or in a few words, it only lists a payment. */
-function saysSettled(notice: BillNotice, sum: Sum | undefined): boolean {
+function saysSettled(evidence: Evidence, notice: BillNotice): boolean {
     const { rows, sentences, words } = notice;
     return sentences.some(({ text, row }) => {
         const isSaid = reports(text, words.settled, notice);
@@ -78,8 +83,8 @@ function saysSettled(notice: BillNotice, sum: Sum | undefined): boolean {
         const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
         const listed = notice.figuresIn(text.length < 30 ? (rows[row]?.text ?? '') : text);
         const amounts = listed.flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
-        const isWhole = text.length >= 30 && amounts.includes(Number(sum?.amount ?? amounts[0]));
-        return !isEarlierBill && (amounts.length === 0 || isWhole);
+        const isWhole = text.length >= 30 && amounts.includes(Number(evidence.sum?.amount ?? amounts[0]));
+        return !isEarlierBill && !isBesidePart(row, evidence) && (amounts.length === 0 || isWhole);
     });
 }
 
@@ -99,7 +104,7 @@ export function isPaid(evidence: Evidence, notice: BillNotice): boolean {
     // A statement thanks for the last payment and then asks for the next.
     const isNearSum = ({ row }: Sentence): boolean => !isAskedFor(sum) && row <= (sum?.row ?? Infinity) + CLOSING_ROWS;
     const thanking = notice.sentences.filter((sentence, index) => index < OPENING_SENTENCES || isNearSum(sentence));
-    const thanks = thanking.some(({ text }) => reports(text, notice.words.receipts, notice));
+    const thanks = thanking.some(({ text }) => reports(wordsOf(text, notice), notice.words.receipts, notice));
     const asksAgain = isWritten(due) && (title === 'bill' || paid !== undefined);
-    return (thanks && !asksAgain) || hasPaidStamp(notice) || saysSettled(notice, sum);
+    return (thanks && !asksAgain) || hasPaidStamp(evidence, notice) || saysSettled(evidence, notice);
 }

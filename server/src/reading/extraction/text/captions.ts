@@ -133,7 +133,10 @@ function inStack({ row }: Place, search: Search): string[] | undefined {
     const hasRivals = values.filter((text) => holds({ text }, search)).length > 1;
     if (!hasRivals && known.length === 1) return known;
     if (fields.length < 2 && known.length < 2) return undefined;
-    return stack.length < values.length ? [] : stack.slice(offset, offset + 1);
+    // A value in words would shift the pairs, and leave one of the figures under a label that is not for it.
+    const isInStep = values.every((text, index) => !holds({ text }, search) || search.names(stack[index] ?? ''));
+    const isSure = stack.length >= values.length && (isInStep || fields.length > 1 || labels.length === stack.length);
+    return isSure ? stack.slice(offset, offset + 1) : [];
 }
 
 /** The likeliest first. */

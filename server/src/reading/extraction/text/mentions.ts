@@ -34,7 +34,7 @@ const MAX_FIELD_TRAIL_WORDS = 3;
 const MAX_LEAD_LENGTH = 100;
 const EARLIER_SENTENCES = /^.*\p{Ll}{4}[.!?] (?=\p{Lu})/u;
 /** Words that end in a colon are the next figure's label. */
-const TRAIL = /^[^,;:|•·!?]*?(?=[,;|•·!?]|\. |$)/;
+const TRAIL = /^[^,;:|•·!?]*?(?=[,;|•·!?(]|\. |$)/;
 const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] /g;
 
 const wordCount = (text: string): number => text.match(/\p{L}{2,}/gu)?.length ?? 0;

@@ -40,7 +40,6 @@ export interface Sum {
 }
 
 const QUALIFIER_WORDS_BEFORE = 4;
-const QUALIFIER_WORDS_AFTER = 2;
 
 /** Where a label has words of several lists, the first of these says what it is. */
 function labelsOf({ words }: BillNotice) {
@@ -64,7 +63,7 @@ export function asksForPayment(text: string, notice: BillNotice): boolean {
     const { demands, collections } = notice.words;
     // An amount may stand in the middle of the phrase.
     return [text, wordsOf(text, notice)].some(
-        (line) => states(line, demands, notice) || states(line, collections, notice),
+        (line) => states(line, demands, notice) || affirms(line, collections, notice),
     );
 }
 
@@ -84,7 +83,9 @@ function standingInSentence({ text, cell }: Mention<MoneyFigure, Cue>, notice: B
 function isQualified({ text, setting, lead, trail, value }: Mention<MoneyFigure, Cue>, notice: BillNotice): boolean {
     const { words, grammar } = notice;
     const othersIn = (line: string): Span[] => cuesIn(line, labelsOf(notice)).filter(({ cue }) => cue === 'other');
-    const isClose = ({ start }: Span): boolean => trail.slice(0, start).split(' ').length <= QUALIFIER_WORDS_AFTER;
+    // In "$86 for last month" the words after it start a new phrase.
+    const isClose = ({ start }: Span): boolean =>
+        /^(?:\S+ )?$/.test(trail.slice(0, start)) && !grammar.links.test(trail.slice(0, start));
     if (!grammar.inclusions.test(trail) && othersIn(trail).some(isClose)) return true;
     return (
         setting === 'prose' &&

@@ -5,7 +5,7 @@ export const titles = phrases(`
     vorabinformation, abbuchung, *abschlag*, *bescheid, offener betrag, offene {forderung|posten|zahlung},
     {zahlung|beitrag|rate|miete} {ist|wird|} fällig, {anstehende|bevorstehende|ausstehende|nächste} zahlung,
     verlängert sich, fällig, vorkasse, honorarnote, *beitrag*, *beiträge, *abrechnung, zahlungsinformation*,
-    zahlungshinweis, zahlschein, vorschreibung, letzte erinnerung, *verlängerung`);
+    zahlungshinweis, zahlschein, vorschreibung, letzte erinnerung, *verlängerung, liquidation`);
 export const charges = phrases(`
     zahlung, *beitrag, abo, abonnement, mitgliedschaft, miete, rate, vertrag, konto, *beiträge, *rechnung, prämie,
     abschlag, versicherung`);
@@ -34,7 +34,8 @@ export const paidStamps = phrases(`bezahlt, beglichen`);
 export const balanceLabels = phrases(`
     restbetrag, {offener|ausstehender|verbleibender} {betrag|rechnungsbetrag|gesamtbetrag|saldo},
     noch {zu zahlen|offen|zu zahlender betrag}, gesamtforderung, offene {forderung|summe},
-    {verbleibende|restliche} forderung, restforderung, restzahlung, offener posten`);
+    {verbleibende|restliche} forderung, restforderung, restzahlung, offener posten,
+    offenen {betrag|rechnungsbetrag|gesamtbetrag}`);
 export const debtLabels = phrases(`restschuld, restsaldo`);
 export const amountDueLabels = phrases(`
     zahlbetrag, zahlungsbetrag, {zu zahlender|fälliger|zu überweisender} {betrag|gesamtbetrag|rechnungsbetrag},
@@ -58,7 +59,7 @@ export const otherAmounts = phrases(`
 export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist, zahlungstermin,
     zu zahlen bis, zahlung bis, {zahlen|bezahlen|überweisen} bis, zahlungseingang bis, frist, fälligkeitstag,
-    netto bis, valuta`);
+    netto bis, valuta, tage {netto|ohne abzug}`);
 export const collectionDateLabels = phrases(`
     abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum,
     lastschrift{datum|termin}, abgebucht am, verlängerung am`);

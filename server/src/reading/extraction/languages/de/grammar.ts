@@ -5,7 +5,9 @@ export const links = phrases(`
     zwischen, vom, voraussichtlich, für, ihre, ihrer, ihr, deine, dein, sendung, paket, bestellung, rechnung, jetzt,
     nun, ca, nr, nummer, {inkl|inklusive|mit} {mwst|ust}, inkl. {mwst|ust}, brutto, in, ohne abzug, netto, erfolgt,
     diese, dieser, datum, frühestens, etwa, sind`);
-export const conditions = phrases(`wenn, falls, sofern, sobald, sollte, sollten, solltest, ob, nachdem`);
+export const conditions = phrases(`
+    wenn, falls, sofern, sobald, ob, nachdem, sollten sie, solltest du,
+    sollte {der|die|das|es|sich|ihr|ihre|dein|deine}`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
 export const choices = phrases(`oder, oder am`);
 export const futures = phrases(`wird, werden, kann, muss`);

@@ -23,7 +23,7 @@ export const titles = phrases(`
     {instalment|installment|rent|premium|dues|fee|tuition|balance|renewal} {reminder|notice|request}, fee note,
     request for payment, payment {needed|pending}, next {billing|bill}, {new|outstanding} balance, dunning,
     {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice,
-    new charge, {take|collect|process} your payment`);
+    new charge, {take|collect|process} your payment, statement {from|for}`);
 export const charges = phrases(`
     payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment, installment,
     fees, loan, mortgage, domain, licence, license, dues, tuition, account, statement, invoice, direct debit`);
@@ -38,7 +38,7 @@ export const otherTitles = phrases(`
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
-    rebate*, refinance, claim your, winner, prize`);
+    rebate*, refinance, claim your, winner, prize, join, joining`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
@@ -64,7 +64,7 @@ export const settled = phrases(`
 export const credits = phrases(`
     {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit,
     deposited {in|into|to} your, owed to you, we owe you, {credit|refund} of, {is|be} paid {to|into} your, salary,
-    wages, interest will be {paid|added}, dividend, awards`);
+    wages, interest will be {paid|added}, dividend, awards, earnings, you earned, {received|approved} your invoice`);
 export const paidStamps = phrases(`paid`);
 export const balanceLabels = phrases(`
     {total|} balance {due|owing|owed|outstanding|remaining|to pay|payable}, {remaining|outstanding|open|unpaid} amount,
@@ -78,7 +78,8 @@ export const amountDueLabels = phrases(`
     {payment|debit|autopay|renewal|instalment|installment|draft|withdrawal} amount,
     amount to be {debited|collected|charged|withdrawn|drafted}, net payable, monthly payment,
     amount you {owe|need to pay}, {what|how much} you {owe|need to pay}, you {need to|must|will} pay, you'll pay,
-    {patient|your} responsibility, {we|we'll|we will} {collect|take}, amount to {collect|debit}, next payment`);
+    {patient|your} responsibility, {we|we'll|we will} {collect|take}, amount to {collect|debit}, next payment,
+    {regular|scheduled|current} payment, to be paid`);
 export const statementLabels = phrases(`{new|statement} balance, new balance total`);
 export const minimums = phrases(`minimum, min`);
 export const billTotalLabels = phrases(`
@@ -90,7 +91,8 @@ export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, {account|current|total|} balance,
     total after {tax|vat|discount|discounts}, gross amount`);
 export const amountLabels = phrases(`
-    amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges, {current|new} charges`);
+    amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges, {current|new} charges,
+    payment, instalment, installment, tuition, dues`);
 export const arrearsLabels = phrases(`
     {overdue|past due|past-due} {amount|balance}, amount {overdue|past due}, arrears, past due, past-due, overdue`);
 export const amountPaidLabels = phrases(`
@@ -102,14 +104,16 @@ export const otherAmounts = phrases(`
     excluding, ex, before {tax|vat}, tax amount, {total|of} {tax|vat|gst}, discount, save, saving, savings, saved,
     credit limit, available, reward*, cashback, bonus, refund*, brought forward, average, estimated annual, up to,
     at least, as low as, over, more than, or more,
-    {reconnection|returned|convenience|processing|service|admin} {fee|charge}, unit, line, item, shipping, next month,
-    million, billion, vat, tax, taxes, gst, hst, after {due|the due|this|that},
-    {due|pay|paid|payable|amount|total} after, each, {higher|lower|more|less} than, higher, lower, increase,
-    {up|down|increase|increases|rise|rises|decrease} by, off, untaxed, taxable, limit, fine, surcharge,
-    {administration|cancellation|transaction} fee, {get|earn|win} a, starting {at|from}, capital, year to date,
-    if {paid|received|postmarked} after, to {employee|you}, principal, escrow, insured, assured, deductible, excess,
-    covered, {finance|service|late} charge, enclosed, {credit|cash} line, written off, points,
-    estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget, avoid, cgst, sgst, igst`);
+    {reconnection|returned|convenience|processing|service|admin} {fee|charge}, shipping, next month, million, billion,
+    vat, tax, taxes, gst, hst, after {due|the due|this|that}, {due|pay|paid|payable|amount|total} after, each,
+    {higher|lower|more|less} than, higher, lower, increase, {up|down|increase|increases|rise|rises|decrease} by, off,
+    untaxed, taxable, limit, fine, surcharge, {administration|cancellation|transaction} fee, {get|earn|win} a,
+    starting {at|from}, capital, year to date, if {paid|received|postmarked} after, to {employee|you}, principal,
+    escrow, insured, assured, deductible, excess, covered, {finance|service|late} charge, {credit|cash} line,
+    written off, points, estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget,
+    avoid, cgst, sgst, igst, payoff, {loan|coverage|financed|purchase|reward|settlement} {amount|balance|figure},
+    {amount|sum} financed, unit {price|cost}, per unit, {line|item|items} {total|price|amount|subtotal},
+    amount enclosed`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},

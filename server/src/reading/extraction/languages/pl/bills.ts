@@ -4,7 +4,8 @@ export const titles = phrases(`
     faktura, faktury, fakturę, fakturze, e-faktura, efaktura, rachunek, rachunku,
     przypomnienie o {płatności|zapłacie|terminie}, wezwanie do zapłaty, termin* płatności, zaległ*,
     {nadchodząca|zbliżająca się} płatność, odnowienie, polecenie zapłaty, e-faktur*, efaktur*, {nowy|twój} rachunek,
-    nota {obciążeniowa|odsetkowa}, rozliczeni*, płatność {odrzucona|nieudana}, składk*, proforma`);
+    nota {obciążeniowa|odsetkowa}, rozliczeni*, płatność {odrzucona|nieudana}, składk*, proforma,
+    termin* {raty|składki}`);
 export const charges = phrases(`
     płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz, faktur*, rachun*, polis*, opłat*`);
 export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
