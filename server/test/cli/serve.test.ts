@@ -53,9 +53,11 @@ test('the reader threads read a whole message, and SIGTERM then ends the server 
     expect(await server.stop('SIGTERM')).toBe(0);
 });
 
-test('the demo starts with mail in its inbox', async () => {
+test('the demo starts with mail in its inbox, its groups and its folder', async () => {
     const demo = await spawnForTest(await newInstallation(), 'demo');
     const ann = await signIn(() => demo.url);
     expect((await ann.list()).length).toBeGreaterThan(3);
+    expect(await ann.list('inbox:newsletter')).toHaveLength(3);
+    expect(await ann.list((await ann.get('/folders')).items[0].id)).not.toEqual([]);
     expect(await demo.stop()).toBe(0);
 });
