@@ -15,3 +15,15 @@ body {
 #root {
     display: flex;
 }
+
+/* Drawn inside the control, where a card's rounded corners cannot cut it off. */
+:focus-visible {
+    outline: 2px solid var(--accent);
+    outline-offset: -2px;
+}
+.bg-accent-fill:focus-visible {
+    outline-offset: 2px;
+}
+.bg-inverse :focus-visible {
+    outline-color: var(--inverse-accent);
+}

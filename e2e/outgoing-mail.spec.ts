@@ -27,12 +27,16 @@ test('a vacation reply is set in Settings, and answers a sender', async ({ app, 
     await expect.poll(() => bob.list()).toMatchObject([{ subject: 'Away until the 20th' }]);
 });
 
-test('a failed letter and a failed forward each say so, above their text', async ({ app, server, ann }) => {
+test('a failed letter and a failed forward each say so, on their row and above their text', async ({
+    app,
+    server,
+    ann,
+}) => {
     const gone = 'nobody.here@mail.test';
     await ann.post('/filters', { conditions: { subjectContains: 'Seeds' }, actions: { forwardTo: gone } });
     await server.deliver(ann, { subject: 'Seeds', text: 'They have come.' });
     await row(app, 'Seeds').click();
-    await expect(app.getByText(`Not forwarded to ${gone}`)).toBeVisible();
+    await expect(app.getByRole('alert').getByText(`Not forwarded to ${gone}`)).toBeVisible();
     await button(app, 'Back').click();
 
     await ann.post('/messages/send', {
@@ -44,8 +48,9 @@ test('a failed letter and a failed forward each say so, above their text', async
     });
     await server.settle();
     await openList(app, 'Sent');
+    await expect(row(app, 'Lunch')).toContainText(`Not delivered to ${gone}`);
     await row(app, 'Lunch').click();
-    await expect(app.getByText(`Not delivered to ${gone}`)).toBeVisible();
+    await expect(app.getByRole('alert').getByText(`Not delivered to ${gone}`)).toBeVisible();
     await expect(app.getByText('There is no such mailbox.')).toBeVisible();
     await expect(messageBody(app).getByText('At one?')).toBeVisible();
     await inspectScreen(app, 'not-delivered');

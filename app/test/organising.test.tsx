@@ -47,13 +47,14 @@ test('folders and labels are made, opened, renamed and deleted', async () => {
     await nameIt('Garden');
     await press('New folder');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'garden');
+    await press('Save');
     await screen.findByText('That name is already in use.');
     await press('Close');
     await press('New label');
     fireEvent.press(await screen.findByRole('radio', { name: 'Green' }));
     await nameIt('Sprng');
     await press('Options for Sprng');
-    await press('Rename');
+    await press('Rename or recolour');
     await nameIt('Spring');
     await allSent();
     const [label] = (await ann.get('/labels')).items;

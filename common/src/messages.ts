@@ -51,6 +51,8 @@ export interface MessageRow {
     labelIds: string[];
     category: Category;
     junkReason: string | null;
+    /** On mail that the user sent, or a filter forwarded: the recipients that it did not reach. */
+    sendFailures?: SendFailure[];
     snoozedUntil: Instant | null;
 }
 
@@ -60,8 +62,6 @@ export interface SendFailure {
 }
 
 export interface Message extends MessageRow {
-    /** On mail that the user sent: the recipients that it did not reach. */
-    sendFailures?: SendFailure[];
     messageIdHeader: string;
     cc: string[];
     bcc: string[];

@@ -16,6 +16,9 @@ const ICONS: Record<Tint, IconName> = {
     quiet: 'information-circle',
 };
 
+/** Beside more text than this, a button would squeeze it into a narrow column. */
+const SHORT_LENGTH = 80;
+
 interface BannerProps {
     title?: string;
     text: string;
@@ -34,6 +37,8 @@ export function Banner({
     onDismiss,
 }: BannerProps): ReactNode {
     const { t } = useTranslation();
+    const button = action && <Button variant="text" {...action} />;
+    const isLong = text.length > SHORT_LENGTH;
     return (
         <View
             role={tone === 'error' ? 'alert' : 'status'}
@@ -48,8 +53,9 @@ export function Banner({
                     </Text>
                 )}
                 <Text size="detail">{text}</Text>
+                {isLong && button && <View className="-mb-2 -ml-2 items-start">{button}</View>}
             </View>
-            {action && <Button variant="text" {...action} />}
+            {!isLong && button}
             {onDismiss && <IconButton icon="close" size={20} label={t('common.dismiss')} onPress={onDismiss} />}
         </View>
     );

@@ -18,13 +18,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, detail, action, children }: EmptyStateProps): ReactNode {
     return (
-        <View className="grow items-center justify-center gap-2 px-8 py-16">
+        <View className="items-center gap-2 px-8 pb-12 pt-20">
             <Icon name={icon} size={48} tone="outline" />
             <Text size="large" weight="semibold" className="text-center">
                 {title}
             </Text>
             {detail && (
-                <Text tone="quiet" className="max-w-full text-center">
+                <Text tone="quiet" className="w-full max-w-[340px] text-center">
                     {detail}
                 </Text>
             )}
@@ -38,7 +38,7 @@ export function LoadingState(): ReactNode {
     const { t } = useTranslation();
     const { colors } = usePalette();
     return (
-        <View className="grow items-center justify-center py-12">
+        <View className="items-center py-12">
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
         </View>
     );
@@ -47,6 +47,11 @@ export function LoadingState(): ReactNode {
 export function ErrorState({ text, onRetry }: { text: string; onRetry: () => void }): ReactNode {
     const { t } = useTranslation();
     return (
-        <EmptyState icon="cloud-offline-outline" title={text} action={{ label: t('common.retry'), onPress: onRetry }} />
+        <EmptyState
+            icon="cloud-offline-outline"
+            title={t('common.notLoaded')}
+            detail={text}
+            action={{ label: t('common.retry'), onPress: onRetry }}
+        />
     );
 }

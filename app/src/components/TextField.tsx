@@ -5,6 +5,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
+
 interface FieldProps {
     label: string;
     /** The label is still read out. */
@@ -56,6 +58,8 @@ interface TextFieldProps extends FieldProps, TextInputProps {
     icon?: IconName;
     /** Marks the box as wrong, for a field that words its own errors. */
     isInvalid?: boolean;
+    /** It has no box, for a row of a card, which shows the label itself. */
+    isBare?: boolean;
     /** Shown inside the box, before the text, which wraps below it when there is no room. */
     start?: ReactNode;
     /** Shown inside the box, after the text. */
@@ -66,7 +70,8 @@ interface TextFieldProps extends FieldProps, TextInputProps {
 export function TextField(props: TextFieldProps): ReactNode {
     const {
         label,
-        isLabelHidden,
+        isBare,
+        isLabelHidden = isBare,
         isOptional,
         hint,
         error,
@@ -80,11 +85,12 @@ export function TextField(props: TextFieldProps): ReactNode {
     const { colors, scheme } = usePalette();
     const [isFocused, setFocused] = useState(false);
     const calmBorder = isFocused ? 'border-accent' : 'border-outline';
+    const box = `rounded-lg border bg-surface px-3 ${isInvalid ? 'border-error' : calmBorder}`;
+    // Until something is typed it needs little room, so it stays on the last line of what it follows.
+    const widthAfterStart = input.value ? 'w-36 grow' : 'w-2 grow';
     return (
         <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
-            <View
-                className={`flex-row items-center gap-x-2 rounded-lg border bg-surface px-3 ${start ? 'flex-wrap' : ''} ${isInvalid ? 'border-error' : calmBorder}`}
-            >
+            <View className={`flex-row items-center gap-x-2 ${start ? 'flex-wrap' : ''} ${isBare ? '' : box}`}>
                 {icon && <Icon name={icon} tone="quiet" />}
                 {start}
                 <TextInput
@@ -102,7 +108,7 @@ export function TextField(props: TextFieldProps): ReactNode {
                         setFocused(false);
                         input.onBlur?.(event);
                     }}
-                    className={`${start ? 'w-28 grow' : 'min-w-0 flex-1'} py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
+                    className={`${start ? widthAfterStart : 'min-w-0 flex-1'} py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
                 />
                 {end}
             </View>

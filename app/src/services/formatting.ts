@@ -71,6 +71,6 @@ export function formatBytes(bytes: number): string {
 }
 
 /** The parts that are known, on one line: `Sat 9 Jan · Village hall`. */
-export function joined(...parts: (string | false | undefined)[]): string {
+export function joined(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ');
 }

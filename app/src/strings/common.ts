@@ -20,6 +20,7 @@ export const common = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     dayAndTime: '{{day}}, {{time}}',
+    usualTimes: { evening: 'This evening', tomorrow: 'Tomorrow', weekend: 'The weekend', nextWeek: 'Next week' },
     dateAndTime: 'Date and time',
     tooEarly: 'Choose {{moment}} or later.',
     tooLate: 'Choose {{moment}} or earlier.',
@@ -27,11 +28,13 @@ export const common = {
     megabytes: '{{size}} MB',
 
     offline: 'Offline',
-    offlineDetail: 'Showing what is saved on this device.',
+    offlineDetail: 'Showing saved mail.',
     waiting_one: '{{count}} change is waiting to be sent.',
     waiting_other: '{{count}} changes are waiting to be sent.',
     unreachable: 'The server cannot be reached. Check your connection.',
     unexpected: 'Something went wrong.',
+    notLoaded: 'This could not be loaded',
+    notAnEmail: 'Enter an email address.',
     notSaved: 'That change was not saved',
 
     discardTitle: 'Discard your changes?',

@@ -1,6 +1,6 @@
 export const compose = {
     compose: 'Compose',
-    title: 'New message',
+    titles: { new: 'New message', reply: 'Reply', replyAll: 'Reply all', forward: 'Forward', draft: 'Draft' },
     from: 'From',
     to: 'To',
     cc: 'Cc',

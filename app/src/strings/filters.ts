@@ -30,7 +30,6 @@ export const filters = {
     errors: {
         conditions: 'Fill in at least one condition.',
         actions: 'Choose at least one action.',
-        forwardTo: 'Enter an email address.',
     },
 
     summary: {

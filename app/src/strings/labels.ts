@@ -1,6 +1,7 @@
 export const labels = {
     title: 'Labels',
     new: 'New label',
+    edit: 'Rename or recolour',
     editTitle: 'Edit label',
     colour: 'Colour',
     colours: { violet: 'Violet', blue: 'Blue', green: 'Green', amber: 'Amber', red: 'Red', grey: 'Grey' },

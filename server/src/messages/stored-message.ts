@@ -12,7 +12,7 @@ export type MessageDetails = Pick<
     'sendFailures' | 'messageIdHeader' | 'cc' | 'bcc' | 'replyTo' | 'addressId' | 'authentication' | 'listUnsubscribe'
 > & { references: string[]; allowsOneClick?: boolean };
 
-export interface StoredMessage extends MessageRow {
+export interface StoredMessage extends Omit<MessageRow, 'sendFailures'> {
     details: MessageDetails;
 }
 
@@ -65,5 +65,5 @@ export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessa
 }
 
 export function toMessageRow({ details, ...row }: StoredMessage): MessageRow {
-    return row;
+    return { ...row, sendFailures: details.sendFailures };
 }

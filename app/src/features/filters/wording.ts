@@ -1,8 +1,8 @@
 import { t } from 'i18next';
+import { joined } from '@/services/formatting';
 import type { SavedFilter } from '@/stores/useFilterStore';
 import type { Named } from '@pfmail/common/record-names';
 
-const SEPARATOR = ' · ';
 const TEXT_CONDITIONS = ['from', 'to', 'subjectContains'] as const;
 
 export function describeConditions({ conditions }: SavedFilter): string {
@@ -11,7 +11,7 @@ export function describeConditions({ conditions }: SavedFilter): string {
         ...TEXT_CONDITIONS.map((name) => conditions[name] && t(`filters.summary.${name}`, { text: conditions[name] })),
         hasAttachment !== undefined && t(hasAttachment ? 'filters.hasAttachment' : 'filters.summary.hasNoAttachment'),
     ];
-    return parts.filter(Boolean).join(SEPARATOR);
+    return joined(...parts);
 }
 
 /** `known` holds the labels and folders. One that has been deleted is passed over, as it is at delivery. */
@@ -25,5 +25,5 @@ export function describeActions({ actions }: SavedFilter, known: Named[]): strin
         actions.star && t('mail.star'),
         actions.forwardTo && t('filters.summary.forwardTo', { address: actions.forwardTo }),
     ];
-    return parts.filter(Boolean).join(SEPARATOR) || t('filters.summary.nothing');
+    return joined(...parts) || t('filters.summary.nothing');
 }

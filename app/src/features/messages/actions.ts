@@ -64,7 +64,7 @@ export function actionsFor(row: MessageRow, onLeave?: () => void): Record<Action
         },
         junk: !isOutgoing &&
             state !== 'junk' && {
-                icon: 'alert-circle-outline',
+                icon: STATE_ICONS.junk,
                 label: t('privacy.markJunk'),
                 onPress: thenLeave(() => moveTo(row, 'junk')),
             },

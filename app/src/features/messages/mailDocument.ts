@@ -9,22 +9,23 @@ export interface MailFrameProps {
     onLink: (url: string) => void;
 }
 
-const SETS_BACKGROUND = /bgcolor=|background(-color|-image)?\s?[:=]/i;
-const SETS_TEXT_COLOR = /color\s?[:=]/i;
-const INVERT = 'filter: invert(1) hue-rotate(180deg)';
+const SETS_COLOURS = /(color|background(-image)?)\s?[:=]/i;
 
-/** In the dark, plain mail takes our colours, coloured text is turned light, and a designed page keeps its paper. */
+export const hasOwnColours = (body: string): boolean => SETS_COLOURS.test(body);
+
+/** Plain mail takes our colours. In the dark, mail with its own has its lightness turned round, all but its pictures. */
 function colorRules(body: string, scheme: 'light' | 'dark'): string {
-    const hasPaper = SETS_BACKGROUND.test(body);
-    const isInverted = scheme === 'dark' && !hasPaper && SETS_TEXT_COLOR.test(body);
-    const ground = palettes[hasPaper ? 'light' : scheme].surface;
-    const { ink, accent, outline } = palettes[hasPaper || isInverted ? 'light' : scheme];
+    const isInverted = scheme === 'dark' && hasOwnColours(body);
+    const { ink, accent, outline } = palettes[isInverted ? 'light' : scheme];
+    const inversion = `
+        #${SHEET_ID} { filter: invert(0.88) hue-rotate(180deg); }
+        img { filter: invert(1) hue-rotate(180deg); }`;
     return `
-        html { background: ${ground}; }
+        html { background: ${palettes[scheme].surface}; }
         body { color: ${ink}; }
         a { color: ${accent}; }
         blockquote { border-left: 3px solid ${outline}; }
-        ${isInverted ? `#${SHEET_ID}, img { ${INVERT}; }` : ''}`;
+        ${isInverted ? inversion : ''}`;
 }
 
 // The cap is in vw because a percentage does not hold a table inside another table.

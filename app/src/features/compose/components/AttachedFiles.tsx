@@ -3,27 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatBytes } from '@/services/formatting';
 import { abandonUpload, upload, useUploadStore, type AttachedFile } from '@/stores/useUploadStore';
-
-function ProgressBar({ label, progress }: { label: string; progress: number }): ReactNode {
-    const percent = Math.round(progress * 100);
-    return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={label}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            className="mt-1.5 h-1 overflow-hidden rounded-full bg-divider"
-        >
-            <View className="h-1 bg-accent-fill" style={{ width: `${percent}%` }} />
-        </View>
-    );
-}
 
 function FileRow({ file, onRemove }: { file: AttachedFile; onRemove: () => void }): ReactNode {
     const { t } = useTranslation();

@@ -7,6 +7,11 @@ export function ComposeButton(): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
-        <IconButton icon="create-outline" label={t('compose.compose')} onPress={() => navigation.navigate('Compose')} />
+        <IconButton
+            icon="create-outline"
+            tone="accent"
+            label={t('compose.compose')}
+            onPress={() => navigation.navigate('Compose')}
+        />
     );
 }

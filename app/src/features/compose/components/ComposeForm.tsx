@@ -1,15 +1,19 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DetailFrame } from '@/components/Frames';
 import { IconButton } from '@/components/IconButton';
-import { Field, TextField } from '@/components/TextField';
+import { TextField } from '@/components/TextField';
 import { confirm } from '@/components/dialogs';
+import { Assistant } from '@/features/assistant/components/Assistant';
 import { useSettings } from '@/stores/useAccountStore';
 import { useAddressStore } from '@/stores/useAddressStore';
 import { discardDraft, type Draft } from '@/stores/useDraftStore';
 import type { Address } from '@pfmail/common/addresses';
+import type { TextRange } from '@pfmail/common/assistant';
 import { MAX_SUBJECT_LENGTH } from '@pfmail/common/sending';
 import { useAttaching } from '../hooks/useAttaching';
 import { useDraft } from '../hooks/useDraft';
@@ -17,19 +21,21 @@ import { draftProblem, RECIPIENT_FIELDS, recipientProblem, type RecipientFieldNa
 import { send } from '../sending';
 import { withSignatureSwapped } from '../signature';
 import { AttachedFiles } from './AttachedFiles';
-import { BodyField } from './BodyField';
+import { HeaderLine } from './HeaderLine';
 import { RecipientField } from './RecipientField';
 import { SendBar } from './SendBar';
 
-export function ComposeForm({ start }: { start: Draft }): ReactNode {
+export function ComposeForm({ title, start }: { title: string; start: Draft }): ReactNode {
     const { t } = useTranslation();
     const addresses = useAddressStore((store) => store.addresses);
-    const { undoSeconds, linkDocs } = useSettings();
+    const { undoSeconds, linkDocs, assistantEnabled } = useSettings();
     const { draft, edit, finish } = useDraft(start);
     const attaching = useAttaching(draft, edit);
     const [showsCopies, setShowsCopies] = useState(start.cc.length + start.bcc.length > 0);
     /** The draft as Send last refused it. Its problems show until it is changed. */
     const [refused, setRefused] = useState<{ draft: Draft; problem?: string }>();
+    // A selection holds only for the text that it was made in.
+    const [selected, setSelected] = useState<{ text: string; range: TextRange } | null>(null);
     const fields = useRef<Partial<Record<RecipientFieldName, { focus: () => void } | null>>>({});
     const isRefused = refused?.draft === draft;
 
@@ -55,10 +61,28 @@ export function ComposeForm({ start }: { start: Draft }): ReactNode {
         if (isConfirmed) finish(({ id }) => discardDraft(id));
     };
 
+    const addCopies = (
+        <Button
+            variant="text"
+            className="mr-2"
+            label={t('compose.cc')}
+            accessibilityLabel={t('compose.addCopies')}
+            onPress={() => setShowsCopies(true)}
+        />
+    );
+    const attachButtons = (
+        <>
+            <Button icon="attach" label={t('compose.attach')} onPress={attaching.fromDevice} />
+            {linkDocs && (
+                <Button icon="documents-outline" label={t('compose.fromDocuments')} onPress={attaching.fromDocuments} />
+            )}
+        </>
+    );
+
     return (
         <DetailFrame
             exit="close"
-            title={t('compose.title')}
+            title={title}
             actions={<IconButton icon="trash-outline" label={t('compose.discard')} onPress={discard} />}
             footer={
                 <SendBar
@@ -70,51 +94,65 @@ export function ComposeForm({ start }: { start: Draft }): ReactNode {
                 />
             }
         >
-            <Field label={t('compose.from')}>
-                <View className="-my-1 flex-row flex-wrap gap-x-2">
-                    {addresses
-                        .filter((address) => !address.disabled || address === sender)
-                        .map((address) => (
-                            <Chip
-                                key={address.id}
-                                label={address.email}
-                                isSelected={address === sender}
-                                onPress={() => chooseSender(address)}
-                            />
-                        ))}
-                </View>
-            </Field>
-            {RECIPIENT_FIELDS.filter((field) => field === 'to' || showsCopies).map((field) => (
-                <RecipientField
-                    key={field}
-                    ref={(control) => void (fields.current[field] = control)}
-                    label={t(`compose.${field}`)}
-                    initial={start[field]}
-                    error={isRefused ? recipientProblem(draft, field) : undefined}
-                    onChange={(recipients) => edit({ [field]: recipients })}
-                />
-            ))}
-            <TextField
-                label={t('compose.subject')}
-                maxLength={MAX_SUBJECT_LENGTH}
-                value={draft.subject}
-                onChangeText={(subject) => edit({ subject })}
-            />
-            <AttachedFiles files={draft.attachments} onChange={(attachments) => edit({ attachments })} />
-            <BodyField text={draft.text} onChange={(text) => edit({ text })} />
-            <View className="flex-row flex-wrap gap-x-2">
-                <Chip icon="attach" label={t('compose.attach')} onPress={attaching.fromDevice} />
-                {linkDocs && (
-                    <Chip
-                        icon="folder-open-outline"
-                        label={t('compose.fromDocuments')}
-                        onPress={attaching.fromDocuments}
+            <Card>
+                <HeaderLine label={t('compose.from')}>
+                    <View className="flex-row flex-wrap gap-x-2">
+                        {addresses
+                            .filter((address) => !address.disabled || address === sender)
+                            .map((address) => (
+                                <Chip
+                                    key={address.id}
+                                    label={address.email}
+                                    isSelected={address === sender}
+                                    onPress={() => chooseSender(address)}
+                                />
+                            ))}
+                    </View>
+                </HeaderLine>
+                {RECIPIENT_FIELDS.filter((field) => field === 'to' || showsCopies).map((field) => (
+                    <RecipientField
+                        key={field}
+                        ref={(control) => void (fields.current[field] = control)}
+                        label={t(`compose.${field}`)}
+                        initial={start[field]}
+                        end={!showsCopies && addCopies}
+                        error={isRefused ? recipientProblem(draft, field) : undefined}
+                        onChange={(recipients) => edit({ [field]: recipients })}
                     />
-                )}
-                {!showsCopies && (
-                    <Chip icon="people-outline" label={t('compose.addCopies')} onPress={() => setShowsCopies(true)} />
-                )}
-            </View>
+                ))}
+                <HeaderLine label={t('compose.subject')}>
+                    <TextField
+                        isBare
+                        label={t('compose.subject')}
+                        maxLength={MAX_SUBJECT_LENGTH}
+                        value={draft.subject}
+                        onChangeText={(subject) => edit({ subject })}
+                    />
+                </HeaderLine>
+                <TextField
+                    isBare
+                    multiline
+                    className="h-72 px-4"
+                    label={t('compose.body')}
+                    placeholder={t('compose.body')}
+                    value={draft.text}
+                    onChangeText={(text) => edit({ text })}
+                    onSelectionChange={({ nativeEvent: { selection: range } }) =>
+                        setSelected(range.start < range.end ? { text: draft.text, range } : null)
+                    }
+                />
+            </Card>
+            <AttachedFiles files={draft.attachments} onChange={(attachments) => edit({ attachments })} />
+            {assistantEnabled ? (
+                <Assistant
+                    text={draft.text}
+                    selection={selected?.text === draft.text ? selected.range : null}
+                    otherTools={attachButtons}
+                    onChange={(text) => edit({ text })}
+                />
+            ) : (
+                <View className="flex-row flex-wrap gap-2">{attachButtons}</View>
+            )}
         </DetailFrame>
     );
 }

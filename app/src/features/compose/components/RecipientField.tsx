@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { LinkRow } from '@/components/Rows';
-import { Section } from '@/components/Section';
-import { TextField } from '@/components/TextField';
+import { EMAIL_INPUT, FieldError, TextField } from '@/components/TextField';
 import { useCorrespondentStore } from '@/stores/useCorrespondentStore';
 import { distinctEmails, recipientSchema } from '@pfmail/common/sending';
 import { completionsOf, endsEntry, splitRecipients } from '../recipients';
+import { HeaderLine } from './HeaderLine';
 
 interface RecipientFieldProps {
     label: string;
@@ -15,11 +15,13 @@ interface RecipientFieldProps {
     error?: string;
     /** Gets the chips and what is still in the box. */
     onChange: (recipients: string[]) => void;
+    /** A button at the end of the line. */
+    end?: ReactNode;
     ref: Ref<{ focus: () => void }>;
 }
 
 /** Finished recipients are chips, followed by the one being typed. */
-export function RecipientField({ label, initial, error, onChange, ref }: RecipientFieldProps): ReactNode {
+export function RecipientField({ label, initial, error, onChange, end, ref }: RecipientFieldProps): ReactNode {
     const { t } = useTranslation();
     const correspondents = useCorrespondentStore((store) => store.correspondents);
     const [{ chips, typed }, setEntry] = useState({ chips: distinctEmails(initial), typed: '' });
@@ -44,44 +46,47 @@ export function RecipientField({ label, initial, error, onChange, ref }: Recipie
     const completions = completionsOf(typed, correspondents, chips);
 
     return (
-        <View className="gap-2">
-            <TextField
-                ref={box}
-                label={label}
-                error={error}
-                start={
-                    chips.length > 0 &&
-                    chips.map((email) => (
-                        <Chip
-                            key={email}
-                            icon={recipientSchema.isValidSync(email) ? 'close' : 'alert-circle'}
-                            label={email}
-                            accessibilityLabel={t('compose.remove', { name: email })}
-                            onPress={() => remove(email)}
-                        />
-                    ))
-                }
-                inputMode="email"
-                autoCapitalize="none"
-                autoComplete="off"
-                autoCorrect={false}
-                value={typed}
-                onChangeText={(text) => (endsEntry(typed, text) ? finish(text) : change(chips, text))}
-                onSubmitEditing={() => typed !== '' && finish(typed)}
-            />
-            {completions.length > 0 && (
-                <Section>
-                    {completions.map(({ email, name }) => (
-                        <LinkRow
-                            key={email}
-                            label={name || email}
-                            detail={name ? email : undefined}
-                            endIcon="add"
-                            onPress={() => complete(email)}
-                        />
-                    ))}
-                </Section>
-            )}
-        </View>
+        <>
+            <HeaderLine label={label} end={end}>
+                <TextField
+                    isBare
+                    {...EMAIL_INPUT}
+                    ref={box}
+                    label={label}
+                    isInvalid={Boolean(error)}
+                    start={
+                        chips.length > 0 &&
+                        chips.map((email) => (
+                            <Chip
+                                key={email}
+                                icon={recipientSchema.isValidSync(email) ? 'close' : 'alert-circle'}
+                                label={email}
+                                accessibilityLabel={t('compose.remove', { name: email })}
+                                onPress={() => remove(email)}
+                            />
+                        ))
+                    }
+                    autoComplete="off"
+                    value={typed}
+                    onChangeText={(text) => (endsEntry(typed, text) ? finish(text) : change(chips, text))}
+                    onSubmitEditing={() => typed !== '' && finish(typed)}
+                />
+                {error && (
+                    <View className="pb-2.5">
+                        <FieldError text={error} />
+                    </View>
+                )}
+            </HeaderLine>
+            {completions.map(({ email, name }) => (
+                <View key={email} className="bg-accent-tint">
+                    <LinkRow
+                        label={name || email}
+                        detail={name ? email : undefined}
+                        endIcon="add"
+                        onPress={() => complete(email)}
+                    />
+                </View>
+            ))}
+        </>
     );
 }

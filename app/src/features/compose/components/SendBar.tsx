@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { pickDateTime } from '@/components/pickDateTime';
 import { formatMoment } from '@/services/formatting';
+import { usualTimes } from '@/services/usualTimes';
 import type { Instant } from '@pfmail/common/api';
 import { sendLaterRange } from '@pfmail/common/sending';
 import { HOUR_MS } from '@pfmail/common/time';
@@ -26,7 +27,7 @@ export function SendBar({ sendAt, problem, isBusy, onChangeTime, onSend }: SendB
             title: t('compose.sendLater'),
             confirmLabel: t('compose.useTime'),
             initial: sendAt ? new Date(sendAt) : inAnHour,
-            presets: [{ label: t('compose.inAnHour'), value: inAnHour }],
+            presets: [{ label: t('compose.inAnHour'), value: inAnHour }, ...usualTimes(inAnHour)],
             earliest: new Date(earliest),
             latest: new Date(latest),
         });

@@ -22,9 +22,10 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
     // Offline, the saved ones serve.
     useEffect(() => void loadCorrespondents().catch(() => undefined), [loadCorrespondents]);
 
-    if (start) return <ComposeForm start={start} />;
+    const title = t(`compose.titles.${source?.mode ?? 'new'}`);
+    if (start) return <ComposeForm title={title} start={start} />;
     return (
-        <DetailFrame exit="close" title={t('compose.title')}>
+        <DetailFrame exit="close" title={title}>
             {error ? <ErrorState text={error} onRetry={load} /> : <LoadingState />}
         </DetailFrame>
     );

@@ -5,7 +5,7 @@ import { FormFrame } from '@/components/Frames';
 import { SwitchRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { FieldError, TextField } from '@/components/TextField';
+import { EMAIL_INPUT, FieldError, TextField } from '@/components/TextField';
 import { pickList } from '@/features/folders/picking';
 import { pickLabel } from '@/features/labels/picking';
 import { newId } from '@/services/ids';
@@ -19,7 +19,6 @@ import { PickerRow } from './PickerRow';
 type Rules = Pick<SavedFilter, 'conditions' | 'actions'>;
 
 const NO_RULES: Rules = { conditions: {}, actions: { archive: false, star: false } };
-const ADDRESS_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 
 function Heading({ text }: { text: string }): ReactNode {
     return (
@@ -71,8 +70,8 @@ export function FilterForm({ filter }: { filter?: SavedFilter }): ReactNode {
             <View className="gap-3">
                 <Heading text={t('filters.conditions')} />
                 {isWrong('conditions') && <FieldError text={t('filters.errors.conditions')} />}
-                <TextField {...conditionField('from')} {...ADDRESS_INPUT} hint={t('filters.fromHint')} />
-                <TextField {...conditionField('to')} {...ADDRESS_INPUT} />
+                <TextField {...conditionField('from')} {...EMAIL_INPUT} hint={t('filters.fromHint')} />
+                <TextField {...conditionField('to')} {...EMAIL_INPUT} />
                 <TextField {...conditionField('subjectContains')} />
                 <Section>
                     <SwitchRow
@@ -117,9 +116,9 @@ export function FilterForm({ filter }: { filter?: SavedFilter }): ReactNode {
                     />
                 </Section>
                 <TextField
-                    {...ADDRESS_INPUT}
+                    {...EMAIL_INPUT}
                     label={t('filters.forwardTo')}
-                    error={isWrong('actions.forwardTo') ? t('filters.errors.forwardTo') : null}
+                    error={isWrong('actions.forwardTo') ? t('common.notAnEmail') : null}
                     value={actions.forwardTo ?? ''}
                     onChangeText={(forwardTo) => setAction({ forwardTo })}
                 />

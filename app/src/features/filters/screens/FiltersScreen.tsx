@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { DetailFrame } from '@/components/Frames';
 import { IconButton } from '@/components/IconButton';
 import { LinkRow } from '@/components/Rows';
@@ -16,7 +17,7 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode
     const { t } = useTranslation();
     const { items: filters, remove } = useFilterStore();
     const known = [...useLabelStore((store) => store.items), ...useFolderStore((store) => store.items)];
-    const add = { label: t('filters.new'), onPress: () => navigation.navigate('NewFilter') };
+    const add = (): void => navigation.navigate('NewFilter');
 
     const confirmDeletion = async (filter: SavedFilter): Promise<void> => {
         const question = { title: t('filters.deleteTitle'), detail: t('filters.deleteDetail'), isDestructive: true };
@@ -38,38 +39,33 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode
             },
         ]);
 
-    if (filters.length === 0) {
-        return (
-            <DetailFrame title={t('filters.title')}>
-                <EmptyState
-                    icon="funnel-outline"
-                    title={t('filters.none')}
-                    detail={t('filters.noneDetail')}
-                    action={add}
-                />
-            </DetailFrame>
-        );
-    }
     return (
-        <DetailFrame title={t('filters.title')} actions={<IconButton icon="add" tone="accent" {...add} />}>
-            <Section footer={t('filters.footer')}>
-                {filters.map((filter, index) => (
-                    <LinkRow
-                        key={filter.id}
-                        label={describeConditions(filter)}
-                        detail={describeActions(filter, known)}
-                        onPress={() => navigation.navigate('Filter', { id: filter.id })}
-                        accessory={
-                            <IconButton
-                                icon="ellipsis-horizontal"
-                                tone="quiet"
-                                label={t('filters.options', { position: index + 1 })}
-                                onPress={() => showOptions(filter, index)}
-                            />
-                        }
-                    />
-                ))}
-            </Section>
+        <DetailFrame
+            title={t('filters.title')}
+            footer={<Button variant="filled" icon="add" label={t('filters.new')} onPress={add} />}
+        >
+            {filters.length === 0 ? (
+                <EmptyState icon="funnel-outline" title={t('filters.none')} detail={t('filters.noneDetail')} />
+            ) : (
+                <Section footer={t('filters.footer')}>
+                    {filters.map((filter, index) => (
+                        <LinkRow
+                            key={filter.id}
+                            label={describeConditions(filter)}
+                            detail={describeActions(filter, known)}
+                            onPress={() => navigation.navigate('Filter', { id: filter.id })}
+                            accessory={
+                                <IconButton
+                                    icon="ellipsis-horizontal"
+                                    tone="quiet"
+                                    label={t('filters.options', { position: index + 1 })}
+                                    onPress={() => showOptions(filter, index)}
+                                />
+                            }
+                        />
+                    ))}
+                </Section>
+            )}
         </DetailFrame>
     );
 }

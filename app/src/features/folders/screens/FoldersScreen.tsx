@@ -17,15 +17,16 @@ const BUILT_IN_LISTS = ['snoozed', 'draft', 'scheduled', 'sent', 'archived', 'ju
 
 interface OptionsProps {
     name: string;
-    onRename: () => void;
+    editText: string;
+    onEdit: () => void;
     onDelete: () => void;
 }
 
-function Options({ name, onRename, onDelete }: OptionsProps): ReactNode {
+function Options({ name, editText, onEdit, onDelete }: OptionsProps): ReactNode {
     const { t } = useTranslation();
     const open = (): void =>
         showMenu(name, [
-            { icon: 'pencil-outline', label: t('folders.rename'), onPress: onRename },
+            { icon: 'pencil-outline', label: editText, onPress: onEdit },
             { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: onDelete },
         ]);
     return <IconButton icon="ellipsis-horizontal" tone="quiet" label={t('folders.options', { name })} onPress={open} />;
@@ -64,7 +65,8 @@ export function FoldersScreen(): ReactNode {
                         accessory={
                             <Options
                                 name={folder.name}
-                                onRename={() => editFolder(folder)}
+                                editText={t('folders.rename')}
+                                onEdit={() => editFolder(folder)}
                                 onDelete={() => deleteFolder(folder)}
                             />
                         }
@@ -83,7 +85,8 @@ export function FoldersScreen(): ReactNode {
                         accessory={
                             <Options
                                 name={label.name}
-                                onRename={() => editLabel(label)}
+                                editText={t('labels.edit')}
+                                onEdit={() => editLabel(label)}
                                 onDelete={() => deleteLabel(label)}
                             />
                         }

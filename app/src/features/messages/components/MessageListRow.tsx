@@ -10,7 +10,7 @@ import { useLabelsAmong } from '@/stores/useLabelStore';
 import type { MessageRow } from '@pfmail/common/messages';
 import { actionsFor } from '../actions';
 import { ReadingPaneContext, useOpenMessage } from '../hooks/useOpenMessage';
-import { correspondentOf, subjectOf } from '../wording';
+import { correspondentOf, subjectOf, warningOf } from '../wording';
 import { SwipeActions } from './SwipeActions';
 
 /** A snoozed row says when it returns, and a scheduled one when it leaves. */
@@ -20,6 +20,7 @@ function whenOf({ state, snoozedUntil, receivedAt }: MessageRow): string {
 }
 
 function RowLines({ row, when }: { row: MessageRow; when: string }): ReactNode {
+    const warning = warningOf(row);
     return (
         <>
             <View className="flex-row items-center gap-1.5">
@@ -42,6 +43,14 @@ function RowLines({ row, when }: { row: MessageRow; when: string }): ReactNode {
                     {row.snippet}
                 </Text>
             )}
+            {warning && (
+                <View className="flex-row items-center gap-1 pt-0.5">
+                    <Icon name="alert-circle" size={14} tone="error" />
+                    <Text size="small" weight="medium" tone="error" numberOfLines={1} className="flex-1">
+                        {warning}
+                    </Text>
+                </View>
+            )}
             <LabelTags labelIds={row.labelIds} className="pt-1" />
         </>
     );
@@ -60,6 +69,7 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
         correspondentOf(row),
         subjectOf(row),
         row.snoozedUntil ? t('mail.snoozedUntil', { moment: when }) : when,
+        warningOf(row),
         row.isStarred && t('mail.starred'),
         row.hasAttachments && t('mail.hasAttachments'),
         ...labels.map(({ name }) => t('labels.added', { name })),

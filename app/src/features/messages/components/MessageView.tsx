@@ -42,7 +42,7 @@ function MessageContent({ message }: { message: Message }): ReactNode {
                     </Text>
                 </View>
             )}
-            <MessageBody html={message.bodyHtmlSanitised} />
+            <MessageBody message={message} />
             <Attachments attachments={message.attachments} />
         </>
     );

@@ -22,7 +22,9 @@ export function WithReadingPane({ children }: PropsWithChildren): ReactNode {
                     {shownId ? (
                         <MessageView key={shownId} id={shownId} isPane onLeave={() => show(null)} />
                     ) : (
-                        <EmptyState icon="mail-open-outline" title={t('mail.chooseMessage')} />
+                        <View className="flex-1 justify-center pb-20">
+                            <EmptyState icon="mail-open-outline" title={t('mail.chooseMessage')} />
+                        </View>
                     )}
                 </View>
             )}

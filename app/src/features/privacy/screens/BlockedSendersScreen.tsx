@@ -4,15 +4,34 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DetailFrame } from '@/components/Frames';
 import { Section } from '@/components/Section';
+import { ShortForm } from '@/components/ShortForm';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { EMAIL_INPUT } from '@/components/TextField';
+import { ask } from '@/components/dialogs';
 import { useBlockedSenderStore } from '@/stores/useBlockedSenderStore';
+import { senderAddressSchema } from '@pfmail/common/privacy';
 
 export function BlockedSendersScreen(): ReactNode {
     const { t } = useTranslation();
-    const { senders, unblock } = useBlockedSenderStore();
+    const { senders, block, unblock } = useBlockedSenderStore();
+    const add = async (): Promise<void> => {
+        const address = await ask<string>('sheet', t('privacy.blockAddress'), (answer) => (
+            <ShortForm
+                {...EMAIL_INPUT}
+                label={t('privacy.emailAddress')}
+                submitLabel={t('privacy.blockConfirm')}
+                problemWith={(typed) => (senderAddressSchema.isValidSync(typed) ? undefined : t('common.notAnEmail'))}
+                onAnswer={answer}
+            />
+        ));
+        if (address) block(address);
+    };
     return (
-        <DetailFrame title={t('privacy.blockedSenders')}>
+        <DetailFrame
+            title={t('privacy.blockedSenders')}
+            footer={<Button variant="filled" icon="add" label={t('privacy.blockAddress')} onPress={add} />}
+        >
             {senders.length === 0 ? (
                 <EmptyState
                     icon="ban-outline"

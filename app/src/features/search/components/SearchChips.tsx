@@ -1,32 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { TextField } from '@/components/TextField';
+import { ShortForm } from '@/components/ShortForm';
 import { ask, showMenu } from '@/components/dialogs';
 import { useLabelStore } from '@/stores/useLabelStore';
 import { MAX_TYPED_LENGTH, type Query } from '@pfmail/common/search';
 
 function SenderForm({ onAnswer }: { onAnswer: (sender: string) => void }): ReactNode {
     const { t } = useTranslation();
-    const [sender, setSender] = useState('');
-    const answer = (): void => onAnswer(sender.trim());
     return (
-        <View className="gap-4 px-4 pb-2">
-            <TextField
-                label={t('search.sender')}
-                autoFocus
-                autoCapitalize="none"
-                autoCorrect={false}
-                enterKeyHint="search"
-                maxLength={MAX_TYPED_LENGTH}
-                value={sender}
-                onChangeText={setSender}
-                onSubmitEditing={answer}
-            />
-            <Button variant="filled" label={t('search.apply')} disabled={!sender.trim()} onPress={answer} />
-        </View>
+        <ShortForm
+            label={t('search.sender')}
+            submitLabel={t('search.apply')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            maxLength={MAX_TYPED_LENGTH}
+            onAnswer={onAnswer}
+        />
     );
 }
 
