@@ -1,21 +1,28 @@
 /** Reads the messages of an .eml or mbox file one at a time, so a file of any size needs little memory. */
-import { createReadStream } from 'node:fs';
+import { createReadStream, readFileSync, statSync } from 'node:fs';
 import { SetupError } from '@/runtime/errors';
 
 /** What starts each message of an mbox: `From `, a sender and a date (RFC 4155), or Thunderbird's bare `From `. */
 const SEPARATOR = /^From (?:\S[^\n]{0,300} \d\d?:\d\d[^\n]{0,40}|-? *\r?)\n/;
+const CHUNK_BYTES = 1024 * 1024;
 const LONGEST_SEPARATOR = 360;
 /** Editors on Windows add a byte order mark, and copying adds blank lines. */
 const LEADING_CLUTTER = /^(?:\xef\xbb\xbf)?\s*/;
 const HEADER_FIELD = /^[\x21-\x39\x3b-\x7e]+[ \t]*:/;
 
+/** Latin-1 maps each byte to one character and back, so no message is changed by being read as text. */
+function chunksOf(file: string): AsyncIterable<string> | string[] {
+    const stats = statSync(file);
+    // Opening a stream takes longer than reading one message whole.
+    if (stats.isFile() && stats.size <= CHUNK_BYTES) return [readFileSync(file, 'latin1')];
+    return createReadStream(file, { encoding: 'latin1', highWaterMark: CHUNK_BYTES });
+}
+
 export async function* messagesIn(file: string): AsyncGenerator<Buffer> {
-    // Latin-1 maps each byte to one character and back, so no message is changed by being read as text.
-    const chunks = createReadStream(file, { encoding: 'latin1', highWaterMark: 1024 * 1024 });
     let text = '';
     let separator: string | undefined;
     let isFirst = true;
-    for await (const chunk of chunks) {
+    for await (const chunk of chunksOf(file)) {
         let searchFrom = Math.max(0, text.length - LONGEST_SEPARATOR);
         text += chunk;
         if (isFirst) {

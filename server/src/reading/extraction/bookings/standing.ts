@@ -89,7 +89,8 @@ export function proofOfPurchase(
     if (references.length > 0 || (locatorInSubject(letter.subject) ?? bareLocator(letter))) {
         const isLabelled = references.some(({ list }) => isPlainLabel(list));
         if (!mayBeAdvert || (isSubjectOnBooking && (isLabelled || confirmation !== 'none'))) return 'whole';
-        return references.some(({ list }) => list !== 'code') ? 'legs' : 'none';
+        const isPersonal = references.some(({ list }) => list !== 'code') || (isSubjectOnBooking && !letter.isBulk);
+        return isPersonal ? 'legs' : 'none';
     }
     const isSaid = confirmation === 'plain' || (confirmation === 'passing' && !isReply(letter.subject));
     return isSaid && isSubjectOnBooking && !mayBeAdvert ? 'whole' : 'none';
