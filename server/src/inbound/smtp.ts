@@ -18,6 +18,9 @@ import { smtpCertificate } from './smtp-tls';
 
 /** A smaller message is taken if its mailbox had any room left, which spares ordinary mail a second look. */
 const WEIGHED_BYTES = 128 * 1024;
+/** Each mailbox gets its own sealed copy, and all are written in one transaction that other mail waits for. */
+const MAX_COPIED_BYTES = 10 * MAX_MESSAGE_BYTES;
+const TOO_MANY_COPIES = `A message's size times its recipients may be at most ${MAX_COPIED_BYTES} bytes`;
 
 export interface Listener {
     port: number;
@@ -42,7 +45,10 @@ export async function listenForMail(services: Services): Promise<Listener> {
             const isOurs = isOurDomain(services, address.address);
             throw new SmtpRefusal(550, isOurs ? 'No such mailbox here' : 'Relaying is not allowed');
         }
-        await checkRoom([recipient.userId], declaredSize(envelope.mailFrom));
+        const size = declaredSize(envelope.mailFrom);
+        // The sender brings the message again for the recipients that are left (RFC 5321 §4.5.3.1.10).
+        if (size * (envelope.rcptTo.length + 1) > MAX_COPIED_BYTES) throw new SmtpRefusal(452, TOO_MANY_COPIES);
+        await checkRoom([recipient.userId], size);
         recipients.set(address, recipient);
     }
 
@@ -62,12 +68,10 @@ export async function listenForMail(services: Services): Promise<Listener> {
         const copies = oneForEachMailbox(
             rcptTo.map((to) => ({ id: newId(), rcptTo: to.address, ...recipients.get(to)! })),
         );
+        const userIds = copies.map(({ userId }) => userId);
+        if (raw.length * copies.length > MAX_COPIED_BYTES) throw new SmtpRefusal(552, TOO_MANY_COPIES);
         // SMTP has one answer for all recipients here, so one full mailbox must not refuse it for the others.
-        if (raw.length > WEIGHED_BYTES)
-            await checkRoom(
-                copies.map(({ userId }) => userId),
-                raw.length,
-            );
+        if (raw.length > WEIGHED_BYTES) await checkRoom(userIds, raw.length);
         let tries = 0;
         // A commit can fail and yet have happened. So the ids are fixed, and a later try looks for them first.
         const store = (): Promise<void> =>

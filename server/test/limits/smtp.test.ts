@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createReceiver, MAX_HEADER_BYTES } from '@/inbound/smtp-buffers';
 import { MAX_CONNECTIONS_A_CLIENT, MAX_EMPTY_CONNECTIONS_A_MINUTE, MESSAGE_TIME_MS } from '@/inbound/smtp-clients';
-import { MAX_RECIPIENTS } from '@pfmail/common/limits';
+import { MAX_MESSAGE_BYTES, MAX_RECIPIENTS } from '@pfmail/common/limits';
 import { MINUTE_MS } from '@pfmail/common/time';
 import { serverWithAnn } from '../support/fixtures';
 import { openSmtp } from '../support/smtp';
@@ -74,6 +74,25 @@ test('the recipient after the hundredth must wait for another message', async ()
     expect(await say(`RCPT TO:<${ann.email}>`)).toMatch(/^452 .*too many recipients/);
     await say('DATA');
     expect(await say('Subject: All\r\n\r\nHello\r\n.')).toMatch(/^250/);
+    await say('QUIT');
+});
+
+test('the largest message goes to ten mailboxes at a time', async () => {
+    const { server } = await serverWithAnn();
+    const people = await Promise.all([...'abcdefghijk'].map((letter) => server.newUser(`${letter}.okafor`)));
+    const { say } = await openSmtp(server.running.smtpPort);
+    async function address(parameters: string) {
+        await say('RSET');
+        await say(`MAIL FROM:<tom@okafor.example>${parameters}`);
+        const codes = [];
+        for (const { email } of people) codes.push((await say(`RCPT TO:<${email}>`)).slice(0, 3));
+        return codes;
+    }
+
+    expect(await address(` SIZE=${MAX_MESSAGE_BYTES}`)).toEqual([...Array(10).fill('250'), '452']);
+    expect(await address('')).toEqual(Array(11).fill('250'));
+    await say('DATA');
+    expect(await say(`Subject: Undeclared\r\n\r\n${'x'.repeat(33 * MB)}\r\n.`)).toMatch(/^552 .*times its recipients/);
     await say('QUIT');
 });
 
