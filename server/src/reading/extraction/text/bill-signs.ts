@@ -71,6 +71,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [senderKind === 'marketing', 2],
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],
+        [due?.standing === 'threat' && notice.isBulk, 2],
         [isFortune(sum), 6],
         [news.some((sentence) => sentence.row <= lastRow && words.adverts.test(sentence.text)), 3],
     ]);

@@ -23,7 +23,7 @@ const HORIZON = { back: 120, ahead: 92 };
 
 const vocabularyOf = vocabularies(BILL_WORDS);
 /** It takes the text that follows along, so that the prices of a list count once. */
-const MONEY_HINT = /(?:\p{Sc}|\d[.,]\d\d|[A-Z]{3} ?\d|\d ?(?:[A-Z]{3}|[Ee]uro|zł))[^]{0,100}/gu;
+const MONEY_HINT = /(?:[$£¥₠-₿]|\d(?:[.,]\d\d| ?(?:[A-Z]{3}|[Ee]uro|zł)|(?<=[A-Z]{3} ?\d)))[^]{0,100}/g;
 const MAX_MONEY_HINTS = 8;
 const HINT_REACH = 250;
 const SUBJECT_HINTS = hintsIn(BILL_WORDS, ['titles', 'receiptTitles', 'receipts', 'settled']);

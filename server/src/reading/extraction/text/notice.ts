@@ -13,6 +13,8 @@ import { vocabularies, type Vocabulary } from './vocabulary';
 
 /** What a notice has to say, it says before its small print. */
 const MAX_NOTICE_LENGTH = 20_000;
+/** Long bulk mail is nearly always a newsletter, and there is much of it. */
+const MAX_BULK_LENGTH = 4000;
 const MAX_SENTENCE_LENGTH = 500;
 const MAX_NOUN_PHRASE_WORDS = 5;
 const NEWS_SENTENCES = 25;
@@ -97,7 +99,7 @@ function sentencesOf(cell: Cell, row: number, rows: Row[]): Sentence[] {
 }
 
 export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice {
-    const rows = firstRows(sheet.rows, MAX_NOTICE_LENGTH);
+    const rows = firstRows(sheet.rows, letter.isBulk && sheet.source !== 'pdf' ? MAX_BULK_LENGTH : MAX_NOTICE_LENGTH);
     const subject = sheet.source === 'pdf' ? '' : letter.subject;
     // An attachment need not be in the language of its covering note.
     const context = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });

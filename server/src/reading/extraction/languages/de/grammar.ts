@@ -14,6 +14,6 @@ export const futures = phrases(`wird, werden, kann, muss`);
 export const pasts = phrases(`wurde, wurden, haben wir, wir haben, ist`);
 export const inclusions = phrases(`inkl, inklusive, einschließlich, einschl`);
 export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine, deinen, deiner, deinem`);
-export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, wir`);
+export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, wir, liebe*`);
 export const enclosures = phrases(`anbei, anhang, beigefügt*, angehängt*, anlage`);
 export const personal = phrases(`ich`);

@@ -2,7 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`
     *paket, paket*, bestellbestätigung, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel,
-    zustellung, ware, versand*`);
+    zustellung, ware, versand*, spedition`);
 export const otherTitles = phrases(`
     storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten,
     bewertung, warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen, abholung`);
@@ -22,7 +22,7 @@ export const vagueArrivalLabels = phrases(`zustellung, lieferung, ankunft, vorau
 export const arrivals = phrases(`
     kommt, kommen, zugestellt, geliefert, ausgeliefert, zustellen, liefern, stellen wir, wir stellen, eintreffen,
     trifft, ankommen, bei {ihnen|dir}, erreicht, {erhalten sie|erhältst du}, zustellung, zustellversuch, eintrifft,
-    ankommt, bringen, bringt, erwarte*, auslieferung`);
+    ankommt, bringen, bringt, erwarte*, auslieferung, liefert`);
 export const otherDays = phrases(`
     ursprünglich*, bisher*, zuvor, vorher*, statt, anstatt, bestellung vom, bestellt, versandt, versendet, verschickt,
     wurde, haben, konnte*, übergeben, seit, {bestell|versand|rechnungs}datum, versand am, eingeliefert, abgeholt,

@@ -8,8 +8,8 @@ export const links = phrases(`
     {incl|inc|including|with} {vat|tax|taxes|gst}, end of day, due, supposed, meant, it's, approx, just, shortly,
     on or after, on or {just|shortly} after, on or before, only, expected to be`);
 export const conditions = phrases(`
-    if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your,
-    until your, may have, might, until {it|the|this|payment}`);
+    if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your, until your,
+    may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example`);
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);

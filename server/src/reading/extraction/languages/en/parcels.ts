@@ -13,7 +13,8 @@ export const otherTitles = phrases(`
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
-    appointment, e-tickets, your {tickets|seats}, doors open, please arrive`);
+    appointment, e-tickets, your {tickets|seats}, doors open, please arrive,
+    your {wire|transfer|payment|refund} {of|to|is}`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
     free {delivery|shipping}, next order, guaranteed delivery for`);
@@ -85,8 +86,8 @@ export const trackingLabels = phrases(`
     track {and|&} trace {code|number|}, shipment {number|id|no}, track, {connote|pro|docket} {number|no},
     {parcel|shipment|consignment} {reference|code}, trackid, track-id, track id`);
 export const vagueTrackingLabels = phrases(`
-    package, parcel, shipment, consignment, {your|} reference {number|}, pin,
-    {shipping|delivery|item} {number|reference}, track {your|this|my} {parcel|package|order|shipment|delivery|item}`);
+    package, parcel, shipment, consignment, pin, {shipping|delivery|item} {number|reference},
+    track {your|this|my} {parcel|package|order|shipment|delivery|item}, your reference number`);
 export const orderLabels = phrases(`order {number|no|nr|id|ref|reference|#}, order#, order`);
 export const shopLabels = phrases(`
     {package|packages|parcel|shipment|delivery|order|item} from, from, sender, shipper, sent by, shipped by`);
