@@ -23,6 +23,7 @@ describe('wordings that no list has', () => {
         ['a balance carried past a fee', `Balance due  $115.00\nLate fee  $5.00\nAmount to pay  $120.00${DUE}`],
         ['a plain label before a qualified one', `Amount due: $120.00\nLoyalty balance remaining: $0.00${DUE}`],
         ['a last day beside the amount', 'Your bill comes to $120.00. Kindly clear it before March 22.'],
+        ['a direct debit that is only offered', `Amount due: $120.00${DUE}\n\nSet up your Direct Debit online.`],
         ['a price with raised cents', '<p>Amount due: $120<sup>00</sup></p><p>Due March 22</p>'],
         [
             'a dollar that an address settles',

@@ -70,6 +70,8 @@ export interface BillWords {
     /** A sentence with these asks for payment, or announces that it will be taken. */
     demands: string[];
     collections: string[];
+    /** A sentence with these only offers a direct debit. */
+    enrolments: string[];
     /** Any word of paying, which counts beside a day to come or the bill's own name. */
     paying: string[];
 

@@ -115,6 +115,8 @@ export function isCollected(notice: BillNotice, due: DueDay | undefined): boolea
         words.otherAmounts.test(text.slice(0, words.collections.find(text)?.start));
     return (
         due?.standing === 'collection' ||
-        lines.some((text) => affirms(text, words.collections, notice) && !isAboutFee(text))
+        lines.some(
+            (text) => affirms(text, words.collections, notice) && !isAboutFee(text) && !words.enrolments.test(text),
+        )
     );
 }

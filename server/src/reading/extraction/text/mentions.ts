@@ -83,7 +83,8 @@ function mentionOf<Value extends Figure, Cue extends string>(
     const start = leadStart(line, value, notice);
     const lead = wordsLeftIn(rest.slice(start, value.start));
     const trail = wordsLeftIn(TRAIL.exec(rest.slice(value.end))?.[0] ?? '');
-    const isSentence = wordCount(trail) > MAX_FIELD_TRAIL_WORDS || (/[.!]$/.test(text) && wordCount(lead) > 2);
+    const isSentence =
+        wordCount(trail) > MAX_FIELD_TRAIL_WORDS || (/[.!]$/.test(text) && wordCount(`${lead} ${trail}`) > 2);
     const isSetOut = lead.endsWith(':') || (start === 0 && !isSentence);
     const isBare = sentence.opensCell && start === 0 && isOnlyLinks(lead, notice);
     const names = (label: string): boolean => cuesIn(label, lists).length > 0;

@@ -86,6 +86,7 @@ export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
     wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug}, abbuchung erfolgt,
     verlängert sich, bucht`);
+export const enrolments = phrases(`einrichten, erteilen, umstellen, wechseln`);
 export const paying = phrases(`zahl*, bezahl*, überweis*, abbuch*, bucht, buchen, einzug`);
 export const referenceLabels = phrases(`
     rechnungs{nummer|nr|-nr|-nummer}, rechnung {nr|nummer}, beleg{nummer|nr}, rechnung`);

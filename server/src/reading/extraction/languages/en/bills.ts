@@ -120,7 +120,7 @@ export const dueDateLabels = phrases(`
     {payment|invoice|bill|balance} due {on|by|}, {be|is not|isn't|not} {settled|received|made|paid} by, when, deadline,
     {settle|settled} {by|before}, {pay|paid|settled|payable|payment} no later than, {will be|is} due, payment's due,
     {payment|funds} {must|should} {reach us|arrive|be received|clear} by, {to be|must be} {paid|received} {on|by},
-    mature*, {pay|due} until`);
+    mature*, {pay|due} until, {pay|settle} {this|it|this amount|this bill} {by|before}`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
@@ -167,6 +167,7 @@ export const collections = phrases(`
     {you pay|paying|collected} by direct debit, will be paid automatically,
     will be {charging|collecting|debiting|taking}, {is|are} due to be {collected|taken|debited|charged},
     {*'ll|will} be {paid|processed|claimed|requested} {from|automatically}, debit order, deduction on`);
+export const enrolments = phrases(`set up {a|your|autopay|direct}, sign up, enroll, enrol, switch to, turn on`);
 export const paying = phrases(`
     pay, pays, paying, payment, settle, settled, charge, charging, bill you, debit, collect`);
 export const referenceLabels = phrases(`

@@ -65,6 +65,7 @@ export const collections = phrases(`
     cobraremos, pasaremos {al cobro|el recibo|el cobro}, domiciliación, domiciliado, débito automático,
     cargo en {su|tu|} cuenta, se {pasará|girará|emitirá} {al cobro|el recibo|el cargo}, realizaremos el {cargo|cobro},
     se realizará el {cargo|cobro}, cargo automático`);
+export const enrolments = phrases(`activa, active, domicilia, domicilie, pásate`);
 export const paying = phrases(`pagar*, pago, pagues, abonar*, cobro, cobrar*, cargo, cargar*`);
 export const referenceLabels = phrases(`
     {número|n°|nº|no|núm|núm.|n.º} {de|} factura, factura {n°|nº|no|número|n.º|}, folio`);

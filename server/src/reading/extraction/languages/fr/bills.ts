@@ -67,6 +67,7 @@ export const collections = phrases(`
     {sera|seront|va être} {automatiquement|} {prélevé*|débité*|renouvelé*}, prélèverons,
     prélèvement {automatique|sepa|aura lieu|sera|de|interviendra}, par prélèvement, prochain prélèvement,
     {sera|seront} {présenté*|facturé*|encaissé*}, débiterons, procéderons au prélèvement`);
+export const enrolments = phrases(`optez, activez, adhérez, passez au`);
 export const paying = phrases(`payer, payez, paiement, régler, réglez, règlement, prélèvement, prélevé*`);
 export const referenceLabels = phrases(`{numéro|n°|no|référence} {de|de la|} facture, facture {n°|no|numéro|}`);
 export const accountLabels = phrases(`

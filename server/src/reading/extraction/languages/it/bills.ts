@@ -30,7 +30,7 @@ export const statementLabels = phrases(`nuovo saldo`);
 export const minimums = phrases(`minimo`);
 export const billTotalLabels = phrases(`{totale|importo} {totale|} {della|} {fattura|bolletta}, totale documento`);
 export const totalLabels = phrases(`{importo|} totale, totale complessivo`);
-export const amountLabels = phrases(`importo, prezzo, quanto`);
+export const amountLabels = phrases(`importo, prezzo, quanto, quanto pago`);
 export const arrearsLabels = phrases(`importo scaduto, arretrat*`);
 export const amountPaidLabels = phrases(`{importo|totale|già} {pagato|versato}, acconto`);
 export const otherAmounts = phrases(`
@@ -60,6 +60,7 @@ export const collections = phrases(`
     {sarà|verrà|saranno|verranno} {automaticamente|} {addebitat*|prelevat*|rinnovat*}, addebiteremo,
     addebito {diretto|automatico|avverrà|sul|su}, domiciliazione, si rinnoverà, l'addebito, procederemo all'addebito,
     preleveremo`);
+export const enrolments = phrases(`attiva, attivi, attivare, passa a*`);
 export const paying = phrases(`pagar*, pagher*, pagamento, saldare, versare, addebit*`);
 export const referenceLabels = phrases(`
     {numero|n|n.|nr|nr.|n°} {della|di|} {fattura|bolletta|documento}, {fattura|bolletta} {n|nr|n°|numero|}`);

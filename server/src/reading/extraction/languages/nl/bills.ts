@@ -61,6 +61,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
     automatisch verlengd, afschrijven, incasseert`);
+export const enrolments = phrases(`aanmelden, instellen, kies voor, stap over`);
 export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, incasso, betaalkenmerk`);
 export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
 export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);

@@ -57,6 +57,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {zostanie|będzie} {automatycznie|} {pobran*|obciążon*|odnowion*}, pobierzemy, obciążymy, poleceni* zapłaty,
     odnowi się`);
+export const enrolments = phrases(`włącz, aktywuj, ustaw`);
 export const paying = phrases(`zapła*, opła*, wpła*, płatnoś*, ureguluj*`);
 export const referenceLabels = phrases(`{numer|nr} {faktury|dokumentu}, {faktura|faktury|fakturę} {vat|} {nr|numer|}`);
 export const accountLabels = phrases(`{numer|nr|identyfikator} {klienta|umowy|abonenta|konta klienta|płatnika}`);

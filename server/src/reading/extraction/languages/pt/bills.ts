@@ -61,6 +61,7 @@ export const demands = phrases(`
 export const collections = phrases(`
     {será|serão|vai ser} {automaticamente|} {debitad*|cobrad*|renovad*}, debitaremos, cobraremos,
     {por|em|via} débito {automático|direto|em conta}, será {efetuado|realizado} o débito, débito será, cobrança será`);
+export const enrolments = phrases(`ative, cadastre, adira`);
 export const paying = phrases(`pagar*, pagamento, débito, cobrança`);
 export const referenceLabels = phrases(`
     {número|n°|nº|n.º} {da|de|} {fatura|factura}, {fatura|factura} {n°|nº|n.º|número|}`);
