@@ -66,6 +66,8 @@ test(`${ROUNDS} rounds of kill -9 lose and double nothing`, { timeout: (ROUNDS +
     // The app repeats a send that got no answer.
     const unanswered = ledger.sends.filter(({ isAnswered }) => !isAnswered);
     for (const { sender, request } of unanswered) await sender.post('/messages/send', request);
+    // The clock must not jump in the middle of a job.
+    await server.settle();
     await server.advanceClock(2 * HOUR_MS);
     noteRelayed();
 

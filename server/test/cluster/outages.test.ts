@@ -39,6 +39,7 @@ test.runIf(!isPostgres)('a full disk defers mail and changes, and both work agai
     disk.free();
     await offer('After');
     expect((await rename(0)).status).toBe(200);
+    await server.settle();
     await server.advanceClock(2 * HOUR_MS);
     expect((await ann.list()).map(({ subject }) => subject).sort()).toEqual(accepted.sort());
     expect(blobFilesIn(disk.folder)).toEqual(await locationsIn(server.running.services));
