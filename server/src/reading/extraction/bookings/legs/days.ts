@@ -18,6 +18,8 @@ const MAX_LEG_DAYS = 2;
 const MAX_TRAILING_ROWS = 4;
 /** A day that is not ahead is usually when the message was written, unless it stands right by the time. */
 const PAST_REACH = 8;
+/** A day in the subject must not leave the leg's own to the next leg. */
+const SUBJECT_COST = 10;
 const PROSE_REACH = 20;
 const NEXT_DAY_MARK = /^[ (]{0,3}[+#] ?([12])(?![\d:])/;
 
@@ -31,7 +33,7 @@ function isAfterSlot(day: DayMark, { last }: Slot): boolean {
     return day.piece.row > last.piece.row;
 }
 
-/** A day under a leg may be the next leg's heading. It is the leg's own when every leg has one in the same place. */
+/** A day under a leg may be the next leg's heading. It is the leg's own when all have one, alike or with none above. */
 function daysTrail(days: DayMark[], slots: Slot[]): boolean {
     const offsets = slots
         .filter((slot) => slot.arrival ?? slots.length === 1)
@@ -40,7 +42,8 @@ function daysTrail(days: DayMark[], slots: Slot[]): boolean {
                 (marksAround(slot, days).find((day) => isAfterSlot(day, slot) && !isProse(day.piece))?.piece.row ??
                     Infinity) - slot.last.piece.row,
         );
-    return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && offset === offsets[0]);
+    const noneLeads = !days.some(({ piece }) => piece.row > 0 && piece.row <= (slots[0]?.last.piece.row ?? 0));
+    return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && (noneLeads || offset === offsets[0]));
 }
 
 function isUnderItsTime(day: DayMark, { departure, arrival }: Slot): boolean {
@@ -65,6 +68,7 @@ function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot,
     return (
         apart +
         (isPast ? PAST_REACH : 0) +
+        (day.piece.row === 0 ? SUBJECT_COST : 0) +
         (day.role === 'end' || endsRange ? 6 : 0) +
         (isLater ? 0.1 : 0) +
         (isAfterSlot(day, slot) ? 1 : 0)

@@ -17,6 +17,8 @@ const MAX_SLOTS = 40;
 /** Times further apart than this are no pair. */
 const PAIR_WORTH = 24;
 const ONE_ROW_WORTH = 14;
+/** Most legs end on the day they start, while an arrival and the next departure go backwards half the time. */
+const OVERNIGHT_COST = 5;
 const LABEL_WORTH = 4;
 const LOPSIDED_COST = 20;
 const TIE = 0.5;
@@ -68,7 +70,8 @@ function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number 
     if (!first.role && !second.role && isSameStop(page, first, second)) return 1;
     return (
         PAIR_WORTH -
-        distance(first, second) +
+        distance(first, second) -
+        (second.value < first.value ? OVERNIGHT_COST : 0) +
         (first.piece.row === second.piece.row ? ONE_ROW_WORTH : 0) +
         LABEL_WORTH * (Number(first.role === 'start') + Number(second.role === 'end'))
     );

@@ -82,7 +82,8 @@ function stayOfRange(page: Page): Stay[] {
         if (nights && day.value && next?.value && fits(day.value, next.value))
             return [stayAt(day, next, day.value, next.value)];
     }
-    const isOnlyDay = nights && opening && first && !last && !ahead.some(({ role }) => role === 'end');
+    const isOnlyDay =
+        nights && opening && first && !last && !ahead.some((day) => day.role === 'end' || followsUntil(day));
     return isOnlyDay ? [stayAt(opening, opening, first, addDays(first, nights))] : [];
 }
 
