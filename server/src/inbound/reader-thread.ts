@@ -64,6 +64,8 @@ export function readerThread(dns: DnsConfig, limitMs: number): ReaderThread {
         if (ticket === 0) return;
         const now = { workedMs: workedMs(Atomics.load(life.threadId, 0)), bytes: process.memoryUsage.rss() };
         if (ticket !== seen.ticket) seen = { ticket, ...now };
+        // Memory that another thread gives back must not hide this one's growth.
+        seen.bytes = Math.min(seen.bytes, now.bytes);
         const spentMs = now.workedMs - seen.workedMs;
         // A PDF inflates outside the heap, where the thread's own limit does not reach. Only the whole process can be
         // measured, so a message that has hardly worked is not blamed for its growth.
