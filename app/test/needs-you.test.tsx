@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { addDays, dayIn } from '@pfmail/common/time';
 import { billMail, invitationMail } from '../../server/test/support/card-mail';
-import { launchAsAnn, press, restart, setConnected } from './support/app';
+import { happen, launchAsAnn, press, restart, setConnected } from './support/app';
 
 const notifications = jest.mocked(Notifications);
 const inDays = (days: number) => addDays(dayIn(Date.now(), 'UTC'), days);
@@ -26,7 +26,7 @@ test('Remind me has the phone notify at 09:00 the day before, and a tap opens th
     expect(lastScheduled()!.content.body).toContain('42.50');
 
     const [onTap] = notifications.addNotificationResponseReceivedListener.mock.lastCall!;
-    await act(async () => onTap({ notification: { request: lastScheduled() } } as never));
+    await happen(() => onTap({ notification: { request: lastScheduled() } } as never));
     await screen.findByLabelText('Message body');
     await press('Cancel reminder');
     await screen.findAllByRole('button', { name: 'Remind me' });

@@ -1,7 +1,8 @@
 /** Runs the whole app on a clean phone, against a server of the test's own. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { Linking } from 'react-native';
 import { App } from '@/App';
 import { api } from '@/services/api';
 import { wipeStores } from '@/stores/registry';
@@ -59,19 +60,33 @@ export async function restart() {
     await quit();
     await AsyncStorage.multiSet(saved as [string, string][]);
     render(<App />);
+    await screen.findAllByRole('button');
+}
+
+/** An event, and what follows from it at once. An async `act` ends in a pause, when the server's news draws a warning. */
+export async function happen(event: () => unknown) {
+    act(() => void event());
+    await waitFor(() => undefined);
 }
 
 export async function setConnected(value: boolean) {
     isConnected = value;
-    await act(async () => networkListeners.forEach((listener) => listener({ isConnected })));
+    await happen(() => networkListeners.forEach((listener) => listener({ isConnected })));
 }
 
 /** Waits for an enabled button, and presses it. */
 export async function press(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+    const button = await screen.findByRole('button', { name, disabled: false });
+    await happen(() => fireEvent.press(button));
 }
 
 export async function openTab(name: 'Inbox' | 'Search' | 'Folders' | 'Settings') {
     const labelled = await screen.findAllByLabelText(name);
-    fireEvent.press(labelled.at(-1)!);
+    await happen(() => fireEvent.press(labelled.at(-1)!));
+}
+
+/** As when another app opens `pfmail://` and the path. */
+export async function openLink(path: string) {
+    const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+    await happen(() => listener({ url: `pfmail://${path}` }));
 }

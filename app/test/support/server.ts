@@ -2,6 +2,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { waitFor } from '@testing-library/react-native';
 
 const BUNDLE = join(__dirname, '../../../.cache/test-server/for-apps.js');
 
@@ -22,10 +23,14 @@ export async function startServer(options: { now?: string | number; env?: Record
     );
     const remote =
         (method: string, ...leading: unknown[]): Remote =>
-        (...args) =>
-            new Promise((resolve, reject) => {
+        async (...args) => {
+            const answer = new Promise((resolve, reject) => {
                 child.send({ id: waiting.push({ resolve, reject }) - 1, method, args: [...leading, ...args] });
             });
+            // The app runs on meanwhile. Only inside a wait does React expect it to change by itself.
+            await waitFor(() => Promise.allSettled([answer]));
+            return answer;
+        };
 
     /** Without a name, the person whom the app's Sign in button signs in. */
     async function signIn(...person: [string] | []) {

@@ -1,3 +1,5 @@
+// The library's own clean-up first pauses, while the app still runs. app.tsx ends the app at once.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
