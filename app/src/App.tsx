@@ -8,6 +8,7 @@ import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeScope } from '@/components/ThemeScope';
@@ -18,6 +19,13 @@ import { useSessionStore } from '@/stores/useSessionStore';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
+async function loadFonts(): Promise<void> {
+    const loading = loadAsync(FONTS);
+    // A browser draws text again when its font arrives. A phone would keep the system's.
+    if (Platform.OS === 'web') loading.catch(() => undefined);
+    else await loading;
+}
+
 export function App(): ReactNode {
     const { scheme, colors } = usePalette();
     const token = useSessionStore((store) => store.token);
@@ -25,9 +33,18 @@ export function App(): ReactNode {
 
     useEffect(() => {
         // Without its fonts or its saved state the app still works.
-        void Promise.allSettled([loadAsync(FONTS), restoreDevice()]).then(() => setReady(true));
+        void Promise.allSettled([loadFonts(), restoreDevice()]).then(() => setReady(true));
     }, []);
-    useEffect(() => (token ? keepInSync(token) : undefined), [token]);
+    useEffect(() => {
+        if (!isReady || !token) return;
+        let stop: (() => void) | undefined;
+        // The saved mail is drawn before every store's load begins.
+        const timer = setTimeout(() => (stop = keepInSync(token)));
+        return () => {
+            clearTimeout(timer);
+            stop?.();
+        };
+    }, [isReady, token]);
     useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
 
     return (

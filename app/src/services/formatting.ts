@@ -2,7 +2,7 @@
 import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
 import type { Day, Instant } from '@pfmail/common/api';
-import { daysBetween } from '@pfmail/common/time';
+import { daysBetween, SECOND_MS } from '@pfmail/common/time';
 
 const DAY_PARTS: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short' };
 const NEAR_DAYS: Record<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'> = {
@@ -11,8 +11,13 @@ const NEAR_DAYS: Record<number, 'common.yesterday' | 'common.today' | 'common.to
     1: 'common.tomorrow',
 };
 
+let zone = { name: 'UTC', readAt: -Infinity };
+
+/** Asking is slow and every card asks, so an answer serves for a second. */
 export function deviceTimeZone(): string {
-    return getCalendars()[0].timeZone ?? 'UTC';
+    const now = performance.now();
+    if (now - zone.readAt > SECOND_MS) zone = { name: getCalendars()[0].timeZone ?? 'UTC', readAt: now };
+    return zone.name;
 }
 
 /** The day on the device's calendar. */
@@ -25,10 +30,17 @@ export function today(): Day {
     return dayOf(new Date());
 }
 
+/** Making a format costs far more than using one, and every row shows a day. */
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** `Sat 9 Jan`, with the year when it is not this one. */
 export function formatDay(day: Day, parts = DAY_PARTS): string {
     const year = day.slice(0, 4) === today().slice(0, 4) ? undefined : 'numeric';
-    return new Date(day).toLocaleDateString(undefined, { year, ...parts, timeZone: 'UTC' });
+    const options: Intl.DateTimeFormatOptions = { year, ...parts, timeZone: 'UTC' };
+    const key = JSON.stringify(options);
+    const format = dayFormats.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+    dayFormats.set(key, format);
+    return format.format(new Date(day));
 }
 
 /** `Yesterday`, `Today` or `Tomorrow`, and otherwise as formatDay. */
