@@ -52,9 +52,11 @@ export function wallClockIn(time: Date | number, timeZone: string): WallClock {
             hour12: false,
         });
     clockFormats.set(timeZone, format);
-    const [month = 1, day, year = 0, hour = 0, minute] = (format.format(time).match(/\d+/g) ?? []).map(Number);
-    // Some engines write midnight as 24:00.
-    return new Date(Date.UTC(year, month - 1, day, hour % 24, minute)).toISOString().slice(0, 16);
+    const shown = format.format(time);
+    const [month = 1, day, year = 0, hour = 0, minute] = (shown.match(/\d+/g) ?? []).map(Number);
+    // An iPhone's 12-hour setting can overrule the format, and some engines write midnight as 24:00.
+    const hourOfDay = /[AP]M/i.test(shown) ? (hour % 12) + (/PM/i.test(shown) ? 12 : 0) : hour % 24;
+    return new Date(Date.UTC(year, month - 1, day, hourOfDay, minute)).toISOString().slice(0, 16);
 }
 
 export function dayIn(time: Date | number, timeZone: string): Day {

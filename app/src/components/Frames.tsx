@@ -4,6 +4,7 @@ import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedFieldInView } from '@/hooks/useFocusedFieldInView';
 import { useTask } from '@/hooks/useTask';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -23,7 +24,8 @@ export function ListFrame({ hidesBanners, children, ...header }: PropsWithChildr
     const insets = useSafeAreaInsets();
     const hasHeader = header.exit !== 'none' || Boolean(header.title || header.actions);
     return (
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+        // The keyboard covers the home bar, so the room that is kept for the bar may lie under it.
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} className="flex-1 bg-page">
             {hasHeader ? <Header {...header} /> : <View style={{ height: insets.top }} />}
             {!hidesBanners && <StatusBanners />}
             <View className="flex-1">{children}</View>
@@ -39,9 +41,10 @@ interface DetailFrameProps extends FrameProps {
 /** A scrolling column with margins and gaps. */
 export function DetailFrame({ footer, children, ...frame }: PropsWithChildren<DetailFrameProps>): ReactNode {
     const insets = useSafeAreaInsets();
+    const fieldInView = useFocusedFieldInView();
     return (
         <ListFrame {...frame}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow" {...fieldInView}>
                 <View className={`grow gap-3 p-4 ${COLUMN}`} style={{ marginBottom: footer ? 0 : insets.bottom }}>
                     {children}
                 </View>

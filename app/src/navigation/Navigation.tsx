@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/OverlayHost';
 import { ToastHost } from '@/components/ToastHost';
 import { AddressSetupScreen } from '@/features/addresses/screens/AddressSetupScreen';
@@ -38,37 +39,41 @@ export function Navigation(): ReactNode {
     const { t } = useTranslation();
     const isSignedIn = useSessionStore((store) => store.token !== null);
     const hasMailbox = useAccountStore((store) => store.user?.hasMailbox === true);
+    // On its side, a phone has its notch or its buttons at the left or right.
+    const { left, right } = useSafeAreaInsets();
+    const cardStyle = { flex: 1, paddingLeft: left, paddingRight: right };
     return (
         <NavigationContainer
             theme={useNavigatorTheme()}
             linking={linking}
             documentTitle={{ formatter: () => t('common.appName') }}
         >
-            <Stack.Navigator
-                screenLayout={screenLayout}
-                // A link that was opened while signed out is followed after sign-in.
-                UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-                // On the web, detaching a screen freezes its FlashList, and a card scrolls only when it flexes.
-                screenOptions={{ headerShown: false, detachPreviousScreen: false, cardStyle: { flex: 1 } }}
-            >
-                {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-                {isSignedIn && !hasMailbox && <Stack.Screen name="AddressSetup" component={AddressSetupScreen} />}
-                {isSignedIn && hasMailbox && (
-                    <>
-                        <Stack.Screen name="Tabs" component={Tabs} />
-                        {Object.entries(SCREENS).map(([name, { component }]) => (
-                            <Stack.Screen
-                                key={name}
-                                name={name as keyof Routes}
-                                component={component as ComponentType}
-                            />
-                        ))}
-                    </>
-                )}
-            </Stack.Navigator>
-            {isSignedIn && hasMailbox && <ReminderNotifier />}
-            <ToastHost />
-            <OverlayHost />
+            <OverlayHost>
+                <Stack.Navigator
+                    screenLayout={screenLayout}
+                    // A link that was opened while signed out is followed after sign-in.
+                    UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+                    // On the web, detaching a screen freezes its FlashList, and a card scrolls only when it flexes.
+                    screenOptions={{ headerShown: false, detachPreviousScreen: false, cardStyle }}
+                >
+                    {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+                    {isSignedIn && !hasMailbox && <Stack.Screen name="AddressSetup" component={AddressSetupScreen} />}
+                    {isSignedIn && hasMailbox && (
+                        <>
+                            <Stack.Screen name="Tabs" component={Tabs} />
+                            {Object.entries(SCREENS).map(([name, { component }]) => (
+                                <Stack.Screen
+                                    key={name}
+                                    name={name as keyof Routes}
+                                    component={component as ComponentType}
+                                />
+                            ))}
+                        </>
+                    )}
+                </Stack.Navigator>
+                {isSignedIn && hasMailbox && <ReminderNotifier />}
+                <ToastHost />
+            </OverlayHost>
         </NavigationContainer>
     );
 }

@@ -27,6 +27,8 @@ export function Tabs(): ReactNode {
     return (
         <Tab.Navigator
             screenLayout={screenLayout}
+            // The stack keeps the sides clear.
+            safeAreaInsets={{ left: 0, right: 0 }}
             screenOptions={{
                 headerShown: false,
                 tabBarHideOnKeyboard: true,

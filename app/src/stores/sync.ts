@@ -1,6 +1,7 @@
 /** Starts the stores, and keeps them in step with the server for as long as there is a session. */
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { configureApi } from '@/services/api';
 import { openLiveConnection } from '@/services/socket';
 import { refreshStores, refreshTopic } from './registry';
@@ -35,8 +36,16 @@ export function keepInSync(token: string): () => void {
         connection.reopen();
         void refreshStores();
     };
+    let lastNetwork: NetworkState | undefined;
+    const followNetwork = (network: NetworkState): void => {
+        // Android reports the same network again whenever its signal changes.
+        if (shallow(network, lastNetwork)) return;
+        lastNetwork = network;
+        if (network.isConnected) catchUp();
+        else setOnline(false);
+    };
     const subscriptions = [
-        addNetworkStateListener(({ isConnected }) => (isConnected ? catchUp() : setOnline(false))),
+        addNetworkStateListener(followNetwork),
         AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
     ];
     void refreshStores();

@@ -22,7 +22,7 @@ export interface Notice {
     action?: FeedbackAction;
 }
 
-interface Overlay {
+export interface Overlay {
     placement: 'dialog' | 'sheet';
     title?: string;
     render: (close: () => void) => ReactNode;

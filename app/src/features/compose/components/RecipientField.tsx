@@ -69,6 +69,7 @@ export function RecipientField({ label, initial, error, onChange, end, ref }: Re
                     autoComplete="off"
                     value={typed}
                     onChangeText={(text) => (endsEntry(typed, text) ? finish(text) : change(chips, text))}
+                    submitBehavior="submit"
                     onSubmitEditing={() => typed !== '' && finish(typed)}
                 />
                 {error && (

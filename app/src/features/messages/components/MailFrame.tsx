@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { SHEET_ID, type MailFrameProps } from '../mailDocument';
 
+/** A mail that ends the process itself must not be loaded for ever. */
+const MAX_RESTARTS = 3;
+
 /** The only script that runs in a body. It fits the mail, and reports its height and the links that are tapped. */
 const REPORTER = `
     const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -29,6 +32,9 @@ const REPORTER = `
 export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
     const { t } = useTranslation();
     const [height, setHeight] = useState(120);
+    // The system may end a WebView's process to free memory, which leaves it blank.
+    const [restarts, setRestarts] = useState(0);
+    const restart = (): void => setRestarts(Math.min(restarts + 1, MAX_RESTARTS));
     const receive = ({ nativeEvent }: WebViewMessageEvent): void => {
         const report = JSON.parse(nativeEvent.data) as { height?: number; link?: string };
         if (report.height) setHeight(report.height);
@@ -37,6 +43,7 @@ export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
     return (
         <View style={{ height }}>
             <WebView
+                key={restarts}
                 accessibilityLabel={t('mail.body')}
                 source={{ html: page }}
                 style={{ backgroundColor: 'transparent' }}
@@ -45,7 +52,10 @@ export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
                 // A narrower list would hand other URLs to the system's browser, without asking.
                 originWhitelist={['*']}
                 onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-                setSupportMultipleWindows={false}
+                // Android lets a navigation through if our refusal is slow, but never a new window, which all links ask for.
+                onOpenWindow={({ nativeEvent }) => onLink(nativeEvent.targetUrl)}
+                onContentProcessDidTerminate={restart}
+                onRenderProcessGone={restart}
                 allowsLinkPreview={false}
                 scrollEnabled={false}
                 incognito

@@ -46,7 +46,7 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
                 </View>
             )}
             ListHeaderComponent={<View className="px-4 pt-3">{header}</View>}
-            ListFooterComponent={<View className="px-4 pb-8 pt-3">{loadMore && footer}</View>}
+            ListFooterComponent={<View className="px-4 pb-14 pt-3">{loadMore && footer}</View>}
             ListEmptyComponent={empty}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
