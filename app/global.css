@@ -27,3 +27,9 @@ body {
 .bg-inverse :focus-visible {
     outline-color: var(--inverse-accent);
 }
+
+/* The base styles would give an empty field, and so its caret, a pale grey. */
+input.text-ink,
+textarea.text-ink {
+    color: var(--ink);
+}

@@ -42,7 +42,7 @@ test.describe('with the service worker', () => {
     });
 });
 
-test('a refused change is taken back, with the reason', async ({ app, server, ann }) => {
+test('a refused change is taken back, with the reason and a way to try again', async ({ app, server, ann }) => {
     const { id } = await server.deliver(ann, { subject: 'Stubborn', text: 'Hello' });
     const refusal = { status: 409, json: { error: { code: 'conflict', message: 'It cannot be moved.' } } };
     await app.route(`**/messages/${id}`, (route) =>
@@ -53,6 +53,10 @@ test('a refused change is taken back, with the reason', async ({ app, server, an
     await expect(app.getByRole('alert')).toContainText('It cannot be moved.');
     await expect(row(app, 'Stubborn')).toBeVisible();
     await inspectScreen(app, 'refused');
+
+    await app.unroute(`**/messages/${id}`);
+    await button(app, 'Try again').click();
+    await expect.poll(() => ann.list('archived')).toMatchObject([{ id }]);
 });
 
 test('an expired session shows the retry banner, and keeps unsent work for the same account', async ({

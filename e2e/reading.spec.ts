@@ -99,6 +99,17 @@ test('wide mail fits the phone, and is shown to its last line', async ({ app, se
     }
 });
 
+test('the text is shown whole while a picture is still on its way', async ({ app, server, ann }) => {
+    await app.route('**/proxy?*', () => undefined);
+    const lines = '<p>One more line</p>'.repeat(8);
+    await server.deliver(ann, {
+        subject: 'Slow',
+        html: `<img src="https://walks.example/a.jpg">${lines}<p>The end</p>`,
+    });
+    await row(app, 'Slow').click();
+    await expect(messageBody(app).getByText('The end')).toBeInViewport();
+});
+
 test('bodies are readable in the dark', async ({ app, server, ann }) => {
     await app.emulateMedia({ colorScheme: 'dark' });
     await server.deliver(ann, { subject: 'Plain', text: 'Plain words' });

@@ -105,7 +105,7 @@ test('scheduled mail can be seen, edited and cancelled', async ({ app, server, a
     await ann.post('/messages/send', { ...mail, sendAt: '2027-03-11T08:00:00Z' });
     await openList(app, 'Scheduled');
     await row(app, 'Lunch').click();
-    await expect(app.getByText('Scheduled for Tomorrow, 08:00')).toBeVisible();
+    await expect(app.getByText('Scheduled for tomorrow, 08:00')).toBeVisible();
     await inspectScreen(app, 'scheduled');
     await button(app, 'Edit').click();
     await field(app, 'Subject').fill('Supper');
@@ -134,7 +134,7 @@ test('offline, mail waits in the outbox and says when it is stuck', async ({ app
 
     await moveClockTo('2027-03-10T09:30:00Z');
     await button(app, 'Show').click();
-    await expect(app.getByText(/^Stuck since Today, 09:0/)).toHaveCount(3);
+    await expect(app.getByText(/^Stuck since today, 09:0/)).toHaveCount(3);
     await inspectScreen(app, 'outbox');
     await button(app, 'Cancel sending, Mistake').click();
     await button(app, 'Back').click();

@@ -62,16 +62,18 @@ let retryDelayMs = SECOND_MS;
 
 const waitingCalls = (): QueuedCall[] => useOutboxStore.getState().calls;
 
+function enqueue(name: string, input: unknown): void {
+    useOutboxStore.setState({ calls: [...waitingCalls(), { id: newId(), name, input, failures: 0 }] });
+    definitions.get(name)?.apply(input);
+    void flushOutbox();
+}
+
 export function defineQueuedAction<Input, Answer = unknown>(
     definition: ActionDefinition<Input, Answer>,
 ): QueuedAction<Input> {
     const { name } = definition;
     definitions.set(name, definition as ActionDefinition<unknown, unknown>);
-    const queue = (input: Input): void => {
-        useOutboxStore.setState({ calls: [...waitingCalls(), { id: newId(), name, input, failures: 0 }] });
-        definition.apply(input);
-        void flushOutbox();
-    };
+    const queue = (input: Input): void => enqueue(name, input);
     const among = (calls: QueuedCall[]): QueuedCall<Input>[] =>
         calls.filter((call): call is QueuedCall<Input> => call.name === name);
     return Object.assign(queue, { among });
@@ -123,8 +125,9 @@ function refuse(call: QueuedCall, error: unknown): void {
         revert(call.input);
         // A toast may still be saying that it was done.
         hideToast();
+        const action = { label: t('common.retry'), onPress: () => enqueue(call.name, call.input) };
         if (onRefused) onRefused(error, call.input);
-        else showNotice({ tone: 'error', title: t('common.notSaved'), text: describeError(error) });
+        else showNotice({ tone: 'error', title: t('common.notSaved'), text: describeError(error), action });
         for (const topic of topics) void refreshTopic({ topic });
     });
 }

@@ -22,8 +22,8 @@ export const common = {
     dayAndTime: '{{day}}, {{time}}',
     usualTimes: { evening: 'This evening', tomorrow: 'Tomorrow', weekend: 'The weekend', nextWeek: 'Next week' },
     dateAndTime: 'Date and time',
-    tooEarly: 'Choose {{moment}} or later.',
-    tooLate: 'Choose {{moment}} or earlier.',
+    tooEarly: 'Choose {{moment, inSentence}} or later.',
+    tooLate: 'Choose {{moment, inSentence}} or earlier.',
     kilobytes: '{{size}} KB',
     megabytes: '{{size}} MB',
 

@@ -17,5 +17,5 @@ export const exporting = {
     shareLink: 'Share the link',
     copyLink: 'Copy the link',
     copied: 'Link copied',
-    linkFooter: 'Anyone who has the link can download your mail. It ends: {{moment}}.',
+    linkFooter: 'Anyone who has the link can download your mail, until {{moment, inSentence}}.',
 } as const;

@@ -55,7 +55,7 @@ export const mail = {
     label: 'Label',
     snooze: 'Snooze',
     snoozeTitle: 'Snooze until',
-    snoozedUntil: 'Snoozed until {{moment}}',
+    snoozedUntil: 'Snoozed until {{moment, inSentence}}',
     markRead: 'Mark as read',
     markUnread: 'Mark as unread',
     star: 'Star',

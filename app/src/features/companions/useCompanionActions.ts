@@ -3,21 +3,21 @@ import type { MenuItem } from '@/components/dialogs';
 import { pickDateTime } from '@/components/pickDateTime';
 import { remindOfMessage } from '@/features/reminders/reminding';
 import { newId } from '@/services/ids';
+import { daysFromNow, usualTimes } from '@/services/usualTimes';
 import { queueSavingAttachments, queueTask } from '@/stores/companionCalls';
 import { useSettings } from '@/stores/useAccountStore';
 import { showToast } from '@/stores/useFeedbackStore';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { MINUTE_MS } from '@pfmail/common/time';
 
-const MORNING_HOUR = 9;
-
 async function addToCalendar(row: MessageRow): Promise<void> {
-    const now = new Date();
+    const earliest = new Date(Date.now() + MINUTE_MS);
     const fireAt = await pickDateTime({
         title: t('companions.addToCalendar'),
         confirmLabel: t('companions.add'),
-        initial: new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, MORNING_HOUR),
-        earliest: new Date(now.getTime() + MINUTE_MS),
+        initial: daysFromNow(1),
+        presets: usualTimes(earliest),
+        earliest,
     });
     if (fireAt) remindOfMessage(row, fireAt);
 }

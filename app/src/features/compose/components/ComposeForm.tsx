@@ -132,7 +132,7 @@ export function ComposeForm({ title, start }: { title: string; start: Draft }): 
                 <TextField
                     isBare
                     multiline
-                    className="h-72 px-4"
+                    className="h-60 px-4"
                     label={t('compose.body')}
                     placeholder={t('compose.body')}
                     value={draft.text}
