@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { field } from './support/compose';
 import { button, expect, inspectScreen, openTab, row, signIn, test } from './support/fixtures';
 
 const CHECKS = '**/addresses/check*';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 /** The live region, so whatever is found here is also what a screen reader hears. */
 const status = (page: Page, text: string) => page.getByRole('status').filter({ hasText: text });
 const offers = (page: Page) => button(page, /^Use \S+@/);

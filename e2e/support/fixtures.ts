@@ -85,8 +85,11 @@ export const row = (page: Page, subject: string) => page.getByRole('button', { n
 
 export const messageBody = (page: Page) => page.frameLocator('iframe[title="Message body"]');
 
-/** Checks the screen against WCAG 2 AA. With SCREENSHOTS set to a folder, also saves it there, light and dark. */
-export async function inspectScreen(page: Page, name: string) {
+/**
+ * Checks the screen against WCAG 2 AA. With SCREENSHOTS set to a folder, also saves it there, light and dark.
+ * Contrast is read only when asked for, on a screen that stands still: a reading taken during a fade would be wrong.
+ */
+export async function inspectScreen(page: Page, name: string, { checksContrast = false } = {}) {
     const folder = process.env.SCREENSHOTS;
     for (const colorScheme of folder ? (['dark', 'light'] as const) : []) {
         await page.emulateMedia({ colorScheme });
@@ -97,8 +100,7 @@ export async function inspectScreen(page: Page, name: string) {
         .options({ iframes: false })
         .setLegacyMode()
         .withTags(['wcag2a', 'wcag2aa'])
-        // Contrast is settled by the colour roles, and a reading taken during a fade would be wrong.
-        .disableRules('color-contrast')
+        .disableRules(checksContrast ? [] : 'color-contrast')
         .analyze();
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
 }

@@ -28,12 +28,15 @@ export function reportMissing(what: string, howToGet: string): undefined {
     process.stderr.write(`${message}\n`);
 }
 
-/** The program's path, for `describe.skipIf(!path)`. */
-export function findProgram(name: string, howToGet: string) {
-    const path = folders()
+export function pathOfProgram(name: string) {
+    return folders()
         .map((folder) => join(folder, name))
         .find(isExecutable);
-    return path ?? reportMissing(name, howToGet);
+}
+
+/** The program's path, for `describe.skipIf(!path)`. */
+export function findProgram(name: string, howToGet: string) {
+    return pathOfProgram(name) ?? reportMissing(name, howToGet);
 }
 
 /** The system's Python, if it has this module. Another Python on PATH would not see Debian's packages. */
