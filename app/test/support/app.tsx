@@ -1,6 +1,6 @@
 /** Runs the whole app on a clean phone, against a server of the test's own. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Linking } from 'react-native';
 import { App } from '@/App';
@@ -20,7 +20,7 @@ api.interceptors.request.use((request) => {
 });
 
 async function quit() {
-    cleanup();
+    await cleanupAsync();
     useSessionStore.setState({ token: null, health: null });
     await wipeStores();
 }
