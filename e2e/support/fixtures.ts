@@ -6,6 +6,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import type { TestUser } from '../../server/test/support/client';
 import type { TestServer, TestServerOptions } from '../../server/test/support/server';
 import { findChromium, HOW_TO_GET_CHROMIUM } from './chromium';
+import { savedText } from './saved';
 
 export { expect };
 
@@ -59,6 +60,8 @@ export const test = base.extend<Fixtures, { chromiumFound: void }>({
     app: async ({ page, ann: _ann }, use) => {
         await signIn(page);
         await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+        // A test that loads another page at once would otherwise cut the saving of the account short.
+        await expect.poll(() => savedText(page)).toContain('"hasMailbox":true');
         await use(page);
     },
 
