@@ -94,7 +94,8 @@ function isNoJourney(leg: LegFacts): boolean {
 
 export function checked(booking: BookingFacts): BookingFacts {
     const result = withoutImplausible(withZonesAndEnd(booking));
-    if (isLeg(result) && isNoJourney(result)) return withoutImplausible({ ...result, from: undefined, to: undefined, endZone: undefined });
+    if (isLeg(result) && isNoJourney(result))
+        return withoutImplausible({ ...result, from: undefined, to: undefined, endZone: undefined });
     if (isLeg(result) && !result.from?.name) delete result.from;
     if (isLeg(result) && !result.to?.name) delete result.to;
     return result;
