@@ -11,7 +11,7 @@ import { deleteAttachmentsOf } from './attachments';
 import { reindex } from './list-indexes';
 import { fromRecord, toRecord, type StoredMessage } from './stored-message';
 
-const bodyBlobId = (messageId: string): string => `${messageId}/body`;
+export const bodyBlobId = (messageId: string): string => `${messageId}/body`;
 
 /** Its raw bytes, under `rawBlobId`, and its attachments are the caller's to store first. */
 export function storeMessage(

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { threadedAssistant } from '@/assistant/assistant';
 import { memoryCompanions, storedCompanions } from '@/companions/companions';
 import { createReaderPool } from '@/inbound/reader-pool';
+import { upgradeFromFormat4 } from '@/maintenance/format-4';
 import type { Config } from '@/runtime/config';
 import { resolverFor } from '@/runtime/dns';
 import { createLog } from '@/runtime/log';
@@ -22,6 +23,7 @@ export interface OpenServices {
 
 export async function openServices(config: Config, overrides: Overrides = {}): Promise<OpenServices> {
     const { clock = Date, wake = () => {} } = overrides;
+    const network = { resolve: resolverFor(config), connect: connectDirectly };
     const storage = await openStorage(config, { clock, wake });
     const readers = createReaderPool(config);
     const postings = postingsThread();
@@ -33,7 +35,7 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
         nodeId: randomUUID(),
         read: readers.read,
         mergePostings: postings.merge,
-        network: { resolve: resolverFor(config), connect: connectDirectly },
+        network,
         assistant,
         companions: config.demo ? memoryCompanions() : storedCompanions(),
         messageListeners: MESSAGE_LISTENERS,
@@ -41,11 +43,15 @@ export async function openServices(config: Config, overrides: Overrides = {}): P
         publicOrigin: () => config.publicUrl?.origin ?? `http://localhost:${config.port}`,
         ...overrides,
     };
-    return {
-        services,
-        async close() {
-            await Promise.all([readers.close(), postings.close(), assistant.close()]);
-            await storage.db.destroy();
-        },
-    };
+    async function close(): Promise<void> {
+        await Promise.all([readers.close(), postings.close(), assistant.close()]);
+        await storage.db.destroy();
+    }
+    try {
+        await upgradeFromFormat4(services);
+        return { services, close };
+    } catch (error) {
+        await close();
+        throw error;
+    }
 }

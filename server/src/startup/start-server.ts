@@ -3,7 +3,6 @@ import { createApi, type Api } from '@/http/api';
 import { BUNDLED_WEB_APP } from '@/http/web-app';
 import { listenForMail } from '@/inbound/smtp';
 import type { Config } from '@/runtime/config';
-import { resolverFor } from '@/runtime/dns';
 import type { Services } from '@/runtime/services';
 import { startBackground, type Background } from './background';
 import { lockSqliteFolder } from './folder-lock';
@@ -23,9 +22,6 @@ export async function startServer(
     overrides: Overrides = {},
     webRoot = BUNDLED_WEB_APP,
 ): Promise<RunningServer> {
-    // The readers load the DNS records in their own threads. A fault in that file should stop start-up instead.
-    resolverFor(config);
-
     const started: { api?: Api; background?: Background; port?: number } = {};
     const closers: (() => Promise<void> | void)[] = [await lockSqliteFolder(config)];
     async function stop(): Promise<void> {

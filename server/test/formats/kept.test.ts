@@ -17,9 +17,16 @@ async function serverOn(version: string) {
     return testServer({ env, now: WRITTEN_AT, overrides: { publicOrigin } });
 }
 
-test.each(readdirSync(KEPT_FOLDERS))('the data folder of version %s opens whole, and carries on', async (version) => {
+/** Format 4 gave no message a category, and left a deleted label on its messages. */
+function answersOf(version: string): Answers {
+    const mended = version === '4' ? ['category', 'labelIds'] : [];
+    const json = readFileSync(join(KEPT_FOLDERS, version, 'answers.json'), 'utf8');
+    return JSON.parse(json, (field, value) => (mended.includes(field) ? undefined : value));
+}
+
+test.each(readdirSync(KEPT_FOLDERS))('the data folder of format %s opens whole, and carries on', async (version) => {
     const server = await serverOn(version);
-    const { token, byPath }: Answers = JSON.parse(readFileSync(join(KEPT_FOLDERS, version, 'answers.json'), 'utf8'));
+    const { token, byPath } = answersOf(version);
     // A later version may add fields.
     for (const [path, answer] of Object.entries(byPath)) {
         expect(await answerTo(server, token, path), path).toMatchObject(answer as object);
@@ -39,4 +46,28 @@ test.each(readdirSync(KEPT_FOLDERS))('the data folder of version %s opens whole,
     expect(await parcels()).toMatchObject([{ id: parcel.id, arrivalDate: '2027-03-13' }]);
     expect(await ann.list('snoozed')).toEqual([]);
     expect((await bob.list()).map(({ subject }) => subject).sort()).toEqual(['Lunch', 'Scheduled', 'Spooled']);
+});
+
+test.each(readdirSync(KEPT_FOLDERS))(
+    'the mail of format %s is searched, grouped and listed by label',
+    async (version) => {
+        const ann = await (await serverOn(version)).signIn('ann.lee', 'Europe/London');
+        const subjectsAt = async (path: string) => (await ann.get(path)).items.map(({ subject }) => subject);
+        const [label] = (await ann.get('/labels')).items;
+
+        expect(await subjectsAt('/search?q=quince flower')).toEqual(['Orchard']);
+        expect(await subjectsAt('/search?q=label:Family scan')).toEqual(['Scan']);
+        expect(await subjectsAt(`/messages?folder=label:${label.id}`)).toContain('Scan');
+        expect(new Set((await ann.list()).flatMap(({ labelIds }) => labelIds))).toEqual(new Set([label.id]));
+        expect(await ann.get('/messages?folder=inbox:newsletter')).toMatchObject({
+            total: 1,
+            items: [{ subject: 'This week’s newsletter' }],
+        });
+    },
+);
+
+test('a booking that format 4 put in the calendar is still known to be there', async () => {
+    const ann = await (await serverOn('4')).signIn('ann.lee');
+    const { items } = await ann.get('/bookings');
+    expect(items.filter(({ isInCalendar }) => isInCalendar)).toMatchObject([{ kind: 'flight' }]);
 });

@@ -1,11 +1,11 @@
-/** Writes this version's kept data folder. Run it before each release: `npx tsx server/test/formats/write.ts`. */
+/** Writes this format's kept data folder. Run it before each release: `npx tsx server/test/formats/write.ts`. */
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readMessage } from '@/reading/read-message';
 import type { Reader } from '@/reading/reading';
 import { recordsResolver } from '@/runtime/dns';
+import { FORMAT_VERSION } from '@/storage/migrate';
 import { MESSAGE_STATES } from '@pfmail/common/messages';
-import manifest from '../../../package.json';
 import { buildServer } from '../../../scripts/build-server';
 import type { TestUser } from '../support/client';
 import { startTestServer, type TestServer } from '../support/server';
@@ -47,7 +47,7 @@ for (const [table, rows] of Object.entries(await dumpTables(server.running.servi
 }
 await server.stop();
 
-const folder = join(KEPT_FOLDERS, manifest.version);
+const folder = join(KEPT_FOLDERS, String(FORMAT_VERSION));
 rmSync(folder, { recursive: true, force: true });
 cpSync(server.env.DATA_DIR!, join(folder, 'data'), { recursive: true });
 rmSync(join(folder, 'data', 'lock'));
