@@ -38,6 +38,15 @@ describe('wordings that no list has', () => {
     ])('%s', (_, body, differences) => expectBill({ subject: 'Your bill', body }, differences));
 });
 
+describe('days', () => {
+    it.each<[string, string]>([
+        ['terms in weeks and in words', 'Amount due: $120.00\nPlease pay within three weeks.'],
+        ['terms with no word before them', 'Amount due: $120.00\n21 days net'],
+        ['a weekday and a day with no month', 'Amount due: $120.00\nDue date: Monday 22nd'],
+        ['a short date after a word that announces one', 'Your bill of $120.00 is due on 3/22.'],
+    ])('%s', (_, body) => expectBill({ subject: 'Your bill', body }));
+});
+
 describe('tables', () => {
     it.each<[string, string, Bill?]>([
         ['columns divided by bars', 'Minimum due | Statement balance | Due date\n$9.00 | $120.00 | March 22'],
@@ -115,6 +124,7 @@ describe('who asks', () => {
             table(['Invoice 77'], ['Storage<br>Renews 1 Apr 2027', '$2.99'], ['Total', '$2.99'], ['Visa 4242']),
         ],
         ['Your invoice 77', 'Amount: $49.90\nMethod: PayPal'],
+        ['Your bill', 'Your bill of $90.00 is due March 22. Bad credit? Get out of debt with no obligation.'],
         ['Goodbye', 'Your subscription has ended. You will not be charged $12.00 on April 1.'],
         ['Upcoming payment', 'Your salary of $3,100.00 will be paid on March 22.'],
     ])('"%s" is no bill', async (subject, body, from) => {

@@ -62,6 +62,20 @@ describe('a forward', () => {
         ],
         ['by a German mail program', { subject: 'WG: Your parcel', body: [...german, '', news].join('\n') }],
         [
+            'under a line that says who wrote it',
+            {
+                subject: 'Fwd: Your parcel',
+                body: `On Thu, Feb 25, 2027 at 8:00 AM Bolt <ship@bolt.example> wrote:\n\n> ${news}`,
+            },
+        ],
+        [
+            'whose subject names the day',
+            {
+                subject: 'Fwd: Your parcel arrives tomorrow',
+                body: `${english.join('\n')} arrives tomorrow\n\n${news}`,
+            },
+        ],
+        [
             'as an attachment',
             { subject: 'Look', body: 'Hi', files: [{ type: 'message/rfc822', name: 'a.eml', content: attached }] },
         ],

@@ -154,6 +154,16 @@ const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
         { shop: 'Acme', trackingNumber: POSTAL, arrivalDate: '2027-03-02', progress: 'delayed' },
     ],
     [
+        'a time with no day as today',
+        { subject: 'Order 5512', body: 'Your order should arrive by 11:40.' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-01', slotEnd: '11:40' },
+    ],
+    [
+        'the day that follows a handover, and a number in small letters',
+        { subject: 'Your parcel', body: "Once we have it, we'll deliver it on 3 March.\nTracking number: qx55500012" },
+        { shop: 'Acme', trackingNumber: 'QX55500012', arrivalDate: '2027-03-03' },
+    ],
+    [
         'German',
         {
             subject: 'Ihr Paket kommt morgen',
@@ -302,7 +312,21 @@ describe('mail about parcels that announces none', () => {
         ['New package arriving Friday', 'The new package will arrive on Friday. Please test your package against it.'],
         ['Your transfer is on its way', 'Your money should arrive by Wednesday. Order number: 99887766'],
         ['Your daily delivery digest', 'Arriving today\nNo packages to show.'],
+        ['Your package', 'You have been selected! Your package will arrive on Friday.'],
     ])('"%s" gives nothing', async (subject, body) => {
         expect(await findingsIn({ subject, body })).toEqual({ actionItems: [], bookings: [], updates: [] });
+    });
+
+    const NOTICE = { subject: 'Your delivery', body: 'Your delivery will arrive on Friday.' };
+
+    it("a mail server's report gives nothing", async () => {
+        expect((await findingsIn(NOTICE)).actionItems).toHaveLength(1);
+        expect((await findingsIn({ ...NOTICE, from: 'mailer-daemon@relay.example' })).actionItems).toEqual([]);
+    });
+
+    it('a meeting about a delivery is only a meeting', async () => {
+        const content = 'BEGIN:VCALENDAR\nMETHOD:REQUEST\nBEGIN:VEVENT\nDTSTART:20270305T090000Z\nEND:VEVENT';
+        const files = [{ type: 'text/calendar', name: 'invite.ics', content }];
+        expect((await findingsIn({ ...NOTICE, files })).actionItems).toMatchObject([{ kind: 'invitation' }]);
     });
 });

@@ -28,11 +28,15 @@ export async function extractFindings(
     const findings: Findings = { actionItems: [], bookings: [], updates: [] };
     for (const letter of await lettersOf(mail, receivedAt, onFailure)) {
         const bookingsBefore = findings.bookings.length;
+        let isMeeting = false;
         for (const extractor of EXTRACTORS) {
+            // A meeting about an invoice or a delivery is neither.
+            if (isMeeting && (extractor === readBills || extractor === readParcels)) continue;
             // What arrives in a booking is the traveller.
             if (extractor === readParcels && findings.bookings.length > bookingsBefore) continue;
             try {
                 const { actionItems = [], bookings = [], updates = [] } = extractor(letter);
+                isMeeting ||= [...actionItems, ...updates].some(({ kind }) => kind === 'invitation');
                 findings.actionItems.push(...actionItems);
                 findings.bookings.push(...bookings);
                 findings.updates.push(...updates);

@@ -14,7 +14,7 @@ export function senderName({ from }: Letter): string | undefined {
 
 export type SenderKind = 'billing' | 'marketing' | 'person';
 
-const MARKETING_MAILBOX = /news|offer|deal|promo|marketing|editor|angebot|nieuwsbrief/;
+const MARKETING_MAILBOX = /news|offer|deal|promo|special|marketing|editor|feeds?$|digest|angebot|nieuwsbrief/;
 const BILLING_MAILBOX = /bill|invoic|statement|payment|account|renew|rechnung|buchhalt|fa[ckt]?tu[ur]|compta/;
 const ROBOT_MAILBOX = /not?.?repl|pas.?repondre|n(?:o|ao).?respond/;
 
@@ -22,7 +22,8 @@ const ROBOT_MAILBOX = /not?.?repl|pas.?repondre|n(?:o|ao).?respond/;
 export function senderKindOf({ from }: Letter): SenderKind | undefined {
     const [mailbox = '', domain = ''] = from.address.split('@');
     const names = fold(from.name).match(/[a-z]{3,}/g) ?? [];
-    const isOwnName = names.length < 4 && names.some((name) => mailbox.includes(name) && !domain.includes(name));
+    const isOwnName =
+        names.length < 4 && names.some((name) => mailbox.includes(name)) && !domain.includes(names[0] ?? '');
     if (MARKETING_MAILBOX.test(mailbox)) return 'marketing';
     if (BILLING_MAILBOX.test(mailbox) || ROBOT_MAILBOX.test(mailbox)) return 'billing';
     return isOwnName && !DEPARTMENT.test(from.name) ? 'person' : undefined;

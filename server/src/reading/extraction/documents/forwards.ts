@@ -19,6 +19,7 @@ const FIELD_NAMES = {
 };
 const FIELDS = new Map(Object.entries(FIELD_NAMES).flatMap(([field, names]) => names.map((name) => [name, field])));
 const HEADER_LINE = /^([\p{L} -]{1,12}?)\s?:\s*(.*)/u;
+const ATTRIBUTION = /^On (.{6,50}?\d:\d\d(?: ?[AP]M)?),? (.{1,200}) wrote:$/i;
 const MAX_HEADER_ROWS = 8;
 
 export interface Forward {
@@ -35,6 +36,11 @@ function fieldOf(row: Row | undefined): { field: string; value: string } | undef
     return field ? { field, value } : undefined;
 }
 
+function senderIn(text: string): Letter['from'] {
+    const [sender] = addressParser(text.replace(/\[mailto:([^\]]{1,254})\]/, '<$1>'));
+    return { address: sender?.address?.toLowerCase() ?? '', name: sender?.name ?? '' };
+}
+
 /** The headers that a mail program copies above a quoted or forwarded message. */
 function copiedHeadersAt(rows: DraftRow[], start: number): Forward | undefined {
     if (!fieldOf(rows[start])) return undefined;
@@ -48,8 +54,14 @@ function copiedHeadersAt(rows: DraftRow[], start: number): Forward | undefined {
     }
     const [from, date, subject] = [values.get('from'), values.get('date'), values.get('subject')];
     if (from === undefined || date === undefined || subject === undefined) return undefined;
-    const [sender] = addressParser(from.replace(/\[mailto:([^\]]{1,254})\]/, '<$1>'));
-    return { from: { address: sender?.address ?? '', name: sender?.name ?? '' }, subject, date, rows: rows.slice(end) };
+    return { from: senderIn(from), subject, date, rows: rows.slice(end) };
+}
+
+/** Some programs forward as they reply, under a line that says who wrote it and when. */
+function attributionAt(rows: DraftRow[], index: number, subject: string): Forward | undefined {
+    const [, date, from] = (rows[index + 1]?.isQuoted && ATTRIBUTION.exec(rows[index]?.text ?? '')) || [];
+    if (date === undefined || from === undefined) return undefined;
+    return { from: senderIn(from), subject: subject.replace(FORWARD_PREFIX, ''), date, rows: rows.slice(index + 1) };
 }
 
 export function isReply(subject: string): boolean {
@@ -60,14 +72,14 @@ export function isReply(subject: string): boolean {
 export function splitOffForward(rows: DraftRow[], subject: string): { own: Row[]; forward?: Forward } {
     const isForward = FORWARD_PREFIX.test(subject);
     for (let index = 0; index < rows.length; index++) {
-        const forward = copiedHeadersAt(rows, index);
+        const forward = copiedHeadersAt(rows, index) ?? (isForward ? attributionAt(rows, index, subject) : undefined);
         if (!forward) continue;
         const own = rows.slice(0, index).filter((row) => !row.isQuoted);
         const mark = rows[index - 1];
         const isMarked = mark !== undefined && FORWARD_MARK.test(mark.text) && !(mark.isQuoted && isReply(subject));
         if (!isForward && !isMarked) return { own };
-        // Apple Mail sets the whole of a forward as a quotation.
-        if (rows[index]?.isQuoted) forward.rows = forward.rows.map((row) => ({ ...row, isQuoted: false }));
+        // Several programs set what they forward as a quotation.
+        if (forward.rows[0]?.isQuoted) forward.rows = forward.rows.map((row) => ({ ...row, isQuoted: false }));
         return { own, forward };
     }
     return { own: isForward ? rows : rows.filter((row) => !row.isQuoted) };

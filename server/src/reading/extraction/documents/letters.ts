@@ -19,6 +19,7 @@ const MAX_OPENED_FILES = 6;
 const MAX_PDF_BYTES = 10_000_000;
 const MAX_XML_BYTES = 2_000_000;
 const MAX_XML_FILES = 6;
+const LIST_HEADERS = ['list-id', 'mailing-list', 'x-mailing-list', 'x-beenthere'];
 
 export type FailureListener = (error: unknown) => void;
 
@@ -41,11 +42,12 @@ function isOfType({ mimeType, filename }: Attachment, subtype: string, extension
     return mimeType.endsWith(`/${subtype}`) || (filename?.toLowerCase().endsWith(extension) ?? false);
 }
 
-/** Newsletters have a List-Id too, but no tag in the subject and no address to post to. */
+/** Newsletters have a List-Id too, but no tag in the subject, no owner and no address to post to. */
 function isListPost(mail: ParsedMail): boolean {
     if (/mailto:/i.test(headerOf(mail, 'list-post') ?? '')) return true;
-    const list = headerOf(mail, 'list-id') ?? headerOf(mail, 'mailing-list') ?? headerOf(mail, 'x-mailing-list');
-    return list !== undefined && /^(?:\w{1,3}: ?)*\[/.test(mail.email.subject ?? '');
+    if (/\bowner-[^@]{1,64}@/i.test(headerOf(mail, 'sender') ?? '')) return true;
+    const isFromList = LIST_HEADERS.some((name) => headerOf(mail, name) !== undefined);
+    return isFromList && /^(?:\w{1,3}: ?)*\[/.test(mail.email.subject ?? '');
 }
 
 function headingOf(mail: ParsedMail, receivedAt: Date, isForwarded: boolean): Heading {
@@ -85,9 +87,12 @@ function forwardedHeading({ from, subject, date }: Forward, outer: Letter): Head
 /** The letter that these bodies make, then those forwarded inline, outermost first. */
 function lettersOfBodies(heading: Heading, bodies: Body[], depth: number): Letter[] {
     const parts = bodies.map((body) => ({ body, ...splitOffForward(body.rows, heading.subject) }));
-    const sheets = parts.map(({ body, own, forward }) => ({ ...body, rows: own, links: forward ? [] : body.links }));
-    const letter: Letter = { ...heading, sheets, markup: [], calendars: [], xmlFiles: [] };
     const forward = parts.find((part) => part.forward)?.forward;
+    // Both bodies hold the forward. One in which it cannot be told apart would be read against the wrong date.
+    const sheets = parts
+        .filter((part) => !forward || part.forward)
+        .map(({ body, own }) => ({ ...body, rows: own, links: forward ? [] : body.links }));
+    const letter: Letter = { ...heading, sheets, markup: [], calendars: [], xmlFiles: [] };
     if (!forward || depth >= MAX_FORWARD_DEPTH) return [letter];
     const inner = parts.flatMap((part) => (part.forward ? [{ ...part.body, rows: part.forward.rows }] : []));
     return [letter, ...lettersOfBodies(forwardedHeading(forward, letter), inner, depth + 1)];
@@ -143,6 +148,13 @@ async function open(mail: ParsedMail, heading: Heading, opening: Opening): Promi
     return letters;
 }
 
-export function lettersOf(mail: ParsedMail, receivedAt: Date, onFailure: FailureListener): Promise<Letter[]> {
-    return open(mail, headingOf(mail, receivedAt, false), { filesLeft: MAX_OPENED_FILES, onFailure });
+/** A forward repeats the subject of what it forwards, where "today" meant another day. */
+function withOwnSubject(letter: Letter, index: number, letters: Letter[]): Letter {
+    const isBorrowed = letters.slice(index + 1).some(({ subject }) => subject && letter.subject.includes(subject));
+    return isBorrowed ? { ...letter, subject: '' } : letter;
+}
+
+export async function lettersOf(mail: ParsedMail, receivedAt: Date, onFailure: FailureListener): Promise<Letter[]> {
+    const letters = await open(mail, headingOf(mail, receivedAt, false), { filesLeft: MAX_OPENED_FILES, onFailure });
+    return letters.map(withOwnSubject);
 }

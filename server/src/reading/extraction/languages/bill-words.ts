@@ -63,6 +63,11 @@ export interface BillWords {
     /** Stand before and after the number in "within 14 days". */
     termLeads: string[];
     termUnits: string[];
+    weeks: string[];
+    /** After "14 days", these make it the terms without a word before it. */
+    termTrails: string[];
+    /** The usual terms in words, each with its number: `thirty=30`. */
+    termCounts: string[];
     atOnce: string[];
     /** An early payment's day and amount are not the bill's. */
     discounts: string[];

@@ -16,6 +16,10 @@ export interface DateWords {
     weekdays: string[];
     /** Today, tomorrow, the day after. */
     nearDays: string[];
+    /** Stand before a day, and tell 3/4 from a fraction. */
+    beforeDay: string[];
+    /** Before a weekday, these rule out today. */
+    following: string[];
     /** Joins the ends of a range. */
     until: string[];
     /** Stand before and after a time, and tell 7.25 from a price. */

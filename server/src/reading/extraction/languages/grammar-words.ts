@@ -28,6 +28,8 @@ export interface GrammarWords {
     enclosures: string[];
     /** A person writes so, and a company does not. */
     personal: string[];
+    /** Unasked-for adverts and frauds say these. A true notice does not, even in its small print. */
+    pitches: string[];
 }
 
 export const GRAMMAR_WORDS: Record<Language, GrammarWords> = { en, de, fr, es, it, nl, pt, pl };

@@ -26,6 +26,8 @@ export interface ParcelWords {
     vagueArrivalLabels: string[];
     /** A sentence with these says when it arrives. */
     arrivals: string[];
+    /** A condition that a carrier expects to be met, so the day after it stands. */
+    handovers: string[];
     /** Just before a label or a day, these make it another day than the arrival. */
     otherDays: string[];
     /** Headings of a list of parcels: those without a day, and an empty list. */

@@ -3,8 +3,9 @@ import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import { daysBetween } from '@pfmail/common/time';
 import type { DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
-import { endsWith, type Sentence, states, wordsOf } from './notice';
+import { affirms, endsWith, isOnlyLinks, isYours, states, wordsOf } from './notice';
 import { outForDelivery, type ParcelNotice } from './parcel-status';
+import type { Sentence } from './sentences';
 import { findTimeRanges, findTimes } from './times';
 
 type Days = Required<Pick<ParcelFacts, 'arrivalDate'>> & Pick<ParcelFacts, 'arrivalFrom'>;
@@ -12,7 +13,7 @@ type Slot = Pick<ParcelFacts, 'slotStart' | 'slotEnd'>;
 type DayMention = Mention<DaysFigure, 'other' | 'arrival' | 'vague'>;
 
 /** What a day may stand as, surest first. */
-const STANDINGS = ['labelled', 'told', 'vague', 'outForDelivery', 'unnamed'] as const;
+const STANDINGS = ['labelled', 'told', 'outForDelivery', 'vague', 'unnamed'] as const;
 type Standing = (typeof STANDINGS)[number];
 
 export interface Arrival extends Sentence {
@@ -45,7 +46,8 @@ function isSetAside(mention: DayMention, notice: ParcelNotice): boolean {
     const { words, rows } = notice;
     const { text, row, cues } = mention;
     const isEmptyList = [0, 1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
-    return cues.includes('other') || words.offers.test(text) || isConditional(mention, notice) || isEmptyList;
+    const isInDoubt = isConditional(mention, notice) && !words.handovers.test(text);
+    return cues.includes('other') || words.offers.test(text) || isInDoubt || isEmptyList;
 }
 
 /** Nothing names it, but it stands where a notice gives its news: by itself, with a time, or with the parcel. */
@@ -93,11 +95,26 @@ function daysOf({ text, value }: DayMention, notice: ParcelNotice): Days {
         : { arrivalFrom: value.first, arrivalDate: value.last };
 }
 
+/** "Your delivery should arrive by 11:40" means today, in a notice that names no later day. */
+function dueWithinHours(notice: ParcelNotice): Sentence | undefined {
+    const { news, words } = notice;
+    return news.find(({ text }) => {
+        const [figure, ...others] = notice.figuresIn(text);
+        if (figure?.kind !== 'time' || others.length > 0 || !isYours(text, words.things, notice)) return false;
+        return (
+            affirms(text, words.arrivals, notice) &&
+            endsWith(text.slice(0, figure.start), words.arrivals, notice) &&
+            isOnlyLinks(text.slice(figure.end), notice)
+        );
+    });
+}
+
 /** The arrivals with the surest standing, best first. */
 export function findArrivals(notice: ParcelNotice): Arrival[] {
     const { words, dates } = notice;
     const lists = { other: words.otherDays, arrival: words.arrivalLabels, vague: words.vagueArrivalLabels };
-    const arrivals = mentionsOf(notice, 'days', lists)
+    const mentions = mentionsOf(notice, 'days', lists);
+    const arrivals = mentions
         .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
         .flatMap((mention): Arrival | [] => {
             const { text, row, label, setting } = mention;
@@ -106,7 +123,8 @@ export function findArrivals(notice: ParcelNotice): Arrival[] {
             const isListed = standing === 'labelled' && setting !== 'prose' && row >= 0;
             return standing ? { text, row, days, standing, label: isListed ? label : undefined } : [];
         });
-    const onVan = outForDelivery(notice);
+    const namesLaterDay = mentions.some(({ value }) => value.last > dates.today);
+    const onVan = outForDelivery(notice) ?? (namesLaterDay ? undefined : dueWithinHours(notice));
     if (onVan) arrivals.push({ ...onVan, days: { arrivalDate: dates.today }, standing: 'outForDelivery' });
 
     const surest = STANDINGS.find((standing) => arrivals.some((arrival) => arrival.standing === standing));

@@ -7,6 +7,9 @@ import { asksForPayment, type BillNotice, type Sum } from './sums';
 
 const WEIGHT_OF_A_BILL = 5;
 const MAX_BRIEF_LENGTH = 1500;
+const MAX_LETTER_LENGTH = 3500;
+/** In prose, an amount and a day further apart than this are seldom about one thing. */
+const MAX_ROWS_APART = 8;
 const FORTUNE = 100_000;
 /** The number of anything that the reader holds, such as a licence or a student's record. */
 const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d /-]{3}/i;
@@ -27,9 +30,10 @@ function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNo
         return due.standing !== 'unnamed' || sum.standing !== 'unnamed' || sum.isField || due.isField || hasReference;
     // A bank statement has a balance too, but no day due.
     if (sum.standing === 'statement') return false;
+    if (!hasReference && !sum.isField && (sum.standing === 'unnamed' || sum.standing === 'amount')) return false;
     const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
-    const mayBeRecord =
-        sum.standing === 'total' || source === 'pdf' || words.purchases.test(text) || words.cards.test(text);
+    const isBare = !hasReference && (sum.standing === 'total' || source === 'pdf');
+    const mayBeRecord = isBare || words.purchases.test(text) || words.cards.test(text);
     return isAsking || isAskedFor(sum) || !mayBeRecord;
 }
 
@@ -43,7 +47,8 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
     const { words, grammar, subject, text, source, senderKind } = notice;
     const lastRow = Math.max(sum?.row ?? 0, due?.row ?? 0);
     const news = notice.news.filter(({ row }) => row <= lastRow + CLOSING_ROWS);
-    const isForm = hasReference || hasAccount || (sum?.isField === true && due?.isField === true);
+    const isForm =
+        hasReference || (hasAccount && senderKind !== 'person') || (sum?.isField === true && due?.isField === true);
     const isEnclosed = news.some(
         (sentence) => grammar.enclosures.test(sentence.text) && words.titles.test(sentence.text),
     );
@@ -64,6 +69,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [isAskedFor(sum) && isWritten(due) && text.length < MAX_BRIEF_LENGTH, 1],
         [!sum || !due, isForm || sum?.isField ? -1 : -2],
         [words.adverts.test(subject), -2],
+        [notice.pitches > 0, (hasReference ? -1 : -2) * notice.pitches],
     ]);
     const doubtsOfProse = totalWeight([
         [isPersonal, 3],
@@ -72,6 +78,15 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],
         [due?.standing === 'threat' && notice.isBulk, 2],
+        [title !== 'bill' && senderKind !== 'billing' && text.length > MAX_LETTER_LENGTH, 2],
+        [
+            sum &&
+                due?.row !== undefined &&
+                !sum.isField &&
+                !due.isField &&
+                Math.abs(sum.row - due.row) > MAX_ROWS_APART,
+            2,
+        ],
         [isFortune(sum), 6],
         [news.some((sentence) => sentence.row <= lastRow && words.adverts.test(sentence.text)), 3],
     ]);

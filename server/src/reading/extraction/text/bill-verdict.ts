@@ -1,6 +1,7 @@
 /** Tells what a sheet calls itself, and whether it says that it is paid. */
 import { type DueDay, isWritten } from './due-date';
-import { reports, reportsDone, type Sentence, wordsOf } from './notice';
+import { reports, reportsDone, wordsOf } from './notice';
+import type { Sentence } from './sentences';
 import type { BillNotice, Sum } from './sums';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';

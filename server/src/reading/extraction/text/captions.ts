@@ -26,7 +26,7 @@ const MAX_TABLE_ROWS = 12;
 const MAX_ROWS_APART = 3;
 const MAX_LABEL_LENGTH = 40;
 const WORDY = /\p{L}{2}.* \p{L}{4}|: /u;
-const FINISHED_SENTENCE = /^(?:[^ ]* ){2}.*\p{L}{4}[.!]$/u;
+const FINISHED_SENTENCE = /^(?:[^ ]* ){2}.*(?:\p{L}\p{Ll}{3}|\p{Lu}{5})[.!]$/u;
 
 const holds = ({ text }: Pick<Cell, 'text'>, { notice, kind }: Search): boolean =>
     notice.figuresIn(text).some((figure) => figure.kind === kind);
@@ -56,7 +56,8 @@ const cellsAt = ({ row }: Place, { notice }: Search): Cell[] => notice.rows[row]
 function toTheLeft(place: Place, search: Search): Caption | undefined {
     const cells = cellsAt(place, search);
     const cell = cells.slice(0, cells.indexOf(place.cell)).findLast((other) => !isWordless(other, search));
-    return cell && !holds(cell, search) ? { text: cell.text, isHeading: false } : undefined;
+    const isLabel = cell && !holds(cell, search) && !FINISHED_SENTENCE.test(cell.text);
+    return isLabel ? { text: cell.text, isHeading: false } : undefined;
 }
 
 /** A label whose own figure stands to its right names nothing else. */

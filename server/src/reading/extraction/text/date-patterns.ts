@@ -12,8 +12,10 @@ export interface DatePatterns {
     foreignMonths: Map<string, number>;
     date: RegExp;
     relativeDay: RegExp;
-    /** Matches the end of the text before a date. */
+    /** These match the end of the text before a date. */
     weekdayBefore: RegExp;
+    leadBefore: RegExp;
+    followingBefore: RegExp;
     /** Matches all of the text between the ends of a range. */
     rangeJoint: RegExp;
     /** The "3 -" of "3 - 5 March", and the "- 5, 2027" of "March 3 - 5, 2027". */
@@ -37,7 +39,9 @@ function compile(language: Language): DatePatterns {
     const nearDays = indexSpellings(spoken, 'nearDays');
     const month = wordsPattern([...foreignMonths.keys()]);
     const weekday = wordsPattern([...weekdays.keys()]);
-    const until = String.raw`(?: ?[-→>] ?| ${wordsPattern(spoken.flatMap((each) => DATE_WORDS[each].until))} )`;
+    const spokenWords = (list: keyof DateWords): string =>
+        wordsPattern(spoken.flatMap((each) => DATE_WORDS[each][list]));
+    const until = String.raw`(?: ?[-→>] ?| ${spokenWords('until')} )`;
 
     const iso = String.raw`(?<isoYear>20\d\d)(?<isoMark>[-/.])(?<isoMonth>\d\d?)\k<isoMark>(?<isoDay>\d\d?)(?!\d)`;
     const dayFirst =
@@ -60,8 +64,10 @@ function compile(language: Language): DatePatterns {
         date: new RegExp(String.raw`(?<![a-z\d]|\d:)(?:${iso}|${dayFirst}|${monthFirst}|${numeric})`, 'g'),
         relativeDay: new RegExp(String.raw`(?<![a-z])(?:${wordsPattern([...nearDays.keys()])}|${weekday})`, 'g'),
         weekdayBefore: new RegExp(String.raw`(?<![a-z])(${weekday})\.?,? ?(?:the |den |le |dia |- )?$`),
+        leadBefore: new RegExp(`(?<![a-z])${spokenWords('beforeDay')}:? $`),
+        followingBefore: new RegExp(`(?<![a-z])${spokenWords('following')} $`),
         rangeJoint: new RegExp(`^\\.?${until}$`),
-        rangeOpening: new RegExp(String.raw`(?<![\d:.,/a-z])(\d\d?)${ORDINAL}${until}$`),
+        rangeOpening: new RegExp(String.raw`(?<![\d:.,/a-z])(?:${weekday}\.?,? )?(\d\d?)${ORDINAL}${until}$`),
         rangeClosing: new RegExp(String.raw`^${until}(\d\d?)(?:st|nd|rd|th)?${NOT_A_TIME}(?:,? (${FULL_YEAR}))?`),
     };
 }

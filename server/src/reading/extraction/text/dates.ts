@@ -26,6 +26,7 @@ type Groups = Record<string, string | undefined>;
 
 /** Enough to hold a weekday, or the other end of a range. */
 const NEIGHBOURHOOD = 24;
+const DAY_OF_MONTH = /^,? (?:the )?(\d\d?)(?:st|nd|rd|th)?\b(?![:.]\d| ?(?:[ap]\.?m|uhr|h)\b)/;
 
 export function calendarDay(year: number, month: number, day: number): Day | undefined {
     const date = new Date(Date.UTC(year, month - 1, day));
@@ -34,6 +35,8 @@ export function calendarDay(year: number, month: number, day: number): Day | und
 
 const weekdayOf = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
 const yearOf = (day: Day): number => Number(day.slice(0, 4));
+const textBefore = ({ input, index }: RegExpExecArray): string =>
+    input.slice(Math.max(0, index - NEIGHBOURHOOD), index);
 const fullYear = (digits: string): number => Number(digits.length === 2 ? `20${digits}` : digits);
 
 function resolve({ year, month, day }: DateParts, weekday: number | undefined, context: DateContext): Day | undefined {
@@ -68,13 +71,12 @@ function namedDate(match: RegExpExecArray, patterns: DatePatterns, context: Date
     ];
 }
 
-function numericDate(groups: Groups, hasWeekday: boolean, context: DateContext): DateParts[] {
+function numericDate(groups: Groups, isAnnounced: boolean, context: DateContext): DateParts[] {
     const { first = '', second = '', mark, numericYear, closingDot } = groups;
     const isDotted = mark?.startsWith('.');
     const isPadded = first.length === 2 && second.length === 2;
     if (!numericYear) {
-        const looksLikeDate =
-            mark === '/' ? isPadded || hasWeekday : mark === '.' && closingDot && (isPadded || hasWeekday);
+        const looksLikeDate = (isPadded || isAnnounced) && (mark === '/' || (mark === '.' && closingDot));
         if (!looksLikeDate) return [];
     } else if (isDotted && second.length === 1 && !isYear(numericYear, ' ', false, context)) {
         return []; // A version number.
@@ -97,16 +99,15 @@ function choose(readings: (Day | undefined)[], weekday: number | undefined, cont
 
 function readDate(match: RegExpExecArray, patterns: DatePatterns, context: DateContext): FoundDay | undefined {
     const groups: Groups = match.groups ?? {};
-    const before = patterns.weekdayBefore.exec(
-        match.input.slice(Math.max(0, match.index - NEIGHBOURHOOD), match.index),
-    );
+    const before = patterns.weekdayBefore.exec(textBefore(match));
     const weekday = patterns.weekdays.get(before?.[1] ?? '');
 
     let readings: DateParts[];
     let { end } = spanOf(match);
     if (groups.isoYear)
         readings = [{ year: Number(groups.isoYear), month: Number(groups.isoMonth), day: Number(groups.isoDay) }];
-    else if (groups.first) readings = numericDate(groups, weekday !== undefined, context);
+    else if (groups.first)
+        readings = numericDate(groups, weekday !== undefined || patterns.leadBefore.test(textBefore(match)), context);
     else [readings, end] = namedDate(match, patterns, context);
 
     const day = choose(
@@ -121,16 +122,22 @@ function readDate(match: RegExpExecArray, patterns: DatePatterns, context: DateC
 function readRelativeDay(match: RegExpExecArray, text: string, context: DateContext): FoundDay | undefined {
     const patterns = datePatternsOf(context.language);
     const [word] = match;
-    let ahead = patterns.nearDays.get(word);
-    if (ahead === undefined) {
-        const span = spanOf(match);
-        // Short weekdays are also words ("sun", "so"), and one before digits belongs to a date that was left unread.
-        const isWord = word.length < 3 || (word.length < 5 && text[span.start] === word[0]);
-        if (isWord || /^\.?,? \d\d?[/.-]\d\d?[/.-]/.test(text.slice(span.end, span.end + NEIGHBOURHOOD)))
-            return undefined;
-        ahead = ((patterns.weekdays.get(word) ?? 0) - weekdayOf(context.today) + 7) % 7;
-    }
-    return { day: addDays(context.today, ahead), ...spanOf(match), form: 'relative' };
+    const { start, end } = spanOf(match);
+    const near = patterns.nearDays.get(word);
+    if (near !== undefined) return { day: addDays(context.today, near), start, end, form: 'relative' };
+
+    // Short weekdays are also words ("sun", "so"), and one before digits belongs to a date that was left unread.
+    const after = match.input.slice(end, end + NEIGHBOURHOOD);
+    const isWord = word.length < 3 || (word.length < 5 && text[start] === word[0]);
+    if (isWord || /^\.?,? \d\d?[/.-]\d\d?[/.-]/.test(after)) return undefined;
+    const ahead = ((patterns.weekdays.get(word) ?? 0) - weekdayOf(context.today) + 7) % 7;
+    const [written = '', dayOfMonth] = DAY_OF_MONTH.exec(after) ?? [];
+    const numbered = [0, 7, 14, 21, -7]
+        .map((days) => addDays(context.today, ahead + days))
+        .find((day) => Number(day.slice(8)) === Number(dayOfMonth));
+    if (numbered) return { day: numbered, start, end: end + written.length, form: 'relative' };
+    const isNextWeek = ahead === 0 && patterns.followingBefore.test(textBefore(match));
+    return { day: addDays(context.today, isNextWeek ? 7 : ahead), start, end, form: 'relative' };
 }
 
 /** Every day that the line names, in order. A weekday before a date is part of it. */

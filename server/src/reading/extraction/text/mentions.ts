@@ -5,7 +5,8 @@
 import type { Span, WordMatcher } from '../languages/words';
 import { type Caption, captionsOf } from './captions';
 import { blanked, type Figure } from './figures';
-import { isOnlyLinks, type Notice, type Sentence, wordsLeftIn, wordsOf } from './notice';
+import { isOnlyLinks, type Notice, wordsLeftIn, wordsOf } from './notice';
+import { lastSentenceOf, type Sentence } from './sentences';
 
 export interface Mention<Value, Cue> extends Sentence {
     value: Value;
@@ -32,7 +33,6 @@ const MAX_MENTIONS = 400;
 const MAX_LABEL_WORDS = 7;
 const MAX_FIELD_TRAIL_WORDS = 3;
 const MAX_LEAD_LENGTH = 100;
-const EARLIER_SENTENCES = /^.*\p{Ll}{4}[.!?] (?=\p{Lu})/u;
 /** Words that end in a colon are the next figure's label. */
 const TRAIL = /^[^,;:|•·!?]*?(?=[,;|•·!?(]|\. |$)/;
 const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] /g;
@@ -91,7 +91,7 @@ function mentionOf<Value extends Figure, Cue extends string>(
     const captions = cell && isBare ? captionsOf({ row, cell }, { notice, kind: value.kind, names }) : [];
 
     const named = ({ text: written, isHeading }: Caption, isField = true): Mention<Value, Cue> => {
-        const words = wordsOf(written.slice(-MAX_LEAD_LENGTH), notice).replace(EARLIER_SENTENCES, '');
+        const words = lastSentenceOf(wordsOf(written.slice(-MAX_LEAD_LENGTH), notice));
         // What a total includes does not make it that thing.
         const label = words.slice(0, notice.grammar.inclusions.find(words)?.start);
         const isLabel = isField && wordCount(label) <= MAX_LABEL_WORDS;

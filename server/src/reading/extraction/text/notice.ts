@@ -1,7 +1,7 @@
 /** One sheet of a letter, made ready for reading a bill or a parcel from it. */
 import { daysBetween } from '@pfmail/common/time';
 import { isReply } from '../documents/forwards';
-import type { Cell, Letter, Row, Sheet } from '../documents/letter';
+import type { Letter, Row, Sheet } from '../documents/letter';
 import { GRAMMAR_WORDS, type GrammarWords } from '../languages/grammar-words';
 import type { WordMatcher } from '../languages/words';
 import { type SenderKind, senderKindOf } from '../sender-name';
@@ -9,6 +9,7 @@ import { withoutUnits } from './currencies';
 import { type DateContext, dateContextOf } from './date-context';
 import { findDays } from './dates';
 import { blanked, type Figure, findFigures } from './figures';
+import { type Sentence, sentencesIn } from './sentences';
 import { vocabularies, type Vocabulary } from './vocabulary';
 
 /** What a notice has to say, it says before its small print. */
@@ -21,22 +22,10 @@ const NEWS_SENTENCES = 25;
 const GREETING_SENTENCES = 12;
 const MAX_LINK_LENGTH = 40;
 const OPENING_LENGTH = 2500;
-const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]| (?:i[nst]|u[sp]|o[np]|me|[dt]o|a[bfn]|zu)\.|[!?]|[€)]\.`;
-const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
-/** Not the full stop in "7. Mai" or "Thu. March 5". */
-const SENTENCE_END = new RegExp(`(?<=${AFTER_WORD}|${AFTER_FIGURE}) (?=[A-ZÀ-ÞĄ-Ż¡¿])`);
 /** Companies start a subject with a capital. */
 const CASUAL_SUBJECT = /^\p{Ll}{3}[\p{Ll} ',?!]*$/u;
 const RATE = /\d+(?:[.,]\d+)? ?%/g;
-const SLASHED_DATE = /\d[/-]\d\d?[/-]\d|\d\d\/\d\d/;
-
-export interface Sentence {
-    text: string;
-    /** The index of its row. The subject is row -1. */
-    row: number;
-    cell?: Cell;
-    opensCell?: boolean;
-}
+const SLASHED_DATE = /\d\/\d|\d-\d\d?-\d/;
 
 export interface Notice extends Sheet {
     /** Empty for a PDF, which must speak for itself. */
@@ -49,6 +38,8 @@ export interface Notice extends Sheet {
     /** It reads as one person writing to others, so its sentences alone make no card. */
     isPersonal: boolean;
     isBulk: boolean;
+    /** How many of the stock phrases of junk mail it has. */
+    pitches: number;
     senderKind: SenderKind | undefined;
     dates: DateContext;
     grammar: Vocabulary<GrammarWords>;
@@ -75,7 +66,10 @@ export function openingOf({ subject, sheets }: Letter): string {
     return [subject, ...rows.map((row) => row.text)].join('\n');
 }
 
-/** Settles 03/04 when only one order puts a date on the day of writing, or all of them within the horizon. */
+/**
+ * Settles 03/04 when only one order puts a date on the day of writing, or all of them within the horizon. Where it
+ * alone does both, it overrules the habit of the sender's country, since billing programs have habits of their own.
+ */
 function likelyOrder(rows: Row[], context: DateContext, { back, ahead }: Horizon): DateContext['order'] {
     const text = rows.flatMap((row) => (SLASHED_DATE.test(row.text) ? row.text : [])).join('\n');
     const [dayFirst = [], monthFirst = []] = (['day-first', 'month-first'] as const).map((order) =>
@@ -87,15 +81,10 @@ function likelyOrder(rows: Row[], context: DateContext, { back, ahead }: Horizon
         (distances: number[]) => distances.includes(0),
         (distances: number[]) => distances.every((days) => days >= -back && days <= ahead),
     ];
-    const telling = tests.find((test) => test(onlyDayFirst) !== test(onlyMonthFirst));
-    return telling && (telling(onlyDayFirst) ? 'day-first' : 'month-first');
-}
-
-function sentencesOf(cell: Cell, row: number, rows: Row[]): Sentence[] {
-    // A range of days may break after its dash.
-    const rest = /\w [-–]$/.test(cell.text) && rows[row + 1]?.cells.find(({ column }) => column === cell.column);
-    const texts = (rest ? `${cell.text} ${rest.text}` : cell.text).split(SENTENCE_END);
-    return texts.map((text, index) => ({ text, row, cell, opensCell: index === 0 }));
+    const [first, second] = tests
+        .filter((test) => test(onlyDayFirst) !== test(onlyMonthFirst))
+        .map((test) => (test(onlyDayFirst) ? 'day-first' : 'month-first'));
+    return first && first === second ? first : (context.order ?? first);
 }
 
 export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice {
@@ -103,10 +92,11 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     const subject = sheet.source === 'pdf' ? '' : letter.subject;
     // An attachment need not be in the language of its covering note.
     const context = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
-    const dates = { ...context, order: context.order ?? likelyOrder(rows, context, horizon) };
+    const dates = { ...context, order: likelyOrder(rows, context, horizon) };
     const figures = new Map<string, Figure[]>();
-    const inBody = rows.flatMap(({ cells }, row) => cells.flatMap((cell) => sentencesOf(cell, row, rows)));
-    const sentences = [{ text: subject, row: -1 }, ...inBody].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH);
+    const sentences = [{ text: subject, row: -1 }, ...sentencesIn(rows)].filter(
+        ({ text }) => text.length <= MAX_SENTENCE_LENGTH,
+    );
     const news = sentences.slice(0, NEWS_SENTENCES);
     const text = [subject, ...rows.map((row) => row.text)].join('\n');
     const grammar = grammarOf(dates.language);
@@ -126,6 +116,7 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
         sentences,
         news,
         isBulk: letter.isBulk,
+        pitches: sheet.source === 'pdf' ? 0 : grammar.pitches.findAll(text).length,
         senderKind: senderKindOf(letter),
         dates,
         grammar,

@@ -5,6 +5,7 @@ import { isDelivered, type ParcelNotice, stageOf } from './parcel-status';
 
 interface Evidence {
     hasTracking: boolean;
+    carrier: string | undefined;
     orderNumber: string | undefined;
     arrival: Arrival | undefined;
 }
@@ -18,8 +19,19 @@ const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 /** A product's name may hold any word. */
 const QUOTED = /["“„«][^"“”»]*["“”»]/g;
 
+/** One stray word of travel or food may be the name of a product. */
+function isOtherArrival(arrival: Arrival | undefined, { news, words, grammar }: ParcelNotice): boolean {
+    const lines = news.filter(({ text }) => words.journeys.test(text.replace(QUOTED, '')));
+    return (
+        lines.length > 1 ||
+        lines.some(
+            ({ text, row }) => row < 0 || row === arrival?.row || /:/.test(text) || grammar.possessives.test(text),
+        )
+    );
+}
+
 /** An advert promises delivery too, and a friend posts parcels, but seldom with many of these signs. */
-function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: ParcelNotice): number {
+function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence, notice: ParcelNotice): number {
     const { subject, news, words, grammar } = notice;
     const aboutYours = news
         .map((sentence) => sentence.text)
@@ -29,11 +41,12 @@ function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: 
         !grammar.conditions.test(line) && verbs.some((verb) => affirms(line, verb, notice));
     const hasOrder = ORDER_NUMBER.test(orderNumber);
     const isJourney =
-        !aboutYours.some((line) => words.vagueTrackingLabels.test(line)) &&
-        news.some((line) => words.journeys.test(line.text.replace(QUOTED, '')));
+        !aboutYours.some((line) => words.vagueTrackingLabels.test(line)) && isOtherArrival(arrival, notice);
     const isNumbered = hasTracking || hasOrder;
     return totalWeight([
         [hasTracking, 3],
+        [hasTracking && !carrier && aboutYours.length === 0 && stageOf(notice) === undefined, -1],
+        [notice.pitches > 0, (isNumbered ? -1 : -3) * notice.pitches],
         [hasOrder && !hasTracking, 2],
         [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
         [TITLES.some((list) => words[list].test(subject)), 1],
@@ -41,7 +54,7 @@ function weightOf({ hasTracking, orderNumber = '', arrival }: Evidence, notice: 
         [aboutYours.some(isNews), 2],
         [arrival && arrival.standing !== 'unnamed', 1],
         [aboutYours.includes(subject) && arrival?.label !== undefined, 1],
-        [notice.senderKind === 'person' && !hasTracking, -2],
+        [notice.senderKind === 'person' && !(hasTracking && carrier), hasTracking ? -1 : -2],
         [notice.senderKind === 'marketing' && !hasOrder, -2],
         [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
         [notice.isPersonal && (!isNumbered || aboutYours.length === 0), -3],

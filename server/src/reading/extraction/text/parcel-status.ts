@@ -1,6 +1,7 @@
 /** Tells how far a parcel has come. */
 import type { ParcelWords } from '../languages/parcel-words';
-import { affirms, type Notice, reports, reportsDone, type Sentence, wordsOf } from './notice';
+import { affirms, type Notice, reports, reportsDone, wordsOf } from './notice';
+import type { Sentence } from './sentences';
 import type { Vocabulary } from './vocabulary';
 
 export interface ParcelNotice extends Notice {

@@ -36,7 +36,8 @@ const HINT_REACH = 30;
 
 /** Cheap tests that rule out most mail. Without a hint in its subject, a parcel must be numbered or "yours". */
 export function mayBeParcel(letter: Letter): boolean {
-    if (letter.isListPost) return false;
+    // A mail server writes of delivery, arrival and tracking too.
+    if (letter.isListPost || /^(?:mailer-daemon|postmaster)@/.test(letter.from.address)) return false;
     if (SUBJECT_HINTS.test(letter.subject) || carrierOfSender(letter.from)) return true;
     const opening = openingOf(letter);
     const hasLongNumber = /\d{9}/.test(opening);
@@ -70,7 +71,8 @@ function arrivalOf(
         ({ text }, row) => row < found.row && notice.words.undated.find(text)?.start === 0,
     );
     const above = listed.findLast((arrival) => arrival.row <= found.row);
-    if (undatedRow > (above?.row ?? Infinity)) return undefined;
+    const isUndated = arrivals.some(({ row }) => row >= 0 && row < undatedRow) && undatedRow > (above?.row ?? 0);
+    if (isUndated) return listed.find(({ row }) => row === found.row + 1);
     if (numbers.length < 2 || listed.length < 2) return best;
     const numbersComeFirst = (numbers[0]?.row ?? 0) < (listed[0]?.row ?? 0);
     return numbersComeFirst ? listed.find((arrival) => arrival.row >= found.row) : above;
@@ -97,7 +99,8 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const orderNumber = findIdentifier(notice, words.orderLabels);
     const numbers = findTrackingNumbers(notice, namedCarrier, orderNumber);
     const arrivals = findArrivals(notice);
-    if (!isShipment({ hasTracking: numbers.length > 0, orderNumber, arrival: arrivals[0] }, notice)) return [];
+    const carrier = namedCarrier ?? numbers.map(({ number }) => carrierOfNumber(number)).find(Boolean);
+    if (!isShipment({ hasTracking: numbers.length > 0, carrier, orderNumber, arrival: arrivals[0] }, notice)) return [];
 
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),

@@ -1,14 +1,15 @@
 /** Works out the day due from terms such as "Net 30", where no day is written. */
 import type { Day } from '@pfmail/common/api';
 import { addDays } from '@pfmail/common/time';
+import { BILL_WORDS } from '../languages/bill-words';
 import { spanOf } from '../languages/words';
 import { blanked } from './figures';
 import { asksForPayment, type BillNotice } from './sums';
 
-const COUNT_OF_DAYS = /\b(\d{1,3})\)? ?(\p{L}*(?: \p{L}+)?)/gu;
+const COUNT = /(?<![\d.,])(\d{1,3})(?![.,]?\d)\)? ?/g;
 /** Terms counted from the end of the month, or in working days, are not worked out. */
 const UNEVEN_TERMS = /end of (?:the )?month|\beom\b|fin de mois|fine mese|\bf\.?m\b|monatsende/i;
-const NET_TERMS = /^net ?\d+$|\bterms\W+net/i;
+const NET_TERMS = /(?:^|\d,? )net ?\d+$|\bterms\W+net/i;
 const CLAUSE = /(?:[^,;]|,\d)+/g;
 const MAX_TERMS_ROW_LENGTH = 80;
 
@@ -30,13 +31,25 @@ export function atFullPrice(text: string, notice: BillNotice): string {
     );
 }
 
-function termsIn(text: string, { words }: BillNotice): Term[] {
-    return [...text.matchAll(COUNT_OF_DAYS)].flatMap((match) => {
-        const [, count, unit = ''] = match;
+/** "Thirty (30)" and "thirty" are both 30. */
+function withDigits(text: string, { dates }: BillNotice): string {
+    const entries = [...BILL_WORDS[dates.language].termCounts, ...BILL_WORDS.en.termCounts];
+    const counts = new Map(entries.map((entry) => entry.split('=') as [string, string]));
+    return text.replace(/(\p{L}+)(?: \(\d+\))?/gu, (whole, word: string) => counts.get(word.toLowerCase()) ?? whole);
+}
+
+function termsIn(written: string, notice: BillNotice): Term[] {
+    const { termLeads, termUnits, weeks, termTrails } = notice.words;
+    const text = withDigits(written, notice);
+    return [...text.matchAll(COUNT)].flatMap((match) => {
         const before = text.slice(0, match.index).trimEnd();
-        const lead = words.termLeads.findAll(before).find(({ end }) => end >= before.length - 1);
-        const hasUnit = words.termUnits.find(unit)?.start === 0 || /\bnet$/i.test(before);
-        return lead && hasUnit ? { days: Number(count), isFromToday: /\bin$/i.test(before) } : [];
+        const after = text.slice(spanOf(match).end);
+        const isWeeks = weeks.find(after)?.start === 0;
+        const unit = (isWeeks ? weeks : termUnits).find(after);
+        const isLed = termLeads.findAll(before).some(({ end }) => end >= before.length - 1);
+        const isTerm =
+            unit?.start === 0 ? isLed || termTrails.find(after)?.start === unit.end + 1 : /\bnet$/i.test(before);
+        return isTerm ? { days: Number(match[1]) * (isWeeks ? 7 : 1), isFromToday: /\bin$/i.test(before) } : [];
     });
 }
 
@@ -46,7 +59,8 @@ export function dayByTerms(notice: BillNotice, issuedOn: Day | undefined): Day |
         text.length < MAX_TERMS_ROW_LENGTH ? text.replaceAll('\t', ' ') : [],
     );
     const texts = [...sentences.map(({ text }) => text), ...shortRows].filter(
-        (text) => asksForPayment(text, notice) || NET_TERMS.test(text),
+        (text) =>
+            asksForPayment(text, notice) || NET_TERMS.test(text) || (/^\d/.test(text) && words.termTrails.test(text)),
     );
     if (texts.some((text) => UNEVEN_TERMS.test(text))) return undefined;
     const terms = texts.flatMap((text) => termsIn(atFullPrice(text, notice), notice));

@@ -18,6 +18,8 @@ const SUBJECT_ROWS = 2;
 /** One run of capitals and digits, or short groups of them with spaces between. */
 const WRITTEN_NUMBER =
     /(?<![\w-])(?:[A-Z\d][A-Z\d-]{7,39}|[A-Z\d]{1,7}(?: [A-Z\d]{1,7}(?![\w/:])){1,9}|[A-Z\d]{6,7})(?![\w/@]|[.,]\d)/;
+/** In small letters, or in groups with dots between. */
+const LOOSE_NUMBER = /\b(?:(?=[a-z]{0,8}\d)[a-z\d]{10,34}|\d{2,8}(?:\.\d{2,8}){3,6})\b/;
 const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
 const SPACED_TOKEN = /\b[A-Z\d]{2,4}(?: [A-Z\d]{1,4}\b){3,8}/g;
 /** UPS and postal numbers look like nothing else, even where the check digit was mistyped. */
@@ -27,7 +29,9 @@ const TRACKING_LINK = /track|trace|parcel|piececode|sendung|suivi|seguimiento|ra
 const MASTER = /master $/i;
 
 function leadingNumber(text: string, notice: Notice): string | undefined {
-    const rest = text.replace(/^\(?[A-Za-z]{3,12}(?: [A-Z][a-z]+)?\)?:? /, (name) => (carrierIn(name) ? '' : name));
+    const rest = text
+        .replace(/^\(?[A-Za-z]{3,12}(?: [A-Z][a-z]+)?\)?:? /, (name) => (carrierIn(name) ? '' : name))
+        .replace(LOOSE_NUMBER, (number) => number.toUpperCase().replaceAll('.', ''));
     const match = WRITTEN_NUMBER.exec(rest);
     if (!match || !isOnlyLinks(rest.slice(0, match.index).replace('(s)', ''), notice)) return undefined;
     const number = match[0].replace(/(?: [A-Z]{3,})+$/, '').replaceAll(' ', '');

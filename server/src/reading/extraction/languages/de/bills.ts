@@ -75,6 +75,10 @@ export const termLeads = phrases(`
     innerhalb, innerhalb von, innerhalb der nächsten, binnen, in, zahlungsziel, zahlungsziel:, zahlungsbedingungen,
     zahlungsbedingungen:, zahlbar, innert, innerhalb *`);
 export const termUnits = phrases(`tagen, tage, kalendertagen`);
+export const weeks = phrases(`woche, wochen`);
+export const termTrails = phrases(`{rein|} netto, ohne abzug, {nach|ab} rechnungsdatum`);
+export const termCounts = phrases(`
+    einer=1, zwei=2, drei=3, vier=4, sieben=7, acht=8, zehn=10, vierzehn=14, dreißig=30`);
 export const atOnce = phrases(`sofort {fällig|zahlbar|ohne abzug}, {zahlbar|fällig|fällig:} sofort`);
 export const discounts = phrases(`skonto`);
 export const demands = phrases(`

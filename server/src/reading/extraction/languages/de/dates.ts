@@ -6,6 +6,8 @@ export const months = phrases(`
 export const weekdays = phrases(`
     montag|mo, dienstag|di, mittwoch|mi, donnerstag|do, freitag|fr, samstag|sonnabend|sa, sonntag|so`);
 export const nearDays = phrases(`heute, morgen, übermorgen`);
+export const beforeDay = phrases(`am, bis, zum`);
+export const following = phrases(`nächste*, kommende*`);
 export const until = phrases(`bis, bis zum, und`);
 export const beforeTime = phrases(`um`);
 export const afterTime = phrases(`uhr`);

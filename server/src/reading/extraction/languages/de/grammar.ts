@@ -17,3 +17,4 @@ export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine,
 export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, wir, liebe*`);
 export const enclosures = phrases(`anbei, anhang, beigefügt*, angehängt*, anlage`);
 export const personal = phrases(`ich`);
+export const pitches = phrases(`sie haben gewonnen, sie wurden ausgewählt, lieber freund, lotterie, ohne schufa`);

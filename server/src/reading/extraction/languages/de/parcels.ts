@@ -23,6 +23,8 @@ export const arrivals = phrases(`
     kommt, kommen, zugestellt, geliefert, ausgeliefert, zustellen, liefern, stellen wir, wir stellen, eintreffen,
     trifft, ankommen, bei {ihnen|dir}, erreicht, {erhalten sie|erhältst du}, zustellung, zustellversuch, eintrifft,
     ankommt, bringen, bringt, erwarte*, auslieferung, liefert`);
+export const handovers = phrases(`
+    {sobald|sofern|wenn} {wir es|wir das paket|wir die sendung|der versender|der absender}`);
 export const otherDays = phrases(`
     ursprünglich*, bisher*, zuvor, vorher*, statt, anstatt, bestellung vom, bestellt, versandt, versendet, verschickt,
     wurde, haben, konnte*, übergeben, seit, {bestell|versand|rechnungs}datum, versand am, eingeliefert, abgeholt,
@@ -36,7 +38,8 @@ export const delayed = phrases(`verspätet, verspätung, verzögert, verzögerun
 export const outForDelivery = phrases(`
     in {der|} zustellung, im zustellfahrzeug, in das zustellfahrzeug,
     {zusteller|fahrer|bote} ist {unterwegs|auf dem weg},
-    {ins|auf das|in ein} {zustellfahrzeug|fahrzeug} {geladen|verladen}, auf zustelltour`);
+    {ins|auf das|in ein} {zustellfahrzeug|fahrzeug} {geladen|verladen}, auf zustelltour,
+    {gleich|in kürze|in wenigen minuten} zugestellt, minuten bei {ihnen|dir}, {wenige|noch *} stopps`);
 export const delivered = phrases(`
     {wurde|wurden|ist} {soeben|heute|erfolgreich|gerade|} {zugestellt|geliefert|abgegeben|angekommen},
     erfolgreich zugestellt, {paket|sendung} {ist da|zugestellt}, liegt {am|im} {*|} {ablageort|briefkasten},

@@ -18,12 +18,13 @@ export const titles = phrases(`
     overdue, direct debit, autopay, auto pay, auto-pay,
     {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
     {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
-    due for renewal, trial {ends|is ending|will end|expires}, outstanding, unpaid, billing amount,
+    due for renewal, trial {ends|is ending|will end|expires}, unpaid, billing amount,
     payment {failed|declined|unsuccessful}, {charge|bill} your {card|account},
     {instalment|installment|rent|premium|dues|fee|tuition|balance|renewal} {reminder|notice|request}, fee note,
     request for payment, payment {needed|pending}, next {billing|bill}, {new|outstanding} balance, dunning,
     {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice,
-    new charge, {take|collect|process} your payment, statement {from|for}`);
+    new charge, {take|collect|process} your payment, outstanding {amount|bill|account|charges|fees},
+    {is|still} outstanding, statement for`);
 export const charges = phrases(`
     payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment, installment,
     fees, loan, mortgage, domain, licence, license, dues, tuition, account, statement, invoice, direct debit`);
@@ -31,14 +32,15 @@ export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
-    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast, replied,
-    commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses, reimburs*,
-    {has been|was} approved, deposit {received|posted}, {low|daily} balance, {price|rate|tariff} {change|increase},
-    {how|tips} to, template, templates, you {spent|sent}, paid your`);
+    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast,
+    replied, commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses,
+    reimburs*, {has been|was} approved, deposit {received|posted}, {low|daily} balance,
+    {price|rate|tariff} {change|increase}, {how|tips} to, template, templates, you {spent|sent}, paid your,
+    budget alert, {accepted|declined|tentative|invitation}:`);
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
-    rebate*, refinance, claim your, winner, prize, join, joining`);
+    rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar`);
@@ -53,7 +55,8 @@ export const receipts = phrases(`
     payment has posted, {thank you|thanks} for {your|the|making a|making your} {recent|} payment,
     {thank you|thanks} for paying, {received|got|processed} {your|a} payment, confirmation of {your|} payment,
     {has been|was|have been|were} {successfully|} {charged|debited|renewed},
-    {we|we've|we have|successfully} {charged|collected}, you paid, you've paid, you sent a payment`);
+    {we|we've|we have|successfully} {charged|collected}, you paid, you've paid, you sent a payment,
+    payment {was|has been|} sent`);
 export const settled = phrases(`
     {has been|was|is now|is already|has already been|has now been} {fully|successfully|} {paid|settled},
     {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
@@ -143,18 +146,25 @@ export const deadlines = phrases(`by, before, no later than`);
 export const termLeads = phrases(`
     within, within the next, net, in, terms, terms:, due, term, term:, of payment, of payment:`);
 export const termUnits = phrases(`{calendar|} days, day`);
+export const weeks = phrases(`week, weeks`);
+export const termTrails = phrases(`net, {from|after|of} {the|} {invoice|date of invoice}`);
+export const termCounts = phrases(`
+    one=1, two=2, three=3, four=4, five=5, seven=7, ten=10, fourteen=14, fifteen=15, thirty=30, sixty=60`);
 export const atOnce = phrases(`
     {due|payable|payment|terms|terms:} {on|upon} receipt, {due|payable} immediately, immediate payment`);
 export const discounts = phrases(`discount, early payment, prompt payment`);
 export const demands = phrases(`
     {is|are|was|were|be|now|falls|fall|becomes|became|payment|balance|amount|invoice|bill} {now|still|} due,
-    due {on|by|date|in|today|tomorrow|upon}, overdue, past due, past-due, unpaid, outstanding, payable,
+    due {on|by|date|in|today|tomorrow|upon}, overdue, past due, past-due, unpaid, payable,
     please {pay|remit|settle|transfer}, {make|arrange|send|submit|complete} {a|the|your|} payment,
     pay {by|before|within|it by|online|now|invoice|bill|the|your|this}, {need|needs|have|has} to {pay|be paid},
     {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
-    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment, kindly {pay|remit|settle|transfer},
-    {grateful|appreciate} {if|payment|your}, {request|ask} {that you|you to|payment}, awaiting payment,
-    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term, terms of payment`);
+    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
+    kindly {pay|remit|settle|transfer}, {grateful|appreciate} {if|payment|your},
+    {request|ask} {that you|you to|payment}, awaiting payment, {remains|still} {open|unpaid|owing}, payment's due,
+    {time|forget|remember} to pay, payment term, terms of payment, payment:,
+    {is|are|still|remains|now|amount|balance|total} outstanding,
+    outstanding {amount|balance|invoice|invoices|payment|bill|sum|charges|fees|on}`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},

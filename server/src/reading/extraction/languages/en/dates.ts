@@ -6,6 +6,9 @@ export const months = phrases(`
 export const weekdays = phrases(`
     monday|mon, tuesday|tues|tue, wednesday|weds|wed, thursday|thurs|thur|thu, friday|fri, saturday|sat, sunday|sun`);
 export const nearDays = phrases(`today|tonight|this morning|this afternoon|this evening, tomorrow, day after tomorrow`);
+export const beforeDay = phrases(`
+    on, by, due, before, until, date, arrive, arrives, arriving, delivery, expected, eta`);
+export const following = phrases(`next`);
 export const until = phrases(`to, until, till, through, and`);
 export const beforeTime = phrases(`at`);
 export const afterTime = phrases(`hrs, o'clock`);

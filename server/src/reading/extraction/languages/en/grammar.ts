@@ -9,7 +9,7 @@ export const links = phrases(`
     on or after, on or {just|shortly} after, on or before, only, expected to be`);
 export const conditions = phrases(`
     if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your, until your,
-    may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example`);
+    may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example, say that, assuming`);
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed,
     unsuccessful, declined`);
@@ -25,3 +25,13 @@ export const personal = phrases(`
     i {have|am|sent|posted|mailed|shipped|ordered|bought|got|just|think|hope|will|was|put|had|can|need|want},
     my {order|parcel|package} {is|was|has}, {send|pay|owe|tell|give} me, my {*|} bill {is|was|came|has|for},
     {does|has|can} anyone, anyone {know|else}`);
+export const pitches = phrases(`
+    to be removed, remove in the subject, {with|word} remove, future mailings, {not|never} {spam|unsolicited},
+    one time mailing, this is {an advertisement|a solicitation}, money{-| }back guarantee, risk{-| }free,
+    no obligation, {you have|you've} {been selected|won|been chosen}, pre-approved,
+    {call|order|act|register|reply} {now|today}!, act now, dear {friend|homeowner|beneficiary|winner}, next of kin,
+    lottery, {clearance|release|insurance|activation} fee of, diplomat*, your full {name|names} and,
+    strictly confidential and urgent, million {united states|us|u.s.} dollars,
+    fill {out|in} {the|our|this} {quick|short|simple|order|} form, order form, bad credit, get out of debt,
+    debt {consolidation|free}, no prescription, make money, work {from|at} home, absolutely free,
+    click here to {claim|order}, marketing partners`);

@@ -9,15 +9,17 @@ export const otherTitles = phrases(`
     back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
     {collection|pickup} {is|} {booked|scheduled|confirmed},
     {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by,
-    picked up your order, e-gift, undeliverable, {digital|download} {order|purchase|code|is ready}`);
+    picked up your order, e-gift, undeliverable, {digital|download} {order|purchase|code|is ready}, rebate, errata,
+    bug`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
     appointment, e-tickets, your {tickets|seats}, doors open, please arrive,
-    your {wire|transfer|payment|refund} {of|to|is}`);
+    your {wire|transfer|payment|refund} {of|to|is}, your {check|cheque} {should|will}, vacation package`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
-    free {delivery|shipping}, next order, guaranteed delivery for`);
+    free {delivery|shipping}, next order, guaranteed delivery for, place {your|an} order, {when|if} you order,
+    ships free`);
 export const asides = phrases(`
     change, choose, select, reschedule, cancel, collect, pick up, return, returns, sale, offer, expire, expires, ends,
     valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge},
@@ -46,7 +48,11 @@ export const arrivals = phrases(`
     {should|will} be with you, {is|are} expected to arrive, look for it, be with you, {have|get} it {with|to} you,
     see you, {aim|aiming|plan|planning|expect|expects|expecting|hope|due} to {deliver|have|get|bring},
     {will|*'ll} {bring|drop off|land|show up|turn up|be in your}, on your doorstep, {at|to} your door,
-    delivery {for|on|by|due}, {will|should} {reach|come}, landing, expect them, next attempt`);
+    delivery {for|on|by|due}, {will|should} {reach|come}, landing, expect them, next attempt,
+    {dropping|drop} {it|them|your *} off, bringing, {is|are} {scheduled|planned|booked} for,
+    {coming|heading|headed} your way`);
+export const handovers = phrases(`
+    {once|when|as soon as} {we've got|we have|we've received|we receive|we get} {it|them|your parcel|your package}`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
     {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
@@ -66,10 +72,12 @@ export const shipped = phrases(`
 export const delayed = phrases(`
     delayed, delay, running late, rescheduled, later than, {missed|tried to deliver}, {delivery|shipment} exception`);
 export const outForDelivery = phrases(`
-    out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery,
-    with {the|your|our} {driver|courier} for delivery, on board {for delivery|with},
+    out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery, on board {for delivery|with},
     {driver|courier} is on {the|his|her|their} {way|road}, {in|within} the next {few|2|3|4|5|two|three} hours,
-    {stops|minutes} away, on {vehicle|truck|van} for delivery, {loaded|is} {on|onto} {the|our|a} {van|vehicle|truck}`);
+    {stops|minutes} away, on {vehicle|truck|van} for delivery, {loaded|is} {on|onto} {the|our|a} {van|vehicle|truck},
+    with {the|your|our|a} {local|} {*|} {driver|courier} for delivery,
+    driver is {getting close|nearby|almost there|approaching}, you're {next|the next stop},
+    out {with|on} {the|our|a} {courier|driver|van}, onboard for delivery`);
 export const delivered = phrases(`
     {has|have|*'s} {now|just|} been {successfully|safely|} delivered, {was|were} {just|successfully|safely|} delivered,
     {we|we've|we have|successfully|has|have} delivered, {package|parcel|order|shipment|item|items} {is|} delivered,

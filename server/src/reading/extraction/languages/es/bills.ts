@@ -53,6 +53,9 @@ export const dayLeads = phrases(`el, del, día, hasta, próximo, al, vence`);
 export const deadlines = phrases(`antes, hasta`);
 export const termLeads = phrases(`en, a, plazo de, dentro de, en los próximos`);
 export const termUnits = phrases(`días`);
+export const weeks = phrases(`semana, semanas`);
+export const termTrails = phrases(`{desde|de|} {la|} fecha {de|} factura`);
+export const termCounts = phrases(`dos=2, siete=7, diez=10, quince=15, treinta=30, sesenta=60`);
 export const atOnce = phrases(`pago {inmediato|al contado}`);
 export const discounts = phrases(`descuento, pronto pago`);
 export const demands = phrases(`

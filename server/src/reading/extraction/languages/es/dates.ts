@@ -6,6 +6,8 @@ export const months = phrases(`
 export const weekdays = phrases(`
     lunes|lun, martes|mar, miércoles|mié, jueves|jue, viernes|vie, sábado|sáb, domingo|dom`);
 export const nearDays = phrases(`hoy, mañana, pasado mañana`);
+export const beforeDay = phrases(`el, día, vence`);
+export const following = phrases(`próximo`);
 export const until = phrases(`al, a, y, y el, y las, a las, hasta, hasta el`);
 export const beforeTime = phrases(`las`);
 export const afterTime = phrases(`horas, hs`);

@@ -14,3 +14,4 @@ export const possessives = phrases(`tu, tus, su, sus`);
 export const addresses = phrases(`usted, te, le, por favor, hola, estimad*`);
 export const enclosures = phrases(`adjunt*`);
 export const personal = phrases(`yo, te he, te mandé`);
+export const pitches = phrases(`{has|ha} {ganado|sido seleccionad*}, querido amigo, lotería`);

@@ -18,6 +18,7 @@ export const arrivals = phrases(`
     llega, llegará, llegarán, llegar, {será|ser} entregad*, entregará, entregaremos, entregarte, entregar, recibirás,
     recibirá, entrega {está|se realizará|será|prevista}, prevista {su|la} entrega, entregártelo, entregarlo, recibir*,
     entregamos, llegan, llegando, recibes, lo tendrás, intentaremos, reparto previsto`);
+export const handovers = phrases(`en cuanto lo recibamos`);
 export const otherDays = phrases(`
     anteriormente, anterior, inicialmente, original*, en lugar del, pedido del, enviado, realizado, salido, salió,
     desde, estaba, fecha {de|del} {pedido|envío|compra|salida}, admitido, recogido`);

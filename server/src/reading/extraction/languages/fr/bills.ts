@@ -56,7 +56,11 @@ export const dayLeads = phrases(`le, au, du, avant, d'ici, tard`);
 export const deadlines = phrases(`avant, au plus tard, d'ici, jusqu'au`);
 export const termLeads = phrases(`sous, à, dans les, dans un délai de, dans`);
 export const termUnits = phrases(`jours`);
-export const atOnce = phrases(`{payable|paiement|règlement|échéance} {à|dès} réception, paiement {immédiat|comptant}`);
+export const weeks = phrases(`semaine, semaines`);
+export const termTrails = phrases(`net, nets, date de facture`);
+export const termCounts = phrases(`deux=2, sept=7, huit=8, dix=10, quinze=15, trente=30, soixante=60`);
+export const atOnce = phrases(`
+    paiement {immédiat|comptant}, {payable|paiement|règlement|échéance|régler|payer} {:|} {à|dès} {la|} réception`);
 export const discounts = phrases(`escompte`);
 export const demands = phrases(`
     à {payer|régler}, payable, {de|veuillez|vouloir} {la|le|} {payer|régler},

@@ -6,6 +6,8 @@ export const months = phrases(`
 export const weekdays = phrases(`
     lundi|lun, mardi|mar, mercredi|mer, jeudi|jeu, vendredi|ven, samedi|sam, dimanche|dim`);
 export const nearDays = phrases(`aujourd'hui|ce soir|ce jour, demain, après-demain`);
+export const beforeDay = phrases(`le, au`);
+export const following = phrases(`prochain`);
 export const until = phrases(`au, à, et, et le, jusqu'au`);
 export const beforeTime = phrases(`vers`);
 export const afterTime = phrases(`heures`);

@@ -15,3 +15,4 @@ export const possessives = phrases(`votre, vos, ton, ta, tes`);
 export const addresses = phrases(`vous, tu, veuillez, merci, bonjour`);
 export const enclosures = phrases(`ci-joint*, pièce jointe`);
 export const personal = phrases(`je, j'ai`);
+export const pitches = phrases(`vous avez {gagné|été sélectionné*|été tiré au sort}, cher ami, loterie`);

@@ -18,6 +18,7 @@ export const arrivals = phrases(`
     recevrez, livraison {est|aura lieu|prévue|interviendra}, chez vous, recevoir,
     {devriez|allez} {le|la|les|} recevoir, se présentera, passera, remettre, livrer, livrons, sera chez vous, attendu*,
     {sera|seront} déposé*`);
+export const handovers = phrases(`dès que nous {l'aurons|aurons} reçu`);
 export const otherDays = phrases(`
     initialement, initiale, précédemment, au lieu du, commande du, expédié*, passée, envoyé*, depuis, jusqu'au, était,
     date {de commande|d'expédition|d'envoi}, pris en charge, confié, remis le`);
@@ -27,14 +28,17 @@ export const slotLabels = phrases(`créneau {horaire|de livraison|}, {heure|plag
 export const slotEndLeads = phrases(`avant, d'ici`);
 export const shipped = phrases(`expédié*, en route, en chemin, envoyé*, expédition, acheminement`);
 export const delayed = phrases(`retard, retardé*, reporté*`);
-export const outForDelivery = phrases(`en cours de livraison, {livreur|chauffeur|facteur} est en route, en tournée`);
+export const outForDelivery = phrases(`
+    en cours de livraison, {livreur|chauffeur|facteur} est en route, en tournée, sorti pour {la|} livraison,
+    en livraison, en cours de distribution`);
 export const delivered = phrases(`
     {a|ont} {bien|} été {livré*|distribué*}, est {arrivé|arrivée|livré|livrée}, {colis|commande} livré*,
     avons livré`);
 export const deliveredLabels = phrases(`livré, livrée`);
 export const depots = phrases(`au transporteur, agence, centre, plateforme, entrepôt, douane`);
 export const trackingLabels = phrases(`
-    {numéro|n°|no|code|référence} {de|du|} {suivi|colis}, {numéro|n°} {d'envoi|d'expédition}, colis n°, suivi`);
+    {numéro|n°|no|code|référence} {de|du|} {suivi|colis}, {numéro|n°} {d'envoi|d'expédition}, colis n°, suivi,
+    {numéro|n°|no} de repérage`);
 export const vagueTrackingLabels = phrases(`colis, envoi`);
 export const orderLabels = phrases(`{numéro|n°|référence} {de|} commande, commande {n°|no|numéro|}`);
 export const shopLabels = phrases(`expéditeur, {expédié|envoyé|confié} par, colis de`);

@@ -50,6 +50,9 @@ export const dayLeads = phrases(`il, entro, al, giorno, data, l', scade`);
 export const deadlines = phrases(`entro`);
 export const termLeads = phrases(`entro, a, tra, fra`);
 export const termUnits = phrases(`giorni, gg`);
+export const weeks = phrases(`settimana, settimane`);
+export const termTrails = phrases(`{dalla|} data fattura, d.f`);
+export const termCounts = phrases(`due=2, sette=7, dieci=10, quindici=15, trenta=30, sessanta=60`);
 export const atOnce = phrases(`rimessa diretta, vista fattura, pagamento immediato`);
 export const discounts = phrases(`sconto`);
 export const demands = phrases(`

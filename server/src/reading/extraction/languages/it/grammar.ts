@@ -14,3 +14,4 @@ export const possessives = phrases(`tuo, tua, tuoi, tue, suo, sua, vostro, vostr
 export const addresses = phrases(`ti, lei, gentile, ciao, preghiamo`);
 export const enclosures = phrases(`allegat*, allego`);
 export const personal = phrases(`io, ti ho`);
+export const pitches = phrases(`hai vinto, sei {stato|stata} selezionat*, caro amico, lotteria`);

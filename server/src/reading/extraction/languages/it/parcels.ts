@@ -18,6 +18,7 @@ export const arrivals = phrases(`
     arriva, arriverà, arriveranno, arrivare, in arrivo, {sarà|verrà|essere|saranno|verranno} consegnat*, consegneremo,
     consegnerà, riceverai, riceverà, consegna {è|avverrà|prevista}, in consegna, consegnar*, ricevere, arrivando,
     ricever*, consegniamo, recapit*, passerà`);
+export const handovers = phrases(`appena lo riceviamo`);
 export const otherDays = phrases(`
     precedentemente, in precedenza, inizialmente, anziché, invece {di|del}, ordine del, spedit*, effettuato, partit*,
     era, fino al, data {ordine|dell'ordine|di spedizione|spedizione}, affidat*, ritirat*, preso in carico`);

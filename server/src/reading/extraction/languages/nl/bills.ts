@@ -52,6 +52,9 @@ export const dayLeads = phrases(`op, voor, uiterlijk, rond, omstreeks, per, tot`
 export const deadlines = phrases(`vóór, uiterlijk`);
 export const termLeads = phrases(`binnen, over, betaaltermijn, betaaltermijn:, betalingstermijn, betalingstermijn:`);
 export const termUnits = phrases(`dagen`);
+export const weeks = phrases(`week, weken`);
+export const termTrails = phrases(`netto, na factuurdatum`);
+export const termCounts = phrases(`een=1, twee=2, zeven=7, acht=8, tien=10, veertien=14, dertig=30`);
 export const atOnce = phrases(`{direct|per omgaande} te {betalen|voldoen}`);
 export const discounts = phrases(`*korting`);
 export const demands = phrases(`

@@ -19,6 +19,7 @@ export const arrivals = phrases(`
     bezorgd, bezorgen, bezorgt, geleverd, afgeleverd, leveren, komt, komen, in huis, ontvang, ontvangt, verwachten,
     arriveert, voor de deur, voor {je|uw} deur, op de stoep, staat de bezorger, brengen, brengt, langs, bezorging,
     verwacht, bij {je|u|jou}`);
+export const handovers = phrases(`zodra {we|wij} {het|je pakket|uw pakket}`);
 export const otherDays = phrases(`
     eerder, oorspronkelijk*, in plaats van, bestelling van, besteld, verzonden, verstuurd, sinds, was, hebben,
     {bestel|order|verzend}datum, aangemeld, gesorteerd`);

@@ -48,6 +48,9 @@ export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, min�
 export const deadlines = phrases(`do`);
 export const termLeads = phrases(`w ciągu, w terminie, za, termin płatności, termin płatności:`);
 export const termUnits = phrases(`dni`);
+export const weeks = phrases(`tygodnia, tygodni`);
+export const termTrails = phrases(`od daty wystawienia`);
+export const termCounts = phrases(`dwóch=2, trzech=3, siedmiu=7, czternastu=14, trzydziestu=30`);
 export const atOnce = phrases(`płatne {natychmiast|od razu}`);
 export const discounts = phrases(`skonto, rabat*`);
 export const demands = phrases(`

@@ -8,6 +8,8 @@ export const weekdays = phrases(`
     poniedziałek|pon|pn, wtorek|wt, środa|środę|śr, czwartek|czw, piątek|pt, sobota|sobotę|sob,
     niedziela|niedzielę|niedz|nd`);
 export const nearDays = phrases(`dziś|dzisiaj|dniu dzisiejszym, jutro|dniu jutrzejszym, pojutrze`);
+export const beforeDay = phrases(`dnia, do`);
+export const following = phrases(`przyszł*, następn*`);
 export const until = phrases(`do, a`);
 export const beforeTime = phrases(`godz., godz, godzinie, godzina`);
 export const afterTime: string[] = [];

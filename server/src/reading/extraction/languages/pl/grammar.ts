@@ -13,3 +13,4 @@ export const possessives = phrases(`twój, twoja, twoje, twoją, twojej, twojego
 export const addresses = phrases(`prosimy, ci, ciebie, dzień dobry, szanown*, cześć`);
 export const enclosures = phrases(`załącz*`);
 export const personal = phrases(`ja, wysłałem, wysłałam`);
+export const pitches = phrases(`wygrałeś, wygrałaś, zostałeś wybrany, drogi przyjacielu`);

@@ -16,6 +16,7 @@ export const arrivals = phrases(`
     dotrze, dotrzeć, dostarczymy, doręczymy, dostarczy, doręczy, {zostanie|będzie} {dostarczon*|doręczon*}, otrzymasz,
     u ciebie, przyjedzie, {dostarczyć|doręczyć}, doręczamy, dostarczamy, spodziewaj się, kurier będzie, przywiezie,
     trafi, zapuka, planujemy, doręczeni*, dostaw*`);
+export const handovers = phrases(`gdy tylko ją otrzymamy`);
 export const otherDays = phrases(`
     pierwotn*, poprzedni*, wcześniej*, zamiast, z dnia, nadan*, wysłan*, złożon*,
     data {zamówienia|nadania|wysyłki|zakupu}`);
@@ -34,7 +35,7 @@ export const deliveredLabels = phrases(`dostarczono, doręczono`);
 export const depots = phrases(`sortowni*, oddział*, magazyn*, przez kuriera od nadawcy`);
 export const trackingLabels = phrases(`
     {numer|nr|numerze} {przesyłki|paczki|listu przewozowego|śledzenia|nadania},
-    {przesyłka|paczka|przesyłkę|paczkę} {nr|o numerze}`);
+    {przesyłka|paczka|przesyłkę|paczkę|przesyłki|paczki} {*|} {nr|numer|o numerze}`);
 export const vagueTrackingLabels = phrases(`paczk*, przesyłk*`);
 export const orderLabels = phrases(`{numer|nr} zamówienia, {zamówienie|zamówienia} {nr|numer|}`);
 export const shopLabels = phrases(`nadawca, {paczka|przesyłka|paczkę|przesyłkę} od`);

@@ -52,6 +52,9 @@ export const dayLeads = phrases(`em, até, dia, a, de, para, vence`);
 export const deadlines = phrases(`até`);
 export const termLeads = phrases(`em, a, prazo de, dentro de`);
 export const termUnits = phrases(`dias`);
+export const weeks = phrases(`semana, semanas`);
+export const termTrails = phrases(`{após a|da} data da fatura`);
+export const termCounts = phrases(`duas=2, sete=7, oito=8, dez=10, quinze=15, trinta=30`);
 export const atOnce = phrases(`pronto pagamento, pagamento imediato`);
 export const discounts = phrases(`desconto`);
 export const demands = phrases(`

@@ -14,3 +14,4 @@ export const possessives = phrases(`seu, sua, seus, suas, teu, tua`);
 export const addresses = phrases(`você, lhe, por favor, olá, prezad*, caro, cara`);
 export const enclosures = phrases(`anexo, anexa*, está disponível`);
 export const personal = phrases(`eu, enviei, mandei`);
+export const pitches = phrases(`você {ganhou|foi selecionad*|foi sortead*}, caro amigo`);

@@ -18,6 +18,7 @@ export const vagueArrivalLabels = phrases(`entrega, chegada, previsão`);
 export const arrivals = phrases(`
     chega, chegará, chegar, chegam, {será|ser|serão} entregue*, entregaremos, entregar, receberá, vai receber,
     entrega {está|será|prevista}, receber, chegando, entregamos, recebe, vamos entregar, será feita`);
+export const handovers = phrases(`assim que {o|a} recebermos`);
 export const otherDays = phrases(`
     anteriormente, anterior, inicialmente, em vez de, enviad*, realizado, feito, postado, expedid*, desde, estava,
     data {do|da|de} {pedido|compra|envio|encomenda|postagem}, coletado, aprovado, faturado`);
