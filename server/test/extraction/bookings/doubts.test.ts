@@ -56,6 +56,23 @@ test.each([
     expect(lines.map((line) => line.split(/[ T]/)[2])).toEqual(days);
 });
 
+test('a date that reads both ways is day first beside a 24-hour clock', async () => {
+    const [line] = await linesOf('Flight ZL 412|05/06/2027|Dublin (DUB) 17:25|Lisbon (LIS) 20:10');
+    expect(line).toContain('2027-06-05T17:25');
+});
+
+test.each([
+    ['a post to a list', { headers: ['List-Post: <mailto:talk@list.example>'] }, FLIGHT],
+    [
+        'a bus company',
+        { from: 'SwiftBus <hi@swift.example>' },
+        '9 April 2027\nDeparts 07:25|Leeds Station\nArrives 08:10|York Station',
+    ],
+])('%s gives no card', async (_, heading, text) => {
+    const body = tables(`Booking reference: K7PQ2M\n\n${text}`);
+    expect(await linesIn({ subject: 'Your booking is confirmed', body, ...heading })).toEqual([]);
+});
+
 test('dinner at 7:30, with no PM, keeps only its day', async () => {
     const lines = await linesOf('Dinner for 2 on Friday, April 9 at 7:30');
     expect(lines).toEqual(['restaurant K7PQ2M 2027-04-09 -; partySize: 2']);

@@ -60,8 +60,8 @@ test.each<Case>([
                 TRAIN 148: Washington, DC - Union Station to New York, NY - Penn Station
                 Depart 4:02 PM, Thursday, April 8, 2027`,
         lines: [
-            'train 4F21C9 2027-04-06T08:10 -; from: New York, NY - Penn Station; to: Washington, DC - Union Station',
-            'train 4F21C9 2027-04-08T16:02 -; from: Washington, DC - Union Station; to: New York, NY - Penn Station',
+            'train 4F21C9 2027-04-06T08:10 -; from: New York, NY - Penn Station; number: 171; to: Washington, DC - Union Station',
+            'train 4F21C9 2027-04-08T16:02 -; from: Washington, DC - Union Station; number: 148; to: New York, NY - Penn Station',
         ],
     },
     {
@@ -103,6 +103,23 @@ test.each<Case>([
                 an 10:52|Salzburg Hbf|Bahnsteig 3|Wagen 23, Platz 45`),
         lines: [
             'train 0412 5521 8834 1190 2027-03-26T08:30 2027-03-26T10:52; coach: 23; from: Wien Hbf platform 8; number: RJX 162; seats: 45; to: Salzburg Hbf platform 3',
+        ],
+    },
+    {
+        name: 'a fare that lists the trains it is tied to',
+        subject: 'Ihre Fahrkarte',
+        body: tables(`
+                Auftragsnummer: 512044871
+                Zugbindung: ICE 571, 08:05 Uhr am 26.03.2027
+                ICE 105, 08:58 Uhr am 26.03.2027
+
+                Frankfurt(M)Flughafen|26.03.|ab 08:05|ICE 571
+                Mannheim Hbf|26.03.|an 08:40
+                Mannheim Hbf|26.03.|ab 08:58|ICE 105
+                Freiburg(Breisgau) Hbf|26.03.|an 10:21`),
+        lines: [
+            'train 512044871 2027-03-26T08:05 2027-03-26T08:40; from: Frankfurt(M)Flughafen; number: ICE 571; to: Mannheim Hbf',
+            'train 512044871 2027-03-26T08:58 2027-03-26T10:21; from: Mannheim Hbf; number: ICE 105; to: Freiburg(Breisgau) Hbf',
         ],
     },
     {

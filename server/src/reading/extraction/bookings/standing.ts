@@ -43,6 +43,7 @@ function stated(sentences: string[], list: 'wasCancelled' | 'notYet'): string | 
 
 /** Nothing, when the letter is plainly not about a booking. Most mail leaves here. */
 export function standingOf(letter: Letter): Standing | undefined {
+    if (letter.isListPost) return undefined;
     const { subject } = letter;
     const opening = openingOf(letter);
     const text = `${subject}\n${opening}`;

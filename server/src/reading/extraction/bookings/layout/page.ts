@@ -8,6 +8,7 @@ import { datePatternsOf } from '../../text/date-patterns';
 import { findDays } from '../../text/dates';
 import { type Age, agesOfSections, markOld } from './changes';
 import { below, layOut, type Mark, marksIn, overlaps, type Piece } from './pieces';
+import { withoutStamps } from './stamps';
 import { timesOn } from './times';
 import { tripDateContext } from './trip-dates';
 
@@ -86,7 +87,7 @@ export function pageOf(letter: Letter, sheetRows: Row[], showsChange: boolean): 
     let cellCount = 0;
     const { rows, pieces } = layOut(sheetRows.filter((row) => (cellCount += row.cells.length) <= MAX_CELLS));
     const days = marksIn(pieces, (piece) => daysIn(piece, pieces, context)).slice(0, MAX_DAYS);
-    const times = timesOn({ rows, pieces, days, context });
+    const times = withoutStamps(timesOn({ rows, pieces, days, context }), days, rows, context.today);
     if (!showsChange) return { letter, context, rows, pieces, days, times, sections: [] };
     const sections = agesOfSections(pieces);
     return {

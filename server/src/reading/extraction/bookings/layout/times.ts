@@ -6,7 +6,7 @@ import { fold, type Span, spanOf } from '../../languages/words';
 import type { DateContext } from '../../text/date-context';
 import { datePatternsOf } from '../../text/date-patterns';
 import { findTimes } from '../../text/times';
-import { below, cheapest, distance, groupByPiece, type Mark, marksIn, overlaps, type Piece } from './pieces';
+import { below, groupByPiece, type Mark, marksIn, overlaps, type Piece } from './pieces';
 
 interface DatedSheet {
     rows: Row[];
@@ -21,7 +21,7 @@ type Found = Span & { value: string };
 export const COMPACT_DATE = /\b\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
 const COMPACT_TIME = /(?<=^| )(?:([01]\d|2[0-3])([0-5]\d)|(1[0-2]|0?[1-9])([0-5]\d)([AP])M?)(?=$| |[+#]\d)/g;
 const DOTTED_TIME = /(?<![\w.,/]|[£€$] ?)([01]\d|2[0-3])\.([0-5]\d)(?![\d%]|[.,/]\d| ?(?:[£€$]|kg|km))/g;
-const BARE_TIME = /^\d\d?:\d\d$/;
+const CLOSING_TIME = /(?:^| )\d\d?:\d\d$/;
 const HALF_OF_DAY = /^[ap]\.?m\.?(?=$| \W)/i;
 const MONEY = /[£€$%]|\b(?:eur|gbp|usd|chf|sek|nok|dkk|pln|brl|inr|kr|zl|total|fare|fee|tax\w*|price|amount)\b/;
 const TIME_LABEL = bookingMatcher('start', 'end');
@@ -30,8 +30,6 @@ const MAX_TIMES = 300;
 const MAX_FIELD_LENGTH = 45;
 const DOTTED_LEAD_ROWS = 1;
 const LABEL_REACH = 16;
-/** In one row or the next. */
-const STAMP_REACH = 3.4;
 
 function isLabelled({ text, header, previous, row }: Piece, rowText: string, start: number): boolean {
     if (text.endsWith(' at ', start)) return TIME_LABEL.test(rowText);
@@ -78,7 +76,7 @@ function isOpeningHours(text: string, { language }: DateContext): boolean {
 
 function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
     // A large time may have its AM or PM in a cell of its own.
-    const neighbours = BARE_TIME.test(piece.text) ? [below(piece, pieces), piece.next] : [];
+    const neighbours = CLOSING_TIME.test(piece.text) ? [below(piece, pieces), piece.next] : [];
     const half = neighbours.map((each) => HALF_OF_DAY.exec(each?.text ?? '')?.[0]).find(Boolean);
     const text = half ? `${piece.text} ${half}` : piece.text;
     const times = findTimes(text, context).map(({ start, end, time }) => ({
@@ -90,30 +88,6 @@ function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
     const isRestated = (start: number, index: number): boolean =>
         times[index - 1]?.value === times[index]?.value && /^ ?[/(] ?$/.test(text.slice(times[index - 1]?.end, start));
     return times.filter(({ start }, index) => !isRestated(start, index));
-}
-
-/** A lone time beside the day of writing, on a page about later days, tells when something was sent or paid. */
-function withoutStamps(times: Mark[], { days, rows, context: { today } }: DatedSheet): Mark[] {
-    if (!days.some(({ value = '' }) => value > today)) return times;
-    const isByPastDay = times.map((time) => {
-        const nearest = cheapest(
-            days,
-            (day) => (day.piece.row > time.piece.row ? Infinity : distance(day, time)),
-            STAMP_REACH,
-        );
-        const isLaterInRow = days.some(({ piece, value = '' }) => piece.row === time.piece.row && value > today);
-        // A stamp gives a date, and never says "tonight".
-        if (!/\d/.test(nearest?.piece.text.slice(nearest.start, nearest.end) ?? '')) return false;
-        return nearest?.value !== undefined && nearest.value <= today && !isLaterInRow;
-    });
-    return times.filter((time, index) => {
-        const hasFellow = (at: number): boolean =>
-            isByPastDay[at] === true &&
-            times[at]?.value !== time.value &&
-            Math.abs(time.piece.row - (times[at]?.piece.row ?? 0)) <= 1;
-        const isOfJourney = TIME_LABEL.test(rows[time.piece.row]?.text ?? '') || [index - 1, index + 1].some(hasFellow);
-        return !isByPastDay[index] || isOfJourney;
-    });
 }
 
 export function timesOn(sheet: DatedSheet): Mark[] {
@@ -129,5 +103,5 @@ export function timesOn(sheet: DatedSheet): Mark[] {
         const found = plain.get(piece) ?? (dotted().length > 0 ? dotted() : compactTimesIn(piece, row, days));
         return found.length > 0 && days.length === 0 && isOpeningHours(piece.text, context) ? [] : found;
     });
-    return withoutStamps(times.slice(0, MAX_TIMES), sheet);
+    return times.slice(0, MAX_TIMES);
 }

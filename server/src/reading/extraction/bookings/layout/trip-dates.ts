@@ -16,6 +16,7 @@ const NUMERIC_DATE = /(?<![\d/-])(\d\d?)([/-])(\d\d?)\2(?:20)?(\d\d)(?![\d/])/g;
 /** A British postcode, or the money of a country that puts the day first. */
 const DAY_FIRST_COUNTRY =
     /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|₹|\b(?:AUD|NZD|INR|SGD|THB|SEK|NOK|DKK|PLN|CZK|BRL|AED)\b/;
+const AFTERNOON_ON_24_HOURS = /(?<![\d:])(?:1[3-9]|2[0-3]):[0-5]\d(?![\d:])/;
 const AMERICAN_HABIT = /\$|\bUSD\b|\d ?[ap]\.?m\b/i;
 
 function onlyOrder(fits: (order: NonNullable<Order>) => boolean): Order {
@@ -46,7 +47,11 @@ function orderOfTrip(letter: Letter, { language, order: suggested, today }: Date
     const byLength = onlyOrder(isShortTrip);
     const isDoubtful = suggested === 'month-first' && !AMERICAN_HABIT.test(text);
     const byCountry = isDoubtful ? undefined : (suggested ?? (DAY_FIRST_COUNTRY.test(text) ? 'day-first' : undefined));
-    return byToday ?? (byLength && byCountry && byLength !== byCountry ? undefined : (byLength ?? byCountry));
+    const byClock =
+        !suggested && !AMERICAN_HABIT.test(text) && AFTERNOON_ON_24_HOURS.test(text) ? 'day-first' : undefined;
+    const isDisputed = byLength && byCountry && byLength !== byCountry;
+    const isAhead = (order: Order): boolean => daysIn(order).some((day = '') => day >= today);
+    return byToday ?? (isDisputed ? undefined : (byLength ?? byCountry ?? onlyOrder(isAhead) ?? byClock));
 }
 
 const contexts = new WeakMap<Letter, DateContext>();

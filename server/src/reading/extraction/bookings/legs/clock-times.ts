@@ -84,6 +84,10 @@ function mayHoldBareTime(piece: Piece, isDated: boolean): boolean {
     return !isSentence || isDated || TRAVELLING.test(text) || /\([A-Z]{3}\)/.test(text);
 }
 
+/** A service may be named for the time at which it leaves. */
+const restates = (time: Mark, earlier: Mark | undefined): boolean =>
+    !time.role && earlier?.role === 'start' && earlier.value === time.value && earlier.piece.row === time.piece.row;
+
 export function timesOfLegs(page: Page): Mark[] {
     const dated = new Set(page.days.map((day) => day.piece));
     const otherDays = withRoles(page.days, DAY_LABELS).filter((day) => day.role === 'other' || followsUntil(day));
@@ -97,5 +101,5 @@ export function timesOfLegs(page: Page): Mark[] {
         );
         return !followsOtherDay && mayHoldBareTime(piece, dated.has(piece));
     });
-    return withoutDurations(withoutOddOnes(possible));
+    return withoutDurations(withoutOddOnes(possible.filter((time, index) => !restates(time, possible[index - 1]))));
 }

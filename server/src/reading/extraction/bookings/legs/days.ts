@@ -16,8 +16,10 @@ export interface SlotDays {
 
 const MAX_LEG_DAYS = 2;
 const MAX_TRAILING_ROWS = 4;
+const MAX_ROWS_TO_ONLY_DAY = 10;
 /** A day that is not ahead is usually when the message was written, unless it stands right by the time. */
 const PAST_REACH = 8;
+const PAST_COST = 5;
 /** A day in the subject must not leave the leg's own to the next leg. */
 const SUBJECT_COST = 10;
 const PROSE_REACH = 20;
@@ -43,7 +45,8 @@ function daysTrail(days: DayMark[], slots: Slot[]): boolean {
                     Infinity) - slot.last.piece.row,
         );
     const noneLeads = !days.some(({ piece }) => piece.row > 0 && piece.row <= (slots[0]?.last.piece.row ?? 0));
-    return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && (noneLeads || offset === offsets[0]));
+    if (noneLeads) return offsets.every((offset) => offset <= MAX_ROWS_TO_ONLY_DAY);
+    return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && offset === offsets[0]);
 }
 
 function isUnderItsTime(day: DayMark, { departure, arrival }: Slot): boolean {
@@ -59,7 +62,7 @@ function isUnderItsTime(day: DayMark, { departure, arrival }: Slot): boolean {
 
 function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot, today: Day): number {
     const apart = distance(day, slot.departure);
-    const isPast = day.value !== undefined && day.value <= today;
+    const isPast = day.value !== undefined && day.value <= today && day.piece.row !== slot.departure.piece.row;
     if (isPast && apart > PAST_REACH && day.piece.row > 0) return Infinity;
     // A sentence far from the time is about something else, such as the fare's rules.
     if (isProse(day.piece) && day.piece.row > 0 && apart > (isAfterSlot(day, slot) ? 0 : PROSE_REACH)) return Infinity;
@@ -67,7 +70,7 @@ function costAsDeparture(day: DayMark, earlier: DayMark | undefined, slot: Slot,
     const isLater = orderOf(day) > orderOf(slot.departure);
     return (
         apart +
-        (isPast ? PAST_REACH : 0) +
+        (isPast ? PAST_COST : 0) +
         (day.piece.row === 0 ? SUBJECT_COST : 0) +
         (day.role === 'end' || endsRange ? 6 : 0) +
         (isLater ? 0.1 : 0) +
@@ -122,10 +125,11 @@ export function daysOfSlots(page: Page, slots: Slot[]): SlotDays[] {
     const mayTrail = daysTrail(days, slots);
     let usedUpTo = -1;
     return slots.map((slot, index) => {
-        const previousRow = slots[index - 1]?.last.piece.row;
+        const othersRows = [slots[index - 1]?.last, slots[index + 1]?.departure]
+            .map((time) => time?.piece.row)
+            .filter((row) => row !== slot.departure.piece.row && row !== slot.last.piece.row);
         const free = marksAround(slot, days).filter(
-            (day) =>
-                orderOf(day) > usedUpTo && (day.piece.row !== previousRow || previousRow === slot.departure.piece.row),
+            (day) => orderOf(day) > usedUpTo && !othersRows.includes(day.piece.row),
         );
         const candidates = free.filter((day) => !isAfterSlot(day, slot) || mayTrail || isUnderItsTime(day, slot));
         const nearest = cheapest(candidates, (day) =>

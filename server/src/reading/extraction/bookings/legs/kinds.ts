@@ -13,6 +13,8 @@ type Tally = Record<Kind | 'otherTransport', number>;
 /** The words of the subject and the sender's name, of the page down to its last slot, and of the rest. */
 export type PageTallies = Record<'heading' | 'body' | 'footer', Tally>;
 
+/** Brands run their words together: "SwiftBus". */
+const INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/gu;
 const NEARBY_ROWS = 4;
 const MAX_TALLIED_LENGTH = 6000;
 const MAX_TALLY = 4;
@@ -34,7 +36,7 @@ function tallyRows({ rows }: Page, first: number, last: number): Tally {
 
 export function talliesOf(page: Page, lastRow: number): PageTallies {
     return {
-        heading: tally(`${page.rows[0]?.text} ${page.letter.from.name}`),
+        heading: tally(`${page.rows[0]?.text} ${page.letter.from.name.replace(INNER_CAPITAL, ' ')}`),
         body: tallyRows(page, 1, lastRow + 1),
         footer: tallyRows(page, lastRow + 2, page.rows.length),
     };
@@ -61,7 +63,7 @@ function signsOf(clues: Clues, words: Record<Kind, number>): Record<Kind, number
     // "FR 5160" may be either.
     const isEither = flight === train && /^\w\w /.test(train);
     const readsAsFlight = isEither
-        ? words.flight + Number(hasCodes) > words.train + Number(isAtStation)
+        ? words.flight + CLUE_WEIGHT * Number(hasCodes) > words.train + Number(isAtStation)
         : flight !== train;
     const hasAirlineCode =
         readsAsFlight && (words.flight >= words.train || hasCodes ? /^\w{2,3} \d/ : /^\w\w \d/).test(flight);

@@ -22,7 +22,7 @@ const TRAIN_NUMBERS = [
     new RegExp(String.raw`(?<!\p{L})(${TRAIN_NAMES}) (?:1000 |n[.°] ?)?(\d{2,5})(?![\d:])`, 'giu'),
 ];
 const NUMBER_WORD = String.raw`(?:[ .:#]|n[°º]|n[or]\b|number|nummer|numer[oa]?)*`;
-const LABELLED_NUMBER = new RegExp(String.raw`^${NUMBER_WORD}((?:[A-Z]{1,4} ?)?\d{2,5})(?![\p{L}\d:]|[.,/-]\d)`, 'iu');
+const LABELLED_NUMBER = new RegExp(String.raw`^${NUMBER_WORD}((?:[A-Z]{1,4} ?)?\d{2,5})(?![\p{L}\d]|[.,/:-]\d)`, 'iu');
 const BARE_NUMBER = /^#? ?((?:[A-Z]{1,4} ?)?\d{1,5})$/;
 const OTHER_NUMBER_LABEL = bookingMatcher(
     'gate',
@@ -109,13 +109,14 @@ function flightNumbersIn(piece: Piece, page: Page): Found[] {
     const [, carrier, bare] = /^(\p{L}{4,20}) (\d{1,4})\*?$/u.exec(piece.text) ?? [];
     if (carrier && bare && fold(page.letter.from.name).startsWith(fold(carrier)))
         return [{ start: 0, end: piece.text.length, value: bare }];
-    const code =
-        piece.previous?.row === piece.row && /^[A-Z][A-Z\d]$/.test(piece.previous.text)
-            ? piece.previous.text
-            : undefined;
-    const digits = code && /^\d{1,4}(?= [A-Z]\b|$)/.exec(piece.text);
+    const { previous } = piece;
+    const isCodeBefore =
+        previous?.row === piece.row &&
+        /^[A-Z][A-Z\d]$/.test(previous.text) &&
+        !isOtherNumber(previous, { start: 0, end: previous.text.length });
+    const digits = isCodeBefore && /^\d{1,4}(?= [A-Z]\b|$)/.exec(piece.text);
     return digits
-        ? [{ ...spanOf(digits), value: `${code} ${Number(digits[0])}` }]
+        ? [{ ...spanOf(digits), value: `${previous.text} ${Number(digits[0])}` }]
         : [...afterLabel(piece, 'flight'), ...(label ? [] : afterLabel(piece, 'carrier'))];
 }
 

@@ -31,8 +31,9 @@ const USUALLY_NO_AIRPORT =
 const PARTICLE =
     "(?:de la|de|del|al|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
 const WORD = String.raw`\p{Lu}[\p{L}.'’+]*(?:[-/]\p{L}[\p{L}.']*)*`;
+const BRACKETS = String.raw`(?: ?\([\p{L} .'-]{2,30}\)|\(\p{Lu}\))`;
 const NAME = new RegExp(
-    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? (?:hl\.n|st)\.| / ${WORD}(?= |$)(?! \p{Lu})| ?\([\p{L} .'-]{2,30}\)){0,7}(?![\p{L}\d])`,
+    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? (?:hl\.n|st)\.| / ${WORD}(?= |$)(?! \p{Lu})|${BRACKETS}(?:${WORD})?){0,7}(?![\p{L}\d])`,
     'gu',
 );
 const ROUTE_MARK = /^ ?(?:[-–—>→⇒➔➜➝✈›»]|->|=>)\ufe0f? ?$/u;
@@ -97,12 +98,13 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
 /** The text with everything that is known to be no place blanked out, at the same length. */
 function blanked(text: string, taken: Span[]): string {
     const labels = FIELD_LABEL.findAll(text).filter(({ start, end }) => {
-        const isParticle = end - start <= 3 && /\p{L},? $/u.test(text.slice(0, start));
+        const isParticle = end - start <= 3 && /\p{L}(?:,? |\.)$/u.test(text.slice(0, start));
         return !isParticle || /^(?:TO|DEP|ARR)$/.test(text.slice(start, end));
     });
     const details = ANY_DETAIL.findAll(text).flatMap(({ start, end }) => {
         const value = /^[.:]? ?(?:\d\S*|[A-Z]{1,2}\b|$)/.exec(text.slice(end));
-        return value ? [{ start, end: end + value[0].length }] : [];
+        const endsName = start > 0 && value?.[0] === '.' && SAYS.station.isExactly(text.slice(start, end));
+        return value && !endsName ? [{ start, end: end + value[0].length }] : [];
     });
     return [...taken, ...labels, ...details].reduce(
         (result, { start, end }) => result.slice(0, start) + GAP.repeat(end - start) + result.slice(end),

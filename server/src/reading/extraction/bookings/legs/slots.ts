@@ -109,7 +109,13 @@ export function findSlots(page: Page, timesOfLegs: Mark[]): Slot[] {
     // A headline that gives the departure alone would take the day and the route from the leg under it.
     const isHeadline = ([time, arrival]: [Mark, Mark?], index: number): boolean =>
         !arrival && pairs[index + 1]?.[1] !== undefined && pairs[index + 1]?.[0].value === time.value;
-    return slotsOf(pairs.filter((pair, index) => !isHeadline(pair, index)).slice(0, MAX_SLOTS));
+    // A fare that is tied to its trains lists their departures, which look like the two ends of one leg.
+    const departures = new Set(times.filter(({ role }) => role === 'start').map(({ value }) => value));
+    const listsDepartures = (pair: [Mark, Mark?]): boolean =>
+        pair.length > 1 && pair.every((time) => time && !time.role && departures.has(time.value));
+    return slotsOf(
+        pairs.filter((pair, index) => !isHeadline(pair, index) && !listsDepartures(pair)).slice(0, MAX_SLOTS),
+    );
 }
 
 export function marksAround<Value>(slot: Slot, marks: Mark<Value>[]): Mark<Value>[] {

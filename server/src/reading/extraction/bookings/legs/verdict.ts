@@ -29,11 +29,12 @@ function routeOf(kind: Kind, { codes, names }: Clues): Route | undefined {
 const isBare = ({ piece, start }: Mark): boolean =>
     !isProse(piece) && !/(?: \p{Ll}{4,}|\d{4},) $/u.test(piece.text.slice(0, start).replace(/20\d\d, $/, ''));
 
-/** With no label and no number, only shape tells: bare times, and both places lying the same way from them. */
+/** With no label and no number, only shape tells: bare times, with the places alike beside them or around them. */
 function isTimetableLine({ departure, last }: Slot, { from, to }: Route): boolean {
-    const isParallel = from.piece.row - departure.piece.row === to.piece.row - last.piece.row;
+    const [before, after] = [departure.piece.row - from.piece.row, to.piece.row - last.piece.row];
+    const isEven = before === -after || (before === 1 && after === 1);
     const isHeading = from.role === 'start' && to.role === 'end' && from.piece.row <= last.piece.row + 1;
-    return [departure, last].every(isBare) && !isProse(from.piece) && (isParallel || isHeading);
+    return [departure, last].every(isBare) && !isProse(from.piece) && (isEven || isHeading);
 }
 
 /** A leg has at least two of: a labelled departure, a number, and a plain route. Two times right by a route will do. */

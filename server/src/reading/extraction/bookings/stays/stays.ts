@@ -43,9 +43,6 @@ function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last: Day): 
 
 function labelledStays(page: Page, labels: LabelFinder): Stay[] {
     const days = withRoles(page.days, labels);
-    // A journey departs first and arrives later.
-    if (days.find(({ role }) => role === 'start' || role === 'end')?.role === 'end' && labels === ARRIVAL_LABELS)
-        return [];
     const stays = days.flatMap((checkIn, index) => {
         if (checkIn.role !== 'start' || !checkIn.value) return [];
         const next = days.slice(index + 1, index + 4).find((day) => day.role === 'end' || day.role === 'start');
@@ -67,7 +64,12 @@ function stayOfRange(page: Page): Stay[] {
     const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
     const fits = (first: Day, last: Day): boolean => (nights ? addDays(first, nights) === last : first < last);
 
-    const ahead = days.filter(({ value = '' }) => value > page.context.today);
+    const { today } = page.context;
+    const later = days.filter(({ value = '' }) => value > today);
+    // The day of writing is the first of the stay when it stands side by side with the last.
+    const ahead = days.filter(
+        (day) => later.includes(day) || (day.value === today && day.piece.row === later[0]?.piece.row),
+    );
     const [first, last, third] = new Set(ahead.map(({ value }) => value));
     const [opening, closing] = [ahead[0], ahead.find(({ value }) => value === last)];
     const areNeighbours = opening && closing && ahead.length === 2 && distance(opening, closing) <= MAX_TIME_DISTANCE;
@@ -94,6 +96,14 @@ function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
     return count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.lastRow + 1);
 }
 
+/** A journey departs first and arrives later. */
+function departsFirst({ days }: Page): boolean {
+    const roles = withRoles(days, ARRIVAL_LABELS).flatMap(({ role }) =>
+        role === 'start' || role === 'end' ? role : [],
+    );
+    return roles[0] === 'end' && roles.includes('start');
+}
+
 /** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
 export function findStays(page: Page, hasLegs: boolean): Stay[] {
     let stays = labelledStays(page, CHECK_LABELS);
@@ -101,7 +111,7 @@ export function findStays(page: Page, hasLegs: boolean): Stay[] {
     const says = (words: WordMatcher): boolean =>
         words.test(page.letter.from.name) || page.rows.some(({ text }) => words.test(text));
     if (stays.length > 0 && !says(OF_GUESTS) && says(NOT_A_STAY)) return [];
-    if (stays.length === 0 && !hasLegs) {
+    if (stays.length === 0 && !hasLegs && !departsFirst(page)) {
         const arrived = labelledStays(page, ARRIVAL_LABELS);
         stays = arrived.length > 0 ? arrived : stayOfRange(page);
         if (stays[0] && !isAboutStaying(page, stays[0])) return [];

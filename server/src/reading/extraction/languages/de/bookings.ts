@@ -78,7 +78,7 @@ export const bookings: BookingWords = {
     greeting: `sehr geehrte*, liebe, lieber, hallo, guten tag, grüß gott`,
     welcoming: `freuen uns`,
     legal: `gmbh, amtsgericht, hrb, ust*, geschäftsführ*, postfach`,
-    orderNumber: `bestellnummer, bestell-nr, vorgangsnummer`,
+    orderNumber: `bestellnummer, bestell-nr, vorgangsnummer, vorgangs-nr, vorgangsnr, bestellnr`,
     roomReady: `zimmer steht, bezugsfertig, bezugsbereit`,
     code: `code`,
     columnTitle: `strecke`,

@@ -32,7 +32,7 @@ export const bookings: BookingWords = {
     outbound: `ida`,
     inbound: `vuelta, regreso`,
     otherTime: `embarque, cierre, facturación, duración, escala, horario de atención, atención al cliente`,
-    otherDay: `fecha de reserva, fecha de compra, fecha de emisión, emitido, pago, nacimiento, cancelación, cancelar`,
+    otherDay: `fecha de reserva, fecha de emisión, emitido, pago, nacimiento, cancelación, cancelar, compra, comprado`,
     notALabel: `tarjeta de embarque`,
     notAPlace: `clase, turista, tarifa, directo, tu, su, precio`,
     gate: `puerta`,
