@@ -1,5 +1,6 @@
 import { boolean, number, object, string, type InferType } from 'yup';
 import type { Instant } from './api';
+import { oneLineSchema } from './fields';
 import { isTimeZone } from './time';
 
 export interface Settings {
@@ -50,7 +51,7 @@ export const undoSecondsSchema = number().integer().min(0).max(30);
 
 /** The body of `POST /auth/session`. */
 export const signInSchema = object({
-    code: string().required().max(4096),
+    code: oneLineSchema.required().max(4096),
     codeVerifier: string().max(128),
     redirectUri: string().max(2048),
     timeZone: timeZoneSchema,

@@ -1,4 +1,5 @@
 import { boolean, object, string, type InferType } from 'yup';
+import { oneLineSchema } from './fields';
 
 export interface Address {
     id: string;
@@ -41,7 +42,7 @@ export const MAX_TYPED_LENGTH = 254;
 const typedSchema = string().max(MAX_TYPED_LENGTH);
 const nameSchema = string().max(MAX_DISPLAY_NAME_LENGTH);
 const identityFields = {
-    displayName: nameSchema.matches(/^\P{Cc}*$/u, 'A name must be one line of text.'),
+    displayName: nameSchema.concat(oneLineSchema).label('A name'),
     signature: string().max(MAX_SIGNATURE_LENGTH),
 };
 

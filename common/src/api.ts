@@ -2,7 +2,9 @@
 import { string } from 'yup';
 
 /** A UUID of any version. Yup's own `uuid()` refuses version 7, which the server issues. */
-export const idSchema = string().matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i, '${path} must be a UUID');
+export const idSchema = string()
+    .lowercase()
+    .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, '${path} must be a UUID');
 
 /** A moment, as ISO 8601 in UTC: `2027-03-01T09:00:00Z`. */
 export type Instant = string;

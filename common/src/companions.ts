@@ -2,6 +2,7 @@
 import { boolean, object, string, type InferType } from 'yup';
 import type { Settings } from './accounts';
 import { idSchema, type Day, type Instant, type WallClock } from './api';
+import { instantSchema } from './fields';
 
 /** Of tasks, and of documents, in one mailbox. */
 export const MAX_COMPANION_ITEMS = 2000;
@@ -45,7 +46,7 @@ export interface CompanionDocument {
 export const newEntrySchema = object({
     id: idSchema,
     messageId: idSchema.required(),
-    fireAt: string().datetime({ allowOffset: true }).required(),
+    fireAt: instantSchema.required(),
 });
 export type NewEntry = InferType<typeof newEntrySchema>;
 

@@ -2,6 +2,7 @@ import { array, boolean, object, string, type InferType } from 'yup';
 import type { ActionItem } from './action-items';
 import { idSchema, type Instant } from './api';
 import type { Booking } from './bookings';
+import { instantSchema } from './fields';
 import type { Unsubscribe } from './privacy';
 
 export const MESSAGE_STATES = ['inbox', 'archived', 'junk', 'trash', 'snoozed', 'sent', 'scheduled', 'draft'] as const;
@@ -89,7 +90,7 @@ export const messageChangeSchema = object({
     isRead: boolean(),
     isStarred: boolean(),
     state: string().oneOf(['inbox', 'archived', 'junk', 'trash', 'snoozed', 'sent'] as const),
-    snoozedUntil: string().datetime({ allowOffset: true }),
+    snoozedUntil: instantSchema,
     folderId: idSchema.nullable(),
     labelIds: array(idSchema.required()).max(100),
 });

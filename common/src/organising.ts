@@ -1,6 +1,7 @@
 /** Folders, labels and filters. A client may choose a new record's id, so that a repeated call adds it once. */
 import { boolean, number, object, string, type InferType } from 'yup';
 import { idSchema } from './api';
+import { oneLineSchema, pastedAddressSchema } from './fields';
 import { MAX_NAME_LENGTH } from './record-names';
 import { recipientSchema } from './sending';
 
@@ -8,7 +9,7 @@ import { recipientSchema } from './sending';
 export const MAX_ORGANISING_RECORDS = 500;
 export const MAX_CONDITION_LENGTH = 320;
 
-const nameSchema = string().trim().required().max(MAX_NAME_LENGTH);
+const nameSchema = oneLineSchema.trim().required().max(MAX_NAME_LENGTH);
 const conditionSchema = string()
     .trim()
     .max(MAX_CONDITION_LENGTH)
@@ -16,14 +17,14 @@ const conditionSchema = string()
 
 export const folderSchema = object({ id: idSchema, name: nameSchema });
 
-export const labelSchema = object({ id: idSchema, name: nameSchema, colour: string().trim().required().max(30) });
+export const labelSchema = object({ id: idSchema, name: nameSchema, colour: oneLineSchema.trim().required().max(30) });
 
 export const filterSchema = object({
     id: idSchema,
     order: number().integer().min(0).max(Number.MAX_SAFE_INTEGER),
     conditions: object({
-        from: conditionSchema,
-        to: conditionSchema,
+        from: pastedAddressSchema.concat(conditionSchema),
+        to: pastedAddressSchema.concat(conditionSchema),
         subjectContains: conditionSchema,
         hasAttachment: boolean(),
     }).test('some', 'A filter needs at least one condition.', (all) =>

@@ -1,5 +1,6 @@
-import { object, string, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { idSchema } from './api';
+import { pastedAddressSchema } from './fields';
 
 export const MAX_BLOCKED_SENDERS = 2000;
 
@@ -10,12 +11,11 @@ export interface BlockedSender {
 }
 
 /** Looser than our own addresses: whatever a message can come from can be blocked. */
-export const senderAddressSchema = string()
-    .trim()
+export const senderAddressSchema = pastedAddressSchema
     .lowercase()
     .required()
     .max(320)
-    .matches(/^[^@]+@[^\s@]+$/, '${path} must be an email address');
+    .matches(/^[^@\p{Cc}]+@[^\s@<>,;\p{Cc}]+$/u, '${path} must be an email address');
 
 /** The body of `POST /blocked-senders`. */
 export const newBlockedSenderSchema = object({ id: idSchema, address: senderAddressSchema });

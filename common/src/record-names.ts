@@ -7,8 +7,9 @@ export interface Named {
     name: string;
 }
 
-/** No two folders, and no two labels, have the same name in any letter case. */
+/** No two folders, and no two labels, have the same name in any letter case. A record may keep the name that it has. */
 export function isNameTaken({ id, name }: Named, all: Named[]): boolean {
     const wanted = name.trim().toLowerCase();
-    return all.some((other) => other.id !== id && other.name.toLowerCase() === wanted);
+    const holders = all.filter((other) => other.name.toLowerCase() === wanted);
+    return holders.length > 0 && !holders.some((holder) => holder.id === id);
 }

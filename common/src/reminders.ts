@@ -2,6 +2,7 @@ import { object, string, type InferType } from 'yup';
 import type { BillFacts } from './action-item-facts';
 import type { ActionItem } from './action-items';
 import { idSchema, type Day, type Instant } from './api';
+import { instantSchema } from './fields';
 import { addDays, instantOf, momentAt } from './time';
 
 export const MAX_REMINDERS = 500;
@@ -32,9 +33,10 @@ export const newReminderSchema = object({
     source: string()
         .oneOf(['bill', 'manual'] as const)
         .required(),
-    fireAt: string()
-        .datetime({ allowOffset: true })
-        .when('source', { is: 'manual', then: (schema) => schema.required('A manual reminder needs fireAt') }),
+    fireAt: instantSchema.when('source', {
+        is: 'manual',
+        then: (schema) => schema.required('A manual reminder needs fireAt'),
+    }),
 });
 export type NewReminder = InferType<typeof newReminderSchema>;
 

@@ -2,6 +2,7 @@
 import { array, object, string, type InferType } from 'yup';
 import { undoSecondsSchema } from './accounts';
 import { idSchema } from './api';
+import { instantSchema, pastedAddressSchema } from './fields';
 import { MAX_ATTACHMENT_BYTES, MAX_RECIPIENTS } from './limits';
 import { MINUTE_MS } from './time';
 
@@ -21,10 +22,14 @@ export interface Correspondent {
     name: string;
 }
 
-const typedRecipientSchema = string().trim().required(NOT_AN_ADDRESS).max(MAX_EMAIL_LENGTH, NOT_AN_ADDRESS);
+const typedRecipientSchema = pastedAddressSchema
+    .required('A recipient is empty.')
+    .max(MAX_EMAIL_LENGTH, 'An address has at most ${max} characters.');
 
-/** RFC 5321 §2.3.5 asks for a fully qualified domain, and `ann@example` is nearly always a slip. */
-export const recipientSchema = typedRecipientSchema.email(NOT_AN_ADDRESS).matches(/\.[^.@]+$/, NOT_AN_ADDRESS);
+/** In any script (RFC 6531). The domain must be fully qualified (RFC 5321 §2.3.5): `ann@example` is a slip. */
+const EMAIL = /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(?:\.[\p{L}\p{M}\p{N}-]+)+$/u;
+
+export const recipientSchema = typedRecipientSchema.matches(EMAIL, NOT_AN_ADDRESS);
 
 const listOf = (entry: typeof recipientSchema) => array(entry).max(MAX_RECIPIENTS, TOO_MANY_RECIPIENTS).default([]);
 
@@ -37,7 +42,7 @@ export const draftSchema = object({
     text: string().max(MAX_TEXT_LENGTH, 'The text is longer than ${max} characters.').default(''),
     addressId: idSchema.nullable(),
     /** Uploads, or the attachments of any of the user's messages. */
-    attachmentIds: array(idSchema.lowercase().required())
+    attachmentIds: array(idSchema.required())
         .max(MAX_ATTACHMENTS, 'A message can have at most ${max} attachments.')
         .default([]),
     /** The message that this one answers or forwards. */
@@ -48,12 +53,12 @@ export type DraftRequest = InferType<typeof draftSchema>;
 /** The body of `POST /messages/send`. */
 export const sendSchema = draftSchema
     .shape({
-        id: idSchema.lowercase().required(),
+        id: idSchema.required(),
         to: listOf(recipientSchema),
         cc: listOf(recipientSchema),
         bcc: listOf(recipientSchema),
         draftId: idSchema.nullable(),
-        sendAt: string().datetime({ allowOffset: true }).nullable(),
+        sendAt: instantSchema.nullable(),
         undoSeconds: undoSecondsSchema,
     })
     .test('some', 'A message needs a recipient.', ({ to, cc, bcc }) => [to, cc, bcc].flat().length > 0)

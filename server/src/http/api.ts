@@ -5,7 +5,7 @@ import { endSession } from '@/accounts/sessions';
 import { Refusal } from '@/runtime/errors';
 import type { Services } from '@/runtime/services';
 import { MINUTE_MS } from '@pfmail/common/time';
-import { answerFailures } from './failures';
+import { answerFailure, answerFailures } from './failures';
 import { serveLiveUpdates, type LiveUpdates } from './live-updates';
 import { isAllowedCaller } from './local-guard';
 import { sharedRateStore } from './rate-store';
@@ -30,7 +30,11 @@ export interface Api {
 
 export async function createApi(services: Services, webRoot: string): Promise<Api> {
     const { config, log } = services;
-    const app = Fastify({ trustProxy: config.trustProxy, requestTimeout: 10 * MINUTE_MS });
+    const app = Fastify({
+        trustProxy: config.trustProxy,
+        requestTimeout: 10 * MINUTE_MS,
+        frameworkErrors: answerFailure,
+    });
     const live = await serveLiveUpdates(app.server, services);
     const routes: Api['routes'] = [];
 

@@ -1,21 +1,23 @@
 /** Every failure is answered as `{error: {code, message}}`. */
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@/runtime/errors';
 import type { Log } from '@/runtime/log';
 import type { ErrorBody } from '@pfmail/common/api';
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' };
 
+const UNAVAILABLE = new Refusal(503, 'unavailable', 'The server could not do that just now. Try again.');
+
+export function answerFailure(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): FastifyReply {
+    const { status, code, message } = asRefusal(error) ?? UNAVAILABLE;
+    return reply.code(status).send({ error: { code, message } } satisfies ErrorBody);
+}
+
 export function answerFailures(app: FastifyInstance, log: Log): void {
     app.setErrorHandler((error: FastifyError, request, reply) => {
-        const refusal = asRefusal(error);
-        if (!refusal) log.error({ error, method: request.method, route: request.routeOptions.url }, 'a request failed');
-        const { status, code, message } = refusal ?? {
-            status: 503,
-            code: 'unavailable',
-            message: 'The server could not do that just now. Try again.',
-        };
-        return reply.code(status).send({ error: { code, message } } satisfies ErrorBody);
+        const { method, routeOptions } = request;
+        if (!asRefusal(error)) log.error({ error, method, route: routeOptions.url }, 'a request failed');
+        return answerFailure(error, request, reply);
     });
     app.setNotFoundHandler(() => {
         throw new Refusal(404, 'not_found', 'There is no such route.');

@@ -7,6 +7,7 @@ import type { Mailbox, Services } from '@/runtime/services';
 import { openMailbox } from '@/storage/mailbox-keys';
 import { idSchema, type Page } from '@pfmail/common/api';
 import { MINUTE_MS } from '@pfmail/common/time';
+import { withKnownTypes } from './input-types';
 
 export type Routes = (app: FastifyInstance, services: Services) => void | Promise<void>;
 
@@ -35,7 +36,7 @@ export function limitedPerMailbox(callsAMinute: number): RouteShorthandOptions {
 /** The input as the schema casts it, without unknown fields. */
 export function checked<Shape extends Schema>(schema: Shape, input: unknown): InferType<Shape> {
     try {
-        return schema.validateSync(input ?? {}, { stripUnknown: true });
+        return schema.validateSync(withKnownTypes(schema, input ?? {}));
     } catch (error) {
         throw error instanceof ValidationError ? new Refusal(400, 'invalid', error.message) : error;
     }

@@ -9,7 +9,7 @@ import { MAX_ATTACHMENT_BYTES } from '@pfmail/common/limits';
 import { checked, type Routes } from './requests';
 
 /** React Native percent-encodes the name in a file's own header, so the app gives it in a field. */
-const fieldsSchema = object({ id: idSchema.lowercase(), filename: string() });
+const fieldsSchema = object({ id: idSchema, filename: string() });
 
 async function readForm(request: FastifyRequest): Promise<{ file?: Upload; fields: object }> {
     const fields = new Map<string, unknown>();

@@ -9,6 +9,7 @@ import { checked, idOf, mailboxOf, type Routes } from '../requests';
 
 const listSchema = object({
     folder: string()
+        .lowercase()
         .transform((folder: string) => folder || undefined)
         .default('inbox')
         .test(

@@ -7,7 +7,7 @@ import { checked, idOf, mailboxOf, wholeList, type Routes } from '../requests';
 
 export const sendingRoutes: Routes = (app) => {
     app.put('/drafts/:id', async (request) => {
-        const id = idOf(request).toLowerCase();
+        const id = idOf(request);
         await saveDraft(mailboxOf(request), id, checked(draftSchema, request.body));
         return messageView(mailboxOf(request), id);
     });
@@ -19,7 +19,7 @@ export const sendingRoutes: Routes = (app) => {
     });
 
     app.post('/messages/:id/cancel', async (request) => {
-        const id = idOf(request).toLowerCase();
+        const id = idOf(request);
         await cancelSend(mailboxOf(request), id);
         return messageView(mailboxOf(request), id);
     });
