@@ -1,5 +1,6 @@
 /** Hands a message to the operator's relay. */
 import MailComposer from 'nodemailer/lib/mail-composer';
+import { LOOPBACK_NAMES } from '@/runtime/config';
 import type { Services } from '@/runtime/services';
 import type { SendFailure } from '@pfmail/common/messages';
 import { DKIM_SELECTOR, dkimKey } from './dkim';
@@ -55,12 +56,14 @@ export async function handToRelay(services: Services, handover: Handover): Promi
 
 /** Resolves with an error for each recipient that the relay did not take. */
 async function submit(services: Services, { raw, from, to, isSigned }: Handover): Promise<SmtpError[]> {
-    const { relayUrl, mailDomain } = services.config;
+    const { relayUrl = '', mailDomain } = services.config;
     const { createTransport } = await import('nodemailer');
     const dkim = isSigned
         ? { domainName: mailDomain, keySelector: DKIM_SELECTOR, privateKey: (await dkimKey(services)).privateKey }
         : undefined;
-    const transport = createTransport({ url: relayUrl, name: mailDomain });
+    // No certificate names a loopback address, and nobody can come between us and a relay there.
+    const tls = LOOPBACK_NAMES.includes(new URL(relayUrl).hostname) ? { rejectUnauthorized: false } : {};
+    const transport = createTransport({ url: relayUrl, name: mailDomain, tls });
     try {
         const sent: SmtpError = await transport.sendMail({ raw, envelope: { from, to }, dkim });
         return sent.rejectedErrors ?? [];

@@ -1,3 +1,4 @@
+import { generate } from 'selfsigned';
 import { expect, test } from 'vitest';
 import { authenticate } from '@/reading/authenticate';
 import { recordsResolver } from '@/runtime/dns';
@@ -28,6 +29,16 @@ test('an answer reaches the relay as method=REPLY, signed with the key that pfma
     const resolve = recordsResolver({ 'pfmail._domainkey.mail.test': { TXT: [record] } });
     const envelope = { ip: '127.0.0.1', helo: 'mail.test', mailFrom: 'ann.lee@mail.test' };
     expect(await authenticate(raw, envelope, resolve)).toMatchObject({ dkim: 'pass', isAligned: true });
+});
+
+test('a relay on this machine may have a self-signed certificate, as a new Postfix has', async () => {
+    const pair = await generate([{ name: 'commonName', value: 'relay.example' }], {
+        keyType: 'ec',
+        algorithm: 'sha256',
+    });
+    const relay = await startRelay({ key: pair.private, cert: pair.cert });
+    await answerInvitation({ SMTP_RELAY_URL: `${relay.url}?requireTLS=true` });
+    expect(relay.received).toHaveLength(1);
 });
 
 test('mail that the relay defers goes out once, after a restart', async () => {

@@ -7,7 +7,7 @@ import { onTestFinished } from 'vitest';
 const refusal = (responseCode: number) => Object.assign(new Error('Not here'), { responseCode });
 
 /** A relay that keeps what it is given, and stops when the test ends. It refuses everyone, or the addresses listed. */
-export async function startRelay() {
+export async function startRelay(certificate?: { key: string; cert: string }) {
     const relay = {
         url: '',
         isDown: false,
@@ -19,7 +19,8 @@ export async function startRelay() {
         received: [] as { from: string; to: string[]; raw: Buffer }[],
     };
     const smtp = new SMTPServer({
-        disabledCommands: ['AUTH', 'STARTTLS'],
+        ...certificate,
+        disabledCommands: certificate ? ['AUTH'] : ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 100,
         greetingDelay: 0,
