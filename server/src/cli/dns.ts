@@ -1,12 +1,12 @@
 import { DKIM_SELECTOR, dkimKey } from '@/outbound/dkim';
 import { print } from './output';
-import { withServices } from './with-services';
+import { withAnyServices } from './with-services';
 
 /** A TXT record's strings hold at most 255 bytes each (RFC 1035 §3.3). */
 const quoted = (text: string): string => text.replace(/.{1,255}/g, '"$&" ').trim();
 
 export function dnsRecords(): Promise<void> {
-    return withServices(async (services) => {
+    return withAnyServices(async (services) => {
         const { mailDomain, publicUrl } = services.config;
         const { publicKey } = await dkimKey(services);
         print(`${mailDomain}. IN MX 10 ${publicUrl?.hostname ?? mailDomain}.`);

@@ -4,11 +4,11 @@ import { announceJob } from '@/runtime/announce-job';
 import { tidyIndex } from '@/search/tidying';
 import { enqueue } from '@/storage/jobs';
 import { SECOND_MS } from '@pfmail/common/time';
-import { messagesIn } from './mail-files';
+import { filesAt, messagesIn } from './mail-files';
 import { fail, print, report } from './output';
 import { withMailbox } from './with-services';
 
-export function importFiles(address: string, files: string[]): Promise<void> {
+export function importFiles(address: string, paths: string[]): Promise<void> {
     return withMailbox(address, async (mailbox, addressId) => {
         const importMessage = await createImporter(mailbox, addressId);
         const counts = { imported: 0, present: 0, failed: 0 };
@@ -36,7 +36,9 @@ export function importFiles(address: string, files: string[]): Promise<void> {
             }
         }
 
-        for (const file of files) await importFile(file).catch((error: unknown) => noteFailure(error, file));
+        for (const file of paths.flatMap(filesAt)) {
+            await importFile(file).catch((error: unknown) => noteFailure(error, file));
+        }
         await Promise.all(running);
         clearInterval(progress);
         await tidyIndex(mailbox);

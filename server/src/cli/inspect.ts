@@ -1,10 +1,10 @@
 import { extractFindings } from '@/reading/extraction/extract';
 import { parseMail } from '@/reading/parse';
-import { messagesIn } from './mail-files';
+import { filesAt, messagesIn } from './mail-files';
 import { fail, print, report } from './output';
 
-export async function inspect(files: string[]): Promise<void> {
-    for (const file of files) {
+export async function inspect(paths: string[]): Promise<void> {
+    for (const file of paths.flatMap(filesAt)) {
         const warn = (error: unknown): void => report(`${file}: a part could not be read: ${String(error)}`);
         try {
             for await (const raw of messagesIn(file)) {

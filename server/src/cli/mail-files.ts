@@ -1,5 +1,6 @@
 /** Reads the messages of an .eml or mbox file one at a time, so a file of any size needs little memory. */
-import { createReadStream, readFileSync, statSync } from 'node:fs';
+import { createReadStream, existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { SetupError } from '@/runtime/errors';
 
 /** What starts each message of an mbox: `From `, a sender and a date (RFC 4155), or Thunderbird's bare `From `. */
@@ -9,6 +10,13 @@ const LONGEST_SEPARATOR = 360;
 /** Editors on Windows add a byte order mark, and copying adds blank lines. */
 const LEADING_CLUTTER = /^(?:\xef\xbb\xbf)?\s*/;
 const HEADER_FIELD = /^[\x21-\x39\x3b-\x7e]+[ \t]*:/;
+
+/** A folder stands for the files under it, hidden ones aside: an unpacked export has more than a command line holds. */
+export function filesAt(path: string): string[] {
+    if (!existsSync(path) || !statSync(path).isDirectory()) return [path];
+    const names = readdirSync(path).filter((name) => !name.startsWith('.'));
+    return names.sort().flatMap((name) => filesAt(join(path, name)));
+}
 
 /** Latin-1 maps each byte to one character and back, so no message is changed by being read as text. */
 function chunksOf(file: string): AsyncIterable<string> | string[] {

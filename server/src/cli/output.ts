@@ -20,8 +20,6 @@ export function report(line: string): void {
 
 /** Says what went wrong, with a stack only for a fault of ours, and makes the command end with status 1. */
 export function fail(error: unknown, subject = 'pfmail'): void {
-    // A host with several addresses fails once for each, under an error that says nothing itself.
-    if (error instanceof AggregateError && !error.message) return fail(error.errors[0], subject);
     const isExpected = error instanceof SetupError || error instanceof Refusal || 'code' in Object(error);
     report(`${subject}: ${error instanceof Error ? (isExpected ? error.message : error.stack) : String(error)}`);
     process.exitCode = 1;

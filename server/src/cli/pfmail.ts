@@ -24,7 +24,7 @@ program
 
 program
     .command('import <address> <file...>')
-    .description('put .eml or mbox files into a mailbox, as mail that its owner trusts')
+    .description('put .eml or mbox files, or folders of them, into a mailbox, as mail that its owner trusts')
     .action(async (address: string, files: string[]) => (await import('./import')).importFiles(address, files));
 
 program

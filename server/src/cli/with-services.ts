@@ -4,11 +4,20 @@ import { SetupError } from '@/runtime/errors';
 import type { Mailbox, Services } from '@/runtime/services';
 import { openServices } from '@/startup/open-services';
 import { openMailbox } from '@/storage/mailbox-keys';
+import { withStore } from './with-store';
 
-/** Runs a command on the server's data. The server may be running meanwhile. */
-export async function withServices(command: (services: Services) => Promise<void>): Promise<void> {
+type Command = (services: Services) => Promise<void>;
+
+/** Runs a command on the server's data, which it makes if there is none. The server may be running meanwhile. */
+export async function withAnyServices(command: Command): Promise<void> {
     const { services, close } = await openServices(readConfig(process.env));
     await command(services).finally(close);
+}
+
+/** The same for data that must be there, so that a forgotten setting is not taken for an empty server. */
+export async function withServices(command: Command): Promise<void> {
+    await withStore(readConfig(process.env), 'read', async () => {});
+    await withAnyServices(command);
 }
 
 export function withMailbox(

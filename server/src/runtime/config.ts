@@ -2,8 +2,7 @@
 import { resolve, sep } from 'node:path';
 import type { Bucket } from '@/storage/s3-store';
 import { SetupError } from './errors';
-
-export type Environment = Record<string, string | undefined>;
+import { checkForms, listOf, webAddress, wholeNumber, type Environment } from './setting-forms';
 
 export interface AccountServiceConfig {
     issuer: URL;
@@ -46,32 +45,31 @@ const NEEDED_IN_REAL_MODE = [
 
 const NEEDED_FOR_S3 = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 
-const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
-
 export const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 export function readConfig(environment: Environment): Config {
     const env: Environment = Object.fromEntries(
         Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
     );
+    checkForms(env);
     const config: Config = {
         mode: env.OIDC_ISSUER ? 'real' : 'local',
         host: env.OIDC_ISSUER ? (env.LISTEN_HOST ?? '0.0.0.0') : '127.0.0.1',
         port: wholeNumber(env, 'PORT', 8080, 65535),
         smtpPort: wholeNumber(env, 'SMTP_PORT', 2525, 65535),
         dataDir: resolve(env.DATA_DIR ?? 'data'),
-        databaseUrl: withScheme(env, 'DATABASE_URL', ['postgres://', 'postgresql://']),
+        databaseUrl: env.DATABASE_URL,
         bucket: bucket(env),
         masterKeyFile: env.MASTER_KEY_FILE && resolve(env.MASTER_KEY_FILE),
         mailDomain: (env.MAIL_DOMAIN ?? 'mail.test').toLowerCase(),
-        trustProxy: env.TRUSTED_PROXIES,
-        relayUrl: withScheme(env, 'SMTP_RELAY_URL', ['smtp://', 'smtps://']),
+        trustProxy: listOf(env.TRUSTED_PROXIES).join() || undefined,
+        relayUrl: env.SMTP_RELAY_URL,
         postmasterAddress: env.POSTMASTER_ADDRESS,
         smtpTls: smtpTls(env),
         dnsRecordsFile: env.DNS_RECORDS_FILE,
-        fetchAllowedHosts: env.FETCH_ALLOWED_HOSTS?.toLowerCase().split(/[\s,]+/) ?? [],
+        fetchAllowedHosts: listOf(env.FETCH_ALLOWED_HOSTS),
         quotaBytes: wholeNumber(env, 'QUOTA_MB', 15_360, 2 ** 30) * 1024 * 1024,
-        logLevel: logLevel(env),
+        logLevel: env.LOG_LEVEL?.toLowerCase() ?? 'info',
     };
     return config.mode === 'real' ? withRealMode(config, env) : config;
 }
@@ -109,28 +107,4 @@ function bucket(env: Environment): Config['bucket'] {
         accessKeyId: env.S3_ACCESS_KEY_ID ?? '',
         secretAccessKey: env.S3_SECRET_ACCESS_KEY ?? '',
     };
-}
-
-function logLevel({ LOG_LEVEL: level = 'info' }: Environment): string {
-    if (LOG_LEVELS.includes(level)) return level;
-    throw new SetupError(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}, not "${level}".`);
-}
-
-/** These may hold a password, so the refusal does not quote them. */
-function withScheme(env: Environment, name: string, schemes: string[]): string | undefined {
-    const url = env[name];
-    if (!url || schemes.some((scheme) => url.startsWith(scheme))) return url;
-    throw new SetupError(`${name} must start with ${schemes.join(' or ')}.`);
-}
-
-function wholeNumber(env: Environment, name: string, fallback: number, max: number): number {
-    const value = Number(env[name] ?? fallback);
-    if (Number.isInteger(value) && value >= 0 && value <= max) return value;
-    throw new SetupError(`${name} must be a whole number from 0 to ${max}, not "${env[name]}".`);
-}
-
-function webAddress(env: Environment, name: string): URL {
-    const text = env[name] ?? '';
-    if (URL.canParse(text)) return new URL(text);
-    throw new SetupError(`${name} must be a full address, such as https://mail.example, not "${text}".`);
 }

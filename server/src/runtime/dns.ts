@@ -19,9 +19,11 @@ export function resolverFor({ mode, dnsRecordsFile }: DnsConfig): DnsResolver {
     return mode === 'local' ? recordsResolver({}) : systemResolver();
 }
 
+const plainName = (name: string): string => name.toLowerCase().replace(/\.$/, '');
+
 export function recordsResolver(records: DnsRecords): DnsResolver {
     return async (name, type) => {
-        const host = records[name.toLowerCase().replace(/\.$/, '')];
+        const host = records[plainName(name)];
         const answers = host?.[type];
         if (!answers) throw Object.assign(new Error('No such record'), { code: host ? 'ENODATA' : 'ENOTFOUND' });
         // A TXT record is a list of strings (RFC 1035 §3.3.14).
@@ -29,9 +31,15 @@ export function recordsResolver(records: DnsRecords): DnsResolver {
     };
 }
 
+/** As in a zone file, names and types may be in any case. One record needs no list. */
 function readRecords(file: string): DnsRecords {
     try {
-        return JSON.parse(new TextDecoder().decode(readFileSync(file)));
+        const written: DnsRecords = JSON.parse(new TextDecoder().decode(readFileSync(file)));
+        const hosts = Object.entries(written).map(([name, types]) => {
+            const lists = Object.entries(types).map(([type, answers]) => [type.toUpperCase(), [answers].flat()]);
+            return [plainName(name), Object.fromEntries(lists)];
+        });
+        return Object.fromEntries(hosts);
     } catch (error) {
         throw new SetupError(`DNS_RECORDS_FILE could not be read as JSON: ${(error as Error).message}`);
     }

@@ -1,6 +1,6 @@
 /** Whether the blob store that the settings name can be used, and is the one that the database belongs with. */
 import type { Config } from '@/runtime/config';
-import { SetupError } from '@/runtime/errors';
+import { SetupError, withSetting } from '@/runtime/errors';
 import { s3BlobStore } from '@/storage/s3-store';
 import type { Store } from '@/storage/scope';
 
@@ -11,13 +11,10 @@ const BLOBS_TRIED = 5;
 export async function checkBucket({ bucket }: Pick<Config, 'bucket'>): Promise<void> {
     if (!bucket) return;
     const blobStore = s3BlobStore(bucket);
-    try {
+    await withSetting('The bucket of S3_URL', async () => {
         await blobStore.write(PROBE, Buffer.from(PROBE));
         await blobStore.read(PROBE);
-    } catch (error) {
-        const { message } = ((error as Error).cause ?? error) as Error;
-        throw new SetupError(`The bucket of S3_URL cannot be used: ${message}. Check it, and the other S3_ settings.`);
-    }
+    });
 }
 
 /** A server on the wrong store would put new blobs where no other node, and no later start, finds them. */

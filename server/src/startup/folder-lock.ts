@@ -4,7 +4,7 @@
  */
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SetupError } from '@/runtime/errors';
+import { SetupError, withSetting } from '@/runtime/errors';
 import type { Place } from './open-storage';
 
 const WAIT_MS = 500;
@@ -13,7 +13,7 @@ const WAIT_MS = 500;
 export async function lockSqliteFolder({ dataDir, databaseUrl, demo }: Place): Promise<() => void> {
     if (databaseUrl || demo) return () => {};
     const { default: Sqlite } = await import('better-sqlite3');
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await withSetting('DATA_DIR', () => mkdir(dataDir, { recursive: true, mode: 0o700 }));
     const lock = new Sqlite(join(dataDir, 'lock'), { timeout: WAIT_MS });
     try {
         lock.exec('pragma journal_mode = memory; begin exclusive');

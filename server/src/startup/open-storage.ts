@@ -2,9 +2,11 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { userIdFor } from '@/accounts/users';
 import type { Config } from '@/runtime/config';
+import { withSetting } from '@/runtime/errors';
 import { folderBlobStore } from '@/storage/blob-store';
 import { openDatabase } from '@/storage/database';
 import { migrate } from '@/storage/migrate';
@@ -33,8 +35,10 @@ export async function openStore(place: Place, access: Access): Promise<Store> {
     }
     const isStateless = databaseUrl && bucket && masterKeyFile;
     if (access !== 'read' && !isStateless) await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    if (databaseUrl) return { db: await openDatabase('postgres', databaseUrl, access), engine: 'postgres', blobStore };
-    return { db: await openDatabase('sqlite', sqliteFileIn(dataDir), access), engine: 'sqlite', blobStore };
+    const engine = databaseUrl ? 'postgres' : 'sqlite';
+    const db = await openDatabase(engine, databaseUrl ?? sqliteFileIn(dataDir), access);
+    if (databaseUrl) await withSetting('DATABASE_URL', () => sql`select 1`.execute(db));
+    return { db, engine, blobStore };
 }
 
 export async function openStorage(

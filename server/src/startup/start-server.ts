@@ -3,6 +3,7 @@ import { createApi, type Api } from '@/http/api';
 import { BUNDLED_WEB_APP } from '@/http/web-app';
 import { listenForMail } from '@/inbound/smtp';
 import type { Config } from '@/runtime/config';
+import { withSetting } from '@/runtime/errors';
 import type { Services } from '@/runtime/services';
 import { startBackground, type Background } from './background';
 import { lockSqliteFolder } from './folder-lock';
@@ -40,10 +41,12 @@ export async function startServer(
         closers.push(api.live.close);
         const background = (started.background = await startBackground(services));
         closers.push(background.stop);
-        const smtp = await listenForMail(services);
+        const smtp = await withSetting(config.smtpTls ? 'SMTP_PORT or an SMTP_TLS_ file' : 'SMTP_PORT', () =>
+            listenForMail(services),
+        );
         closers.push(smtp.close, () => api.app.close());
         const httpHost = config.demo === 'lan' ? '0.0.0.0' : config.host;
-        await api.app.listen({ port: config.port, host: httpHost });
+        await withSetting('PORT', () => api.app.listen({ port: config.port, host: httpHost }));
         const port = (started.port = (api.app.server.address() as AddressInfo).port);
         return { services, httpHost, port, smtpPort: smtp.port, routes: api.routes, settle: background.settle, stop };
     } catch (error) {

@@ -1,5 +1,5 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { messagesIn } from '@/cli/mail-files';
 import { serverWithAnn } from '../support/fixtures';
@@ -18,10 +18,10 @@ const letter = (subject: string, day: number, body = 'Hello') =>
 const mbox = (...letters: string[]) =>
     letters.map((text) => `From tom@okafor.example Mon Mar  1 09:30:00 2021\r\n${text}\r\n`).join('');
 
-test('.eml and mbox files are imported once, with their dates, while the server runs', async () => {
+test('a folder of .eml files and an mbox are imported once, with their dates, while the server runs', async () => {
     const { env, ann } = await processWithAnn();
     const files = [
-        fileWith('one.eml', letter('Third', 3)),
+        dirname(fileWith('one.eml', letter('Third', 3))),
         fileWith('old.mbox', mbox(letter('First', 1, 'Look:\r\n\r\n>From the hill'), letter('Second', 2))),
     ];
     const first = await runPfmail(['import', ann.email, ...files], env);
@@ -46,6 +46,13 @@ test('a file that is not mail is named in an error, and the others are still imp
     expect(status).toBe(1);
     expect(stderr).toMatch(/list\.txt.*not an \.eml or mbox file/);
     expect(await ann.list()).toMatchObject([{ subject: 'Kept' }]);
+});
+
+test('a mistyped data folder is named, and is not made', async () => {
+    const DATA_DIR = join(scratchFolder(), 'dta');
+    const { stderr } = await runPfmail(['import', 'ann.lee@mail.test', 'one.eml'], { DATA_DIR });
+    expect(stderr).toContain(`no pfmail data in ${DATA_DIR}`);
+    expect(existsSync(DATA_DIR)).toBe(false);
 });
 
 async function readAll(content: string) {
