@@ -1,5 +1,6 @@
 /** Whose mailbox an address leads to. */
 import type { Services } from '@/runtime/services';
+import { prepared } from '@/storage/prepared';
 import { foldLocalPart } from '@pfmail/common/addresses';
 
 export interface Recipient {
@@ -17,14 +18,17 @@ export function isOurDomain({ config }: Services, email: string): boolean {
 
 const keyOf = (email: string): string => foldLocalPart(email.slice(0, email.lastIndexOf('@')));
 
-async function findOwner(services: Services, email: string): Promise<Recipient | undefined> {
-    if (!isOurDomain(services, email)) return undefined;
-    return services.db
+const selectOwner = prepared((db, { folded }: { folded: string }) =>
+    db
         .selectFrom('addresses')
         .select(['userId', 'id as addressId'])
-        .where('folded', '=', keyOf(email))
-        .where('disabled', '=', 0)
-        .executeTakeFirst();
+        .where('folded', '=', folded)
+        .where('disabled', '=', 0),
+);
+
+async function findOwner(services: Services, email: string): Promise<Recipient | undefined> {
+    if (!isOurDomain(services, email)) return undefined;
+    return (await selectOwner(services, { folded: keyOf(email) })).rows[0];
 }
 
 function isForOperator(services: Services, email: string): boolean {

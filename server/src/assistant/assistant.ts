@@ -1,5 +1,5 @@
 /** The writing assistant. It sees the text that it is handed and nothing else, and keeps none of it. */
-import { Piscina } from 'piscina';
+import { spareThread } from '@/storage/spare-thread';
 import type { Correction } from '@pfmail/common/assistant';
 import { MINUTE_MS } from '@pfmail/common/time';
 
@@ -14,13 +14,7 @@ export interface Assistant {
 
 /** Harper holds about 400 MB, so its thread starts with the first call and ends when it has been idle. */
 export function threadedAssistant(): Assistant & { close(): Promise<void> } {
-    const pool = new Piscina<string, Correction[]>({
-        filename: new URL('assistant.worker.js', import.meta.url).href,
-        minThreads: 0,
-        maxThreads: 1,
-        maxQueue: MAX_WAITING,
-        idleTimeout: IDLE_MS,
-    });
+    const pool = spareThread<string, Correction[]>('assistant', { maxQueue: MAX_WAITING, idleTimeout: IDLE_MS });
     return {
         correct: (text) => pool.run(text, { signal: AbortSignal.timeout(TIME_LIMIT_MS) }),
         close: () => pool.destroy(),

@@ -1,8 +1,9 @@
 /** One watched worker thread. A message that overruns its time or memory is stopped, and the others are read again. */
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
 import { SlowMessage, type Reading, type ReadingTask } from '@/reading/reading';
 import type { DnsConfig } from '@/runtime/dns';
-import { MINUTE_MS, SECOND_MS } from '@pfmail/common/time';
+import { spareThread } from '@/storage/spare-thread';
+import { MINUTE_MS } from '@pfmail/common/time';
 import { workedMs } from './thread-time';
 
 const MEMORY_LIMIT_MB = 512;
@@ -105,25 +106,17 @@ export function readerThread(dns: DnsConfig, limitMs: number): ReaderThread {
     };
 }
 
-/** The thread itself starts with its first task, and rests when it has none. */
 function start(dns: DnsConfig): Life {
     const gauge = (): Int32Array => new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
     const gauges = { computing: gauge(), threadId: gauge() };
-    const worker = new Piscina<Ticketed, Reading>({
-        filename: new URL('reader.worker.js', import.meta.url).href,
+    const worker = spareThread<Ticketed, Reading>('reader', {
         workerData: { dns, ...gauges } satisfies ThreadData,
-        minThreads: 0,
-        maxThreads: 1,
         concurrentTasksPerWorker: TASKS_PER_THREAD,
-        idleTimeout: 30 * SECOND_MS,
         // A thread that blocks while it waits for tasks would not hear its DNS answers.
         atomics: 'disabled',
-        recordTiming: false,
         resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
         // On a busy machine, answering users and senders comes first.
         niceIncrement: NICENESS,
     });
-    // A thread that dies between tasks has harmed none, and the next task starts another.
-    worker.on('error', () => {});
     return { worker, ...gauges };
 }

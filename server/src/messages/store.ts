@@ -5,13 +5,16 @@ import type { SanitisedBody } from '@/reading/sanitising/sanitise';
 import { orNotFound } from '@/runtime/errors';
 import { announce, type Mailbox } from '@/runtime/services';
 import { deleteBlobs, putBlobs, readBlob } from '@/storage/blobs';
+import { prepared } from '@/storage/prepared';
 import { changeMailbox } from '@/storage/scope';
 import { rawBlobId } from '@/storage/spool';
 import { deleteAttachmentsOf } from './attachments';
 import { reindex } from './list-indexes';
-import { fromRecord, toRecord, type StoredMessage } from './stored-message';
+import { fromRecord, toRecord, type MessageRecord, type StoredMessage } from './stored-message';
 
 export const bodyBlobId = (messageId: string): string => `${messageId}/body`;
+
+const insertMessage = prepared((db, record: MessageRecord) => db.insertInto('messages').values(record));
 
 /** Its raw bytes, under `rawBlobId`, and its attachments are the caller's to store first. */
 export function storeMessage(
@@ -21,7 +24,7 @@ export function storeMessage(
 ): Promise<void> {
     return changeMailbox(mailbox, async (mailbox) => {
         await putBlobs(mailbox, [{ id: bodyBlobId(message.id), bytes: body }]);
-        await mailbox.db.insertInto('messages').values(toRecord(mailbox, message)).execute();
+        await insertMessage(mailbox, toRecord(mailbox, message));
         await reindex(mailbox, undefined, message);
         for (const listener of mailbox.messageListeners) await listener.onStored?.(mailbox, message, terms);
         announce(mailbox, { topic: 'messages' });

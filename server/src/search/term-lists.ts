@@ -1,5 +1,7 @@
 /** A new message's terms are one sealed row, until a job moves them into a block. */
 import { randomInt } from 'node:crypto';
+import { prepared } from '@/storage/prepared';
+import type { Tables } from '@/storage/schema';
 import type { MailboxStorage } from '@/storage/scope';
 import type { Terms } from '@pfmail/common/search-terms';
 
@@ -20,12 +22,11 @@ export const newStamp = (): number => randomInt(2 ** 31);
 
 const rowOf = (messageId: string): string => `search-lists/${messageId}`;
 
-export async function addTermList({ db, userId, key }: MailboxStorage, entry: Entry, terms: Terms): Promise<void> {
-    const sealed = key.seal(rowOf(entry.messageId), Buffer.from(terms));
-    await db
-        .insertInto('searchLists')
-        .values({ userId, ...entry, stamp: newStamp(), sealed })
-        .execute();
+const insertList = prepared((db, row: Tables['searchLists']) => db.insertInto('searchLists').values(row));
+
+export async function addTermList(mailbox: MailboxStorage, entry: Entry, terms: Terms): Promise<void> {
+    const sealed = mailbox.key.seal(rowOf(entry.messageId), Buffer.from(terms));
+    await insertList(mailbox, { userId: mailbox.userId, ...entry, stamp: newStamp(), sealed });
 }
 
 /** Deletes a message's list, if it has one, and gives its terms. */

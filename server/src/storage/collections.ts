@@ -1,4 +1,6 @@
 /** Small sealed records that are only ever fetched by id or all together: labels, filters, tasks and the like. */
+import type { Database } from './database';
+import { prepared } from './prepared';
 import type { MailboxStorage } from './scope';
 
 export interface Collection<Item extends { id: string }> {
@@ -10,18 +12,27 @@ export interface Collection<Item extends { id: string }> {
     remove(mailbox: MailboxStorage, id: string): Promise<void>;
 }
 
+interface Shelf {
+    userId: string;
+    kind: string;
+}
+
+const recordsOn = (db: Database, { userId, kind }: Shelf) =>
+    db.selectFrom('records').select(['id', 'sealed']).where('userId', '=', userId).where('kind', '=', kind);
+
+const selectAll = prepared((db, shelf: Shelf) => recordsOn(db, shelf).orderBy('createdAt').orderBy('id'));
+const selectOne = prepared((db, wanted: Shelf & { id: string }) => recordsOn(db, wanted).where('id', '=', wanted.id));
+
 export function sealedCollection<Item extends { id: string }>(kind: string): Collection<Item> {
     const rowOf = (id: string): string => `records/${kind}/${id}`;
-    const select = ({ db, userId }: MailboxStorage) =>
-        db.selectFrom('records').select(['id', 'sealed']).where('userId', '=', userId).where('kind', '=', kind);
 
     return {
         async list(mailbox) {
-            const rows = await select(mailbox).orderBy('createdAt').orderBy('id').execute();
+            const { rows } = await selectAll(mailbox, { userId: mailbox.userId, kind });
             return rows.map((row) => mailbox.key.openJson<Item>(rowOf(row.id), row.sealed));
         },
         async find(mailbox, id) {
-            const row = await select(mailbox).where('id', '=', id).executeTakeFirst();
+            const [row] = (await selectOne(mailbox, { userId: mailbox.userId, kind, id })).rows;
             return row && mailbox.key.openJson<Item>(rowOf(id), row.sealed);
         },
         async put({ db, userId, key, clock }, item) {

@@ -23,6 +23,16 @@ export interface SealingKey {
     digest(purpose: string, value: string | Uint8Array): string;
 }
 
+let nonces = Buffer.of();
+
+/** Each call for random bytes costs as much as sealing a small value, so many nonces are drawn at once. */
+function newNonce(): Buffer {
+    if (nonces.length === 0) nonces = randomBytes(256 * NONCE_BYTES);
+    const nonce = nonces.subarray(0, NONCE_BYTES);
+    nonces = nonces.subarray(NONCE_BYTES);
+    return nonce;
+}
+
 export function sealingKey(secret: Uint8Array): SealingKey {
     const derive = (use: string): KeyObject =>
         createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', use, KEY_BYTES)));
@@ -30,7 +40,7 @@ export function sealingKey(secret: Uint8Array): SealingKey {
     const digestKey = derive('digest');
 
     function seal(row: string, plain: Uint8Array): Buffer {
-        const nonce = randomBytes(NONCE_BYTES);
+        const nonce = newNonce();
         const cipher = createCipheriv('aes-256-gcm', cipherKey, nonce).setAAD(Buffer.from(row));
         return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
     }

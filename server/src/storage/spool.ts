@@ -6,6 +6,8 @@ import { v7 as newId } from 'uuid';
 import { SECOND_MS } from '@pfmail/common/time';
 import { blobSizes, putBlobs } from './blobs';
 import { retryDelay } from './job-lane';
+import { prepared } from './prepared';
+import type { Tables } from './schema';
 import { afterCommit, changeMailbox, type MailboxStorage, type Storage } from './scope';
 import type { SpoolLane } from './tables/storage';
 
@@ -38,6 +40,9 @@ export const rawBlobId = (messageId: string): string => `${messageId}/raw`;
 
 const rowOf = (id: string): string => `spool/${id}`;
 
+const insertEntry = prepared((db, row: Tables['spool']) => db.insertInto('spool').values(row));
+const deleteEntry = prepared((db, { id }: { id: string }) => db.deleteFrom('spool').where('id', '=', id));
+
 export function laneBySize(raw: Uint8Array): Exclude<SpoolLane, 'slow-mail'> {
     return raw.length > MAX_SMALL_BYTES ? 'large-mail' : 'small-mail';
 }
@@ -50,14 +55,12 @@ export async function spoolMessage(
 ): Promise<void> {
     const { userId, nodeId, key, clock } = mailbox;
     const receivedAt = clock.now();
+    const heldUntil = receivedAt + HOLD_MS;
     const lane = laneBySize(raw);
     const sealed = key.sealJson(rowOf(id), envelope);
     await changeMailbox(mailbox, async (mailbox) => {
         await putBlobs(mailbox, [{ id: rawBlobId(id), bytes: raw }]);
-        await mailbox.db
-            .insertInto('spool')
-            .values({ id, userId, receivedAt, nodeId, heldUntil: receivedAt + HOLD_MS, lane, attempts: 0, sealed })
-            .execute();
+        await insertEntry(mailbox, { id, userId, receivedAt, nodeId, heldUntil, lane, attempts: 0, sealed });
         afterCommit(mailbox, () => mailbox.wake(lane));
     });
 }
@@ -114,7 +117,6 @@ export async function moveToSlowLane({ db, wake }: Storage, id: string): Promise
 }
 
 /** False when another node has delivered it already. */
-export async function removeSpooled({ db }: Storage, id: string): Promise<boolean> {
-    const { numDeletedRows } = await db.deleteFrom('spool').where('id', '=', id).executeTakeFirstOrThrow();
-    return numDeletedRows > 0;
+export async function removeSpooled(storage: Storage, id: string): Promise<boolean> {
+    return Boolean((await deleteEntry(storage, { id })).numAffectedRows);
 }

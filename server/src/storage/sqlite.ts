@@ -6,9 +6,8 @@ import { open, type FileHandle } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect, SqliteDriver, type Dialect, type SqliteDialectConfig } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { startCheckpoints } from './checkpoints';
 
-/** The log is copied into the database when it has this many pages. That does hold the event loop, so it is kept short. */
-const CHECKPOINT_PAGES = 500;
 /** Twice the usual, which halves the writes that a message takes. */
 const PAGE_BYTES = 8192;
 
@@ -24,7 +23,7 @@ export function sqliteDialect(file: string, access: Access): Dialect {
     const usesLog = access === 'write' && !sqlite.memory;
     if (usesLog) sqlite.pragma('journal_mode = WAL');
     sqlite.pragma(`synchronous = ${usesLog ? 'NORMAL' : 'EXTRA'}`);
-    sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    const checkpoints = usesLog ? startCheckpoints(sqlite) : undefined;
 
     const statements = new LRUCache<string, Sqlite.Statement>({
         max: 500,
@@ -72,6 +71,7 @@ export function sqliteDialect(file: string, access: Access): Dialect {
             if (mustSync) hasWritten = false;
             try {
                 if (mustSync && syncFailure) renewLog();
+                else if (mustSync) checkpoints?.keepUp();
             } finally {
                 await super.releaseConnection();
             }
@@ -79,6 +79,7 @@ export function sqliteDialect(file: string, access: Access): Dialect {
         }
 
         override async destroy(): Promise<void> {
+            await checkpoints?.close();
             await log?.close();
             await super.destroy();
         }
