@@ -6,7 +6,7 @@ export const ONLINE_SERVICES: BrandRow[] = [
         ordinary: true,
         aliases: ['Apple ID', 'Apple Pay', 'iCloud', 'iTunes'],
         domains: 'apple.com itunes.com',
-        openDomains: 'icloud.com me.com mac.com',
+        openDomains: 'icloud.com me.com mac.com privaterelay.appleid.com',
     },
     {
         name: 'Google',

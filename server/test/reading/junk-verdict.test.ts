@@ -65,6 +65,11 @@ describe('an imitation is junk, whether or not it passes its own checks', () => 
         ['"DHL Paket" <a@mailer.example>', 'DHL'],
         ['"HM Revenue & Customs" <a@mailer.example>', 'HMRC'],
         ['"Societe Generale" <a@mailer.example>', 'Société Générale'],
+        ['"Message from PayPal" <a@mailer.example>', 'PayPal'],
+        ['"PayPal" <someone@hotmail.be>', 'PayPal'],
+        ['Lufthansa <a@lufthansa-news.example>', 'Lufthansa'],
+        ['a@paypal-mail.example', 'PayPal'],
+        ['a@paypal.github.io', 'PayPal'],
         ['a@paypa1.example', 'PayPal'],
         ['a@paypall.example', 'PayPal'],
         ['a@paypal.co', 'PayPal'],
@@ -81,6 +86,13 @@ describe('an imitation is junk, whether or not it passes its own checks', () => 
         expect((await judge(from)).reason).toContain(`(${brand})`);
         expect(await reasonWhenAuthenticated(from)).toContain(`(${brand})`);
     });
+
+    test.each(['Netflix Subscription Problem', 'Apple iCloud Storage'])(
+        'unless it is vouched for: %s',
+        async (name) => {
+            expect((await judge(`"${name}" <a@mailer.example>`)).reason).toContain('an unrelated domain');
+        },
+    );
 
     test('the reason says what was claimed and where the message came from', async () => {
         expect((await judge('Barclays <a@news.mailer.example>')).reason).toBe(
@@ -119,6 +131,11 @@ describe('ordinary mail is not junk, with or without records', () => {
         '"Online Banking" <a@banking.example>',
         '"Harbour Tracking" <a@tracking.billing.example>',
         '"Иван Петров" <ivan@pochta.example>',
+        '"Leeds Nintendo Fan Club" <club@games.example>',
+        '"Ann Lee (Microsoft)" <ann@lee.example>',
+        '"Ann Lee" <ann@hotmail.be>',
+        '"Harbour Pottery" <orders@harbour-pottery.myshopify.com>',
+        'offers@lufthansa-news.example',
         'PayPal <service@paypal.de>',
         'Amazon.co.uk <orders@email.amazon.co.uk>',
         'Instagram <no-reply@facebookmail.com>',
@@ -129,8 +146,7 @@ describe('ordinary mail is not junk, with or without records', () => {
 
     test.each([
         'Netflix <info@netflix.com.br>',
-        '"Leeds Nintendo Fan Club" <club@games.example>',
-        '"Ann Lee (Microsoft)" <ann@lee.example>',
+        '"Nintendo Fan Club Leeds" <club@games.example>',
         'Lidl <noreply@dhl.de>',
     ])('once authenticated: %s', async (from) => {
         expect(await reasonWhenAuthenticated(from)).toBeNull();
@@ -138,6 +154,14 @@ describe('ordinary mail is not junk, with or without records', () => {
 
     test('a different Reply-To alone', async () => {
         expect((await judge('a@shop.example', { headers: ['Reply-To: help@other.example'] })).reason).toBeNull();
+    });
+
+    test('mail that another server forwards, which breaks its SPF', async () => {
+        const records = { 'lee.example': DENIES_CLIENT, '_dmarc.lee.example': 'v=DMARC1; p=none' };
+        expect(await judge('"Ann Lee (Microsoft)" <ann@lee.example>', { records })).toMatchObject({
+            report: { spf: 'fail', dmarc: 'fail' },
+            reason: null,
+        });
     });
 
     test('mail through a list', async () => {

@@ -1,10 +1,14 @@
 import { domainToUnicode } from 'node:url';
 import { parse } from 'tldts';
-import { BRANDS, type Brand } from '@pfmail/common/brands';
+import { BRANDS, type Brand, type BrandSort } from '@pfmail/common/brands';
 import { mentionsIn, type Mention } from './mentions';
 
 /** Country endings that are sold to anyone, anywhere, so a brand's name under one proves nothing. */
 const OPEN_ENDINGS = new Set('ai cc cf cm co ga gq io ly me ml om pw su tk to tv ws'.split(' '));
+
+/** These send their newsletters from more domains than any list holds, named like shopmail.com or shop-news.com. */
+const WITH_MAILING_DOMAINS = new Set<BrandSort>(['travel-company', 'shop', 'phone-company']);
+const MAILING_ENDING = /^-?(?:e?mail|news(?:letter)?)s?$/;
 
 const OWN_DOMAINS = new Map<string, Brand[]>();
 const OPEN_DOMAINS = new Set(BRANDS.flatMap((brand) => brand.openDomains));
@@ -14,9 +18,16 @@ for (const brand of BRANDS) {
     }
 }
 
+/** No list holds every country's domain of a brand, so its exact name under a country's ending stands for its .com. */
+function internationalFormOf(host: string): string {
+    const { domainWithoutSuffix, publicSuffix } = parse(host);
+    const isCountry = /(?:^|\.)[a-z]{2}$/.test(publicSuffix ?? '') && !OPEN_ENDINGS.has(publicSuffix ?? '');
+    return isCountry ? `${domainWithoutSuffix}.com` : '';
+}
+
 /** Anyone can have an address there, as at gmail.com. */
 export function isOpenDomain(host: string): boolean {
-    return OPEN_DOMAINS.has(host);
+    return OPEN_DOMAINS.has(host) || OPEN_DOMAINS.has(internationalFormOf(host));
 }
 
 /** The brands that speak from a host. */
@@ -26,16 +37,14 @@ export function ownersOf(host: string): Brand[] {
     return labels.flatMap((_label, index) => OWN_DOMAINS.get(labels.slice(index).join('.')) ?? []);
 }
 
-/** No list holds every country's domain of a brand, so its exact name under a country's ending is taken for one. */
 export function regionalOwnersOf(host: string): Brand[] {
-    const { domainWithoutSuffix, publicSuffix } = parse(host);
-    const isCountry = /(?:^|\.)[a-z]{2}$/.test(publicSuffix ?? '') && !OPEN_ENDINGS.has(publicSuffix ?? '');
-    return isCountry ? (OWN_DOMAINS.get(`${domainWithoutSuffix}.com`) ?? []) : [];
+    return isOpenDomain(host) ? [] : (OWN_DOMAINS.get(internationalFormOf(host)) ?? []);
 }
 
 /** The brand that a host which is none of its own is made to look like. */
 export function brandImitatedBy(host: string, isAuthenticated: boolean): Brand | undefined {
-    const { subdomain, domainWithoutSuffix } = parse(host);
+    // Of ann.github.io, only "ann" is the sender's choice.
+    const { subdomain, domainWithoutSuffix } = parse(host, { allowPrivateDomains: true });
     const labels = subdomain ? subdomain.split('.') : [];
     for (const [index, label] of labels.entries()) {
         // paypal.com.account.example
@@ -48,9 +57,14 @@ export function brandImitatedBy(host: string, isAuthenticated: boolean): Brand |
 
 function brandInLabel(label: string, isAuthenticated: boolean): Brand | undefined {
     const isInternational = label.startsWith('xn--');
-    return mentionsIn(isInternational ? domainToUnicode(label) : label).find(
-        (mention) => (isInternational && mention.standsAlone) || imitates(mention, isAuthenticated),
-    )?.name.brand;
+    return mentionsIn(isInternational ? domainToUnicode(label) : label)
+        .filter((mention) => !isMailingDomain(label, mention))
+        .find((mention) => (isInternational && mention.standsAlone) || imitates(mention, isAuthenticated))?.name.brand;
+}
+
+function isMailingDomain(label: string, { name: { brand, letters } }: Mention): boolean {
+    const isNamed = label.startsWith(letters.toLowerCase()) && MAILING_ENDING.test(label.slice(letters.length));
+    return isNamed && WITH_MAILING_DOMAINS.has(brand.sort);
 }
 
 function imitates({ name, spelling, soundsOfficial, standsAlone }: Mention, isAuthenticated: boolean): boolean {

@@ -6,7 +6,7 @@ import { PERSONAL_NAMES } from './words';
 interface Sender {
     name: string;
     address: string;
-    /** Nothing vouches for the message, so any mention of a brand is suspect. */
+    /** Nothing vouches for the message, so a name that starts with a brand's is suspect. */
     isUnvouched: boolean;
 }
 
@@ -20,8 +20,11 @@ export function brandsClaimedBy(sender: Sender): Brand[] {
     const name = sender.name
         .slice(0, MAX_NAME_LENGTH)
         .replace(/@([\w.-]+)/g, (whole, host: string) => (isOpenDomain(host.toLowerCase()) ? '' : whole));
-    return mentionsIn(name)
-        .filter((mention) => isClaim(mention, sender))
+    const mentions = mentionsIn(name);
+    // In "Apple iCloud Storage", the second name comes as early as the first.
+    const leading = mentions.filter(({ isFirst }) => isFirst).map((mention) => mention.name.brand);
+    return mentions
+        .filter((mention) => isClaim({ ...mention, isFirst: leading.includes(mention.name.brand) }, sender))
         .map((mention) => mention.name.brand);
 }
 
@@ -31,7 +34,7 @@ function isClaim({ name, spelling, isFirst, soundsOfficial, standsAlone }: Menti
     if (PERSONAL_NAMES.has(name.shape)) return standsAlone && (soundsOfficial || hasOfficialAddress(sender));
     if (name.isOrdinary) return standsAlone;
     if (name.isShort) return standsAlone || (isFirst && soundsOfficial);
-    return standsAlone || soundsOfficial || sender.isUnvouched || (isFirst && WITHOUT_FANS.has(name.brand.sort));
+    return standsAlone || soundsOfficial || (isFirst && (sender.isUnvouched || WITHOUT_FANS.has(name.brand.sort)));
 }
 
 function hasOfficialAddress({ address }: Sender): boolean {

@@ -5,9 +5,9 @@ const shapes = (list: string): ReadonlySet<string> => new Set(list.trim().split(
 /** Beside a brand's name, these say that the brand itself is writing about your account. */
 export const OFFICIAL_WORDS = shapes(`
     account accounts alert alerts auth bank banking billing confirm confirmation customer customers delivery
-    donotreply fraud helpdesk id invoice login member membership noreply notice notification notifications online
+    donotreply fraud helpdesk id important invoice login member membership noreply notice notification notifications online
     order orders parcel password payment payments recovery redelivery refund refunds renewal reset rewards secure
-    security shipment shipping signin support tracking update updates verification verify wallet
+    security shipment shipping signin support tracking update updates urgent verification verify wallet
     konto kundendienst kundenservice paket rechnung sicherheit zustellung
     assistance client colis compte facture livraison securite
     cliente clientes cuenta envio factura paquete seguridad soporte
@@ -15,9 +15,9 @@ export const OFFICIAL_WORDS = shapes(`
 
 /** These add nothing to a name: "The PayPal Team UK" is still PayPal. */
 export const FILLER_WORDS = shapes(`
-    admin ag app au ca card care center centre co com corp de department dept desk email es eu express fr global
-    gmbh gov help inc info international intl it llc ltd mail my net news nl no official org pay plc reply service
-    services shop store team the uk us usa web www`);
+    admin ag app au ca card care center centre co com corp de department dept desk email es eu express fr from global
+    gmbh gov help inc info international intl it llc ltd mail message my net news nl no official org pay plc reply service
+    services shop store team the uk us usa web www your`);
 
 /** Brands that are also what someone is called, so that even the bare name may be a person. */
 export const PERSONAL_NAMES = shapes(
