@@ -98,6 +98,8 @@ describe('an e-invoice', () => {
     it.each([
         ['Zahlbar innerhalb 14 Tagen netto bis 15.03.2027, 3% Skonto innerhalb 4 Tagen bis 05.03.2027'],
         ['Zahlbar innerhalb 20 Tagen ohne Abzug\n#SKONTO#TAGE=7#PROZENT=2.00#'],
+        ['7 Tage 3% Skonto, 20 Tage netto'],
+        ['Bis 05.03.2027 gewähren wir 2% Skonto. Bis zum 15.03.2027 ohne Abzug'],
         ['Net 20 days'],
     ])('in ZUGFeRD 1 takes off what was prepaid, and reads the terms "%s"', async (terms) => {
         const draft = xml(`<rsm:CrossIndustryDocument>
@@ -116,6 +118,22 @@ describe('an e-invoice', () => {
             <cac:LegalMonetaryTotal><cbc:PayableAmount>119.00</cbc:PayableAmount></cac:LegalMonetaryTotal>
         </Invoice></StandardBusinessDocument>`);
         expect((await findingsIn(ubl)).actionItems).toEqual([BILL]);
+    });
+
+    it.each([
+        [
+            'UBL that names its currency only on amounts',
+            `<Invoice><ID>R-17</ID><PaymentMeans><PaymentDueDate>2027-03-15</PaymentDueDate></PaymentMeans>
+            <LegalMonetaryTotal><PayableAmount currencyID="EUR">119</PayableAmount></LegalMonetaryTotal></Invoice>`,
+        ],
+        [
+            'FatturaPA',
+            `<p:FatturaElettronica><DatiGeneraliDocumento><Divisa>EUR</Divisa><Numero>R-17</Numero></DatiGeneraliDocumento>
+            <DataScadenzaPagamento>2027-03-15</DataScadenzaPagamento><ImportoPagamento>119.00</ImportoPagamento>
+            </p:FatturaElettronica>`,
+        ],
+    ])('is read in %s', async (_, content) => {
+        expect((await findingsIn(xml(content))).actionItems).toEqual([BILL]);
     });
 });
 
@@ -136,6 +154,13 @@ describe('schema.org markup', () => {
         ['JSON-LD with a missing comma and an entity', jsonLd(invoice).replace(',', ' ').replace('R-17', 'R&#45;17')],
         ['a price with its sign', jsonLd({ ...invoice, totalPaymentDue: { price: '€119.00' } })],
         ['microdata', microdata],
+        [
+            'RDFa',
+            microdata
+                .replace('itemscope itemtype', 'typeof')
+                .replace('itemscope', 'typeof=""')
+                .replaceAll('itemprop', 'property'),
+        ],
     ])('is read from %s', async (_, body) => {
         expect((await findingsIn({ subject: 'Hello', body })).actionItems).toEqual([BILL]);
     });

@@ -24,6 +24,23 @@ describe('wordings that no list has', () => {
         ['a plain label before a qualified one', `Amount due: $120.00\nLoyalty balance remaining: $0.00${DUE}`],
         ['a last day beside the amount', 'Your bill comes to $120.00. Kindly clear it before March 22.'],
         ['a direct debit that is only offered', `Amount due: $120.00${DUE}\n\nSet up your Direct Debit online.`],
+        [
+            'the answer to the title, and not an extra',
+            `This month it's $120.00.\nYou made $4.00 of calls outside your plan.${DUE}`,
+        ],
+        ['a label that says what it includes', `Amount billed (tax incl.)  $120.00\nOf which tax  $20.00${DUE}`],
+        [
+            'a label that only a stylesheet sets apart',
+            '<p><b>Total</b><b>$120.00</b></p><p><b>Due date</b><b>22 March</b></p>',
+        ],
+        [
+            'a date broken at the margin',
+            'Thanks for working with us. Your bill of $120.00 falls due on 22\nMarch 2027.',
+        ],
+        [
+            'the new total under a cleared balance',
+            `Previous balance  $99.00\nPayment  -$99.00\nRemaining balance  $0.00\nAmount due  $120.00${DUE}`,
+        ],
         ['a price with raised cents', '<p>Amount due: $120<sup>00</sup></p><p>Due March 22</p>'],
         [
             'a dollar that an address settles',
@@ -41,6 +58,14 @@ describe('wordings that no list has', () => {
 describe('days', () => {
     it.each<[string, string]>([
         ['terms in weeks and in words', 'Amount due: $120.00\nPlease pay within three weeks.'],
+        [
+            "a reminder's new deadline",
+            'Due date: February 15\nTotal: $120.00\n\nPlease transfer the total by March 22.',
+        ],
+        [
+            'not the day that something else is due',
+            'Your bill of $120.00 is due March 22. Meter readings are due March 9.',
+        ],
         ['terms with no word before them', 'Amount due: $120.00\n21 days net'],
         ['a weekday and a day with no month', 'Amount due: $120.00\nDue date: Monday 22nd'],
         ['a short date after a word that announces one', 'Your bill of $120.00 is due on 3/22.'],
@@ -52,6 +77,15 @@ describe('tables', () => {
         ['columns divided by bars', 'Minimum due | Statement balance | Due date\n$9.00 | $120.00 | March 22'],
         ['all the labels, then all the values', 'Minimum due\nStatement balance\nDue date\n$9.00\n$120.00\nMarch 22'],
         ['captions beneath', '$120.00\nStatement balance\n$9.00\nMinimum due\nMarch 22\nDue date'],
+        ['a button beneath', `Extras\n$9.00\nTotal due by March 22\n$120.00\nMake a payment`],
+        [
+            'a value between the lines of its label',
+            'Total  $120.00\n\nDate:        1 March\nPayment due\n             22 March\ndate',
+        ],
+        [
+            'amounts for before and after the day',
+            table(['Amount due<br>by March 22', 'Amount due<br>after March 22'], ['$120.00', '$130.00']),
+        ],
         ['net, tax and gross in a line', `Total $100.00 $20.00 $120.00${DUE}`],
         [
             'headings of two lines',
@@ -96,6 +130,12 @@ describe('who asks', () => {
     it('a plain demand needs no title', () =>
         expectBill({ subject: 'Hello', body: 'Your licence runs out soon. Please pay $120.00 by March 22.' }));
 
+    it('an order may ask to be paid by a day', () =>
+        expectBill({
+            subject: 'Your order',
+            body: 'Please complete your payment before March 22.\n\nAmount: $120.00\nIBAN: GB33 1234 5678',
+        }));
+
     it('a person may send an invoice', () =>
         expectBill(
             {
@@ -125,6 +165,10 @@ describe('who asks', () => {
         ],
         ['Your invoice 77', 'Amount: $49.90\nMethod: PayPal'],
         ['Your bill', 'Your bill of $90.00 is due March 22. Bad credit? Get out of debt with no obligation.'],
+        ['We sent your invoice 77', `Amount due: $120.00${DUE}`],
+        ['Automatic reply: Invoice 77 for $120.00, due March 22', 'Away until Monday.'],
+        ['Document', 'Order confirmation\nInvoice address\nNo. 12345\nTotal: $120.00\nPayment terms: 30 days'],
+        ['Rounding on invoices', 'Set terms to Net 14.\nThe page says "Amount due: $100.01", as you can see.'],
         ['Goodbye', 'Your subscription has ended. You will not be charged $12.00 on April 1.'],
         ['Upcoming payment', 'Your salary of $3,100.00 will be paid on March 22.'],
     ])('"%s" is no bill', async (subject, body, from) => {

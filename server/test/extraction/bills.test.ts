@@ -136,6 +136,11 @@ const ENGLISH: Case[] = [
         usd('42.50', '2027-03-04'),
     ],
     [
+        '03/12, where the other order would make a new bill months overdue',
+        { subject: 'Your bill', body: 'Amount due: $42.50\nDue date: 03/12' },
+        usd('42.50', '2027-03-12'),
+    ],
+    [
         'no amount, where labels disagree',
         { subject: 'Your bill', body: 'Amount due: $42.50\nAmount due: $19.00\nDue date: March 9' },
         { dueDate: '2027-03-09' },
@@ -249,6 +254,21 @@ describe('a receipt', () => {
             'Invoice 2231',
             table(['Total', '$49.00'], ['Card', '-$49.00'], ['Amount due', '$0.00']),
             { reference: '2231' },
+        ],
+        [
+            'Invoice 77',
+            'Here is your invoice for $65.00. This invoice is already paid.',
+            { ...usd('65.00'), reference: '77' },
+        ],
+        [
+            'INV-77 summary',
+            'Invoice\nDue: March 9\nAmount: $64.00\nCard surcharge: $1.00\nTotal paid: $65.00',
+            { ...usd('65.00'), reference: 'INV-77' },
+        ],
+        [
+            'Invoice 78',
+            table(['Due', 'March 9'], ['Total', '$65.00'], ['Card', '$65.00'], ['Balance', '$0.00']),
+            { reference: '78' },
         ],
         ["We've received your payment", 'Payment amount: $250.00\nYour next payment is due April 21.', usd('250.00')],
         [

@@ -209,6 +209,7 @@ describe('what is not an invitation', () => {
         expect(
             first(event(`${START}\nDESCRIPTION:Let us book the flight and agree on arrival and departure`)),
         ).toBeDefined();
+        expect(first(event(`${START}\nSUMMARY:Review of departure and arrival boards`, 'UID:t2'))).toBeDefined();
     });
 
     it('a cancellation, which is an update', () => {

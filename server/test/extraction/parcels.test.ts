@@ -146,6 +146,52 @@ const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
         { shop: 'Acme', orderNumber: '5512', arrivalFrom: '2027-03-03', arrivalDate: '2027-03-05' },
     ],
     [
+        'a day set in pieces, which is not the nearest Thursday',
+        { subject: 'Your order 5512', body: '<p>Estimated delivery</p><p>THU</p><p>11</p><p>MAR</p>' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-11' },
+    ],
+    [
+        'two days with "or" on a line between them',
+        { subject: 'Your order 5512', body: 'Arriving:\n2 March\nor\n3 March' },
+        { shop: 'Acme', orderNumber: '5512', arrivalFrom: '2027-03-02', arrivalDate: '2027-03-03' },
+    ],
+    [
+        'a day in brackets, and a number under the name of its carrier',
+        {
+            subject: 'Your order of Laundry Basket',
+            body: 'Shipped today (estimated arrival: 5 March)\n\nFedEx\n555000123456789',
+        },
+        {
+            shop: 'Acme',
+            carrier: 'FedEx',
+            trackingNumber: '555000123456789',
+            arrivalDate: '2027-03-05',
+            progress: 'shipped',
+        },
+    ],
+    [
+        'the van, and not the first estimate',
+        { subject: 'Your order 5512 is out for delivery', body: 'Estimated delivery: March 4' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-01', progress: 'out-for-delivery' },
+    ],
+    [
+        'a digest that lists letters above its parcel',
+        {
+            from: 'UPS <mail@post.example>',
+            subject: 'Your daily digest',
+            body: `Expected today\nFrom: Bolt\nExpected this week\n\nPackages\nExpected today\nFrom: Inkwell\n${UPS}`,
+        },
+        { shop: 'Inkwell', carrier: 'UPS', trackingNumber: UPS, arrivalDate: '2027-03-01' },
+    ],
+    [
+        "a small shop's own words",
+        {
+            subject: 'Order 612',
+            body: `I posted the mugs, and they should be with you on Thursday.\nTracking number: ${POSTAL}\nDispatched by Hattie`,
+        },
+        { shop: 'Acme', trackingNumber: POSTAL, orderNumber: '612', arrivalDate: '2027-03-04', progress: 'shipped' },
+    ],
+    [
         'a second attempt, and not the first',
         {
             subject: 'Sorry',
@@ -283,6 +329,7 @@ describe('news of a parcel without a day makes no card, but is passed on', () =>
             { trackingNumber: POSTAL, orderNumber: '5512' },
         ],
         ['Your parcel', `Your parcel ${POSTAL} has arrived at our depot.`, 'shipped', { trackingNumber: POSTAL }],
+        ['Delivery exception', `Tracking: ${POSTAL}\nStandard transit: March 1`, 'delayed', { trackingNumber: POSTAL }],
         ['Your order 5512 is delayed', 'We will write when we know more.', 'delayed', { orderNumber: '5512' }],
     ])('"%s"', async (subject, body, status, identity) => {
         expect(await findingsIn({ subject, body })).toEqual({
@@ -308,6 +355,10 @@ describe('mail about parcels that announces none', () => {
         ['Your return', `Estimated arrival: March 25. Tracking number: ${UPS}`],
         ['Your order 551234', 'Your pizza will arrive today at about 7:15 pm.'],
         ['Your parcel is waiting for you', `Collect ${POSTAL} by Thursday 4 March.`],
+        ['Not too late for delivery', 'Send roses for $29.99. Your order will be delivered tomorrow.'],
+        ['You left something', 'Complete your order and it will arrive by Friday.'],
+        ['Item ending soon', 'Item number: 1234567890\nEstimated delivery: March 10'],
+        ['Your order 551234', 'Did your order arrive today?'],
         ['Your item sold', 'Order 12-34567\nEstimated delivery: March 10'],
         ['New package arriving Friday', 'The new package will arrive on Friday. Please test your package against it.'],
         ['Your transfer is on its way', 'Your money should arrive by Wednesday. Order number: 99887766'],

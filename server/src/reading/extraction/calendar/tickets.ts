@@ -26,10 +26,15 @@ const SIGNS = [
     /\b[A-Z]{3}\)? ?(?:-|–|→|->|to) ?(?:[\p{L} ]{0,30}\()?[A-Z]{3}\b/u,
 ];
 
+const MEETING = word(
+    'meeting|review|call|interview|besprechung|réunion|reunión|riunione|vergadering|reunião|spotkanie',
+);
+
 export function isTicket(event: CalendarEvent): boolean {
     const guests = event.attendees.filter(({ address }) => address !== event.organiser?.address);
     if (guests.length > 1) return false;
     const text = [event.summary, event.location, event.description?.slice(0, 3000)].join('\n');
+    if (MEETING.test(`${event.summary} ${event.location}`)) return false;
     const isAnswerExpected = event.organiser !== undefined && guests.some((guest) => guest.isAskedToReply);
     return SIGNS.filter((sign) => sign.test(text)).length >= (isAnswerExpected ? 3 : 2);
 }

@@ -18,6 +18,7 @@ const STYLE_OF_NOTE = /display|visibility|opacity|line-through/i;
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|(?:^|[;\s])opacity\s*:\s*0\s*(?:[;!]|$)/i;
 const BLOCK_STYLE = /display\s*:\s*block/i;
 const STRUCK_STYLE = /line-through/i;
+const STARTS_AS_VALUE = /^(?:\d|[A-Z][A-Za-z]{0,8}[ -]?\d)/;
 
 interface Page {
     rows: DraftRow[];
@@ -56,6 +57,8 @@ function breakLine(page: Page, setting: Setting): void {
 function writeText(text: string, page: Page): void {
     const isBlank = text.trim() === '';
     if (isBlank && !page.line) return;
+    // A stylesheet may be all that sets a label apart from its value.
+    if (page.line && STARTS_AS_VALUE.test(text) && /[a-z]{2}/.test(page.line.slice(-2))) page.line += ' ';
     page.line += isBlank ? ' ' : text;
 }
 

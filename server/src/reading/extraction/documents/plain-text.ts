@@ -3,6 +3,8 @@ import { type DraftRow, MAX_ROWS, tidy } from './rows';
 
 const MAX_LENGTH = 300_000;
 const TAB_WIDTH = 8;
+const FULL_LINE = /^[^\s>•-].{46,78}[^.!?:]$/;
+const REST_OF_SENTENCE = /^(?!\p{Lu}[^:]{1,32}:\s)[^\s>•-].{0,1000}[.!?:] ?$/u;
 const QUOTE_MARKS = /^(?: ?>){1,20} ?/;
 const LINK = /<?(https?:\/\/[^\s<>)\]]+)>?/g;
 /** What is left of a link's brackets, and the stars that stand for bold. */
@@ -29,6 +31,23 @@ function spansOf(line: string): Span[] {
     return spans;
 }
 
+/** Prose that runs up to a margin: it has no gaps, and most of its words are in small letters. */
+function isFullLine(line: string): boolean {
+    if (!FULL_LINE.test(line) || line.search(CELL_GAP) >= 0) return false;
+    const words = line.split(' ');
+    return words.filter((word) => /^\p{Ll}/u.test(word)).length * 2 >= words.length;
+}
+
+/** Makes one line of a sentence that was filled to a margin, wherever in a name or a date it breaks. */
+function unfilled(lines: string[]): string[] {
+    const joined: string[] = [];
+    for (const line of lines.toReversed()) {
+        const isBroken = REST_OF_SENTENCE.test(joined.at(-1) ?? '') && isFullLine(line.trimEnd());
+        joined.push(isBroken ? `${line.trimEnd()} ${joined.pop()}` : line);
+    }
+    return joined.reverse();
+}
+
 export function layOutPlainText(text: string): { rows: DraftRow[]; links: string[] } {
     const lines: PlacedLine[] = [];
     const links: string[] = [];
@@ -37,7 +56,7 @@ export function layOutPlainText(text: string): { rows: DraftRow[]; links: string
         links.push(link);
         return '';
     });
-    for (const line of withoutLinks.replace(DECORATION, '').split(/\r?\n/, MAX_ROWS)) {
+    for (const line of unfilled(withoutLinks.replace(DECORATION, '').split(/\r?\n/, MAX_ROWS))) {
         const spans = spansOf(line.replace(QUOTE_MARKS, ''));
         if (spans.length > 0)
             lines.push({ spans, block, isQuoted: QUOTE_MARKS.test(line), isDelimited: /[\t|]/.test(line) });

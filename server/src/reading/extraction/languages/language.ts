@@ -9,19 +9,20 @@ const TELLING_WORDS: Record<Language, string> = {
     en: 'the and your you for with from this please have will is of our at thank dear booking departure due flight departs arrives',
     de:
         'der die und ihre ihr sie fur mit von ist wir nach uhr bitte zum wird vom ihnen dank buchung rechnung deine ' +
-        'zahlbar gesamt zustellung lieferung am den bis auf dein datum abfahrt ankunft paket sendung betrag bestellung',
+        'zahlbar gesamt zustellung lieferung am den bis auf dein datum abfahrt ankunft paket sendung betrag bestellung ' +
+        'zahlung tage tagen skonto ohne',
     fr:
         'votre vous vos les et pour est nous du au avec sur merci bonjour une depart arrivee facture sera ' +
-        'le la de des colis commande montant livraison paiement',
+        'le la de des colis commande montant livraison paiement jours',
     es:
         'el los las y su tu gracias hola usted sus fecha salida llegada vuelo hasta puedes factura tus ' +
         'de del la para reserva importe paquete vencimiento pedido',
     it:
         'il di che tuo tua della grazie gentile alle ore sono dei nel partenza prenotazione fattura volo gli del la arrivo treno ' +
-        'ordine pacco importo bolletta scadenza spedizione',
+        'ordine pacco importo bolletta scadenza spedizione giorni',
     nl:
         'het een van uw voor met naar wij zijn bij op wordt bedankt beste uur jouw vertrek factuur niet de datum ' +
-        'je onderweg pakket bedrag bestelling betalen vervaldatum',
+        'je onderweg pakket bedrag bestelling betalen vervaldatum dagen',
     pt:
         'seu sua voce nao com obrigado ola em uma ao dos pelo voo chegada fatura foi sao os de da das para ate reserva ' +
         'vencimento encomenda pedido previsao',

@@ -1,4 +1,4 @@
-/** Reads EN 16931 e-invoices in both syntaxes: UN/CEFACT CII (ZUGFeRD, Factur-X, XRechnung) and UBL (Peppol). */
+/** Reads e-invoices: UN/CEFACT CII (ZUGFeRD, Factur-X, XRechnung), UBL (Peppol) and Italy's FatturaPA. */
 import { type Element, isTag } from 'domhandler';
 import { findOne, textContent } from 'domutils';
 import { parseDocument } from 'htmlparser2';
@@ -11,12 +11,12 @@ import { withUsualPlaces } from '../text/currencies';
 import { findDueDay } from '../text/due-date';
 import { dayOfMarkup } from './values';
 
-/** UNTDID 1001: credit notes of every kind, and invoices that the buyer writes. */
-const NOT_A_DEMAND = new Set(['81', '83', '261', '262', '296', '308', '381', '389', '396', '420', '458', '532']);
-/** UNTDID 4461: direct debit and SEPA direct debit. */
-const DIRECT_DEBITS = new Set(['49', '59']);
-const ROOTS = ['CrossIndustryInvoice', 'CrossIndustryDocument', 'Invoice', 'CreditNote'];
-const HAS_ROOT = new RegExp(String.raw`<(?:[\w.-]{1,40}:)?(?:${ROOTS.join('|')})[\s>]`);
+/** Credit notes of every kind, and invoices that the buyer writes, in UNTDID 1001 and FatturaPA. */
+const NOT_A_DEMAND = new Set('81 83 261 262 296 308 381 389 396 420 458 532 TD04 TD08'.split(' '));
+/** In UNTDID 4461 and FatturaPA. */
+const DIRECT_DEBITS = new Set('49 59 MP09 MP10 MP11 MP19 MP20 MP21'.split(' '));
+/** UBL 2.0 need name the currency only on each amount. */
+const AMOUNT_CURRENCY = /PayableAmount currencyID=["']([A-Z]{3})/;
 const DECIMAL = /^[+-]?\d{1,12}(?:\.\d{1,6})?$/;
 
 /** Each field's possible paths. A step is an element's name without its prefix, at any depth below the last. */
@@ -46,6 +46,27 @@ const UBL: typeof CII = {
     terms: ['PaymentTerms Note'],
     means: ['PaymentMeansCode'],
 };
+const FATTURA_PA: typeof CII = {
+    type: ['TipoDocumento'],
+    reference: ['DatiGeneraliDocumento Numero'],
+    payee: ['CedentePrestatore Denominazione'],
+    payable: ['ImportoPagamento'],
+    total: ['ImportoTotaleDocumento'],
+    prepaid: [],
+    currency: ['Divisa'],
+    issueDate: ['DatiGeneraliDocumento Data'],
+    dueDate: ['DataScadenzaPagamento'],
+    terms: [],
+    means: ['ModalitaPagamento'],
+};
+const SYNTAX_BY_ROOT = new Map([
+    ['CrossIndustryInvoice', CII],
+    ['CrossIndustryDocument', CII],
+    ['Invoice', UBL],
+    ['CreditNote', UBL],
+    ['FatturaElettronica', FATTURA_PA],
+]);
+const HAS_ROOT = new RegExp(String.raw`<(?:[\w.-]{1,40}:)?(?:${[...SYNTAX_BY_ROOT.keys()].join('|')})[\s>]`);
 
 const localName = (element: Element): string => element.name.slice(element.name.indexOf(':') + 1);
 
@@ -72,9 +93,9 @@ function dayInTerms(terms: string, issuedOn: Day | undefined, letter: Letter): D
 export function readEInvoice(xml: string, letter: Letter): BillReading | undefined {
     if (!HAS_ROOT.test(xml)) return undefined;
     // Peppol may wrap it in an envelope.
-    const root = findOne((each) => ROOTS.includes(localName(each)), parseDocument(xml, { xmlMode: true }).children);
-    if (!root) return undefined;
-    const paths = localName(root).startsWith('CrossIndustry') ? CII : UBL;
+    const root = findOne((each) => SYNTAX_BY_ROOT.has(localName(each)), parseDocument(xml, { xmlMode: true }).children);
+    const paths = root && SYNTAX_BY_ROOT.get(localName(root));
+    if (!root || !paths) return undefined;
     const field = (name: keyof typeof CII, isAllowed: (element: Element) => boolean = () => true): string | undefined =>
         paths[name].map((path) => textAtPath(root, path, isAllowed)).find(Boolean);
     const amountOf = (name: keyof typeof CII): number => Number(DECIMAL.exec(field(name) ?? '')?.[0]);
@@ -84,7 +105,7 @@ export function readEInvoice(xml: string, letter: Letter): BillReading | undefin
     if (localName(root) === 'CreditNote' || NOT_A_DEMAND.has(field('type') ?? '') || payable < 0) {
         return { verdict: 'void', facts: {} };
     }
-    const currency = field('currency') ?? '';
+    const currency = field('currency') ?? AMOUNT_CURRENCY.exec(xml)?.[1] ?? '';
     if (Number.isNaN(payable) || !/^[A-Z]{3}$/.test(currency)) return undefined;
     const stated = payable || amountOf('total');
     const facts = {

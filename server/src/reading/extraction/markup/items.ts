@@ -1,4 +1,4 @@
-/** Reads schema.org JSON-LD and microdata into one shape. */
+/** Reads schema.org JSON-LD, microdata and RDFa Lite into one shape. */
 import { type ChildNode, type Element, isTag } from 'domhandler';
 import { findAll, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
@@ -16,7 +16,7 @@ const MAX_JSON_DEPTH = 20;
 const MAX_HTML_DEPTH = 200;
 /** Properties inside properties would each read the same text again. */
 const MAX_NESTED_TEXTS = 3;
-const HAS_MARKUP = /ld\+json|itemscope/i;
+const HAS_MARKUP = /ld\+json|itemscope|typeof=/i;
 
 /** `http://schema.org/Invoice` and `schema:Invoice` are both `Invoice`. */
 function bareName(name: string): string {
@@ -76,8 +76,8 @@ interface Place {
 function collectMicrodata(nodes: ChildNode[], found: MarkupItem[], { owner, depth, textsAbove }: Place): void {
     if (depth > MAX_HTML_DEPTH || textsAbove > MAX_NESTED_TEXTS) return;
     for (const element of nodes.filter(isTag)) {
-        const { itemprop, itemscope, itemtype = '' } = element.attribs;
-        const item = itemscope === undefined ? undefined : { '@type': bareName(itemtype.trim()) };
+        const { property, typeof: type, itemprop = property, itemscope = type, itemtype = type } = element.attribs;
+        const item = itemscope === undefined ? undefined : { '@type': bareName(itemtype?.trim() ?? '') };
         if (owner && itemprop) {
             const value = item ?? microdataValue(element);
             for (const name of itemprop.split(/\s+/).filter((word) => /^[a-z]/i.test(word))) {

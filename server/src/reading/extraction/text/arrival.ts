@@ -4,7 +4,7 @@ import { daysBetween } from '@pfmail/common/time';
 import type { DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
 import { affirms, endsWith, isOnlyLinks, isYours, states, wordsOf } from './notice';
-import { outForDelivery, type ParcelNotice } from './parcel-status';
+import { outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import type { Sentence } from './sentences';
 import { findTimeRanges, findTimes } from './times';
 
@@ -31,7 +31,7 @@ const MAX_SLOT_LINE_LENGTH = 60;
 const clauseBefore = (text: string, end: number): string =>
     text
         .slice(0, end)
-        .split(/[,:!–—] /)
+        .split(/[,:!–—] |\(/)
         .at(-1) ?? '';
 
 /** "Our spring range arrives in May" is about something else. A subject as short as "It" or "We" is taken on trust. */
@@ -46,7 +46,7 @@ function isSetAside(mention: DayMention, notice: ParcelNotice): boolean {
     const { words, rows } = notice;
     const { text, row, cues } = mention;
     const isEmptyList = [0, 1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
-    const isInDoubt = isConditional(mention, notice) && !words.handovers.test(text);
+    const isInDoubt = text.endsWith('?') || (isConditional(mention, notice) && !words.handovers.test(text));
     return cues.includes('other') || words.offers.test(text) || isInDoubt || isEmptyList;
 }
 
@@ -109,23 +109,32 @@ function dueWithinHours(notice: ParcelNotice): Sentence | undefined {
     });
 }
 
+/** News of the van or of a delay may still print the first estimate. Its clock may be a day from the reader's. */
+function isOvertaken({ days, standing }: Arrival, onVan: Sentence | undefined, notice: ParcelNotice): boolean {
+    const ahead = daysBetween(notice.dates.today, days.arrivalDate);
+    if (onVan) return onVan.row < 0 && ahead > 1;
+    return ahead < 1 && (standing === 'vague' || standing === 'unnamed') && stageOf(notice) === 'delayed';
+}
+
 /** The arrivals with the surest standing, best first. */
 export function findArrivals(notice: ParcelNotice): Arrival[] {
     const { words, dates } = notice;
     const lists = { other: words.otherDays, arrival: words.arrivalLabels, vague: words.vagueArrivalLabels };
     const mentions = mentionsOf(notice, 'days', lists);
+    const onVan = outForDelivery(notice);
     const arrivals = mentions
         .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
         .flatMap((mention): Arrival | [] => {
             const { text, row, label, setting } = mention;
             const standing = standingOf(mention, notice);
             const days = daysOf(mention, notice);
-            const isListed = standing === 'labelled' && setting !== 'prose' && row >= 0;
+            const isListed = (standing === 'labelled' || standing === 'vague') && setting !== 'prose' && row >= 0;
             return standing ? { text, row, days, standing, label: isListed ? label : undefined } : [];
-        });
+        })
+        .filter((arrival) => !isOvertaken(arrival, onVan, notice));
     const namesLaterDay = mentions.some(({ value }) => value.last > dates.today);
-    const onVan = outForDelivery(notice) ?? (namesLaterDay ? undefined : dueWithinHours(notice));
-    if (onVan) arrivals.push({ ...onVan, days: { arrivalDate: dates.today }, standing: 'outForDelivery' });
+    const imminent = onVan ?? (namesLaterDay ? undefined : dueWithinHours(notice));
+    if (imminent) arrivals.push({ ...imminent, days: { arrivalDate: dates.today }, standing: 'outForDelivery' });
 
     const surest = STANDINGS.find((standing) => arrivals.some((arrival) => arrival.standing === standing));
     const rivals = arrivals.filter(({ standing }) => standing === surest);

@@ -4,6 +4,7 @@ import { STANDINGS, type Sum } from './sums';
 const MAX_ADJUSTMENTS = 6;
 
 const isTotal = ({ standing }: Sum): boolean => ['billTotal', 'total', 'amount'].includes(standing);
+const isPayment = (sum?: Sum): boolean => sum !== undefined && (sum.standing === 'paid' || sum.size < 0);
 
 /** Two of the other amounts, or a run of them, add up to it. */
 function isSumOfOthers(whole: Sum, sums: Sum[]): boolean {
@@ -28,6 +29,10 @@ function isPartOfMore(part: Sum, sums: Sum[]): boolean {
 function chosen(rivals: Sum[], sums: Sum[]): Sum | undefined {
     const largest = rivals.reduce((most, next) => (next.size >= most.size ? next : most));
     if (rivals.every(({ size }) => size === largest.size)) return rivals.findLast(({ isField }) => isField) ?? largest;
+    // A list of payments, under whatever headings, leaves a balance of nothing.
+    const last = rivals.at(-1) ?? largest;
+    const payment = sums[sums.indexOf(last) - 1];
+    if (last.size === 0 && payment?.size === largest.size && !rivals.includes(payment)) return last;
     if (isSumOfOthers(largest, largest.standing === 'unnamed' ? sums : rivals)) return largest;
     // Totals of sections come before the total of all, as net and tax come before gross in one row.
     if (isTotal(largest) && largest.standing !== 'amount' && largest.row === rivals.at(-1)?.row) return largest;
@@ -50,7 +55,9 @@ function carriedDown(total: Sum, sums: Sum[]): Sum | undefined {
     let [current, running, isPartPaid] = [total, total.size, false];
     for (const sum of sums.slice(sums.indexOf(total) + 1).slice(0, MAX_ADJUSTMENTS)) {
         const { size, standing } = sum;
-        if (standing === 'paid' || size < 0) {
+        if (standing === 'paid' && size === running && size > current.size && isTotal(current))
+            current = { ...sum, standing: current.standing };
+        if (isPayment(sum)) {
             running -= Math.abs(size);
             isPartPaid ||= standing === 'paid' && size !== 0 && running > 0;
         } else if (standing === 'other' || (size !== running && size < current.size)) running += size;
@@ -62,8 +69,20 @@ function carriedDown(total: Sum, sums: Sum[]): Sum | undefined {
     return isPartPaid && isTotal(total) ? undefined : current;
 }
 
+/** A statement may bring the last bill down to nothing before it asks for this one. */
+function sinceLastBill(sums: Sum[]): Sum[] {
+    const asked = sums.findLastIndex(
+        ({ standing, size, isField }) => isField && size > 0 && (standing === 'balance' || standing === 'due'),
+    );
+    const cleared = sums.findIndex(
+        ({ standing, size }, index) => standing === 'balance' && size === 0 && isPayment(sums[index - 1]),
+    );
+    return cleared < asked ? sums.slice(cleared + 1) : sums;
+}
+
 /** The amount with the surest standing. Where rivals for it disagree, the amount stays unknown. */
-export function sumAskedFor(sums: Sum[]): Sum | undefined {
+export function sumAskedFor(allSums: Sum[]): Sum | undefined {
+    const sums = sinceLastBill(allSums);
     for (const standing of STANDINGS) {
         const mayBeNothing = ['balance', 'due', 'statement', 'billTotal', 'total'].includes(standing);
         const rivals = sums.filter((sum) => sum.standing === standing && (mayBeNothing || sum.size > 0));

@@ -2,7 +2,7 @@
 import type { WordMatcher } from '../languages/words';
 import { CLOSING_ROWS, type Evidence, isAskedFor } from './bill-verdict';
 import { isWritten } from './due-date';
-import { affirms, isYours, totalWeight } from './notice';
+import { affirms, isYours, states, totalWeight } from './notice';
 import { asksForPayment, type BillNotice, type Sum } from './sums';
 
 const WEIGHT_OF_A_BILL = 5;
@@ -12,16 +12,18 @@ const MAX_LETTER_LENGTH = 3500;
 const MAX_ROWS_APART = 8;
 const FORTUNE = 100_000;
 /** The number of anything that the reader holds, such as a licence or a student's record. */
-const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d /-]{3}/i;
+const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|iban|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d /-]{3}/i;
 
 /** An invoice that names no day and asks for nothing is usually the record of a purchase. */
 function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNotice): boolean {
-    const { sentences, words, source, text, dates } = notice;
+    const { rows, sentences, words, source, text, dates } = notice;
     const isDue = due?.standing === 'dueField' || due?.standing === 'due';
     if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
     if (title !== 'bill') {
         if (!sum || !due) return false;
-        const isDemand = sum.standing === 'demanded' && sum.row === due.row;
+        const isDemand =
+            (isAskedFor(sum) && sum.row === due.row) ||
+            (isWritten(due) && states(rows[due.row ?? -1]?.text ?? '', words.demands, notice));
         if (title === 'purchase') return (isDue || isDemand) && due.day > dates.today;
         return sum.standing !== 'amount' || hasReference || due.isField || due.standing === 'demanded';
     }

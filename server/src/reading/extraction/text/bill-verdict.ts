@@ -17,6 +17,7 @@ export interface Evidence {
 
 const HEADING_ROWS = { html: 12, text: 12, pdf: 40 };
 const MAX_HEADING_LENGTH = 60;
+const MAX_COLUMN_HEADING_LENGTH = 14;
 const OPENING_SENTENCES = 8;
 /** This many rows after its figures, a sheet's small print begins. */
 export const CLOSING_ROWS = 3;
@@ -42,6 +43,7 @@ function ownTitleOf(notice: BillNotice): Title {
         if (text.length > MAX_HEADING_LENGTH) continue;
         if (words.otherTitles.find(text)?.start === 0) return 'other';
         if (words.receiptTitles.find(text)?.start === 0 || words.receipts.isExactly(text)) return 'receipt';
+        if (text.length > MAX_COLUMN_HEADING_LENGTH && words.purchases.isExactly(text)) return 'purchase';
         const title = words.titles.find(text);
         if (title && (title.start === 0 || text.length < 2 * (title.end - title.start) + 10)) return 'bill';
     }
@@ -75,14 +77,14 @@ function hasPaidStamp(evidence: Evidence, notice: BillNotice): boolean {
 /** A sentence says that this very bill is paid. With another amount, or in a few words, it only lists a payment. */
 function saysSettled(evidence: Evidence, notice: BillNotice): boolean {
     const { rows, sentences, words } = notice;
-    return sentences.some(({ text, row }) => {
+    return sentences.some(({ text, row, opensCell }) => {
         const isSaid = reports(text, words.settled, notice);
         if (!isSaid && !(words.titles.test(text) && reportsDone(text, words.paidStamps, notice))) return false;
         const start = (isSaid ? words.settled : words.paidStamps).find(text)?.start ?? 0;
         // "Paid in full" reports only at the start: goods also stay the seller's "until paid in full".
         if (isSaid && start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
         const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
-        const listed = notice.figuresIn(text.length < 30 ? (rows[row]?.text ?? '') : text);
+        const listed = notice.figuresIn(text.length < 30 && opensCell ? (rows[row]?.text ?? '') : text);
         const amounts = listed.flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
         const isWhole = text.length >= 30 && amounts.includes(Number(evidence.sum?.amount ?? amounts[0]));
         return !isEarlierBill && !isBesidePart(row, evidence) && (amounts.length === 0 || isWhole);

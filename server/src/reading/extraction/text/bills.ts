@@ -19,7 +19,10 @@ export interface BillReading {
 }
 
 const VOID: BillReading = { verdict: 'void', facts: {} };
-const HORIZON = { back: 120, ahead: 92 };
+const HORIZON = { back: 62, ahead: 92 };
+const REMINDER_HORIZON = { ...HORIZON, back: 120 };
+/** It is its own label. */
+const INVOICE_NUMBER = /\bINV[-/]?\d[\d/-]{0,20}\d\b/;
 
 const vocabularyOf = vocabularies(BILL_WORDS);
 /** It takes the text that follows along, so that the prices of a list count once. */
@@ -27,6 +30,8 @@ const MONEY_HINT = /(?:[$£¥₠-₿]|\d(?:[.,]\d\d| ?(?:[A-Z]{3}|[Ee]uro|zł)|(
 const MAX_MONEY_HINTS = 8;
 const HINT_REACH = 250;
 const SUBJECT_HINTS = hintsIn(BILL_WORDS, ['titles', 'receiptTitles', 'receipts', 'settled']);
+/** Only English leaves the order of a date open. */
+const ARREARS_HINTS = /overdue|past.due|was due|unpaid|arrears|outstanding|final notice/i;
 const BODY_HINTS = hintsIn(BILL_WORDS, [
     'titles',
     'receipts',
@@ -54,7 +59,8 @@ function payeeInSubject({ subject, words }: BillNotice): string | undefined {
 }
 
 export function billNoticeOf(letter: Letter, sheet: Sheet): BillNotice {
-    const notice = noticeOf(letter, sheet, HORIZON);
+    const isReminder = ARREARS_HINTS.test(openingOf({ ...letter, sheets: [sheet] }));
+    const notice = noticeOf(letter, sheet, isReminder || sheet.source === 'pdf' ? REMINDER_HORIZON : HORIZON);
     return { ...notice, words: vocabularyOf(notice.dates.language), clues: currencyCluesIn(notice.text) };
 }
 
@@ -66,7 +72,7 @@ export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
 
     const identity = {
         payee: payeeInSubject(notice),
-        reference: findIdentifier(notice, words.referenceLabels),
+        reference: findIdentifier(notice, words.referenceLabels) ?? INVOICE_NUMBER.exec(notice.subject)?.[0],
         accountNumber: findIdentifier(notice, words.accountLabels),
     };
     const sums = findSums(notice);

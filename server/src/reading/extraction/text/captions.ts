@@ -20,6 +20,8 @@ interface Search {
     kind: Figure['kind'];
     /** The text has a word that names such a figure. */
     names: (text: string) => boolean;
+    /** It has no other words than those, as a button such as "Make a payment" has. */
+    onlyNames: (text: string) => boolean;
 }
 
 const MAX_TABLE_ROWS = 12;
@@ -39,9 +41,17 @@ function isFigureAlone({ text }: Cell, { notice }: Search): boolean {
     return notice.figuresIn(text).length > 0 && isOnlyLinks(wordsOf(text, notice), notice);
 }
 
+function isProviso({ text }: Cell, { notice, names }: Search): boolean {
+    return text.length <= MAX_LABEL_LENGTH && notice.figuresIn(text).at(-1)?.end === text.length && !names(text);
+}
+
 /** The next cell up or down its column. In a PDF, a block at its side may have rows of its own between. */
-function beyond({ row, cell }: Place, step: 1 | -1, { notice: { rows, source } }: Search): Place | undefined {
-    for (let distance = 1; distance <= (source === 'html' ? 1 : MAX_ROWS_APART); distance++) {
+function beyond({ row, cell }: Place, step: 1 | -1, search: Search): Place | undefined {
+    const { rows, source } = search.notice;
+    // A figure that is centred beside a label of two lines has a row of its own between them.
+    const line = step < 0 && lineAt(row, search) ? lineAt(row - 1, search) : '';
+    const reach = search.names(line) && search.onlyNames(line) ? 0 : source === 'html' ? 1 : MAX_ROWS_APART;
+    for (let distance = 1; distance <= reach; distance++) {
         const found = rows[row + distance * step]?.cells.find((other) => other.column === cell.column);
         if (found) return { row: row + distance * step, cell: found };
     }
@@ -79,22 +89,22 @@ function above(place: Place, search: Search): Caption | undefined {
     if (!upper || !isFree(upper, search)) return undefined;
     const isHeadings = (at: Place): boolean =>
         cellsAt(at, search).length > 2 && !/\d/.test(search.notice.rows[at.row]?.text ?? '');
-    const firstLine = isHeadings(upper) ? beyond(upper, -1, search) : undefined;
-    const text = firstLine && isHeadings(firstLine) ? `${firstLine.cell.text} ${upper.cell.text}` : upper.cell.text;
+    const firstLine = beyond(upper, -1, search);
+    // "Amount due" may go on in a line such as "after 22 March".
+    const goesOn =
+        firstLine &&
+        (isHeadings(upper) ? isHeadings(firstLine) : isProviso(upper.cell, search) && isFree(firstLine, search));
+    const text = goesOn ? `${firstLine.cell.text} ${upper.cell.text}` : upper.cell.text;
     return { text, isHeading: cellsAt(upper, search).length > 1 };
 }
 
 /** Some designs set each figure large with its label beneath. Such a run starts with a figure and ends with a label. */
 function beneath(place: Place, search: Search): Caption | undefined {
-    // A colon points on to what follows it.
-    const isLabel = (label: Place, step: 1 | -1): boolean => {
-        const { text } = label.cell;
-        const fits = step < 0 || (text.length <= MAX_LABEL_LENGTH && !/[\d:]/.test(text));
-        return fits && isFree(label, search) && search.names(text);
-    };
     const endsInLabel = (from: Place, step: 1 | -1, pairs = MAX_TABLE_ROWS): boolean => {
         const label = beyond(from, step, search);
-        if (!label || !isLabel(label, step)) return false;
+        if (!label || !isFree(label, search) || !search.names(label.cell.text)) return false;
+        // A colon points on to what follows it.
+        if (label.cell.text.includes(':') || !search.onlyNames(label.cell.text)) return step < 0;
         const next = beyond(label, step, search);
         const goesOn = pairs > 0 && next && isFigureAlone(next.cell, search) && holds(next.cell, search);
         if (!goesOn && step > 0 && next && isUnit(next.cell)) return false;

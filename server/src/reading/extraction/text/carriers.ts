@@ -10,7 +10,7 @@ const CARRIERS = `
     .split(',')
     .map((name) => name.trim());
 
-const ANY_CARRIER = wordMatcher(CARRIERS);
+export const ANY_CARRIER = wordMatcher(CARRIERS);
 const squeezed = (name: string): string => name.normalize('NFD').replace(/\W/g, '').toLowerCase();
 const BY_SQUEEZED_NAME = new Map(CARRIERS.map((name) => [squeezed(name), name]));
 

@@ -63,7 +63,7 @@ const COUNTRY_MARKS = {
     us: /\bU\.?S\.? [Dd]ollars/,
     au: /Australian [Dd]ollars|\bABN:? ?\d\d ?\d{3}|\bBPAY\b|\b(?:NSW|VIC|QLD|TAS) \d{4}\b/,
     nz: /New Zealand [Dd]ollars/,
-    ca: /Canadian [Dd]ollars|\b(?:HST|QST|TVQ)\b|\b(?:ON|QC|BC|AB|MB|SK|NS|NB),? [A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
+    ca: /Canadian [Dd]ollars|\b(?:HST|QST|TVQ)\b|\b(?:ON|QC|BC|AB|MB|SK|NS|NB),?\s[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
     mx: /pesos mexicanos|\bCFDI\b|\bCLABE\b|\bM\.N\.|Ciudad de México|\bCDMX\b|S\.A\.(?:B\.)? de C\.V\./,
     ar: /pesos argentinos|\bCUIT\b/,
     cl: /pesos chilenos|\bRUT:? \d\d?\.\d{3}\.\d{3}-/,

@@ -14,7 +14,10 @@ export interface DateContext {
 
 const USUAL_LOOK_BACK_DAYS = 120;
 const NUMERIC_DATE = /(?<![\d/-])(\d{1,2})([/-])(\d{1,2})\2(?:20)?\d\d(?![\d/])/g;
-const US_POSTAL_ADDRESS = /[a-z], (?!WA 6)[A-Z]{2},? \d{5}\b/;
+const US_STATE =
+    'A[KLRZ]|C[AOT]|DC|FL|GA|HI|I[AL]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HK]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[IVY]|WA(?! 6)';
+/** Some states' codes are words too, and count only after a town's comma. */
+const US_POSTAL_ADDRESS = new RegExp(String.raw`[A-Za-z](?:,? (?:${US_STATE})|, (?:DE|I[DN]|OR)),? \d{5}\b`);
 const EUROPEAN_MONEY = /[£€]|\b(?:GBP|EUR|CHF)\b/;
 /** Countries that put the month first or mix both ways, and country endings that are sold to anyone. */
 const UNTELLING_COUNTRIES = new Set('ca ph cn jp kr tw io co me tv ai ly to fm cc'.split(' '));

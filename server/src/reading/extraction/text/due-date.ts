@@ -1,14 +1,15 @@
 /** Finds the day on which a bill is due or will be collected. */
 import type { Day } from '@pfmail/common/api';
 import { daysBetween } from '@pfmail/common/time';
-import type { DaysFigure } from './figures';
+import { blanked, type DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
-import { affirms, endsWith, states } from './notice';
+import { affirms, endsWith, states, withoutLinks } from './notice';
 import { atFullPrice, dayByTerms } from './payment-terms';
 import { asksForPayment, type BillNotice, type Sum } from './sums';
 
 const MAX_DAYS_AWAY = 400;
 const MAX_UNNAMED_DAYS_AHEAD = 62;
+const LONGER_THAN_A_PRONOUN = /\p{L}{6}/u;
 
 /** What a day may stand as, surest first. */
 const STANDINGS = ['dueField', 'due', 'collection', 'payment', 'demanded', 'terms', 'threat', 'unnamed'] as const;
@@ -19,6 +20,8 @@ export interface DueDay {
     standing: Standing;
     /** It stands beside its label as in a form, and not in prose. */
     isField: boolean;
+    /** Payment is asked for "by" it. */
+    isDeadline?: boolean;
     row?: number;
 }
 
@@ -34,6 +37,17 @@ function isDemanded({ text, value, lead }: DayMention, notice: BillNotice): bool
     return isAsking && endsWith(lead, words.dayLeads, notice);
 }
 
+/** Papers and tax returns fall due too. */
+function isAboutMoney({ text, lead, row }: DayMention, notice: BillNotice): boolean {
+    const { titles, charges, paying, amountLabels, dueDateLabels } = notice.words;
+    return (
+        row < 0 ||
+        notice.figuresIn(text).some(({ kind }) => kind === 'money') ||
+        [titles, charges, paying, amountLabels].some((list) => list.test(text)) ||
+        !LONGER_THAN_A_PRONOUN.test(withoutLinks(blanked(lead, dueDateLabels.findAll(lead)), notice))
+    );
+}
+
 function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotice): Standing | undefined {
     const { text, value, cues, setting, label, lead, row } = mention;
     const { words, subject, dates } = notice;
@@ -42,6 +56,7 @@ function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotic
     const isEarly = atFullPrice(text, notice)[value.start] === ' ' || (lead === '' && words.discounts.test(label));
     if (isEarly) return undefined;
 
+    if (cues.includes('due') && setting === 'prose' && !isAboutMoney(mention, notice)) return undefined;
     // "If it is not received by Friday" may be the only day that a reminder names.
     if (cues.includes('due'))
         return isConditional(mention, notice) ? 'threat' : setting === 'prose' ? 'due' : 'dueField';
@@ -89,13 +104,18 @@ export function findDueDay(notice: BillNotice, sum?: Sum): DueDay | undefined {
     const days = mentions.flatMap((mention): DueDay | [] => {
         const standing = standingOf(mention, sum, notice);
         const isField = mention.setting !== 'prose' && mention.cues.length > 0 && mention.row >= 0;
-        return standing ? { day: mention.value.last, standing, isField, row: mention.row } : [];
+        const isDeadline =
+            standing !== 'threat' && standing !== 'unnamed' && endsWith(mention.lead, words.deadlines, notice);
+        return standing ? { day: mention.value.last, standing, isField, isDeadline, row: mention.row } : [];
     });
     const byTerms = dayByTerms(notice, issueDay(mentions, dates.today));
     if (byTerms) days.push({ day: byTerms, standing: 'terms', isField: false });
-    const surest = STANDINGS.find((standing) => days.some((day) => day.standing === standing));
+    // A reminder quotes the day that was missed, and may set a new one.
+    const isReset = days.some(({ day, isDeadline }) => isDeadline && day > dates.today);
+    const current = isReset ? days.filter(({ day }) => day >= dates.today) : days;
+    const surest = STANDINGS.find((standing) => current.some((day) => day.standing === standing));
     return chosen(
-        days.filter(({ standing }) => standing === surest),
+        current.filter(({ standing }) => standing === surest),
         dates.today,
     );
 }

@@ -35,7 +35,7 @@ const MAX_FIELD_TRAIL_WORDS = 3;
 const MAX_LEAD_LENGTH = 100;
 /** Words that end in a colon are the next figure's label. */
 const TRAIL = /^[^,;:|•·!?]*?(?=[,;|•·!?(]|\. |$)/;
-const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] /g;
+const CLAUSE_BREAK = /[,;:|•·!?] | [-–—] | \((?=[^()]*$)/g;
 
 const wordCount = (text: string): number => text.match(/\p{L}{2,}/gu)?.length ?? 0;
 
@@ -88,16 +88,17 @@ function mentionOf<Value extends Figure, Cue extends string>(
     const isSetOut = lead.endsWith(':') || (start === 0 && !isSentence);
     const isBare = sentence.opensCell && start === 0 && isOnlyLinks(lead, notice);
     const names = (label: string): boolean => cuesIn(label, lists).length > 0;
-    const captions = cell && isBare ? captionsOf({ row, cell }, { notice, kind: value.kind, names }) : [];
+    const onlyNames = (label: string): boolean => isOnlyLinks(blanked(label, cuesIn(label, lists)), notice);
+    const captions = cell && isBare ? captionsOf({ row, cell }, { notice, kind: value.kind, names, onlyNames }) : [];
 
     const named = ({ text: written, isHeading }: Caption, isField = true): Mention<Value, Cue> => {
         const words = lastSentenceOf(wordsOf(written.slice(-MAX_LEAD_LENGTH), notice));
         // What a total includes does not make it that thing.
-        const label = words.slice(0, notice.grammar.inclusions.find(words)?.start);
+        const inclusion = notice.grammar.inclusions.find(words);
+        const label = inclusion ? words.slice(0, inclusion.start).replace(/[(,][^(),]*$/, '') : words;
         const isLabel = isField && wordCount(label) <= MAX_LABEL_WORDS;
-        const spans = isLabel ? cuesIn(label, lists) : [];
-        const cues = isLabel ? spans.map(({ cue }) => cue) : cuesAtEnd(words, lists, notice);
-        const isExact = isLabel && isOnlyLinks(blanked(label, spans), notice);
+        const cues = isLabel ? cuesIn(label, lists).map(({ cue }) => cue) : cuesAtEnd(words, lists, notice);
+        const isExact = isLabel && onlyNames(label);
         const setting = !isLabel ? 'prose' : isHeading ? 'column' : 'field';
         return { ...sentence, value, lead, trail, label, isExact, cues, setting };
     };

@@ -93,13 +93,17 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     // An attachment need not be in the language of its covering note.
     const context = dateContextOf({ ...letter, subject, sheets: [{ ...sheet, rows }] });
     const dates = { ...context, order: likelyOrder(rows, context, horizon) };
+    const grammar = grammarOf(dates.language);
     const figures = new Map<string, Figure[]>();
-    const sentences = [{ text: subject, row: -1 }, ...sentencesIn(rows)].filter(
-        ({ text }) => text.length <= MAX_SENTENCE_LENGTH,
-    );
+    const figuresIn = (line: string): Figure[] => {
+        const found = figures.get(line) ?? (line.length > MAX_SENTENCE_LENGTH ? [] : findFigures(line, dates));
+        figures.set(line, found);
+        return found;
+    };
+    const inBody = sentencesIn(rows, { figuresIn, choices: grammar.choices });
+    const sentences = [{ text: subject, row: -1 }, ...inBody].filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH);
     const news = sentences.slice(0, NEWS_SENTENCES);
     const text = [subject, ...rows.map((row) => row.text)].join('\n');
-    const grammar = grammarOf(dates.language);
     // A link such as "I have a question" is no sentence.
     const isSpoken = ({ text }: Sentence): boolean =>
         (text.length > MAX_LINK_LENGTH || /[.,!?]/.test(text)) && states(text, grammar.personal, { grammar });
@@ -120,19 +124,17 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
         senderKind: senderKindOf(letter),
         dates,
         grammar,
-        figuresIn(line) {
-            const found = figures.get(line) ?? (line.length > MAX_SENTENCE_LENGTH ? [] : findFigures(line, dates));
-            figures.set(line, found);
-            return found;
-        },
+        figuresIn,
     };
 }
 
+export function withoutLinks(text: string, { grammar }: Notice): string {
+    return blanked(text, grammar.links.findAll(text));
+}
+
 /** The text holds nothing but such words as "is" and "on the", and punctuation. */
-export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
-    let rest = text;
-    for (const { start, end } of grammar.links.findAll(text).reverse()) rest = rest.slice(0, start) + rest.slice(end);
-    return !/[\p{L}\d]/u.test(rest.replace(/[º°]/g, ''));
+export function isOnlyLinks(text: string, notice: Notice): boolean {
+    return !/[\p{L}\d]/u.test(withoutLinks(text, notice).replace(/[º°]/g, ''));
 }
 
 /** What is left of a text whose figures are blanked, without currencies and rates of tax. */

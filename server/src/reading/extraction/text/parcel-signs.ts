@@ -17,11 +17,11 @@ const WEIGHT_OF_A_PARCEL = 4;
 /** Not the count, year or free phone number that follows "order" in an advert. */
 const ORDER_NUMBER = /^(?!1-8\d\d-|(?:19|20)\d\d$)(?:\D*\d){4}/;
 /** A product's name may hold any word. */
-const QUOTED = /["“„«][^"“”»]*["“”»]/g;
+const PRODUCT_NAME = /["“„«][^"“”»]{0,200}["“”»]|(?<=order of )(?:(?! (?:has|is|was) ).)*/g;
 
 /** One stray word of travel or food may be the name of a product. */
 function isOtherArrival(arrival: Arrival | undefined, { news, words, grammar }: ParcelNotice): boolean {
-    const lines = news.filter(({ text }) => words.journeys.test(text.replace(QUOTED, '')));
+    const lines = news.filter(({ text }) => words.journeys.test(text.replace(PRODUCT_NAME, '')));
     return (
         lines.length > 1 ||
         lines.some(
@@ -43,12 +43,14 @@ function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence,
     const isJourney =
         !aboutYours.some((line) => words.vagueTrackingLabels.test(line)) && isOtherArrival(arrival, notice);
     const isNumbered = hasTracking || hasOrder;
+    const hasStage = stageOf(notice) !== undefined || isDelivered(notice, false);
+    const hasPrice = news.some(({ text }) => notice.figuresIn(text).some(({ kind }) => kind === 'money'));
     return totalWeight([
         [hasTracking, 3],
-        [hasTracking && !carrier && aboutYours.length === 0 && stageOf(notice) === undefined, -1],
+        [!carrier && !hasStage && aboutYours.length === 0 && (hasTracking || arrival?.label === undefined), -1],
         [notice.pitches > 0, (isNumbered ? -1 : -3) * notice.pitches],
         [hasOrder && !hasTracking, 2],
-        [isNumbered && (stageOf(notice) !== undefined || isDelivered(notice, false)), 1],
+        [isNumbered && hasStage, 1],
         [TITLES.some((list) => words[list].test(subject)), 1],
         [aboutYours.length > 0, 1],
         [aboutYours.some(isNews), 2],
@@ -57,8 +59,10 @@ function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence,
         [notice.senderKind === 'person' && !(hasTracking && carrier), hasTracking ? -1 : -2],
         [notice.senderKind === 'marketing' && !hasOrder, -2],
         [arrival?.standing === 'unnamed' && stageOf(notice) === undefined, -1],
-        [notice.isPersonal && (!isNumbered || aboutYours.length === 0), -3],
+        [notice.isPersonal && !(hasTracking && orderNumber) && (!isNumbered || aboutYours.length === 0), -3],
         [hasOrder && arrival && arrival.standing !== 'unnamed' && grammar.possessives.test(arrival.text), 1],
+        [!isNumbered && !carrier && !hasStage, -1],
+        [!isNumbered && hasPrice, -1],
         [!isNumbered && notice.isBulk, -1],
         [!isNumbered && news.some((sentence) => words.offers.test(sentence.text)), -1],
         [!hasTracking && (isJourney || words.offers.test(subject)), -6],
@@ -67,7 +71,7 @@ function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence,
 
 export function isShipment(evidence: Evidence, notice: ParcelNotice): boolean {
     const { otherTitles, shipped, arrivals } = notice.words;
-    const subject = notice.subject.replace(QUOTED, '');
+    const subject = notice.subject.replace(PRODUCT_NAME, '');
     if (otherTitles.test(subject) && !shipped.test(subject) && !arrivals.test(subject)) return false;
     return weightOf(evidence, notice) >= WEIGHT_OF_A_PARCEL;
 }

@@ -49,13 +49,16 @@ export function mayBeParcel(letter: Letter): boolean {
     );
 }
 
-function shopInCarrierNotice(notice: ParcelNotice): string | undefined {
+/** In a list of parcels, the shop is the one just above the number. */
+function shopInCarrierNotice(notice: ParcelNotice, number: string | undefined): string | undefined {
     const read = (text: string): string | undefined =>
         NAME.exec(text)?.[0].replace(/(?<=\p{Ll}{4})\..*$/u, (rest) => (/^\.[a-z]/.test(rest) ? rest : ''));
-    return findLabelled(rowsWithSubject(notice), notice.words.shopLabels, read).find(
+    const rows = rowsWithSubject(notice);
+    const shops = findLabelled(rows, notice.words.shopLabels, read).filter(
         ({ before, label, value }) =>
             (before === '' || label.includes(' ')) && /\p{L}{2}/u.test(value) && !carrierIn(value),
-    )?.value;
+    );
+    return (shops.find(({ row }) => number !== undefined && rows[row + 1]?.text.includes(number)) ?? shops[0])?.value;
 }
 
 /** In a list of parcels, each number goes with the heading above it, or with the day below if numbers come first. */
@@ -82,7 +85,9 @@ function arrivalOf(
 function separateArrivals(arrivals: Arrival[]): Arrival[] {
     const [best] = arrivals;
     const alike = arrivals.filter(
-        (arrival) => arrival === best || (best?.label !== undefined && arrival.label === best.label),
+        (arrival) =>
+            arrival === best ||
+            (best?.standing === 'labelled' && best.label !== undefined && arrival.label === best.label),
     );
     return alike
         .filter(({ days }, index) => alike.findIndex((other) => other.days.arrivalDate === days.arrivalDate) === index)
@@ -118,11 +123,10 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
         numbers.length > 0
             ? numbers.map((found) => ({ number: found.number, arrival: arrivalOf(found, numbers, arrivals, notice) }))
             : days.map((arrival) => ({ number: undefined, arrival }));
-    const shop = sendingCarrier ? shopInCarrierNotice(notice) : senderName(letter);
     return parcels.map(({ number, arrival }) => ({
         isDelivered: false,
         facts: {
-            shop,
+            shop: sendingCarrier ? shopInCarrierNotice(notice, number) : senderName(letter),
             ...identify(number),
             ...(arrival && { ...arrival.days, ...findSlot(arrival, notice) }),
             progress: isOnVan && arrival?.days.arrivalDate === dates.today ? 'out-for-delivery' : stageOf(notice),

@@ -4,7 +4,7 @@ import type { Span } from '../languages/words';
 import { type CurrencyClues, currencyOf, findUnits, withUsualPlaces } from './currencies';
 import type { MoneyFigure } from './figures';
 import { cuesIn, isConditional, type Mention, mentionsOf } from './mentions';
-import { affirms, endsWith, isYours, type Notice, reports, states, wordsOf } from './notice';
+import { affirms, endsWith, isOnlyLinks, isYours, type Notice, reports, states, wordsOf } from './notice';
 import type { Vocabulary } from './vocabulary';
 
 export interface BillNotice extends Notice {
@@ -67,7 +67,8 @@ export function asksForPayment(text: string, notice: BillNotice): boolean {
     );
 }
 
-function standingInSentence({ text, cell }: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
+function standingInSentence(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
+    const { text, cell, value, lead, trail } = mention;
     const { words } = notice;
     if (reports(text, words.receipts, notice)) return 'paid';
     const isAboutBill = words.titles.test(text) || isYours(text, words.charges, notice);
@@ -76,7 +77,13 @@ function standingInSentence({ text, cell }: Mention<MoneyFigure, Cue>, notice: B
     if (asksForPayment(text, notice) && (isAboutBill || hasDay(cell?.text ?? text) || words.termUnits.test(text)))
         return 'demanded';
     if (hasDay(text) && affirms(text, words.paying, notice)) return 'demanded';
-    return isAboutBill || words.totalLabels.test(text) ? 'mentioned' : 'unnamed';
+    // "This month it's $20" goes on from the title, and "$4 of calls outside your plan" does not.
+    const isAnswer = lead !== '' && isOnlyLinks(`${lead} ${trail}`, notice);
+    const isNamed =
+        words.titles.test(text) ||
+        endsWith(lead, words.collections, notice) ||
+        isYours(text.slice(0, value.start), words.charges, notice);
+    return isAnswer || isNamed || words.totalLabels.test(text) ? 'mentioned' : 'unnamed';
 }
 
 /** In prose, the few words on either side of an amount may make it a fee, a saving or an earlier bill's. */
@@ -95,11 +102,17 @@ function isQualified({ text, setting, lead, trail, value }: Mention<MoneyFigure,
     );
 }
 
+/** It stands inside quotation marks, so it is somebody else's demand. */
+function isQuoted({ text, value }: Mention<MoneyFigure, Cue>): boolean {
+    const mark = Math.max(...['"', '“', '”'].map((each) => text.lastIndexOf(each, value.start)));
+    return mark >= 0 && /^ ?["“]\p{L}/u.test(text.slice(Math.max(0, mark - 1), mark + 2));
+}
+
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
     const { cues, setting, value } = mention;
     const cue = (Object.keys(labelsOf(notice)) as Cue[]).find((each) => cues.includes(each));
     if (cue === 'other' || isQualified(mention, notice)) return 'other';
-    if (isConditional(mention, notice)) return 'unnamed';
+    if (isConditional(mention, notice) || isQuoted(mention)) return 'unnamed';
     const isPlain = cue === 'total' || cue === 'amount' || cue === 'billTotal';
     if (isPlain && setting === 'column') return cue === 'billTotal' ? cue : 'unnamed';
     // A "Promo balance remaining" is not the bill's, so a label with unknown words yields to one without.

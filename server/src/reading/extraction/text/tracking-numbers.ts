@@ -1,6 +1,6 @@
 /** Finds tracking numbers: by their label, or else by a format that nothing else has. */
 import type { WordMatcher } from '../languages/words';
-import { carrierIn } from './carriers';
+import { ANY_CARRIER, carrierIn } from './carriers';
 import { rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
 import { isOnlyLinks, type Notice } from './notice';
@@ -24,6 +24,7 @@ const LONG_TOKEN = /(?<![A-Za-z\d])[A-Z\d]{10,34}(?![A-Za-z\d])/g;
 const SPACED_TOKEN = /\b[A-Z\d]{2,4}(?: [A-Z\d]{1,4}\b){3,8}/g;
 /** UPS and postal numbers look like nothing else, even where the check digit was mistyped. */
 const UNMISTAKABLE_SHAPE = /^(?:1Z[A-Z\d]{16}|[A-Z]{2}\d{9}[A-Z]{2}|9[2-5]\d{20}(?:\d{4})?|0034\d{16})$/;
+const LONGER_THAN_A_PHONE_NUMBER = /^(?!00)\w{12,}$/;
 const TRACKING_LINK = /track|trace|parcel|piececode|sendung|suivi|seguimiento|rastre/i;
 /** A carrier's own number for a shipment of several pieces, which no piece carries. */
 const MASTER = /master $/i;
@@ -80,10 +81,12 @@ function vaguelyLabelledNumbers(notice: ParcelNotice): FoundNumber[] {
     return labelledNumbers(notice, notice.words.vagueTrackingLabels).filter(({ number }) => /^\w{10,}$/.test(number));
 }
 
-/** The one code of letters and digits in the sentences about the parcel. A phone number has no letters. */
+/** The one code of letters and digits in the sentences about the parcel, or alone under one. A phone number has no letters. */
 function onlyCode({ news, words }: ParcelNotice): FoundNumber[] {
     const codes = news
-        .filter(({ text }) => words.vagueTrackingLabels.test(text))
+        .filter(({ text }, index) =>
+            words.vagueTrackingLabels.test(text.includes(' ') ? text : (news[index - 1]?.text ?? '')),
+        )
         .flatMap(({ text, row }) => (text.match(LONG_TOKEN) ?? []).map((number) => ({ number, row })))
         .filter(({ number }) => /[A-Z]/.test(number) && /\d{6}/.test(number));
     return new Set(codes.map(({ number }) => number)).size === 1 ? codes : [];
@@ -111,6 +114,7 @@ export function findTrackingNumbers(
         () => unlabelledNumbers(notice, carrier),
         () => vaguelyLabelledNumbers(notice),
         () => linkedNumbers(notice, carrier),
+        () => labelledNumbers(notice, ANY_CARRIER).filter(({ number }) => LONGER_THAN_A_PHONE_NUMBER.test(number)),
         () => onlyCode(notice),
     ];
     const numbers = new Map<string, FoundNumber>();

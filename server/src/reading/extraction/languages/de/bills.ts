@@ -11,7 +11,8 @@ export const charges = phrases(`
     abschlag, versicherung`);
 export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag, lieferschein,
-    {gehalts|lohn}abrechnung, kontoauszug, umsatz*, preis{anpassung|änderung|erhöhung}, zählerstand`);
+    {gehalts|lohn}abrechnung, kontoauszug, umsatz*, preis{anpassung|änderung|erhöhung}, zählerstand,
+    automatische antwort, abwesenheit*, unzustellbar`);
 export const adverts = phrases(`sparen, spare, rabatt, gewinnen, wechseln, nur heute, ab nur`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
@@ -85,7 +86,7 @@ export const demands = phrases(`
     fällig, überfällig, zahlbar, überweisen, überweise, begleichen, begleiche, {zahlen|bezahlen} sie,
     bitte {zahle|bezahle}, zu {zahlen|bezahlen}, {noch|ist|steht} {offen|aus}, offene*, ausstehend*, zahlungsziel,
     zahlungsbedingung*, um {zahlung|überweisung|ausgleich}, bezahle, zahle, ausgleichen, nachzahlen, zahlungsfrist,
-    {keinen|kein} zahlungseingang, entrichten`);
+    {keinen|kein} zahlungseingang, entrichten, ohne abzug`);
 export const collections = phrases(`
     buchen wir, wir buchen, ziehen wir, wir ziehen, abgebucht, eingezogen, abbuchen, einziehen, belasten wir,
     wir belasten, {per|mittels|zahlungsart|zahlungsart:} {lastschrift|sepa-lastschrift|bankeinzug}, abbuchung erfolgt,

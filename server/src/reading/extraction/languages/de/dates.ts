@@ -8,6 +8,6 @@ export const weekdays = phrases(`
 export const nearDays = phrases(`heute, morgen, übermorgen`);
 export const beforeDay = phrases(`am, bis, zum`);
 export const following = phrases(`nächste*, kommende*`);
-export const until = phrases(`bis, bis zum, und`);
+export const until = phrases(`bis, bis zum, und, und dem`);
 export const beforeTime = phrases(`um`);
 export const afterTime = phrases(`uhr`);

@@ -3,19 +3,16 @@ import { phrases } from '../words';
 export const titles = phrases(`
     invoice, invoices,
     {your|new|latest|monthly|quarterly|annual|final|first|next|tax|energy|gas|water|electric|electricity|utility|phone|mobile|wireless|broadband|internet|card|medical}
-    bill,
-    your * {*|} {bill|statement}, bill is {ready|due|available|here|now|overdue|attached|online},
+    bill, your * {*|} {bill|statement}, bill is {ready|due|available|here|now|overdue|attached|online},
     bill {for|from|due|ready|available|reminder|notification|notice|alert|summary|payment|statement|amount|overdue|has
-    arrived},
-    e-bill, ebill, billing {statement|notice|notification|reminder|summary|alert},
+    arrived}, e-bill, ebill, billing {statement|notice|notification|reminder|summary|alert},
     {your|new|monthly|card|account|loan|mortgage|latest|annual} statement, statement {is|ready|available|of account},
     e-statement, estatement,
     payment {due|is due|reminder|request|notice|overdue|is overdue|required|is scheduled|scheduled|is coming up|coming
     up|schedule},
     {upcoming|scheduled|automatic|overdue|outstanding|missed|late|next|requested a|request for}
-    {payment|payments|charge},
-    {amount|balance|rent|premium|fees|fee|tuition|dues|instalment|installment} {is|are|} due, past due, past-due,
-    overdue, direct debit, autopay, auto pay, auto-pay,
+    {payment|payments|charge}, {amount|balance|rent|premium|fees|fee|tuition|dues|instalment|installment} {is|are|} due,
+    past due, past-due, overdue, direct debit, autopay, auto pay, auto-pay,
     {renewal|premium|final|rent|rates|tax} {notice|reminder|demand}, upcoming {renewal|subscription},
     {will|to} {automatically|} renew, renews, auto-renew*, {subscription|membership|policy|plan} renewal,
     due for renewal, trial {ends|is ending|will end|expires}, unpaid, billing amount,
@@ -24,7 +21,7 @@ export const titles = phrases(`
     request for payment, payment {needed|pending}, next {billing|bill}, {new|outstanding} balance, dunning,
     {pro forma|proforma} invoice, {disconnection|shut-off|suspension} {notice|warning}, {penalty charge|toll} notice,
     new charge, {take|collect|process} your payment, outstanding {amount|bill|account|charges|fees},
-    {is|still} outstanding, statement for`);
+    {is|still} outstanding, statement for, bill remind*, bill {inv|no|number|#}`);
 export const charges = phrases(`
     payment, payments, subscription, membership, rent, premium, balance, bill, plan, policy, instalment, installment,
     fees, loan, mortgage, domain, licence, license, dues, tuition, account, statement, invoice, direct debit`);
@@ -32,18 +29,20 @@ export const otherTitles = phrases(`
     credit {note|memo|invoice}, refund, refunded, quote, quotation, estimate, remittance, purchase order, payslip,
     pay slip, payout,
     {invoice|payment|bill|debit|subscription|autopay} {is|was|has been|} {cancelled|canceled|voided|void},
-    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast,
-    replied, commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses,
-    reimburs*, {has been|was} approved, deposit {received|posted}, {low|daily} balance,
-    {price|rate|tariff} {change|increase}, {how|tips} to, template, templates, you {spent|sent}, paid your,
-    budget alert, {accepted|declined|tentative|invitation}:`);
+    {cancelled|canceled|voided} invoice, you've been paid, you got paid, sent you money, projected, forecast, replied,
+    commented, viewed, {your|a} {client|customer}, changes to your, transaction, expense, expenses, reimburs*,
+    {has been|was} approved, deposit {received|posted}, {low|daily} balance, {price|rate|tariff} {change|increase},
+    {how|tips} to, template, templates, you {spent|sent}, paid your, budget alert,
+    {accepted|declined|tentative|invitation}:, {was|has been} sent to, {we|you} sent {your|an} invoice, auto{|-| }reply,
+    automatic reply, out of office, undeliverable, undelivered mail`);
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
-    rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar`);
+    rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar,
+    chip in`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
-    dispatched, sale, offer, deal, deals, newsletter, webinar`);
+    dispatched, sale, offer, deal, deals, newsletter, webinar, order {confirmation|acknowledgement}`);
 export const cards = phrases(`
     visa, mastercard, amex, paypal, {credit|debit} card, card ending, {apple|google} pay, cash`);
 export const receiptTitles = phrases(`receipt`);
@@ -61,9 +60,9 @@ export const settled = phrases(`
     {has been|was|is now|is already|has already been|has now been} {fully|successfully|} {paid|settled},
     {invoice|bill} paid, paid invoice, marked {as|} paid, paid in full, paid with thanks, paid {via|with|using|on},
     paid by {card|credit card|debit card|visa|mastercard|paypal|amex}, no {further|} payment is due,
-    nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal},
-    {was|has been} {automatically|already} paid, is paid, {has|have} been paid for,
-    payment {status|status:} {complete|completed|paid|successful}`);
+    nothing {more|further|} to pay, {status|status:} paid, {billed|charged} to {visa|mastercard|amex|paypal}, is paid,
+    {has|have} been paid for, payment {status|status:} {complete|completed|paid|successful},
+    {is|was|has been} {automatically|already} paid`);
 export const credits = phrases(`
     {will|*'ll} {pay|refund|credit|reimburse} you, {paid|refunded|credited} to {you|your}, in credit,
     deposited {in|into|to} your, owed to you, we owe you, {credit|refund} of, {is|be} paid {to|into} your, salary,
@@ -74,7 +73,7 @@ export const balanceLabels = phrases(`
     {open|unpaid} balance, amount {outstanding|remaining}, residual, left to pay, still to pay,
     total {amount|payment|} {now|} {due|outstanding|owed|owing}, total amount you owe,
     {amount|total} {unpaid|open|left}, due balance`);
-export const debtLabels = phrases(`{remaining|outstanding} balance`);
+export const debtLabels = phrases(`{remaining|outstanding} balance, outstanding`);
 export const amountDueLabels = phrases(`
     {amount|payment|sum|premium|rent|total} {now|} {due|payable|owed|owing|to pay|to be paid}, amt due, due amount,
     please pay, pay this amount, you owe, to pay, due now,
@@ -116,7 +115,7 @@ export const otherAmounts = phrases(`
     written off, points, estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget,
     avoid, cgst, sgst, igst, payoff, {loan|coverage|financed|purchase|reward|settlement} {amount|balance|figure},
     {amount|sum} financed, unit {price|cost}, per unit, {line|item|items} {total|price|amount|subtotal},
-    amount enclosed`);
+    amount enclosed, suggested`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},

@@ -17,9 +17,9 @@ export const journeys = phrases(`
     appointment, e-tickets, your {tickets|seats}, doors open, please arrive,
     your {wire|transfer|payment|refund} {of|to|is}, your {check|cheque} {should|will}, vacation package`);
 export const offers = phrases(`
-    order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over,
-    free {delivery|shipping}, next order, guaranteed delivery for, place {your|an} order, {when|if} you order,
-    ships free`);
+    order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over, free {delivery|shipping},
+    next order, guaranteed delivery for, {when|if} you order, ships free, {place|complete} {your|an} order,
+    use {promo|} code, pre-order {your|now}`);
 export const asides = phrases(`
     change, choose, select, reschedule, cancel, collect, pick up, return, returns, sale, offer, expire, expires, ends,
     valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge},
@@ -34,10 +34,11 @@ export const arrivalLabels = phrases(`
     get it {by|between}, estimated time of arrival, eta, delivers, delivering,
     {is|are} {due|expected|scheduled|estimated} to {be delivered|arrive}, {should|will|to} {arrive|reach you},
     {receive|get|have} it {by|on}, in-home date, delivery estimate,
-    {delivery|arrival} {is|} {booked|set|planned|confirmed} for, {it's|they're} due`);
+    {delivery|arrival} {is|} {booked|set|planned|confirmed} for, {it's|they're} due,
+    {estimated|expected} {delivery|arrival} until`);
 export const vagueArrivalLabels = phrases(`
     delivery, arrival, expected, estimated, due, deliver by, delivery {slot|window|time}, when, standard transit,
-    delivered by, booked for`);
+    delivered by, booked for, your slot`);
 export const arrivals = phrases(`
     arrive, arrives, arriving, {will be|to be|should be|being|*'ll be|will now be} delivered,
     {will|to|*'ll|should} deliver, delivering, {scheduled|due|rescheduled|out|set} for delivery,
@@ -55,10 +56,10 @@ export const handovers = phrases(`
     {once|when|as soon as} {we've got|we have|we've received|we receive|we get} {it|them|your parcel|your package}`);
 export const otherDays = phrases(`
     previously, previous, originally, original, was, were, instead of, rather than,
-    {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up},
-    order date, ship date, until, since, return, returns, hold, held, missed, tried, attempted, refund,
+    {shipped|dispatched|despatched|sent|posted|ordered|placed|collected|left|ship|ships|dispatch|picked up}, order date,
+    ship date, until, since, return, returns, hold, held, missed, tried, attempted, refund,
     {ships|shipping|dispatch|despatch|release|purchase|payment|pickup|pick-up|collection} {date|by|on}, label created,
-    as of, {last|} updated on, in transit since`);
+    as of, {last|} updated on, in transit since, earliest`);
 export const undated = phrases(`
     {arriving|expected|coming} soon, awaiting from sender, outbound, expected {1-2 days|this week|later}`);
 export const noParcels = phrases(`no {packages|parcels|deliveries|shipments}, 0 {item|items|packages|parcels}`);
@@ -75,9 +76,9 @@ export const outForDelivery = phrases(`
     out for delivery, on {the|our|a} {delivery|} {vehicle|van|truck} for delivery, on board {for delivery|with},
     {driver|courier} is on {the|his|her|their} {way|road}, {in|within} the next {few|2|3|4|5|two|three} hours,
     {stops|minutes} away, on {vehicle|truck|van} for delivery, {loaded|is} {on|onto} {the|our|a} {van|vehicle|truck},
-    with {the|your|our|a} {local|} {*|} {driver|courier} for delivery,
-    driver is {getting close|nearby|almost there|approaching}, you're {next|the next stop},
-    out {with|on} {the|our|a} {courier|driver|van}, onboard for delivery`);
+    with {the|your|our|a} {local|} {*|} {driver|courier} for delivery, you're {next|the next stop},
+    out {with|on} {the|our|a} {courier|driver|van}, onboard for delivery,
+    driver is {getting close|nearby|almost there|approaching|arriving soon}`);
 export const delivered = phrases(`
     {has|have|*'s} {now|just|} been {successfully|safely|} delivered, {was|were} {just|successfully|safely|} delivered,
     {we|we've|we have|successfully|has|have} delivered, {package|parcel|order|shipment|item|items} {is|} delivered,
@@ -94,8 +95,8 @@ export const trackingLabels = phrases(`
     track {and|&} trace {code|number|}, shipment {number|id|no}, track, {connote|pro|docket} {number|no},
     {parcel|shipment|consignment} {reference|code}, trackid, track-id, track id`);
 export const vagueTrackingLabels = phrases(`
-    package, parcel, shipment, consignment, pin, {shipping|delivery|item} {number|reference},
-    track {your|this|my} {parcel|package|order|shipment|delivery|item}, your reference number`);
+    package, parcel, shipment, consignment, pin, track {your|this|my} {parcel|package|order|shipment|delivery|item},
+    your reference number, {shipping|delivery} {number|reference}, item reference`);
 export const orderLabels = phrases(`order {number|no|nr|id|ref|reference|#}, order#, order`);
 export const shopLabels = phrases(`
     {package|packages|parcel|shipment|delivery|order|item} from, from, sender, shipper, sent by, shipped by`);

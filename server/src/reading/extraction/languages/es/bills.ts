@@ -8,10 +8,11 @@ export const titles = phrases(`
 export const charges = phrases(`
     pago, suscripción, cuota, recibo, alquiler, póliza, cuenta, factura, boleta, seguro, plan, mensualidad`);
 export const otherTitles = phrases(`
-    nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización,
-    albarán, nómina`);
+    nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización, albarán,
+    nómina, respuesta automática`);
 export const adverts = phrases(`ahorra, ahorre, descuento, gana`);
-export const purchases = phrases(`pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín`);
+export const purchases = phrases(`
+    pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín, confirmación de pedido`);
 export const cards = phrases(`tarjeta, efectivo, bizum`);
 export const receiptTitles = phrases(`{recibo|comprobante|justificante} {de|del} pago`);
 export const receipts = phrases(`

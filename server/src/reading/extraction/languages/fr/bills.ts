@@ -10,9 +10,10 @@ export const charges = phrases(`
     paiement, abonnement, cotisation, loyer, mensualité, contrat, compte, facture, prime, échéance, forfait`);
 export const otherTitles = phrases(`
     avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire},
-    virement {reçu|émis}, évolution {de nos|des} tarifs`);
+    virement {reçu|émis}, évolution {de nos|des} tarifs, réponse automatique`);
 export const adverts = phrases(`économisez, remise, promo*, gagnez`);
-export const purchases = phrases(`commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter, achat`);
+export const purchases = phrases(`
+    commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter, achat, confirmation de commande`);
 export const cards = phrases(`carte {bancaire|bleue|de crédit}, cb, espèces`);
 export const receiptTitles = phrases(`reçu de paiement, votre reçu, quittance`);
 export const receipts = phrases(`

@@ -8,14 +8,16 @@ export const titles = phrases(`
 export const charges = phrases(`
     pagamento, abbonamento, rata, canone, affitto, polizza, conto, fattura, bolletta, premio, quota`);
 export const otherTitles = phrases(`
-    nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto`);
+    nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto, risposta automatica`);
 export const adverts = phrases(`risparmia, sconto, vinci`);
-export const purchases = phrases(`ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter`);
+export const purchases = phrases(`
+    ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter, conferma {d'|}ordine`);
 export const cards = phrases(`carta di {credito|debito}, contanti, contrassegno`);
 export const receiptTitles = phrases(`ricevuta`);
 export const receipts = phrases(`
     conferma {di|del|} pagamento, pagamento {ricevuto|confermato|effettuato|riuscito|completato|avvenuto},
-    ricevuto il {tuo|suo|} pagamento, grazie per il {tuo|suo|} pagamento, {è stato|abbiamo} addebitato`);
+    ricevuto il {tuo|suo|} pagamento, grazie per il {tuo|suo|} pagamento, {è stato|abbiamo} addebitato,
+    pagamento {è|} andato a buon fine, pagamento è stato {effettuato|eseguito|completato|ricevuto}`);
 export const settled = phrases(`
     {è stata|già|risulta} {pagata|saldata}, {fattura|bolletta} {pagata|saldata|quietanzata},
     {pagato|pagata} {con|il|tramite}, {stato|stato:} {pagato|pagata}`);

@@ -7,7 +7,8 @@ export const titles = phrases(`
     {niet|vergeten} te betalen`);
 export const charges = phrases(`
     betaling, abonnement, premie, huur, contributie, lidmaatschap, *factuur, *rekening, *nota, *bedrag, verzekering`);
-export const otherTitles = phrases(`credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook`);
+export const otherTitles = phrases(`
+    credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook, automatisch antwoord`);
 export const adverts = phrases(`bespaar, korting, win`);
 export const purchases = phrases(`
     bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);

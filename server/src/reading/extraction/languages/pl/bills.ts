@@ -8,9 +8,11 @@ export const titles = phrases(`
     termin* {raty|składki}`);
 export const charges = phrases(`
     płatnoś*, subskrypcj*, abonament*, składk*, rata, czynsz, faktur*, rachun*, polis*, opłat*`);
-export const otherTitles = phrases(`faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena`);
+export const otherTitles = phrases(`
+    faktura korygująca, korekta, nota kredytowa, zwrot*, oferta, wycena, automatyczna odpowiedź`);
 export const adverts = phrases(`oszczędź, rabat*, wygraj`);
-export const purchases = phrases(`zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter`);
+export const purchases = phrases(`
+    zamówieni*, rezerwacj*, bilet*, zakup*, podróż*, promocj*, newsletter, potwierdzenie zamówienia`);
 export const cards = phrases(`kart*, blik, gotówk*`);
 export const receiptTitles = phrases(`paragon`);
 export const receipts = phrases(`

@@ -27,7 +27,8 @@ export const slotEndLeads = phrases(`do godziny, do godz, przed`);
 export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy, wysłał*, nadał*`);
 export const delayed = phrases(`opóźni*, przełożon*`);
 export const outForDelivery = phrases(`
-    {wydana|przekazana|wydano} do doręczenia, w doręczeniu, kurier {*|} {jedzie|ruszył|wyruszył}, w trakcie doręcz*`);
+    w doręczeniu, kurier {*|} {jedzie|ruszył|wyruszył}, w trakcie doręcz*,
+    {wydan*|przekazan*} {kurierowi|} do doręczenia`);
 export const delivered = phrases(`
     {została|zostało} {dostarczon*|doręczon*|odebran*}, {paczka|przesyłka|zamówienie} {dostarczon*|doręczon*},
     dostarczyliśmy, doręczyliśmy`);

@@ -9,10 +9,11 @@ export const charges = phrases(`
     pagamento, assinatura, subscrição, prestação, renda, aluguel, conta, fatura, boleto, mensalidade, plano, seguro,
     parcela`);
 export const otherTitles = phrases(`
-    nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento`);
+    nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento, resposta automática`);
 export const adverts = phrases(`economize, poupe, desconto, ganhe`);
 export const purchases = phrases(`
-    pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter`);
+    pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter,
+    confirmação de {pedido|encomenda}`);
 export const cards = phrases(`cartão, mb way, numerário`);
 export const receiptTitles = phrases(`recibo, {comprovante|comprovativo} {de|do} pagamento`);
 export const receipts = phrases(`
