@@ -37,10 +37,10 @@ export function readDeclarations(tokens: Token[]): Declaration[] {
     return declarations;
 }
 
-export function writeDeclarations(
-    declarations: Declaration[],
-    admitPicture: (address: string) => string | undefined,
-): string {
+/** Gives what stands for a picture's address, or nothing if the picture must go. */
+export type Admit = (address: string) => string | undefined;
+
+export function writeDeclarations(declarations: Declaration[], admitPicture: Admit): string {
     let css = '';
     for (const { property, value, picture } of declarations) {
         const source = picture === undefined ? undefined : admitPicture(picture);

@@ -3,5 +3,5 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 
 /** Makes text safe between tags and inside a double-quoted attribute. */
 export function escapeHtml(text: string): string {
-    return text.replace(SPECIAL, (character) => ENTITIES[character]!);
+    return text.search(SPECIAL) < 0 ? text : text.replace(SPECIAL, (character) => ENTITIES[character]!);
 }

@@ -10,6 +10,7 @@ export interface Concealment {
     shownAgain: Set<string>;
 }
 
+const HIDING_PROPERTIES = new Set(['display', 'opacity', 'overflow', 'visibility']);
 const NAMES = /[.#][\w-]+/g;
 const SINGLE_NAME = /^[a-z]*([.#][\w-]+)$/i;
 const PIXELS = /^(\d+(?:\.\d+)?) ?(?:px|pt)?(?: ?!important)?$/i;
@@ -49,6 +50,7 @@ export function isPixelSized({ attribs }: Element, style: Declaration[]): boolea
 }
 
 function hides(declarations: Declaration[]): boolean {
+    if (!declarations.some(({ property }) => HIDING_PROPERTIES.has(property))) return false;
     const isZero = (property: string): boolean => parseFloat(valueOf(declarations, property) ?? '') === 0;
     const is = (property: string, word: string): boolean => valueOf(declarations, property)?.startsWith(word) ?? false;
     const isClipped = is('overflow', 'hidden') && ['height', 'max-height', 'width', 'max-width'].some(isZero);

@@ -1,6 +1,6 @@
 import type { Document, Element } from 'domhandler';
 import { ALLOWED_ELEMENTS, DROPPED_ELEMENTS, PLAIN_ATTRIBUTES, VOID_ELEMENTS } from './allowed-markup';
-import { writeDeclarations, type Declaration } from './css-declarations';
+import { writeDeclarations, type Admit, type Declaration } from './css-declarations';
 import { escapeHtml } from './escape';
 import { linkAttributes } from './links';
 import { admitPicture, type PictureList } from './picture-list';
@@ -77,12 +77,22 @@ function attributesOf(element: Element, style: Declaration[], pictures: PictureL
     for (const attribute in attribs) {
         if (PLAIN_ATTRIBUTES.has(attribute)) written += ` ${attribute}="${escapeHtml(attribs[attribute]!)}"`;
     }
-    const declarations = BACKGROUND_ELEMENTS.has(name) ? [...styleOfAttributes(element), ...style] : style;
-    const css = writeDeclarations(declarations, (address) =>
-        admitPicture(pictures, address, isHidden || isPixelSized(element, style)),
-    );
+    const older = BACKGROUND_ELEMENTS.has(name) ? styleOfAttributes(element) : [];
+    const admit: Admit = (address) => admitPicture(pictures, address, isHidden || isPixelSized(element, style));
+    return written + styleAttribute(older.length > 0 ? [...older, ...style] : style, admit);
+}
+
+/** Elements with the same `style` share their declarations. Those that name no picture are written once. */
+const writtenStyles = new WeakMap<Declaration[], string>();
+
+function styleAttribute(declarations: Declaration[], admit: Admit): string {
+    const known = writtenStyles.get(declarations);
+    if (known !== undefined) return known;
+    const css = writeDeclarations(declarations, admit);
     // The only `<` in this CSS opens a picture reference, and must stay.
-    return css ? `${written} style="${css.replaceAll('&', '&amp;').replaceAll('"', '&quot;')}"` : written;
+    const attribute = css && ` style="${css.replaceAll('&', '&amp;').replaceAll('"', '&quot;')}"`;
+    if (declarations.every(({ picture }) => picture === undefined)) writtenStyles.set(declarations, attribute);
+    return attribute;
 }
 
 /** Old attributes that name a picture, or that mean nothing on the `<div>` that stands for the body. */
