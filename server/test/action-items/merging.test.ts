@@ -128,6 +128,18 @@ describe('bills', () => {
         [APRIL],
     );
 
+    for (const [field, inBill, inReceipt] of [
+        ['accountNumber', '4471 2290', 'xxxx2290'],
+        ['reference', 'INV-0042', '0042'],
+        ['payee', 'Riverside Water', 'Sender'],
+    ] as const) {
+        inAnyOrder(
+            `a receipt may give the ${field} as "${inReceipt}"`,
+            [bill(0, { [field]: inBill }), receipt(1, { amount: '42.50', [field]: inReceipt })],
+            [{ outcome: 'paid' }],
+        );
+    }
+
     for (const field of ['reference', 'accountNumber', 'payee', 'amount']) {
         inAnyOrder(
             `another ${field} is another bill`,
@@ -348,6 +360,26 @@ describe('who may change a card', () => {
         ],
     ])('%s', (_, first, next, outcome) => {
         expect(cardsOf([first, next])).toMatchObject([{ outcome }]);
+    });
+
+    inAnyOrder('not a forger who gets in first', [bill(0), { ...receipt(1), isForged: true }], [{ outcome: 'none' }]);
+    inAnyOrder(
+        'not a stranger who cancels before the organiser is heard',
+        [invitation(0, {}, MEETING.organiser), { ...cancellation(1), from: STRANGER }],
+        [{ outcome: 'none' }],
+    );
+
+    it("the organiser's invitation joins a guest's copy of it", () => {
+        expect(
+            cardsOf([{ ...invitation(0, {}, STRANGER), day: 1 }, invitation(0, {}, MEETING.organiser)]),
+        ).toHaveLength(1);
+    });
+
+    it("the organiser's change goes to their own card, and not a stranger's", () => {
+        const own = (sequence: number, location: string): Mail => invitation(sequence, { location }, MEETING.organiser);
+        expect(
+            cardsOf([own(0, 'Hall'), invitation(1, { location: 'Elsewhere' }, STRANGER), own(2, 'Barn')]),
+        ).toMatchObject([{ location: 'Barn' }, { location: 'Elsewhere' }]);
     });
 
     it("a stranger's change makes a card of its own", () => {

@@ -270,6 +270,7 @@ describe('a receipt', () => {
             table(['Due', 'March 9'], ['Total', '$65.00'], ['Card', '$65.00'], ['Balance', '$0.00']),
             { reference: '78' },
         ],
+        ['Thanks', 'We received your payment of $20.00 from your card ending in 4242.', usd('20.00')],
         ["We've received your payment", 'Payment amount: $250.00\nYour next payment is due April 21.', usd('250.00')],
         [
             'Ihre Rechnung 99812',

@@ -24,6 +24,11 @@ function match(group: Notice[], notice: Notice): number {
     return Number(identityOf(first) === identityOf(notice));
 }
 
+/** Between equal matches, a forgery loses to the real sender's card, a stranger's to one's own, and then the older. */
+function rankOf([first]: Notice[], strength: number, { sender }: Notice): number {
+    return 4 * strength + 2 * Number(first?.sender.isAuthenticated) + Number(first?.sender.party === sender.party);
+}
+
 /** Each group is in the order written. */
 export function groupNotices(notices: Notice[]): Notice[][] {
     const groups = new Set<Notice[]>();
@@ -31,8 +36,7 @@ export function groupNotices(notices: Notice[]): Notice[][] {
         const candidates = [...groups]
             .map((group) => ({ group, strength: match(group, notice) }))
             .filter(({ group, strength }) => strength > 0 && mayShareCard([...group, notice]))
-            // Between equals, a forgery loses to the real sender's card, and then the newest wins.
-            .map(({ group, strength }) => ({ group, rank: 2 * strength + Number(group[0]?.sender.isAuthenticated) }))
+            .map(({ group, strength }) => ({ group, rank: rankOf(group, strength, notice) }))
             .sort((a, b) => a.rank - b.rank)
             .map(({ group }) => group);
         const best = candidates.pop() ?? [];

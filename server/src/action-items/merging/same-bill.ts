@@ -24,10 +24,25 @@ export function isFollowUp(subject: string): boolean {
     return FOLLOW_UP.test(subject);
 }
 
-/** "Riverside Water" and "Riverside Water Billing" are one payee. Two shops on one invoicing service are not. */
-function isOtherPayee(a: string | undefined, b: string | undefined): boolean {
-    const [one, other] = [normalised(a), normalised(b)];
+/**
+ * "Riverside Water" and "Riverside Water Billing" are one payee. Two shops on one invoicing service are not.
+ * A name that only repeats the sender's domain tells nothing.
+ */
+function isOtherPayee(a: string | undefined, b: string | undefined, domain: string): boolean {
+    const [one, other] = [a, b].map((name) => (agree(name, domain.split('.')[0]) ? undefined : normalised(name)));
     return one !== undefined && other !== undefined && !one.includes(other) && !other.includes(one);
+}
+
+/** "INV-0042" may be quoted as "0042". */
+function referencesAgree(a: string | undefined, b: string | undefined): boolean | undefined {
+    const bare = (reference: string | undefined): string | undefined => reference?.replace(/^\D+/, '');
+    return agree(bare(a), b) || agree(a, bare(b)) || agree(a, b);
+}
+
+/** One message gives the whole number, and another only its end. */
+function accountsAgree(a: string | undefined, b: string | undefined): boolean | undefined {
+    const [one, other] = [a, b].map((number) => normalised(number)?.replace(/^X+/, ''));
+    return one && other ? one.endsWith(other) || other.endsWith(one) : undefined;
 }
 
 /** How surely `notice` belongs with the earlier `group`; 0 when it does not. */
@@ -36,8 +51,8 @@ export function billMatch(group: BillNotice[], notice: BillNotice): number {
     const known = group.map((each) => each.news);
     const bills = factsIn(group);
     const isPaid = bills.length < group.length;
-    const sameReference = agree(news.reference, latest(known, 'reference'));
-    const sameAccount = agree(news.accountNumber, latest(known, 'accountNumber'));
+    const sameReference = referencesAgree(news.reference, latest(known, 'reference'));
+    const sameAccount = accountsAgree(news.accountNumber, latest(known, 'accountNumber'));
     const amounts = known.flatMap(({ amount }) => (amount ? Number(amount) : []));
     const sameAmount = news.amount && amounts.length > 0 ? amounts.includes(Number(news.amount)) : undefined;
     const daysSince = (notice.writtenAt - (group.at(-1)?.writtenAt ?? 0)) / DAY_MS;
@@ -45,7 +60,7 @@ export function billMatch(group: BillNotice[], notice: BillNotice): number {
     if (sameReference === false || sameAccount === false || agree(news.currency, latest(known, 'currency')) === false)
         return 0;
     const isSurelySame = sameAccount || (sameReference && sameAmount);
-    if (!isSurelySame && known.every(({ payee }) => isOtherPayee(news.payee, payee))) return 0;
+    if (!isSurelySame && known.every(({ payee }) => isOtherPayee(news.payee, payee, notice.sender.domain))) return 0;
 
     if (isUpdate(news)) {
         const isPartPayment = sameAmount === false && Number(news.amount) < Math.min(...amounts);

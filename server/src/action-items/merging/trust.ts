@@ -1,6 +1,6 @@
 /** Whose mail may change a card. Anyone else's makes a card of its own. */
 import { speaksFor } from '@/senders/sender';
-import { agree, byArrival, type Notice } from './notice';
+import { agree, byArrival, byRevision, isUpdate, type Notice } from './notice';
 
 export function mayChange(next: Notice, earlier: Notice): boolean {
     if (next.isMuted || earlier.isMuted) return false;
@@ -13,6 +13,12 @@ export function mayChange(next: Notice, earlier: Notice): boolean {
     return isAuthenticated && agree(next.news.trackingNumber, earlier.news.trackingNumber) === true;
 }
 
+/** Arriving first gives no right to close or outdate what comes next. */
+function mayJoin(next: Notice, earlier: Notice): boolean {
+    const outdates = byRevision(earlier, next) > 0 && JSON.stringify(earlier.news) !== JSON.stringify(next.news);
+    return mayChange(next, earlier) && (mayChange(earlier, next) || !(outdates || isUpdate(earlier.news)));
+}
+
 /** Trust starts at the notice that came first. It goes by arrival, because a sender can write any date. */
 export function mayShareCard(notices: Notice[]): boolean {
     const untrusted = new Set(notices.toSorted(byArrival));
@@ -20,7 +26,7 @@ export function mayShareCard(notices: Notice[]): boolean {
     for (const earlier of trusted) {
         untrusted.delete(earlier);
         for (const next of untrusted) {
-            if (!mayChange(next, earlier)) continue;
+            if (!mayJoin(next, earlier)) continue;
             untrusted.delete(next);
             trusted.push(next);
         }

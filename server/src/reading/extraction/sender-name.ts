@@ -2,8 +2,13 @@ import { getDomainWithoutSuffix } from 'tldts';
 import type { Letter } from './documents/letter';
 import { fold } from './languages/words';
 
-const DEPARTMENT =
-    /(?:^|[ :|,–-]+)(?:billing|accounts?(?: receivable)?|invoic(?:es?|ing)|payments?|orders?|shipping|customer (?:service|care)|support|team|notifications?|no[- ]?reply|via .*)$/i;
+const DEPARTMENTS = [
+    '(?:customer |e-?)?(?:billing|accounts?|payments?)|accounts receivable|invoic(?:es?|ing)|receipts|collections',
+    'credit control|orders?|shipping|customer (?:services?|care|support)|support|team|alerts|notifications?',
+    'no[- ]?reply|via .*',
+    'buchhaltung|rechnung|kundenservice|facturation|service client|facturación|fatturazione|klantenservice|faktury',
+];
+const DEPARTMENT = new RegExp(`(?:^|[ :|,–-]+)(?:${DEPARTMENTS.join('|')})$`, 'i');
 
 /** The company behind a letter: its display name without the department, or else its domain's name. */
 export function senderName({ from }: Letter): string | undefined {

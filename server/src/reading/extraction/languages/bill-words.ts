@@ -82,6 +82,8 @@ export interface BillWords {
 
     referenceLabels: string[];
     accountLabels: string[];
+    /** Before such a label, these make it the account or card that pays. */
+    payersAccountLeads: string[];
     /** In a subject, the payee's name follows these. */
     payeeLeads: string[];
 }

@@ -73,7 +73,7 @@ export function readBillSheet(letter: Letter, sheet: Sheet): BillReading {
     const identity = {
         payee: payeeInSubject(notice),
         reference: findIdentifier(notice, words.referenceLabels) ?? INVOICE_NUMBER.exec(notice.subject)?.[0],
-        accountNumber: findIdentifier(notice, words.accountLabels),
+        accountNumber: findIdentifier(notice, words.accountLabels, words.payersAccountLeads),
     };
     const sums = findSums(notice);
     const sum = sumAskedFor(sums);

@@ -3,7 +3,7 @@ import type { Row } from '../documents/letter';
 import { rowOf } from '../documents/rows';
 import type { WordMatcher } from '../languages/words';
 import { findLabelled } from './labels';
-import type { Notice } from './notice';
+import { endsWith, type Notice } from './notice';
 
 const IDENTIFIER =
     /^(?:[.:#(°º ]|n[or°º]\b\.?|is |ist |lautet )*((?:F[VTA] )?[a-z\d*•](?:[\w*•/.-]{0,38}[a-z\d])?)((?: \d{2,5}\b){0,5})/i;
@@ -21,9 +21,10 @@ function readIdentifier(text: string, notice: Notice): string | undefined {
     return /^\d{2,5}$/.test(first) ? first + groups : first;
 }
 
-/** The longest label is the surest: "Invoice number" before "Invoice". */
-export function findIdentifier(notice: Notice, labels: WordMatcher): string | undefined {
+/** The longest label is the surest: "Invoice number" before "Invoice". One after `otherLeads` names something else. */
+export function findIdentifier(notice: Notice, labels: WordMatcher, otherLeads?: WordMatcher): string | undefined {
     return findLabelled(rowsWithSubject(notice), labels, (text) => readIdentifier(text, notice))
+        .filter(({ before }) => !otherLeads || !endsWith(before, otherLeads, notice))
         .filter(({ place, label }) => place !== 'below' || /[ #.-]|n(?:umme)?r$/i.test(label))
         .sort((one, other) => other.label.length - one.label.length)[0]?.value;
 }

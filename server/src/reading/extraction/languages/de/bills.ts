@@ -99,3 +99,4 @@ export const accountLabels = phrases(`
     {kunden|vertrags|vertragskonto|kundenkonto|mitglieds|versicherungs|buchungskonto}{nummer|nr|-nr}, vertragskonto,
     kundenkonto, {beitrags|police|policen|mandats}{nummer|nr}`);
 export const payeeLeads = phrases(`von`);
+export const payersAccountLeads = phrases(`bank`);

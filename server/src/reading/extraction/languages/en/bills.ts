@@ -187,3 +187,5 @@ export const accountLabels = phrases(`
     {licence|license|subscriber|guarantor|patient|student|tenant|billing account} {number|no|id|#},
     {loan|policy} {number|} ending {in|with|}`);
 export const payeeLeads = phrases(`from`);
+export const payersAccountLeads = phrases(`
+    from, using, {paid|made} {with|by}, charge, {charged|billed} to, bank, checking, chequing, savings, debit, method`);

@@ -75,3 +75,4 @@ export const referenceLabels = phrases(`
     {número|n°|nº|no|núm|núm.|n.º} {de|} factura, factura {n°|nº|no|número|n.º|}, folio`);
 export const accountLabels = phrases(`{número|n°|nº|n.º|código|referencia} {de|del|} {cliente|contrato|cuenta|póliza}`);
 export const payeeLeads = phrases(`de parte de`);
+export const payersAccountLeads = phrases(`banco`);

@@ -78,3 +78,4 @@ export const referenceLabels = phrases(`{numéro|n°|no|référence} {de|de la|}
 export const accountLabels = phrases(`
     {numéro|n°|référence|code|identifiant} {de|} {client|contrat|compte|abonné}, {compte|contrat|client} n°`);
 export const payeeLeads = phrases(`de la part de`);
+export const payersAccountLeads = phrases(`banque`);

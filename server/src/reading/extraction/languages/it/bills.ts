@@ -71,3 +71,4 @@ export const referenceLabels = phrases(`
     {numero|n|n.|nr|nr.|n°} {della|di|} {fattura|bolletta|documento}, {fattura|bolletta} {n|nr|n°|numero|}`);
 export const accountLabels = phrases(`{codice|numero|n.|n°} {cliente|contratto|utenza|polizza}`);
 export const payeeLeads = phrases(`da parte di`);
+export const payersAccountLeads = phrases(`banca`);

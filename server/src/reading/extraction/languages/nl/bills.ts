@@ -70,3 +70,4 @@ export const paying = phrases(`betaal*, betalen, betaling, voldoen, afschrijv*, 
 export const referenceLabels = phrases(`{factuur|nota}{nummer|nr}, factuur {nr|nummer|}`);
 export const accountLabels = phrases(`{klant|debiteur|debiteuren|contract|relatie|polis}{nummer|nr}`);
 export const payeeLeads = phrases(`namens`);
+export const payersAccountLeads = phrases(`bank`);

@@ -67,3 +67,4 @@ export const paying = phrases(`zapła*, opła*, wpła*, płatnoś*, ureguluj*`);
 export const referenceLabels = phrases(`{numer|nr} {faktury|dokumentu}, {faktura|faktury|fakturę} {vat|} {nr|numer|}`);
 export const accountLabels = phrases(`{numer|nr|identyfikator} {klienta|umowy|abonenta|konta klienta|płatnika}`);
 export const payeeLeads = phrases(`od firmy`);
+export const payersAccountLeads = phrases(`bank`);

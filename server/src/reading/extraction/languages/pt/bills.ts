@@ -71,3 +71,4 @@ export const referenceLabels = phrases(`
     {número|n°|nº|n.º} {da|de|} {fatura|factura}, {fatura|factura} {n°|nº|n.º|número|}`);
 export const accountLabels = phrases(`{número|n°|nº|n.º|código} {de|do|da|} {cliente|contrato|conta|instalação}`);
 export const payeeLeads = phrases(`da parte de`);
+export const payersAccountLeads = phrases(`banco`);
