@@ -16,10 +16,25 @@ describe('a flight stays as it is', () => {
         ['over other flights on offer', `${FLIGHT}\n\nLisbon (LIS) - Faro (FAO)|20 Apr 2027|06:10 - 06:55|from £29`],
         ['over a hotel on offer', `${FLIGHT}\n\nCheck-in|9 Apr 2027\nCheck-out|12 Apr 2027\nHotel Aurora\nBook now`],
         ['over extras to buy', `${FLIGHT}\n\nComplete your booking with a bag. This is not a ticket.`],
+        ['over directions', `${FLIGHT}\n\nIn town, trains leave Lisboa Oriente at 11:30 and arrive in Porto at 14:25.`],
+        ['under opening hours', `Mon - Fri|06:00 - 09:00\nSat|06:30 - 09:15\n\n${FLIGHT}`],
+        ['over a wish that is unconfirmed', `${FLIGHT}\n\nYour meal request is not confirmed.`],
         ['beside the number of the order', `Order number: 99887766\n\n${FLIGHT}`],
     ])('%s', async (_, text) => {
         expect(await linesOf(text)).toEqual([LINE]);
     });
+});
+
+test.each(['Your booking is cancelled after 24 hours without payment.', 'Has your flight been cancelled?'])(
+    'nothing is cancelled by: %s',
+    async (sentence) => {
+        expect(await linesOf(`${FLIGHT}\n\n${sentence}`, 'Your itinerary')).toEqual([LINE]);
+    },
+);
+
+test('the second word of a title is no reference', async () => {
+    const body = tables(`BOOKING POLICY\n\nReservation: K7PQ2M\n\n${FLIGHT}`);
+    expect(await linesIn({ subject: 'Your itinerary', body })).toEqual([LINE]);
 });
 
 describe('there is no card', () => {

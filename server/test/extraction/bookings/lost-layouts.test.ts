@@ -1,4 +1,5 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
+import { findingsIn } from '../messages';
 import { type Case, expectLines, tables } from './samples';
 
 const oneCellALine = (text: string): string => text.replaceAll('|', '\n');
@@ -154,3 +155,17 @@ Anreise      Abreise      Kategorie
 ];
 
 test.each(CASES)('a hard layout: $name', expectLines);
+
+test('a surname under headings that have run together is no reference', async () => {
+    const flight = 'Flight ZL 412, 9 April 2027\nDeparts Dublin (DUB) 07:25\nArrives Lisbon (LIS) 10:10';
+    const table = 'Passenger Ticket Airline Booking Reference\nOKONMA (Last name) 897-6620148835 5TGW8E';
+    const body = `Dear Ada Okonma,\nBooking No. 1578940022716\n\n${flight}\n\n${table}`;
+    const { bookings } = await findingsIn({ subject: 'Your booking', body });
+    expect(bookings).toMatchObject([{ reference: '5TGW8E' }]);
+});
+
+test('a line that wraps before its PM keeps the evening', async () => {
+    const body = `Booking reference: K7PQ2M\n\nYour flight ZL412 leaves Dublin (DUB) on Friday, April 9 at 7:30\nPM and lands in Lisbon (LIS) at 10:15 PM.`;
+    const { bookings } = await findingsIn({ subject: 'Your booking', body });
+    expect(bookings).toMatchObject([{ startLocal: '2027-04-09T19:30' }]);
+});

@@ -260,3 +260,13 @@ test('a date that could be either day gives no leg, and no other day is taken fo
     const body = 'Booking reference: K7PQ2M\nPrepared for 20 March 2027\nZL 412, 04/05/2027\nLGW 07:25 - LIS 10:10';
     expect(await linesIn({ subject, body })).toEqual([]);
 });
+
+test("a calendar's time in UTC is read in the zone of its address", async () => {
+    const content = [
+        'BEGIN:VCALENDAR\nMETHOD:PUBLISH\nBEGIN:VEVENT\nUID:1\nSUMMARY:Table for 2 at Lilac',
+        'DTSTART:20270409T233000Z\nLOCATION:567 Union Ave\\, Brooklyn\\, NY 11222\nEND:VEVENT\nEND:VCALENDAR',
+    ].join('\n');
+    const files = [{ type: 'text/calendar', name: 'table.ics', content }];
+    const { bookings } = await findingsIn({ subject: 'Reservation details', body: 'Attached.', files });
+    expect(bookings).toMatchObject([{ startLocal: '2027-04-09T19:30', startZone: 'America/New_York' }]);
+});

@@ -1,6 +1,7 @@
 /** Airports by code and by name. */
 import type { Stop } from '@pfmail/common/booking-facts';
 import { fold } from '../languages/words';
+import { countryCalled } from './countries';
 import { AIRPORTS } from './tables';
 import { allTowns, kilometresBetween, type Spot, townsIn } from './towns';
 
@@ -64,7 +65,8 @@ function airportByTown(name: string): Airport | undefined {
 }
 
 /** The one large airport that a name such as "London Heathrow" or "Schiphol" can mean. */
-export function airportOfName(name: string): Airport | undefined {
+export function airportOfName(written: string): Airport | undefined {
+    const name = written.replace(/, ([^,]+)$/, (part, last: string) => (countryCalled(last) ? '' : part));
     const words = wordsOf(name);
     const called = largeAirportsCalled(words);
     const inFull = called.filter((each) => wordsOf(each.name).length === words.length);

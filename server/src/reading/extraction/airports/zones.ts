@@ -1,8 +1,7 @@
 /** Where a stop or an address is, and so its time zone. What stays unsure is left out. */
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
-import { LANGUAGES } from '../languages/language';
-import { fold } from '../languages/words';
 import { airportOfCode, largeAirports } from './airports';
+import { countryCalled } from './countries';
 import { allTowns, kilometresBetween, likeliestOf, type Spot, type Town, townsIn, wellKnownOf } from './towns';
 
 type Ends = [from: Spot | undefined, to: Spot | undefined];
@@ -36,20 +35,6 @@ export function endsOf({ kind, from, to }: Pick<LegFacts, 'kind' | 'from' | 'to'
     return [from, to].map((stop) => airportOfCode(stop?.code) ?? wellKnownOf(townsOfStop(stop))) as Ends;
 }
 
-let countryCodes: Map<string, string> | undefined;
-
-function countryCalled(name: string): string | undefined {
-    if (!countryCodes) {
-        const codes = [...new Set(allTowns().map((town) => town.country))];
-        countryCodes = new Map(Object.entries({ uk: 'GB', usa: 'US', england: 'GB', scotland: 'GB', wales: 'GB' }));
-        for (const language of LANGUAGES) {
-            const names = new Intl.DisplayNames(language, { type: 'region' });
-            for (const code of codes) countryCodes.set(fold(names.of(code) ?? code), code);
-        }
-    }
-    return countryCodes.get(fold(name).trim());
-}
-
 function onlyZoneOf(spots: Spot[]): string | undefined {
     const zones = new Set(spots.map((spot) => spot.zone));
     return zones.size === 1 ? [...zones][0] : undefined;
@@ -62,8 +47,9 @@ export function zoneOfAddress(address: string, countryOrCode = ''): string | und
     const place = parts.length > 1 ? parts.slice(1).join(', ') : address;
     const state = US_STATE.exec(place)?.[1];
     const inState = state ? allTowns().filter((town) => town.state === state) : [];
+    const lastWords = address.split(/, | [-·|] |\d+/).findLast((part) => part.trim()) ?? '';
     const country =
-        (/^[A-Z]{2}$/.test(countryOrCode) ? countryOrCode : countryCalled(countryOrCode || (parts.at(-1) ?? ''))) ??
+        (/^[A-Z]{2}$/.test(countryOrCode) ? countryOrCode : countryCalled(countryOrCode || lastWords)) ??
         (BRITISH_POSTCODE.test(address) ? 'GB' : undefined);
     const named = townsIn(place);
     const namesakes = named.flatMap((town) => town.namesakes);

@@ -1,4 +1,5 @@
 /** Street addresses on a page. A message also has the guest's and the sender's; this finds those that may be a venue's. */
+import { countryCalled } from '../airports/countries';
 import { townsCalled } from '../airports/towns';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
 import type { Page } from './layout/page';
@@ -16,6 +17,7 @@ const POSTCODE = /\b(?:\d{4,6}(?:-\d{3})?|\d\d-\d{3}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-
 const NOT_AN_ADDRESS = /[@€£$©:+!?%]|\d{7}|\d{3}\)?[ -]\d{3}[ -]\d{3}/;
 const OTHER_MATTER = bookingMatcher(
     'booking',
+    'looseReference',
     'checkIn',
     'checkOut',
     'people',
@@ -26,7 +28,7 @@ const OTHER_MATTER = bookingMatcher(
     'coach',
 );
 const WORDS_OF_A_SENTENCE = /(?: \p{Ll}{3,}){3}|\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}{3}/u;
-const PARTS = /, | [-–|·•] /;
+const PARTS = /, | [-–|·•] |(?<=\d{4}|\d[A-Z]{2}|[a-z]{5})\. (?=[A-Z])/;
 const LABEL = /^([^:\d]{3,30}): /;
 const MAX_LENGTH = 130;
 const MAX_LINE_LENGTH = 60;
@@ -65,6 +67,15 @@ function withLinesBelow(street: string, piece: Piece, pieces: Piece[]): string {
         .join(', ');
 }
 
+/** After the postcode come only a town, a state and a country. The line may go on to opening days or a credit. */
+function withoutTail(parts: string[]): string[] {
+    const coded = parts.findIndex((part, index) => index > 0 && /\p{L}/u.test(part) && POSTCODE.test(part));
+    const isPlace = (part: string): boolean =>
+        !part.includes(' ') || POSTCODE.test(part) || townsCalled(part).length > 0 || countryCalled(part) !== undefined;
+    const end = parts.findIndex((part, index) => coded >= 0 && index > coded && !isPlace(part));
+    return end < 0 ? parts : parts.slice(0, end);
+}
+
 function addressIn(piece: Piece, pieces: Piece[]): Address[] {
     if (piece.text.length > 2 * MAX_LENGTH || !/\d/.test(piece.text) || SAYS.legal.test(piece.text)) return [];
     const bare = SAYS.address.find(piece.text);
@@ -75,14 +86,14 @@ function addressIn(piece: Piece, pieces: Piece[]): Address[] {
     const first = parts.findIndex((part) => /\d/.test(part) || (SAYS.street.test(part) && !SAYS.lodging.test(part)));
     const rest = parts.slice(first);
     const end = rest.findIndex((part) => NOT_AN_ADDRESS.test(part) || OTHER_MATTER.test(part));
-    const street = rest.slice(0, end < 0 ? undefined : end).join(', ');
+    const street = withoutTail(rest.slice(0, end < 0 ? undefined : end)).join(', ');
     if (!isStreet(street)) return [];
 
     const labels = label ? [label] : captionsOf(piece).map(({ text }) => text);
     const isOthers = (text: string): boolean => SAYS.otherParty.test(text) || SAYS.person.test(text);
     if (labels.some((text) => SAYS.address.test(text) && isOthers(text))) return [];
     const isLabelled = labels.some((text) => SAYS.address.test(text) && text.split(' ').length <= 3);
-    return [{ text: withLinesBelow(street, piece, pieces), piece, lead: parts[first - 1], isLabelled }];
+    return [{ text: withLinesBelow(street, piece, pieces), piece, lead: first > 0 ? parts[0] : undefined, isLabelled }];
 }
 
 export function findAddresses({ pieces, days, times }: Page): Address[] {

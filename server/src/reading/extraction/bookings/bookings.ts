@@ -97,7 +97,9 @@ export function readBookings(letter: Letter): Partial<Findings> {
 
     const references = standing || markup.length > 0 ? referencesOf(letter) : [];
     const proof = standing ? proofOfPurchase(letter, standing, references) : 'none';
-    const calendar = reservationsOfCalendars(letter, proof === 'whole');
+    const isOnBooking =
+        standing?.isSubjectOnBooking === true && !standing.isNotBought && !letter.isBulk && !standing.invitesToBook;
+    const calendar = reservationsOfCalendars(letter, proof === 'whole' || isOnBooking);
     const structured = [...markup, ...calendar];
     const cancelled = draftsWith('cancelled', structured);
     const hasConfirmed = structured.some(({ status }) => status === 'confirmed');

@@ -48,15 +48,15 @@ function aroundEventTimes(event: CalendarEvent, start: EventTime, letter: Letter
     const [departure, arrival] = timed.times;
     const legs = departure && !isStay ? readLegs(timed, slotsOf([[{ ...departure, role: 'start' }, arrival]])) : [];
 
-    return bookingsOfPage(timed, legs).map((booking) => {
-        const { startZone, endZone } = isLeg(booking) ? withZonesAndEnd(booking) : booking;
+    return bookingsOfPage(timed, legs).map((found) => {
+        const booking = isLeg(found) ? found : { ...found, address: found.address ?? event.location };
+        const { startZone, endZone = isLeg(booking) ? undefined : startZone } = withZonesAndEnd(booking);
         return {
             ...booking,
             startLocal: clockAt(start, startZone),
             endLocal: event.end && clockAt(event.end, endZone),
             startZone: startZone ?? placeZoneOf(start),
             endZone: endZone ?? placeZoneOf(event.end),
-            ...(!isLeg(booking) && { address: booking.address ?? event.location }),
         };
     });
 }

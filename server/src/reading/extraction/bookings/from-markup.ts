@@ -1,12 +1,13 @@
 /** Bookings from schema.org reservations. */
 import type { WallClock } from '@pfmail/common/api';
-import type { BookingKind, HotelFacts, LegFacts, RestaurantFacts, Stop } from '@pfmail/common/booking-facts';
+import type { HotelFacts, LegFacts, RestaurantFacts, Stop } from '@pfmail/common/booking-facts';
 import { airportStop } from '../airports/airports';
 import { endsOf, zoneOfAddress } from '../airports/zones';
 import type { Letter, MarkupItem } from '../documents/letter';
 import { itemsAt, textAt } from '../markup/items';
 import { findTimes } from '../text/times';
 import { tripDateContext } from './layout/trip-dates';
+import { type MarkedReservation, referenceOf, reservationsAmong, valueAt } from './markup-items';
 import { type ClockContext, wallClockOf } from './markup-times';
 
 type Undated<Facts> = Omit<Facts, 'startLocal'> & { startLocal?: WallClock };
@@ -18,63 +19,39 @@ export interface Reservation {
     status: 'confirmed' | 'cancelled' | 'not-bought';
 }
 
-const KINDS = new Map<string, BookingKind>([
-    ['FlightReservation', 'flight'],
-    ['TrainReservation', 'train'],
-    ['LodgingReservation', 'hotel'],
-    ['FoodEstablishmentReservation', 'restaurant'],
-    ['Reservation of Flight', 'flight'],
-    ['Reservation of TrainTrip', 'train'],
-    ['Reservation of LodgingBusiness', 'hotel'],
-    ['Reservation of Hotel', 'hotel'],
-    ['Reservation of FoodEstablishment', 'restaurant'],
-    ['Reservation of Restaurant', 'restaurant'],
-]);
-const MAX_ITEMS = 100;
 const ADDRESS_PARTS = ['streetAddress', 'addressLocality', 'addressRegion', 'postalCode', 'addressCountry'];
 
-function kindOf(item: MarkupItem): BookingKind | undefined {
-    const type = item['@type'] ?? '';
-    return KINDS.get(type) ?? KINDS.get(`${type} of ${itemsAt(item, 'reservationFor')[0]?.['@type']}`);
-}
-
-function firstText(item: MarkupItem, ...names: string[]): string | undefined {
-    return names.map((name) => textAt(item, ...name.split('.'))).find(Boolean);
-}
-
-const referenceOf = (item: MarkupItem): string | undefined => firstText(item, 'reservationNumber', 'reservationId');
-
 function countAt(item: MarkupItem, name: string): number | undefined {
-    return Number.parseInt(firstText(item, `${name}.value`, name) ?? '') || undefined;
+    return Number.parseInt(valueAt(item, `${name}.value`, name) ?? '') || undefined;
 }
 
 function namesOf(item: MarkupItem): string[] {
     const people = itemsAt(item, 'underName').map(
         (person) =>
-            textAt(person, 'name') ?? [textAt(person, 'givenName'), textAt(person, 'familyName')].join(' ').trim(),
+            valueAt(person, 'name') ?? [valueAt(person, 'givenName'), valueAt(person, 'familyName')].join(' ').trim(),
     );
-    return people.length > 0 ? people : [firstText(item, 'underName', 'reservedTicket.underName') ?? ''];
+    return people.length > 0 ? people : [valueAt(item, 'underName', 'reservedTicket.underName') ?? ''];
 }
 
 function flightNumberOf(flight: MarkupItem): string | undefined {
-    const written = textAt(flight, 'flightNumber')?.toUpperCase();
+    const written = valueAt(flight, 'flightNumber')?.toUpperCase();
     const [, ownCode, digits] = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])? ?0*(\d{1,4}[A-Z]?)$/.exec(written ?? '') ?? [];
-    const code = ownCode ?? firstText(flight, 'airline.iataCode', 'provider.iataCode');
+    const code = ownCode ?? valueAt(flight, 'airline.iataCode', 'provider.iataCode');
     return digits ? [code, digits].filter(Boolean).join(' ') : written;
 }
 
 function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['kind']): Stop | undefined {
     if (kind === 'train') {
-        const name = textAt(trip, `${end}Station`);
-        return name ? { name, platform: textAt(trip, `${end}Platform`) } : undefined;
+        const name = valueAt(trip, `${end}Station`);
+        return name ? { name, platform: valueAt(trip, `${end}Platform`) } : undefined;
     }
-    const code = /^[A-Z]{3}$/.exec(textAt(trip, `${end}Airport`, 'iataCode')?.toUpperCase() ?? '')?.[0];
-    const name = textAt(trip, `${end}Airport`) ?? code;
+    const code = /^[A-Z]{3}$/.exec(valueAt(trip, `${end}Airport.iataCode`)?.toUpperCase() ?? '')?.[0];
+    const name = valueAt(trip, `${end}Airport`) ?? code;
     return name
         ? {
               ...airportStop(name, code),
-              terminal: textAt(trip, `${end}Terminal`),
-              gate: textAt(trip, `${end}Gate`),
+              terminal: valueAt(trip, `${end}Terminal`)?.replace(/^terminal /i, ''),
+              gate: valueAt(trip, `${end}Gate`),
           }
         : undefined;
 }
@@ -82,34 +59,34 @@ function stopOf(trip: MarkupItem, end: 'departure' | 'arrival', kind: LegFacts['
 function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], context: ClockContext): Undated<LegFacts> {
     const [from, to] = [stopOf(trip, 'departure', kind), stopOf(trip, 'arrival', kind)];
     const [start, end] = endsOf({ kind, from, to });
-    const barcode = firstText(item, 'ticketToken', 'reservedTicket.ticketToken');
-    const [startLocal, boarding] = [firstText(trip, 'departureTime', 'departureDay'), textAt(trip, 'boardingTime')].map(
+    const barcode = valueAt(item, 'ticketToken', 'reservedTicket.ticketToken');
+    const [startLocal, boarding] = [valueAt(trip, 'departureTime', 'departureDay'), valueAt(trip, 'boardingTime')].map(
         (text) => wallClockOf(text, start?.zone, context, barcode),
     );
     return {
         kind,
         startLocal: startLocal ?? boarding?.slice(0, 10),
-        endLocal: wallClockOf(textAt(trip, 'arrivalTime'), end?.zone, context, barcode),
-        operator: firstText(trip, 'airline', 'trainCompany', 'provider', 'seller'),
-        number: kind === 'flight' ? flightNumberOf(trip) : firstText(trip, 'trainNumber', 'trainName'),
+        endLocal: wallClockOf(valueAt(trip, 'arrivalTime'), end?.zone, context, barcode),
+        operator: valueAt(trip, 'airline', 'trainCompany', 'provider', 'seller'),
+        number: kind === 'flight' ? flightNumberOf(trip) : valueAt(trip, 'trainNumber', 'trainName'),
         from,
         to,
-        coach: kind === 'train' ? textAt(item, 'reservedTicket', 'ticketedSeat', 'seatSection') : undefined,
-        seats: [firstText(item, 'airplaneSeat', 'reservedTicket.ticketedSeat.seatNumber') ?? ''],
+        coach: kind === 'train' ? valueAt(item, 'reservedTicket.ticketedSeat.seatSection') : undefined,
+        seats: [valueAt(item, 'airplaneSeat', 'reservedTicket.ticketedSeat.seatNumber') ?? ''],
     };
 }
 
 function venueOf(place: MarkupItem): { name?: string; address?: string; startZone?: string } {
-    const parts = ADDRESS_PARTS.map((part) => textAt(place, 'address', part));
-    const address = [...new Set(parts.filter(Boolean))].join(', ') || textAt(place, 'address');
-    return { name: textAt(place, 'name'), address, startZone: address && zoneOfAddress(address, parts.at(-1)) };
+    const parts = ADDRESS_PARTS.map((part) => valueAt(place, `address.${part}`));
+    const address = [...new Set(parts.filter(Boolean))].join(', ') || valueAt(place, 'address');
+    return { name: valueAt(place, 'name'), address, startZone: address && zoneOfAddress(address, parts.at(-1)) };
 }
 
 function hotelOf(item: MarkupItem, place: MarkupItem, context: ClockContext): Undated<HotelFacts> {
     const venue = venueOf(place);
     const [startLocal, endLocal] = ['checkin', 'checkout'].map((name) => {
         const texts = [`${name}Time`, `${name}Date`].map((each) =>
-            textAt(item, each)?.replace(/T00:00(?::00.*)?$/, ''),
+            valueAt(item, each)?.replace(/T00:00(?::00.*)?$/, ''),
         );
         const clock = texts.map((text) => wallClockOf(text, venue.startZone, context)).find(Boolean);
         const bareTime = /^\d\d?:/.test(texts[0] ?? '') ? findTimes(texts[0] ?? '', context)[0]?.time : undefined;
@@ -122,14 +99,14 @@ function hotelOf(item: MarkupItem, place: MarkupItem, context: ClockContext): Un
         endLocal,
         ...venue,
         guests,
-        room: firstText(item, 'lodgingUnitDescription', 'lodgingUnitType'),
+        room: valueAt(item, 'lodgingUnitDescription', 'lodgingUnitType'),
     };
 }
 
 function restaurantOf(item: MarkupItem, place: MarkupItem, context: ClockContext): Undated<RestaurantFacts> {
     const venue = venueOf(place);
-    const [startLocal, endLocal] = ['startTime', 'endTime'].map((name) =>
-        wallClockOf(textAt(item, name), venue.startZone, context),
+    const [startLocal, endLocal] = ['start', 'end'].map((name) =>
+        wallClockOf(valueAt(item, `${name}Time`, `${name}Date`), venue.startZone, context),
     );
     return { kind: 'restaurant', startLocal, endLocal, ...venue, partySize: countAt(item, 'partySize') };
 }
@@ -140,32 +117,15 @@ function statusOf(item: MarkupItem): Reservation['status'] {
     return /pending|hold/i.test(status) ? 'not-bought' : 'confirmed';
 }
 
-function reservationsOf(item: MarkupItem, context: ClockContext): Reservation[] {
-    const kind = kindOf(item);
-    if (!kind) return [];
-    const shared = { reference: referenceOf(item), names: namesOf(item) };
-    const subjects = itemsAt(item, 'reservationFor');
-    return (subjects.length > 0 ? subjects : [{}]).map((subject) => {
-        const own =
-            kind === 'hotel'
-                ? hotelOf(item, subject, context)
-                : kind === 'restaurant'
-                  ? restaurantOf(item, subject, context)
-                  : legOf(item, subject, kind, context);
-        return { draft: { ...own, ...shared }, status: statusOf(item) };
-    });
-}
-
-/** The parts of a package share its reference, unless they have their own. */
-function partsOf(item: MarkupItem): MarkupItem[] {
-    const parts = ['subReservation', 'about', 'mainEntity'].flatMap((name) => itemsAt(item, name));
-    return parts.map((part) => ({ ...part, reservationNumber: referenceOf(part) ?? referenceOf(item) }));
+function draftOf({ kind, item, subject }: MarkedReservation, context: ClockContext): Draft {
+    if (kind === 'hotel') return hotelOf(item, subject, context);
+    return kind === 'restaurant' ? restaurantOf(item, subject, context) : legOf(item, subject, kind, context);
 }
 
 export function reservationsOfMarkup(letter: Letter, isShown: ClockContext['isShown']): Reservation[] {
-    const items = letter.markup
-        .flatMap((item) => [item, ...partsOf(item)])
-        .filter((item) => kindOf(item))
-        .slice(0, MAX_ITEMS);
-    return items.flatMap((item) => reservationsOf(item, { ...tripDateContext(letter), isShown }));
+    return reservationsAmong(letter.markup).map((marked) => {
+        const { item } = marked;
+        const draft = draftOf(marked, { ...tripDateContext(letter), isShown });
+        return { draft: { ...draft, reference: referenceOf(item), names: namesOf(item) }, status: statusOf(item) };
+    });
 }

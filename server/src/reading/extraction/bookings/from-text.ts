@@ -60,7 +60,8 @@ function findBookings(page: Page, placedLegs: PlacedLeg[]): Found[] {
         return [...flights, ...hotels];
     }
     const restaurants = readRestaurant(page);
-    return restaurants.length > 0 ? restaurants : legs;
+    const isRouted = placedLegs.some(({ route, slot }) => route && slot.arrival);
+    return restaurants.some(({ booking }) => booking.partySize ?? !isRouted) ? restaurants : legs;
 }
 
 export function bookingsOfPage(page: Page, placedLegs = readLegs(page)): BookingFacts[] {

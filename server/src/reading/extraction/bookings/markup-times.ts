@@ -41,6 +41,8 @@ export function wallClockOf(
     if (!text) return undefined;
     const [isIso, year, month, dayOfMonth, hour, minute, offset] = ISO.exec(text) ?? [];
     if (!isIso) return writtenClock(text, context, barcode);
+    // A date that was never set comes out as the year 1 or 1970.
+    if (!year?.startsWith('20')) return undefined;
     const day = calendarDay(Number(year), Number(month), Number(dayOfMonth));
     if (!day || !hour || Number(hour) > 23 || Number(minute) > 59) return day;
     const written = `${day}T${hour.padStart(2, '0')}:${minute}`;

@@ -18,9 +18,11 @@ const differ = (one: string | undefined, other: string | undefined): boolean =>
 function isSameBooking(one: Draft, other: Draft): boolean {
     const [start, otherStart] = [one.startLocal, other.startLocal];
     const daysApart = start && otherStart ? Math.abs(daysBetween(start.slice(0, 10), otherStart.slice(0, 10))) : 0;
-    if (!isLegDraft(one) || !isLegDraft(other)) return one.kind === other.kind && daysApart === 0;
+    // A day that is all that was kept of a time in UTC may be one off.
+    const isSameDay = daysApart <= Number(one.kind !== 'hotel' && hasTime(start) !== hasTime(otherStart));
+    if (!isLegDraft(one) || !isLegDraft(other)) return one.kind === other.kind && isSameDay;
     if (hasTime(start) && start === otherStart) return true;
-    if (one.kind !== other.kind || daysApart > 0 || differ(one.from?.code, other.from?.code)) return false;
+    if (one.kind !== other.kind || !isSameDay || differ(one.from?.code, other.from?.code)) return false;
     if (one.number && other.number)
         return (
             areSame(digitsOf(one.number), digitsOf(other.number)) &&
@@ -46,7 +48,8 @@ function filled(draft: Draft, other: Draft): Draft {
         endLocal: moreExact(draft.endLocal, other.endLocal),
     } as Draft;
     if (!isLegDraft(result) || !isLegDraft(other)) return result;
-    return { ...result, from: filledStop(result.from, other.from), to: filledStop(result.to, other.to) };
+    const number = other.number?.endsWith(` ${result.number}`) ? other.number : result.number;
+    return { ...result, number, from: filledStop(result.from, other.from), to: filledStop(result.to, other.to) };
 }
 
 const union = (one: string[] = [], other: string[] = []): string[] => [...new Set([...one, ...other])];

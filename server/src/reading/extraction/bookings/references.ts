@@ -18,10 +18,13 @@ export interface Reference {
 
 /** Best first. */
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber', 'orderNumber', 'code'] as const;
+const LOCATOR_LISTS = ['airlineReference', 'reference'] as const;
 const ANY_LABEL = bookingMatcher(...LISTS);
 const MAX_REFERENCES = 60;
 const MIN_TABLE_COLUMNS = 4;
 const MAX_FIELD_ROW_LENGTH = 150;
+const MAX_HEADING_LENGTH = 80;
+const MAX_ROWS_TO_LOCATOR = 5;
 const LABEL_LEAD = 24;
 const MAX_LABELLED_LENGTH = 1500;
 
@@ -38,7 +41,9 @@ const DATE_OR_TIME =
 const RECORD_LOCATOR = /^(?=.*[A-Z])[A-Z\d]{6}$/;
 /** Letters and digits, but not a flight's number, a day or a quantity. */
 const MIXED_LOCATOR = /^(?![A-Z\d]{2}\d{4}$|\d\d?[A-Z]{3}\d*$|\d+[A-Z]{1,2}$)(?=.*\d)(?=.*[A-Z])[A-Z\d]{6}$/;
-const UNSPEAKABLE = /^(?=[A-Z]{6}$).*[^AEIOUY]{4}/;
+const UNSPEAKABLE = /^(?=[A-Z]{6,9}$)(?!.*GHT).*[^AEIOUY]{4}/;
+/** As in "BOOKING POLICY". */
+const SPEAKABLE = /^(?!.*(?:[^AEIOUYS]{3}|[QXZJ]))[A-Z]{6}$/;
 const OPENING_ROWS = 30;
 const KNOWN_WORD = bookingMatcher(
     ...(['notAPlace', 'booking', 'flight', 'train', 'person', 'schedule', 'start', 'end', 'from', 'inbound'] as const),
@@ -61,9 +66,18 @@ function codeAtStart(text: string, isLoose: boolean): string | undefined {
     }
     const isShouted = /^[A-Z]+ \p{Lu}{2}/u.test(text.replace(FILLER, ''));
     if (text.includes(`${code}:`)) return undefined;
-    return (isLoose ? /^[A-Z]{6}$/ : /^[A-Z]{5,8}$/).test(code) && !isWord(code) && !(isLoose && isShouted)
+    return (isLoose && !UNSPEAKABLE.test(code) ? /^[A-Z]{6}$/ : /^[A-Z]{5,9}$/).test(code) &&
+        !isWord(code) &&
+        !(isLoose && isShouted)
         ? code
         : undefined;
+}
+
+/** A surname in capitals looks like a record locator, until it turns up as "Okafor" or "OKAFOR/ALEX". */
+function isAlsoAName(code: string, rows: Row[]): boolean {
+    if (!/^[A-Z]+$/.test(code)) return false;
+    const asName = new RegExp(String.raw`\b(?:${code.charAt(0)}${code.slice(1).toLowerCase()}\b|${code}/[A-Z]{3})`);
+    return !UNSPEAKABLE.test(code) && rows.some(({ text }) => asName.test(text));
 }
 
 /** Other labels are also ordinary words, or label any shop's order. */
@@ -83,7 +97,23 @@ function furtherDown(rows: Row[], first: Reference, text: string): Reference[] {
     return found;
 }
 
-export function findReferences(rows: Row[]): Reference[] {
+/** A table that lost its columns has other headings and values between a label and its locator. */
+function strayLocators(rows: Row[], found: Reference[]): Reference[] {
+    return rows.flatMap(({ text }, row) => {
+        const isHeading = row > 0 && text.length <= MAX_HEADING_LENGTH && !/\d/.test(text);
+        const list = isHeading && LOCATOR_LISTS.find((each) => SAYS[each].test(text));
+        if (!list || found.some((each) => each.list === list)) return [];
+        const under = rows
+            .slice(row + 1, row + 1 + MAX_ROWS_TO_LOCATOR)
+            .filter((each) => !SAYS.otherParty.test(each.text));
+        const [value, other] = under
+            .flatMap((each) => each.text.split(/\s/))
+            .filter((word) => MIXED_LOCATOR.test(word));
+        return value && !other ? [{ value, list, row, label: text }] : [];
+    });
+}
+
+function labelledReferences(rows: Row[]): Reference[] {
     const labelled = rows.map((row) =>
         ANY_LABEL.test(row.text.slice(0, MAX_LABELLED_LENGTH)) ? row : { ...row, text: '' },
     );
@@ -93,15 +123,18 @@ export function findReferences(rows: Row[]): Reference[] {
             codeAtStart(text, isLoose) ??
             (!isLoose && LATER_IS.test(text) ? codeAtStart(text.replace(LATER_IS, ''), true) : undefined);
         return findLabelled(labelled, SAYS[list], read, (after) => (isLoose ? PLAIN_TAIL : TAIL).test(after))
-            .filter(({ before, label, text, row, value }) => {
+            .filter(({ before, after, label, text, row, value }) => {
+                const isRestOfTitle = isLoose && row > 0 && after.startsWith(` ${value}`) && SPEAKABLE.test(value);
                 const isWordInSmallPrint =
                     isLoose && !/\d/.test(value) && (rows[row]?.text.length ?? 0) > MAX_FIELD_ROW_LENGTH;
                 const isOtherCode = before !== '' && SAYS.code.isExactly(label);
                 const isPhoneOrCount = isLoose && row > 0 && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text);
                 return (
                     !isOtherCode &&
+                    !isRestOfTitle &&
                     !isWordInSmallPrint &&
                     !isPhoneOrCount &&
+                    !isAlsoAName(value, rows) &&
                     !SAYS.otherParty.test(before.slice(-LABEL_LEAD))
                 );
             })
@@ -113,10 +146,17 @@ export function findReferences(rows: Row[]): Reference[] {
     });
 }
 
+export function findReferences(rows: Row[]): Reference[] {
+    const labelled = labelledReferences(rows);
+    return [...labelled, ...strayLocators(rows, labelled)];
+}
+
 /** With no label in any language that we know, a subject may still hold a plain record locator or a #number. */
 export function locatorInSubject(subject: string): string | undefined {
     const words = /\p{Ll}/u.test(subject) ? subject.split(/[^\p{L}\d]+/u) : [];
-    const codes = words.filter((word) => MIXED_LOCATOR.test(word) || (UNSPEAKABLE.test(word) && !isWord(word)));
+    const codes = words.filter(
+        (word) => MIXED_LOCATOR.test(word) || (word.length === 6 && UNSPEAKABLE.test(word) && !isWord(word)),
+    );
     return codes.length === 1 ? codes[0] : /#(\d{5,})\b/.exec(subject)?.[1];
 }
 
@@ -141,11 +181,16 @@ export function referencesFor(kind: BookingKind | undefined, references: Referen
         const isForOther = kind !== undefined && (kindNamedIn(label) ?? kind) !== kind;
         return !isForOther && !SAYS.otherTransport.test(label) && (list !== 'ticketNumber' || kind === 'train');
     });
-    const named = kind === 'hotel' ? possible.filter(({ label }) => kindNamedIn(label)) : [];
+    const named = kind === 'hotel' ? possible.filter(({ label }) => kindNamedIn(label) && !label.includes('(')) : [];
     const locators = kind === 'flight' ? possible.filter((each) => RECORD_LOCATOR.test(each.value)) : [];
     const preferred = [named, locators].find((each) => each.length > 0) ?? possible;
     const best = LISTS.find((list) => preferred.some((each) => each.list === list));
-    return preferred.filter(({ list }) => list === best);
+    const chosen = preferred.filter(({ list }) => list === best);
+    // Where each flight has its own locator, one whose label is cut short must not get its neighbour's.
+    const isOneEach = preferred === locators && new Set(chosen.map(({ value }) => value)).size > 1;
+    return isOneEach
+        ? locators.filter(({ row }) => row >= (chosen[0]?.row ?? 0)).sort((a, b) => a.row - b.row)
+        : chosen;
 }
 
 /**

@@ -5,7 +5,7 @@ import { bookingMatcher, SAYS, STAYING } from '../languages/booking-words';
 import { findTimeRanges } from '../text/times';
 import type { Page } from './layout/page';
 import { captionsOf, cheapest, distance, type Mark } from './layout/pieces';
-import { followsUntil, labelFinder, withRoles } from './layout/roles';
+import { followsUntil, isGeneralTalk, labelFinder, withRoles } from './layout/roles';
 import { findHeadCount } from './people';
 import { findVenue } from './venues';
 
@@ -17,7 +17,9 @@ const LABELS = labelFinder([
 const SOMETHING_ELSE = bookingMatcher('otherOuting', 'otherTransport', 'flight', 'train');
 const OF_A_TABLE = bookingMatcher('dining', 'party', 'people', 'booking');
 const RESERVING = /re[sz]er[vw]|prenot/i;
+const MEALTIME = /^(?:1[2389]|2[01]):/;
 const OPENING_ROWS = 40;
+const NEARBY_ROWS = 3;
 const MAX_ROW_LENGTH = 400;
 const MAX_DISTANCE = 9;
 const MAX_CANDIDATES = 12;
@@ -25,22 +27,32 @@ const MAX_CANDIDATES = 12;
 const DOUBT = 4;
 const TIE = 1;
 
+/** Beside the time stand words that are no name, day or head count: "Intro to bouldering". */
+function namesWhatIsBooked({ pieces, days }: Page, time: Mark): boolean {
+    const dated = new Set([time, ...days].map(({ piece }) => piece));
+    return pieces
+        .filter(({ row, block }) => block === time.piece.block && Math.abs(row - time.piece.row) <= NEARBY_ROWS)
+        .filter((piece) => !dated.has(piece) && !SAYS.booking.test(piece.text))
+        .some(({ text }) => text.split(' ').some((word) => /^\p{Ll}{4}/u.test(word) && !SAYS.people.test(word)));
+}
+
 /**
- * Some never say "table" or "restaurant"; a reservation for some people that is nothing else is one. Only what leads
- * up to the time counts against it: directions and terms come after.
+ * Some never say "table" or "restaurant"; a reservation for some people, or a booking at a mealtime, that is nothing
+ * else is one. Only what leads up to the time counts against it: directions and terms come after.
  */
-function isAboutAMeal({ rows, letter }: Page, timeRow: number, partySize: number | undefined): boolean {
+function isAboutAMeal(page: Page, time: Mark, partySize: number | undefined): boolean {
+    const { rows, letter } = page;
     if (SOMETHING_ELSE.test(letter.subject) && !SAYS.dining.test(letter.subject)) return false;
     const textTo = (end: number): string =>
         [letter.from.name, ...rows.slice(0, end).map(({ text }) => text.slice(0, MAX_ROW_LENGTH))].join('\n');
-    const [opening, lead] = [textTo(OPENING_ROWS), textTo(timeRow + 2)];
+    const [opening, lead] = [textTo(OPENING_ROWS), textTo(time.piece.row + 2)];
     const isStay = SAYS.checkIn.test(opening) && SAYS.checkOut.test(opening);
     if (isStay && (STAYING.test(letter.subject) || !SAYS.dining.test(letter.subject))) return false;
     const dining = SAYS.dining.findAll(opening).length;
     if (dining === 0)
         return (
             (partySize ?? 0) > 1 &&
-            RESERVING.test(lead) &&
+            (RESERVING.test(lead) || (MEALTIME.test(time.value) && !namesWhatIsBooked(page, time))) &&
             !SAYS.otherOuting.test(opening) &&
             !SOMETHING_ELSE.test(lead) &&
             !SAYS.stay.test(lead)
@@ -76,7 +88,7 @@ function findSitting(page: Page): Sitting | undefined {
     const times = withRoles(page.times, LABELS).filter((time) => {
         const isOtherwiseLabelled =
             time.role === 'other' && !days.some((day) => day.piece === time.piece && day.role === 'other');
-        return time.role !== 'old' && !isOtherwiseLabelled && !followsUntil(time);
+        return time.role !== 'old' && !isOtherwiseLabelled && !followsUntil(time) && !isGeneralTalk(time);
     });
     const sittings = times.slice(0, MAX_CANDIDATES).flatMap((time) => {
         const inRow = allDays.filter(({ piece }) => piece.row === time.piece.row);
@@ -99,7 +111,7 @@ function findSitting(page: Page): Sitting | undefined {
 export function readRestaurant(page: Page): { booking: RestaurantFacts; row: number }[] {
     const best = findSitting(page);
     const partySize = best && findHeadCount(page);
-    if (!best?.day.value || !isAboutAMeal(page, best.time.piece.row, partySize)) return [];
+    if (!best?.day.value || !isAboutAMeal(page, best.time, partySize)) return [];
 
     const { day, time } = best;
     const range = findTimeRanges(time.piece.text, page.context).find(

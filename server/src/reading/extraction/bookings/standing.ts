@@ -2,12 +2,16 @@
 import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
 import { bookingMatcher, SAYS } from '../languages/booking-words';
+import type { Span, WordMatcher } from '../languages/words';
 import { bareLocator, isPlainLabel, locatorInSubject, type Reference } from './references';
 
 export interface Standing {
     /** Plainly, as in "is confirmed"; in passing, as in "your booking"; or not at all. */
     confirmation: 'plain' | 'passing' | 'none';
+    /** It speaks of "your booking". */
+    isYours: boolean;
     isNotBought: boolean;
+    hasOptOut: boolean;
     isSubjectOnBooking: boolean;
     invitesToBook: boolean;
     showsChange: boolean;
@@ -16,7 +20,8 @@ export interface Standing {
 }
 
 const OPENING_LENGTH = 1500;
-const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference');
+const PROVISO_LENGTH = 16;
+const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference', 'confirmed', 'reminder');
 const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
 const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
 const TWO_AIRPORTS = /\([A-Z]{3}\)[^(]{1,80}\([A-Z]{3}\)/;
@@ -34,10 +39,29 @@ function openingOf(letter: Letter): string {
     return openings.join('\n');
 }
 
-function stated(sentences: string[], list: 'wasCancelled' | 'notYet'): string | undefined {
-    return sentences.find((sentence) => {
-        const found = SAYS[list].find(sentence);
-        return found && !SAYS.conditional.test(sentence.slice(0, found.start));
+function hasProviso(text: string, { end }: Span): boolean {
+    return text[end] === ' ' && SAYS.proviso.find(text.slice(end, end + PROVISO_LENGTH))?.start === 1;
+}
+
+const confirms = (text: string): boolean => SAYS.confirmed.findAll(text).some((span) => !hasProviso(text, span));
+
+/** A question, or "is cancelled after 24 hours", tells of a rule, while "was cancelled after you asked" is news. */
+const isRule = (sentence: string, span: Span): boolean =>
+    sentence.endsWith('?') || (sentence.startsWith('is ', span.start) && hasProviso(sentence, span));
+
+const isOfExtras = (sentence: string, { start, end }: Span): boolean =>
+    SAYS.extras.test(`${sentence.slice(0, start)} ${sentence.slice(end, end + PROVISO_LENGTH)}`);
+
+/** The first sentence that says one of the words as a fact, and is not passed over. */
+function stated(
+    opening: string,
+    words: WordMatcher,
+    isPassedOver: (sentence: string, span: Span) => boolean,
+): string | undefined {
+    if (!words.test(opening)) return undefined;
+    return opening.split(SENTENCE_END).find((sentence) => {
+        const found = words.find(sentence);
+        return found && !SAYS.conditional.test(sentence.slice(0, found.start)) && !isPassedOver(sentence, found);
     });
 }
 
@@ -49,24 +73,26 @@ export function standingOf(letter: Letter): Standing | undefined {
     const text = `${subject}\n${opening}`;
     if (!WORTH_READING.test(text) && !TWO_AIRPORTS.test(opening)) return undefined;
 
-    const confirmation = SAYS.confirmed.test(text) ? 'plain' : SAYS.yours.test(text) ? 'passing' : 'none';
+    const isYours = SAYS.yours.test(text);
+    const confirmation = confirms(text) ? 'plain' : isYours ? 'passing' : 'none';
     // A newsletter may speak of tickets and flights, but not of the reader's own.
     if (letter.isBulk && confirmation === 'none' && !PERSONAL.test(text)) return undefined;
 
-    const sentences = opening.split(SENTENCE_END);
     const isCancelledInSubject = SAYS.cancelled.test(subject) && !SAYS.conditional.test(subject);
     const cancellation = isCancelledInSubject
         ? subject
-        : !SAYS.confirmed.test(subject) && SAYS.wasCancelled.test(opening)
-          ? stated(sentences, 'wasCancelled')
+        : !SAYS.confirmed.test(subject)
+          ? stated(opening, SAYS.wasCancelled, isRule)
           : undefined;
     return {
         confirmation,
-        isSubjectOnBooking: ABOUT_BOOKINGS.test(subject) || SAYS.confirmed.test(subject),
+        isYours,
+        isSubjectOnBooking: ABOUT_BOOKINGS.test(subject),
+        hasOptOut: SAYS.optOut.test(opening),
         isNotBought:
             SAYS.notBought.test(subject) ||
-            (confirmation !== 'plain' && SAYS.unfinished.test(opening)) ||
-            (SAYS.notYet.test(opening) && stated(sentences, 'notYet') !== undefined),
+            (confirmation !== 'plain' && stated(opening, SAYS.unfinished, isOfExtras) !== undefined) ||
+            stated(opening, SAYS.notYet, isOfExtras) !== undefined,
         invitesToBook: SAYS.offer.test(text),
         showsChange:
             cancellation !== undefined || SAYS.changed.test(`${subject}\n${opening.slice(0, OPENING_LENGTH / 4)}`),
@@ -83,7 +109,7 @@ export function proofOfPurchase(
     standing: Standing,
     references: Reference[],
 ): 'whole' | 'legs' | 'none' {
-    const { confirmation, isSubjectOnBooking, invitesToBook } = standing;
+    const { confirmation, isYours, isSubjectOnBooking, invitesToBook, hasOptOut } = standing;
     const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
     if (standing.isNotBought || isMarkedAsOther) return 'none';
     const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
@@ -93,6 +119,7 @@ export function proofOfPurchase(
         const isPersonal = references.some(({ list }) => list !== 'code') || (isSubjectOnBooking && !letter.isBulk);
         return isPersonal ? 'legs' : 'none';
     }
-    const isSaid = confirmation === 'plain' || (confirmation === 'passing' && !isReply(letter.subject));
-    return isSaid && isSubjectOnBooking && !mayBeAdvert ? 'whole' : 'none';
+    if (confirmation === 'plain')
+        return isSubjectOnBooking || (isYours && !letter.isBulk && !invitesToBook) ? 'whole' : 'none';
+    return isYours && isSubjectOnBooking && !isReply(letter.subject) && !mayBeAdvert && !hasOptOut ? 'whole' : 'none';
 }

@@ -35,10 +35,11 @@ const PROPER_NAME = new RegExp(
     String.raw`^ ?(?:(?:the|restaurant|restaurante|ristorante|restauracji|hotelu?) )?(${WORD}(?: (?:${PARTICLE} ?)?${WORD}){0,6})`,
     'u',
 );
+const STARS = / ?[★☆⭐*]{1,5}$/u;
 const LEADING_KIND = /^(?:the|hotelu?|restaurante?|ristorante) /;
 const NOT_A_NAME = bookingMatcher(
     ...(['booking', 'notAPlace', 'checkIn', 'checkOut', 'schedule', 'person', 'title', 'address', 'people'] as const),
-    ...(['looseReference', 'button', 'greeting', 'legal', 'room', 'party', 'otherTime', 'cancelled'] as const),
+    ...(['looseReference', 'button', 'greeting', 'legal', 'party', 'otherTime', 'cancelled'] as const),
 );
 const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed', 'welcoming');
 const KIND_OF_VENUE = bookingMatcher('lodging', 'dining');
@@ -49,7 +50,7 @@ const MAX_ROWS_TO_ADDRESS = 4;
 
 function isName(text: string): boolean {
     const isShort = text.length <= MAX_NAME_LENGTH && text.split(' ').length <= MAX_NAME_WORDS;
-    const isShaped = isShort && /\p{Lu}/u.test(text) && !/[:!?@|]|\d{3}|[.,]$/.test(text);
+    const isShaped = isShort && /\p{Lu}/u.test(text) && /\p{L}{2}/u.test(text) && !/[:!?@|]|\d{3}|[.,]$/.test(text);
     return isShaped && !NOT_A_NAME.test(text) && !KIND_OF_VENUE.isExactly(text);
 }
 
@@ -74,13 +75,23 @@ function labelledNames({ rows }: Page, list: VenueList): string[] {
     return findLabelled(rows, SAYS[list], (text) => text)
         .filter(({ before, label, place, row, value }) => {
             const isField = place === 'next-cell' || rows[row]?.text.includes(`${label}:`);
-            return row > 0 && before === '' && isField && !NOT_A_NAME.test(label) && !SAYS.stay.test(value);
+            return (
+                row > 0 &&
+                before === '' &&
+                isField &&
+                !NOT_A_NAME.test(label) &&
+                !SAYS.party.test(`${label} for`) &&
+                !SAYS.stay.test(value)
+            );
         })
         .map(({ value }) => value.split(', ')[0] ?? '');
 }
 
 function namesOverAddresses({ pieces }: Page, addresses: Address[]): string[] {
-    return addresses.flatMap(({ piece, lead }) => lead ?? above(piece, pieces)?.text ?? []);
+    return addresses.flatMap(({ piece, lead }) => {
+        const lines = [above(piece, pieces), piece.isAlone ? piece.previous : undefined];
+        return lead ?? lines.find((line) => line?.row && isName(line.text))?.text ?? [];
+    });
 }
 
 /** A letter has its reader's name over their address, and greets them by it. */
@@ -88,8 +99,9 @@ function isGuest(name: string, { rows }: Page, guests: string[]): boolean {
     const words = fold(name).split(' ');
     const greeted = rows
         .slice(1, OPENING_ROWS)
-        .filter(({ text }) => SAYS.greeting.find(text)?.start === 0)
-        .flatMap(({ text }) => fold(text).split(/[,!.]/)[0]?.split(' ') ?? []);
+        .map(({ text }) => fold(text).split(/[,!.]/)[0] ?? '')
+        .filter((clause) => SAYS.greeting.find(clause)?.start === 0 && !SAYS.venue.test(clause))
+        .flatMap((clause) => clause.split(' '));
     return (
         guests.includes(fold(name)) ||
         (words.length <= 3 && words.some((word) => word.length > 2 && greeted.includes(word)))
@@ -112,7 +124,9 @@ function nameOf(page: Page, list: VenueList, addresses: Address[]): string | und
         welcomingSender: rows.some(({ text }) => SAYS.welcoming.test(text)) ? [sender] : [],
     };
     const mentions = Object.entries(found).flatMap(([sign, names]) =>
-        names.filter((name) => isName(name) && !dated.has(name)).map((name) => ({ name, sign: sign as Sign })),
+        names
+            .filter((name) => isName(name) && !dated.has(name) && (list === 'dining' || !SAYS.room.test(name)))
+            .map((name) => ({ name: name.replace(STARS, ''), sign: sign as Sign })),
     );
     const guests = findNames(page).map(fold);
     const tallies = [...groupBy(mentions, ({ name }) => fold(name).replace(LEADING_KIND, '')).values()].map((all) => {
@@ -142,7 +156,7 @@ function addressOf({ rows, days }: Page, name: string | undefined, addresses: Ad
             .slice(Math.max(1, piece.row - 2), piece.row + 1)
             .some(
                 ({ text }, up, all) =>
-                    SAYS.title.isExactly(text) ||
+                    SAYS.title.find(text)?.start === 0 ||
                     (up >= all.length - 2 && SAYS.person.test(text) && !SAYS.people.test(text)),
             );
     const byName = addresses.find((address) => rowsFromName(address) <= 1);

@@ -24,7 +24,16 @@ const MAX_LINES_BETWEEN = 2;
 const NARROW_PROSE = /^(?:\S+ ){4,}\p{Ll}+\n\p{Ll}+[ .,]/u;
 const STARTS_A_FIELD = /^(?:[^:]{1,32}:(?:\s|$)|[-*•>] )/;
 const ENDS_MID_SENTENCE = /(?:(?:^| )\p{Ll}+|,)$/u;
+const SPLIT_TIME = /\d:\d\d\n(?:[AP]M|pm|[ap]\.m\.)[ ,.]/;
+const STARTS_WITH_TIME = /^\d\d?:\d\d/;
+const ENDS_WITH_PREPOSITION = /(?: \p{Ll}{1,6}|between|,|\d{4})$/u;
 const STARTS_MID_SENTENCE = /^[\p{Ll}\p{Sc}\d(]/u;
+
+/** A table's headings that have run together: words only, and most with a capital. */
+function isRowOfTitles(text: string): boolean {
+    const words = text.split(' ');
+    return !/[\d,:]/.test(text) && words.filter((word) => /^\p{Ll}/u.test(word)).length < words.length / 4;
+}
 
 function isWrapped(above: PlacedLine, line: PlacedLine): boolean {
     if (above.spans.length !== 1 || line.spans.length !== 1) return false;
@@ -32,8 +41,13 @@ function isWrapped(above: PlacedLine, line: PlacedLine): boolean {
     const start = above.spans[0]?.text ?? '';
     const rest = line.spans[0]?.text ?? '';
     if (STARTS_A_FIELD.test(rest)) return false;
+    if (SPLIT_TIME.test(`${start.slice(-5)}\n${rest.slice(0, 5)}`)) return true;
     if (start.length < MIN_WRAPPED_LENGTH) return NARROW_PROSE.test(`${start}\n${rest}`);
-    return STARTS_MID_SENTENCE.test(rest) || ENDS_MID_SENTENCE.test(start.slice(-30));
+    if (STARTS_WITH_TIME.test(rest)) return ENDS_WITH_PREPOSITION.test(start.slice(-30));
+    return (
+        (STARTS_MID_SENTENCE.test(rest) && !(/^\d/.test(rest) && isRowOfTitles(start))) ||
+        ENDS_MID_SENTENCE.test(start.slice(-30))
+    );
 }
 
 function overlap(one: Span, other: Span): number {

@@ -18,6 +18,12 @@ export interface BookingWords {
     confirmed?: string;
     /** Says the same, less surely. */
     yours?: string;
+    /** After "is confirmed" or "is cancelled", makes it a rule and not news. */
+    proviso?: string;
+    /** In a subject, stands for the booking that the body speaks of. */
+    reminder?: string;
+    /** Ends mail that was sent to a list of customers. */
+    optOut?: string;
     /** In a subject: a quote, a search, a request, or a look back. */
     notBought?: string;
     /** In a subject, one of these is enough. */
@@ -89,6 +95,8 @@ export interface BookingWords {
     freeCancellation?: string;
     /** Follows or labels a head count. */
     people?: string;
+    /** Those of them that leave the children out. */
+    adults?: string;
     children?: string;
     /** Stands before the size of a party. */
     party?: string;
@@ -101,6 +109,10 @@ export interface BookingWords {
     notYet?: string;
     /** Says the same, unless the message is plainly a confirmation that sells extras. */
     unfinished?: string;
+    /** What may be unconfirmed, or still to buy, while the booking stands. */
+    extras?: string;
+    /** Makes a sentence's times anyone's, as in directions. */
+    generalTalk?: string;
     /** Before a time at a hotel, makes it neither check-in nor check-out. */
     otherHotelTime?: string;
     until?: string;

@@ -79,8 +79,12 @@ function isMovedFrom(mark: Mark<unknown>, later: Mark<unknown> | undefined): boo
 
 /** "Departure: 14:25" is old when "New departure: 16:05" comes next. */
 function isRestatedAsNew(mark: Mark<unknown>, later: Mark<unknown> | undefined, rows: Row[]): boolean {
-    if (!later || later.piece.row - mark.piece.row !== 1) return false;
-    const texts = [mark, later].map(({ piece }) => rows[piece.row]?.text ?? '');
+    const { piece, start, end } = mark;
+    if (!later || (later.piece !== piece && later.piece.row - piece.row !== 1)) return false;
+    const texts =
+        later.piece === piece
+            ? [piece.text.slice(0, start), piece.text.slice(end, later.start)]
+            : [piece, later.piece].map(({ row }) => rows[row]?.text ?? '');
     return [SAYS.start, SAYS.end].some((label) => texts.every((text) => label.test(text)));
 }
 

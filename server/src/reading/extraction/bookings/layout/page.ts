@@ -28,6 +28,8 @@ export interface Page {
 const MAX_CELLS = 2500;
 const MAX_DAYS = 300;
 
+/** "9", "Fri 9" or "Fri, Apr". */
+const OPENS_DATE = /^(?:(?:\p{L}{2,9}[.,]{0,2} )?\d\d?|\p{L}{3,9}, \p{L}{3,9})$/u;
 const BARE_DAY = /^\d\d\.\d\d \d\d:\d\d/;
 const NUMERIC_DATE = /(?<![\d/])[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d(?![\d/])/g;
 
@@ -35,7 +37,7 @@ export function rowOfText(text: string): Row {
     return rowOf([{ text, column: 0 }], -1, false);
 }
 
-/** A calendar leaf has its day, month and year on lines of their own. */
+/** A calendar leaf, or a narrow column, has a date's parts on lines of their own. */
 function dayOfLeaf(piece: Piece, pieces: Piece[], context: DateContext): Day | undefined {
     const month = below(piece, pieces);
     const year = month && below(month, pieces)?.text.match(/^20\d\d$/)?.[0];
@@ -54,10 +56,8 @@ function dayOfLeaf(piece: Piece, pieces: Piece[], context: DateContext): Day | u
 
 function daysIn(piece: Piece, pieces: Piece[], context: DateContext): (Span & { value: Day | undefined })[] {
     const { text } = piece;
-    if (/^\d\d?$/.test(text)) {
-        const value = dayOfLeaf(piece, pieces, context);
-        return value ? [{ start: 0, end: text.length, value }] : [];
-    }
+    const leaf = OPENS_DATE.test(text) ? dayOfLeaf(piece, pieces, context) : undefined;
+    if (leaf) return [{ start: 0, end: text.length, value: leaf }];
     if (!/\d/.test(text)) return [];
     const { nearDays } = datePatternsOf(context.language);
     // Right before a time, 19.03 is a day even without its closing dot.

@@ -1,5 +1,6 @@
 /** A sheet as one list of cells in reading order, each knowing where it sits and what stands over it. */
-import type { Row } from '../../documents/letter';
+import type { Cell, Row } from '../../documents/letter';
+import { rowOf } from '../../documents/rows';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
 
@@ -32,6 +33,8 @@ export const MAX_LABEL_LENGTH = 40;
 const MAX_PIECE_LENGTH = 600;
 const ROWS_UNDER_HEADER = 4;
 const MAX_TITLE_WORDS = 3;
+const MAX_HEADING_LINES = 4;
+const MIN_WRAPPED_COLUMNS = 5;
 const COLUMN_TITLE = bookingMatcher(
     ...([
         'start',
@@ -60,7 +63,9 @@ export function isProse({ text }: Piece): boolean {
 function isHeaderRow({ cells }: Row): boolean {
     // The first cell of a table's heading may hold the day.
     if (cells.length < 2 || !cells.slice(1).every(isLabelLike)) return false;
-    const titles = cells.filter(({ text }) => COLUMN_TITLE.test(text) && text.split(' ').length <= MAX_TITLE_WORDS);
+    const titles = cells.filter(
+        ({ text }) => COLUMN_TITLE.test(text.replace(/ Airport$/i, '')) && text.split(' ').length <= MAX_TITLE_WORDS,
+    );
     return titles.length >= (cells.length > 2 && cells.every(isLabelLike) ? 1 : 2);
 }
 
@@ -69,7 +74,7 @@ function columnOfReturn({ cells }: Row): number | undefined {
     const [outward, back] = [SAYS.outbound, SAYS.inbound].map((words) =>
         cells.find((cell) => cell.text.length <= MAX_LABEL_LENGTH && words.test(cell.text)),
     );
-    const isDeparture = cells.length === 2 && SAYS.start.isExactly(cells[0]?.text ?? '');
+    const isDeparture = cells.length === 2 && SAYS.start.find(cells[0]?.text ?? '')?.start === 0;
     const first = outward ?? (isDeparture ? cells[0] : undefined);
     return first && back && first.column < back.column ? back.column : undefined;
 }
@@ -81,7 +86,7 @@ function unstack(rows: Row[]): Row[] {
         const heading = rows[index] as Row;
         const split = heading.cells.length > 1 ? columnOfReturn(heading) : undefined;
         let end = index + 1;
-        while (split !== undefined && spansColumn(rows[end], split, heading.block)) end++;
+        while (split !== undefined && spansColumn(rows[end], split, heading)) end++;
         if (split === undefined || end === index + 1) {
             result.push(heading);
             continue;
@@ -90,7 +95,9 @@ function unstack(rows: Row[]): Row[] {
         const sides = [(column: number) => column < split, (column: number) => column >= split || column < left];
         for (const isOnSide of sides) {
             for (const row of rows.slice(index, end)) {
-                const cells = row.cells.filter((cell) => isOnSide(cell.column));
+                // Plain text drifts out of line, so as many cells as the heading has go by their order.
+                const guide = row.cells.length === heading.cells.length ? heading : row;
+                const cells = row.cells.filter((_, at) => isOnSide(guide.cells[at]?.column ?? 0));
                 if (cells.length > 0) result.push({ ...row, cells, text: cells.map((cell) => cell.text).join('\t') });
             }
         }
@@ -99,10 +106,14 @@ function unstack(rows: Row[]): Row[] {
     return result;
 }
 
-function spansColumn(row: Row | undefined, split: number, block: number): boolean {
+function spansColumn(row: Row | undefined, split: number, { block, cells }: Row): boolean {
     if (!row) return false;
     const isOnRight = row.cells.map((cell) => cell.column >= split);
-    return row.block === block || (isOnRight.includes(true) && isOnRight.includes(false));
+    return (
+        row.block === block ||
+        row.cells.length === cells.length ||
+        (isOnRight.includes(true) && isOnRight.includes(false))
+    );
 }
 
 function headerOver(column: number, headers: Piece[]): Piece | undefined {
@@ -110,8 +121,40 @@ function headerOver(column: number, headers: Piece[]): Piece | undefined {
     return headers.findLast((header) => header.column <= column && Math.floor(header.column) === Math.floor(column));
 }
 
+/** The further lines of a wide table's heading, which is set apart from the rows under it. */
+function wrappedLinesOf(heading: number, rows: Row[]): Row[] {
+    const { cells, block } = rows[heading] as Row;
+    const lines = rows.slice(heading + 1, heading + MAX_HEADING_LINES + 1).filter((row) => row.block === block);
+    const isWrapped =
+        cells.length >= MIN_WRAPPED_COLUMNS &&
+        lines.length < MAX_HEADING_LINES &&
+        lines.every((line) => line.cells.length < cells.length && line.cells.every(isLabelLike)) &&
+        lines.some(({ text }) => COLUMN_TITLE.test(text));
+    return isWrapped ? lines : [];
+}
+
+function withWholeHeadings(rows: Row[]): Row[] {
+    const result: Row[] = [];
+    for (let index = 0; index < rows.length; index++) {
+        const row = rows[index] as Row;
+        const lines = isHeaderRow(row) ? wrappedLinesOf(index, rows) : [];
+        const parts = [row, ...lines].flatMap(({ cells }) => cells);
+        const whole = ({ column }: Cell): Cell => ({
+            column,
+            text: parts
+                .filter((part) => part.column === column)
+                .map(({ text }) => text)
+                .join(' ')
+                .replaceAll('- ', '-'),
+        });
+        result.push(lines.length > 0 ? rowOf(row.cells.map(whole), row.block, false) : row);
+        index += lines.length;
+    }
+    return result;
+}
+
 export function layOut(sheetRows: Row[]): { rows: Row[]; pieces: Piece[] } {
-    const rows = unstack(sheetRows);
+    const rows = unstack(withWholeHeadings(sheetRows));
     const pieces: Piece[] = [];
     let headers: Piece[] = [];
     let blockUnderHeaders = 0;

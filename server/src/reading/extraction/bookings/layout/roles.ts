@@ -10,6 +10,7 @@ export type LabelFinder = (piece: Piece) => Label[];
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
 const PAIRING = /^ ?(?:(?:[/&–-]|and) ?.|(?:[Tt]imes? )?\p{Lu})$/u;
+const OF_THE_READER = bookingMatcher('yours', 'confirmed', 'party', 'people', 'operatedBy');
 const LIST_GAP = 16;
 const LAST_WORD_BUT_AN_ARTICLE = /(\S*[^\s.,]) (?:(?:las?|les?|el|il|zum|às) )?$/;
 /** "ab" and "an" are labels only right before their value. */
@@ -30,7 +31,8 @@ export function labelFinder(lists: (readonly [BookingList, Role])[]): LabelFinde
                 words.length <= SHORT_LABEL_LENGTH &&
                 !opensInCapitals &&
                 !/^[ :.]*(?:\d|$)/.test(piece.text.slice(span.end));
-            return role && !isLoose ? [{ ...span, role }] : [];
+            const endsCode = words.length <= SHORT_LABEL_LENGTH && /\d/.test(piece.text.charAt(span.start - 1));
+            return role && !isLoose && !endsCode ? [{ ...span, role }] : [];
         });
         found.set(piece, labels);
         return labels;
@@ -55,7 +57,8 @@ function roleInPiece(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
         return isInReach ? label.role : undefined;
     }
     const [after] = labels;
-    const isSuffix = after && mark.start === 0 && after.start - mark.end <= 2 && after.end >= piece.text.length - 1;
+    const isSuffix =
+        after && mark.start === 0 && after.start - mark.end <= 2 && !/\d/.test(piece.text.slice(after.end));
     return isSuffix ? after.role : undefined;
 }
 
@@ -88,6 +91,10 @@ function roleAfter({ piece, start, end }: Mark<unknown>, labelsOf: LabelFinder):
         : undefined;
 }
 
+function followsValue({ previous, row }: Piece): boolean {
+    return previous?.row === row && (!isLabelLike(previous) || followsValue(previous));
+}
+
 /** The labels that stand on lines of their own between the earlier mark and this one. */
 function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, labelsOf: LabelFinder): Piece[] {
     const labels: Piece[] = [];
@@ -95,7 +102,11 @@ function labelsAbove(mark: Mark<unknown>, earlier: Mark<unknown> | undefined, la
     for (let above = mark.piece.previous; above && above !== earlier?.piece; above = above.previous) {
         if (above.row === 0 || row - above.row > (labels.length > 0 ? 1 : STACKED_REACH_ROWS)) break;
         // A label that ends a row may have had its value wrapped to the next.
-        const endsRow = above === mark.piece.previous && above.row < mark.piece.row && !above.isHeader;
+        const endsRow =
+            above === mark.piece.previous &&
+            above.row < mark.piece.row &&
+            !above.isHeader &&
+            (mark.piece.isAlone || followsValue(above));
         if (!(above.isAlone || endsRow) || /\d/.test(above.text) || isProse(above) || labelsOf(above).length === 0)
             continue;
         // "Your trip is booked" is a headline.
@@ -165,6 +176,16 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         if (role !== 'other' || label === mark.piece.previous) mark.role = role;
     }
     return result;
+}
+
+/** "Trains leave at 09:30" is nobody's booking. */
+export function isGeneralTalk({ piece, start }: Mark<unknown>): boolean {
+    const sentence = piece.text.slice(0, start).split('. ').at(-1) ?? '';
+    // With a capital inside a sentence, it is part of a company's name.
+    const isWord = (word: Span): boolean => word.start === 0 || /^\p{Ll}/u.test(sentence.slice(word.start));
+    return (
+        / \p{Ll}{2}/u.test(sentence) && SAYS.generalTalk.findAll(sentence).some(isWord) && !OF_THE_READER.test(sentence)
+    );
 }
 
 /** A deadline: "by Friday", "until 22:00". */

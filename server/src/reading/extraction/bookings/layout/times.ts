@@ -23,10 +23,12 @@ const COMPACT_TIME = /(?<=^| )(?:([01]\d|2[0-3])([0-5]\d)|(1[0-2]|0?[1-9])([0-5]
 const DOTTED_TIME = /(?<![\w.,/]|[£€$] ?)([01]\d|2[0-3])\.([0-5]\d)(?![\d%]|[.,/]\d| ?(?:[£€$]|kg|km))/g;
 const CLOSING_TIME = /(?:^| )\d\d?:\d\d$/;
 const HALF_OF_DAY = /^[ap]\.?m\.?(?=$| \W)/i;
-const MONEY = /[£€$%]|\b(?:eur|gbp|usd|chf|sek|nok|dkk|pln|brl|inr|kr|zl|total|fare|fee|tax\w*|price|amount)\b/;
+const MONEY = /[£€$%]|\b(?:eur|gbp|usd|chf|sek|nok|dkk|pln|brl|inr|kr|zl|total|fare|fee|tax\w*|price|amount|baggage)\b/;
 const TIME_LABEL = bookingMatcher('start', 'end');
 const SERVICE_CODE_BEFORE = /(?:^| )(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?$/;
+const SENTENCE_END = /\p{Ll}{5}\. /u;
 const MAX_TIMES = 300;
+const MAX_HOURS_LENGTH = 600;
 const MAX_FIELD_LENGTH = 45;
 const DOTTED_LEAD_ROWS = 1;
 const LABEL_REACH = 16;
@@ -35,7 +37,7 @@ function isLabelled({ text, header, previous, row }: Piece, rowText: string, sta
     if (text.endsWith(' at ', start)) return TIME_LABEL.test(rowText);
     const left = previous?.row === row ? previous.text : '';
     const before = start === 0 ? left : text.slice(Math.max(0, start - LABEL_REACH), start);
-    return TIME_LABEL.test(`${header?.text ?? ''} ${before}`);
+    return TIME_LABEL.test(`${header?.text ?? ''} ${before.split(SENTENCE_END).at(-1)}`);
 }
 
 /** Only a label or a compact date in the row tells these from other numbers. */
@@ -67,11 +69,24 @@ function dottedTimesIn(piece: Piece, row: Row, days: Span[], isBeforePlain: bool
     });
 }
 
-function isOpeningHours(text: string, { language }: DateContext): boolean {
+function hasRangeOfWeekdays(text: string, { language }: DateContext): boolean {
     const { weekdays, rangeJoint } = datePatternsOf(language);
     return [...fold(text).matchAll(/\b(?=([a-z]{2,12})(\.? ?- ?| [a-z]{1,7} )([a-z]{2,12}))/g)].some(
         ([, first = '', joint = '', last = '']) => weekdays.has(first) && weekdays.has(last) && rangeJoint.test(joint),
     );
+}
+
+/** "Mon - Fri 09:00 - 17:00", and the lines for single weekdays under it. The times are those in undated pieces. */
+function openingHoursAmong(times: Mark[], { rows, days, context }: DatedSheet): Set<Piece> {
+    const { weekdays } = datePatternsOf(context.language);
+    const datedRows = new Set(days.map(({ piece }) => piece.row));
+    const found: Piece[] = [];
+    for (const piece of groupByPiece(times).keys()) {
+        const text = datedRows.has(piece.row) ? piece.text : (rows[piece.row]?.text.slice(0, MAX_HOURS_LENGTH) ?? '');
+        const continues = found.at(-1)?.row === piece.row - 1 && weekdays.has(/^[a-z]*/.exec(fold(text))?.[0] ?? '');
+        if (continues || hasRangeOfWeekdays(text, context)) found.push(piece);
+    }
+    return new Set(found);
 }
 
 function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
@@ -91,7 +106,7 @@ function plainTimesIn(piece: Piece, { pieces, context }: DatedSheet): Found[] {
 }
 
 export function timesOn(sheet: DatedSheet): Mark[] {
-    const { rows, context } = sheet;
+    const { rows } = sheet;
     const daysByPiece = groupByPiece(sheet.days);
     const pieces = sheet.pieces.filter(({ text }) => /\d|noon|midday/i.test(text));
     const plain = groupByPiece(marksIn(pieces, (piece) => plainTimesIn(piece, sheet)));
@@ -100,8 +115,11 @@ export function timesOn(sheet: DatedSheet): Mark[] {
     const times = marksIn(pieces, (piece) => {
         const [row, days] = [rows[piece.row] as Row, daysByPiece.get(piece) ?? []];
         const dotted = (): Found[] => dottedTimesIn(piece, row, days, isBeforePlain(piece));
-        const found = plain.get(piece) ?? (dotted().length > 0 ? dotted() : compactTimesIn(piece, row, days));
-        return found.length > 0 && days.length === 0 && isOpeningHours(piece.text, context) ? [] : found;
-    });
-    return times.slice(0, MAX_TIMES);
+        return plain.get(piece) ?? (dotted().length > 0 ? dotted() : compactTimesIn(piece, row, days));
+    }).slice(0, MAX_TIMES);
+    const hours = openingHoursAmong(
+        times.filter(({ piece }) => !daysByPiece.has(piece)),
+        sheet,
+    );
+    return times.filter(({ piece }) => !hours.has(piece));
 }

@@ -4,6 +4,7 @@ import { daysBetween } from '@pfmail/common/time';
 import type { Letter } from '../../documents/letter';
 import { type DateContext, dateContextOf } from '../../text/date-context';
 import { calendarDay } from '../../text/dates';
+import { mostFrequent } from '../../text/most-frequent';
 
 type Order = DateContext['order'];
 
@@ -31,12 +32,16 @@ function onlyOrder(fits: (order: NonNullable<Order>) => boolean): Order {
 function orderOfTrip(letter: Letter, { language, order: suggested, today }: DateContext): Order {
     if (language !== 'en') return suggested;
     const text = letter.sheets.flatMap(({ rows }) => rows.map((row) => row.text)).join('\n');
-    const dates = [...text.matchAll(NUMERIC_DATE)].slice(0, MAX_DATES).map((match) => match.map(Number));
+    const written = [...text.matchAll(NUMERIC_DATE)].slice(0, MAX_DATES);
+    // A date with another mark comes from another program, such as the shop's.
+    const mark = mostFrequent(written.map((match) => match[2] ?? ''));
+    const dates = written.filter((match) => match[2] === mark).map((match) => match.map(Number));
     const daysIn = (order: Order): (Day | undefined)[] =>
         dates.map(([, first = 0, , second = 0, year = 0]) =>
             order === 'day-first' ? calendarDay(2000 + year, second, first) : calendarDay(2000 + year, first, second),
         );
-    if (dates.length === 0 || ORDERS.some((order) => daysIn(order).includes(undefined))) return suggested;
+    const isPossible = (order: Order): boolean => !daysIn(order).includes(undefined);
+    if (dates.length === 0 || !ORDERS.every(isPossible)) return onlyOrder(isPossible) ?? suggested;
 
     const isShortTrip = (order: Order): boolean => {
         const days = [...new Set(daysIn(order) as Day[])].sort();

@@ -3,7 +3,7 @@ import { bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words'
 import { underHeadings } from '../layout/headings';
 import type { Page } from '../layout/page';
 import { isProse, type Mark, type Piece, type Role } from '../layout/pieces';
-import { followsUntil, labelFinder, withRoles } from '../layout/roles';
+import { followsUntil, isGeneralTalk, labelFinder, withRoles } from '../layout/roles';
 import { DAY_LABELS } from './days';
 
 const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
@@ -93,7 +93,7 @@ export function timesOfLegs(page: Page): Mark[] {
     const otherDays = withRoles(page.days, DAY_LABELS).filter((day) => day.role === 'other' || followsUntil(day));
     const possible = withRolesOfColumns(page, withRoles(page.times, TIME_LABELS)).filter((time) => {
         const { role, piece } = time;
-        if (piece.row === 0 || STAMP.test(writingOf(time))) return false;
+        if (piece.row === 0 || STAMP.test(writingOf(time)) || (!dated.has(piece) && isGeneralTalk(time))) return false;
         if (role) return role === 'start' || role === 'end';
         const followsOtherDay = otherDays.some(
             (day) =>

@@ -7,7 +7,7 @@ import { daysOfSlots, type SlotDays } from './days';
 import { findNumbers } from './numbers';
 import { findPlaces } from './places';
 import { type Route, routesOfSlots } from './routes';
-import { share, type Slot } from './slots';
+import { distanceToSlot, share, type Slot } from './slots';
 
 export interface Clues {
     slot: Slot;
@@ -19,9 +19,26 @@ export interface Clues {
 }
 
 const ABOUT_THE_TRIP = bookingMatcher('flight', 'train', 'booking', 'start', 'end', 'station');
-const NUMBER_REACH = 16;
+const NUMBER_REACH = 22;
+const MUCH_NEARER = 1.5;
 const PLACE_ROWS = 12;
 const MAX_ROUTE_TEXT = 200;
+
+/** A number that was shared to the leg before it, but stands much nearer to a leg with none, is that one's. */
+function numbersOfSlots(marks: Mark[], slots: Slot[]): (Mark | undefined)[] {
+    const numbers = share(marks, slots, NUMBER_REACH).map(([nearest]) => nearest);
+    for (const [index, slot] of slots.entries()) {
+        const [number, next] = [numbers[index], slots[index + 1]];
+        if (
+            number &&
+            next?.arrival &&
+            !numbers[index + 1] &&
+            MUCH_NEARER * distanceToSlot(number, next) < distanceToSlot(number, slot)
+        )
+            numbers.splice(index, 2, undefined, number);
+    }
+    return numbers;
+}
 
 export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     if (slots.length === 0) return [];
@@ -41,12 +58,12 @@ export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     const [codes, names] = [routesOfSlots(places.codes, slots), routesOfSlots(places.names, slots)];
     const [flights = [], trains = []] = [numbers.flight, numbers.train].map((marks) => {
         const current = marks.filter(({ piece }) => isCurrent(piece) && piece.row > 0);
-        return share(current.length > 0 ? current : marks, slots, NUMBER_REACH);
+        return numbersOfSlots(current.length > 0 ? current : marks, slots);
     });
     return daysOfSlots(page, slots).map((days, index) => ({
         slot: slots[index] as Slot,
         days,
-        numbers: { flight: flights[index]?.[0], train: trains[index]?.[0] },
+        numbers: { flight: flights[index], train: trains[index] },
         codes: codes[index],
         names: names[index],
     }));

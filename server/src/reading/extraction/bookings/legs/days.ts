@@ -23,7 +23,7 @@ const PAST_COST = 5;
 /** A day in the subject must not leave the leg's own to the next leg. */
 const SUBJECT_COST = 10;
 const PROSE_REACH = 20;
-const NEXT_DAY_MARK = /^[ (]{0,3}[+#] ?([12])(?![\d:])/;
+const NEXT_DAY_MARK = /^[ (]{0,3}(?:[+#] ?([12])(?![\d:])|-1(?:$|\)| day))/;
 
 export const DAY_LABELS = labelFinder([
     ['otherDay', 'other'],
@@ -105,10 +105,10 @@ function arrivalMark(departure: DayMark, days: DayMark[], slot: Slot): DayMark |
     return ahead >= -1 && ahead <= MAX_LEG_DAYS ? nearest : undefined;
 }
 
-/** The "+1" after a time. */
+/** The "+1" after a time, or the "-1" of a flight across the date line. */
 export function daysLater(time: Mark | undefined): number | undefined {
     const mark = time && NEXT_DAY_MARK.exec(time.piece.text.slice(time.end));
-    return mark ? Number(mark[1]) : undefined;
+    return mark ? Number(mark[1] ?? -1) : undefined;
 }
 
 export function tripDays(page: Page): DayMark[] {

@@ -4,10 +4,20 @@ import type { Row } from '../../documents/letter';
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import { spanOf } from '../../languages/words';
 import type { Page } from '../layout/page';
-import { captionsOf, distance, isLabelLike, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
+import {
+    captionsOf,
+    cheapest,
+    distance,
+    isLabelLike,
+    isProse,
+    type Mark,
+    marksIn,
+    orderOf,
+    type Piece,
+} from '../layout/pieces';
 import { ANY_DETAIL } from './places';
 import type { Route } from './routes';
-import { share, type Slot } from './slots';
+import { distanceToSlot, share, type Slot } from './slots';
 
 export interface PlacedLeg {
     leg: LegFacts;
@@ -15,7 +25,7 @@ export interface PlacedLeg {
     route?: Route;
 }
 
-const END = String.raw`(?![\p{L}\d]|[:.,]\d\d\b)`;
+const END = String.raw`(?![\p{L}\d]|[:.,]\d\d\b| (?:min|mn|Min))`;
 const valuePattern = (value: string): RegExp =>
     new RegExp(String.raw`^[ :.#]*(?:(?:n[°ºor]|number)\.?:? ?)?(${value})${END}`, 'u');
 
@@ -43,7 +53,8 @@ function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[
         const inline = SAYS[list].findAll(text).flatMap(({ start, end }) => {
             const [match, value] = pattern.exec(text.slice(end)) ?? [];
             const isInsideCode = /\d/.test(text.charAt(start - 1));
-            return match && value && !isInsideCode ? [{ start, end: end + match.length, value }] : [];
+            const isCount = isProse(piece) && /^\d \p{Ll}{3,}s\b/u.test(text.slice(end + (match?.length ?? 0) - 1));
+            return match && value && !isInsideCode && !isCount ? [{ start, end: end + match.length, value }] : [];
         });
         if (inline.length > 0) return inline;
         const [match, value] = pattern.exec(text) ?? [];
@@ -87,11 +98,15 @@ function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
     const { piece } = mark;
     const before = piece.text.slice(0, mark.start).replace(/ ?\($/, '');
     if (/^.?\(/.test(piece.text.slice(before.length)) && AFTER_JOINT.test(before.trim())) return 'to';
-    if (!arrival || piece.header) return 'from';
+    if (!arrival) return 'from';
+    if (piece.header)
+        return piece.column === arrival.piece.column && piece.column !== departure.piece.column ? 'to' : 'from';
     const isAfter = (other: Mark | undefined): boolean => other?.piece === piece && other.start < mark.start;
     if (departure.piece.row === arrival.piece.row) {
         const isUnderArrival =
-            piece.column === arrival.piece.column && arrival.piece !== departure.piece && !piece.isAlone;
+            piece.column === arrival.piece.column &&
+            arrival.piece !== departure.piece &&
+            (!piece.isAlone || piece.text.length <= MAX_BARE_LENGTH);
         return isAfter(route?.to) || isAfter(arrival) || isUnderArrival ? 'to' : 'from';
     }
     // In a list of labelled lines, "Terminal: 5" is the departure's wherever it stands.
@@ -123,7 +138,7 @@ function operatorMarks(pieces: Piece[]): Mark[] {
         )?.[1];
         const isCarrier =
             name && SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !SAYS.notAPlace.test(name);
-        return isCarrier && !SAYS.operatedBy.test(name) && !SAYS.booking.test(name)
+        return isCarrier && !/ \p{Ll}{4}/u.test(name) && !SAYS.operatedBy.test(name) && !SAYS.booking.test(name)
             ? [{ start: 0, end: name.length, value: name }]
             : [];
     });
@@ -141,15 +156,28 @@ function seatsOf(marks: Mark[], kind: LegFacts['kind']): string[] | undefined {
     return plausible.length > 0 ? plausible : undefined;
 }
 
+/** Where only one leg has a detail, no pattern tells whose it is, and one that stands apart may be about them all. */
+function sharedAmong(slots: Slot[], marks: Mark[]): Mark[][] {
+    if (slots.length === 1) return [marks];
+    const shares = share(marks, slots, REACH);
+    if (shares.filter((each) => each.length > 0).length > 1) return shares;
+    return slots.map((slot, index) => {
+        const { departure, last } = slot;
+        const isPlainlyIts = (mark: Mark): boolean => {
+            const { row, block } = mark.piece;
+            const isInItsBlock = slots.every((each) => (each.last.piece.block === block) === (each === slot));
+            if (index < slots.length - 1 && isInItsBlock) return true;
+            const isBeside =
+                row >= departure.piece.row - 1 && row <= last.piece.row + Number(block === last.piece.block);
+            return isBeside && cheapest(slots, (each) => distanceToSlot(mark, each)) === slot;
+        };
+        return shares[index]?.filter(isPlainlyIts) ?? [];
+    });
+}
+
 export function addDetails(page: Page, legs: PlacedLeg[]): void {
     const slots = legs.map(({ slot }) => slot);
-    const shared = (marks: Mark[]): Mark[][] => {
-        const shares = legs.length === 1 ? [marks] : share(marks, slots, REACH);
-        // What follows only the last of several legs is usually a table about them all.
-        const isAppendix = (mark: Mark): boolean => mark.piece.row > (slots.at(-1)?.last.piece.row ?? 0) + 1;
-        const onlyLastHas = legs.length > 1 && shares.slice(0, -1).every((each) => each.length === 0);
-        return onlyLastHas ? shares.map((each) => each.filter((mark) => !isAppendix(mark))) : shares;
-    };
+    const shared = (marks: Mark[]): Mark[][] => sharedAmong(slots, marks);
     const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH && !SAYS.legal.test(text));
     const withDetails = pieces.filter(({ text }) => text.length <= MAX_BARE_LENGTH || ANY_DETAIL.test(text));
     const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(withDetails, list, pattern));
@@ -169,7 +197,7 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
             addToStops('platform', platforms[index] ?? [], placed);
             leg.coach = coaches[index]?.[0]?.value;
         }
-        const [, coach, seat] = /^(\d+)\/(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
+        const [, coach, seat] = /^(\d+) ?\/ ?(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
         if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
         else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
         leg.operator =

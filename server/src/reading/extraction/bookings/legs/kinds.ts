@@ -1,7 +1,8 @@
 /** Tells a flight from a train, and both from the buses, ferries and hire cars that are laid out the same way. */
 import type { LegFacts } from '@pfmail/common/booking-facts';
 import { kilometresBetween, townsIn, wellKnownOf } from '../../airports/towns';
-import { SAYS } from '../../languages/booking-words';
+import { bookingPattern, SAYS } from '../../languages/booking-words';
+import { fold } from '../../languages/words';
 import type { Page } from '../layout/page';
 import { DAY_MINUTES, minutesOf } from './clock-times';
 import type { Clues } from './clues';
@@ -15,6 +16,7 @@ export type PageTallies = Record<'heading' | 'body' | 'footer', Tally>;
 
 /** Brands run their words together: "SwiftBus". */
 const INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/gu;
+const SEAT_IN_COACH = new RegExp(String.raw`${bookingPattern('coach')}:?\s\d{1,3}\W{1,3}${bookingPattern('seat')}`);
 const NEARBY_ROWS = 4;
 const MAX_TALLIED_LENGTH = 6000;
 const MAX_TALLY = 4;
@@ -29,10 +31,12 @@ function tally(text: string): Tally {
     return { flight: count('flight'), train: count('train'), otherTransport: count('otherTransport') };
 }
 
-function tallyRows({ rows }: Page, first: number, last: number): Tally {
+function textOfRows({ rows }: Page, first: number, last: number): string {
     const texts = rows.slice(Math.max(1, first), last + 1).map((row) => row.text);
-    return tally(texts.join('\n').slice(0, MAX_TALLIED_LENGTH));
+    return texts.join('\n').slice(0, MAX_TALLIED_LENGTH);
 }
+
+const tallyRows = (page: Page, first: number, last: number): Tally => tally(textOfRows(page, first, last));
 
 export function talliesOf(page: Page, lastRow: number): PageTallies {
     return {
@@ -52,8 +56,8 @@ function isTooFastForATrain({ names, slot: { departure, arrival } }: Clues): boo
     return kilometresBetween(from, to) / hours > FASTEST_TRAIN_KM_AN_HOUR;
 }
 
-/** How much the leg's own codes, numbers and places speak for each kind. */
-function signsOf(clues: Clues, words: Record<Kind, number>): Record<Kind, number> {
+/** How much the leg's own codes, numbers, places and seats speak for each kind. */
+function signsOf(clues: Clues, words: Record<Kind, number>, nearby: string): Record<Kind, number> {
     const { codes, names, numbers } = clues;
     const places = `${names?.from.value} ${names?.to.value}`;
     const isAtStation = SAYS.station.test(places) && !SAYS.flight.test(places);
@@ -71,18 +75,19 @@ function signsOf(clues: Clues, words: Record<Kind, number>): Record<Kind, number
     return {
         flight:
             (hasCodes && hasAirlineCode ? 4 : Number(hasCodes || hasAirlineCode)) + Number(isTooFastForATrain(clues)),
-        train: trainSigns.filter(Boolean).length,
+        train: trainSigns.filter(Boolean).length + 2 * Number(SEAT_IN_COACH.test(fold(nearby))),
     };
 }
 
 export function kindOf(page: Page, clues: Clues, { heading, body, footer }: PageTallies): Kind | undefined {
     const { slot, numbers, codes, names } = clues;
     const [first, last] = [slot.departure.piece.row, slot.last.piece.row];
-    const near = tallyRows(page, first - NEARBY_ROWS, last + NEARBY_ROWS);
+    const nearby = textOfRows(page, first - NEARBY_ROWS, last + NEARBY_ROWS);
+    const near = tally(nearby);
     const wordsFor = (kind: Kind): number =>
         NEAR_WEIGHT * (near[kind] + heading[kind]) + body[kind] + FOOTER_WEIGHT * footer[kind];
     const words = { flight: wordsFor('flight'), train: wordsFor('train') };
-    const signs = signsOf(clues, words);
+    const signs = signsOf(clues, words, nearby);
     const [flight, train] = [words.flight + CLUE_WEIGHT * signs.flight, words.train + CLUE_WEIGHT * signs.train];
 
     // Offers of cars and parking follow most legs, so what comes after a leg counts little against it.

@@ -13,16 +13,20 @@ const FLIGHT_NUMBER =
     /(?<![\p{L}\d/.-])([A-Z]{2}|[A-Z]\d|\d[A-Z]|[A-Z]{3}(?=\d{3}| \d{3,4}$))( ?| ?- ?)(\d{1,4})(?![\p{L}\d%]|[.,:]\d|[/-]\d(?!\d? ?\p{L}{3})| ?(?:kg|KG))/gu;
 /** Aircraft, booking statuses, terminals, money and short words, which look the same. */
 const NOT_A_FLIGHT =
-    /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:OF|NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|SEQ|ATR|CRJ|ERJ) ?\d|[A-Z]\d\d$)/;
+    /^(?:A[23]\d\d$|B7\d\d$|E1[79]\d$|Q400|CO2|HK ?\d$|T\d \d$|(?:OF|NO|NR|ID|PM|PO|EUR|USD|GBP|CHF|PLN|BRL|SEQ|ATR|CRJ|ERJ) ?\d|[A-Z]\d(?:\d|00)$)/;
 const TRAIN_CATEGORIES =
-    'ICE|ECE|IC|EC|EN|NJ|RJX|RJ|IRE|IR|RE|RB|REX|TGV(?: INOUI| Lyria)?|TER|AVE|MD|FR|EIP|EIC|TLK|AP|FLX|EST|SC|S';
-const TRAIN_NAMES = 'intercit[yé]s?|eurocity|railjet|nightjet|freccia[a-z]+|regionale(?: veloce)?|alvia|avant|sprinter';
+    'ICE(?: International| Sprinter)?|ECE|IC|EC|EN|NJ|RJX|RJ|IRE|IR|RE|RB|REX|TGV(?: INOUI| Lyria)?|TER|AVE|MD|FR|EIP|EIC|TLK|AP|FLX|EST|SC|S';
+const TRAIN_NAMES =
+    'intercit[yé]s?|intercidades|alfa pendular|eurocity|railjet|nightjet|freccia[a-z]+|regionale(?: veloce)?|alvia|avant|sprinter';
 const TRAIN_NUMBERS = [
     new RegExp(String.raw`(?<![\p{L}\d])(${TRAIN_CATEGORIES}) ?(?:[Nn]° ?)?(\d{1,6})(?![\p{L}\d:]|[.,/]\d)`, 'gu'),
     new RegExp(String.raw`(?<!\p{L})(${TRAIN_NAMES}) (?:1000 |n[.°] ?)?(\d{2,5})(?![\d:])`, 'giu'),
 ];
 const NUMBER_WORD = String.raw`(?:[ .:#]|n[°º]|n[or]\b|number|nummer|numer[oa]?)*`;
-const LABELLED_NUMBER = new RegExp(String.raw`^${NUMBER_WORD}((?:[A-Z]{1,4} ?)?\d{2,5})(?![\p{L}\d]|[.,/:-]\d)`, 'iu');
+const LABELLED_NUMBER = new RegExp(
+    String.raw`^(?:${NUMBER_WORD}|: (?:\p{L}{3,20} ){1,3})((?:[A-Z]{1,4} ?)?\d{2,5})(?![\p{L}\d]|[.,/:-]\d| ?(?:[€%]|kg|min))`,
+    'iu',
+);
 const BARE_NUMBER = /^#? ?((?:[A-Z]{1,4} ?)?\d{1,5})$/;
 const OTHER_NUMBER_LABEL = bookingMatcher(
     'gate',
@@ -77,6 +81,7 @@ function afterLabel(piece: Piece, list: BookingList): Found[] {
         if (
             !match?.[1] ||
             /\p{Ll}/u.test(match[1]) ||
+            OTHER_NUMBER_LABEL.test(match[0]) ||
             [SAYS.platform, SAYS.coach, SAYS.seat, SAYS.station].some((other) => other.test(word))
         )
             return [];

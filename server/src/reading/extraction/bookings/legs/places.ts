@@ -23,21 +23,25 @@ export interface Place extends Mark {
 }
 
 const CODE = /(?<![\p{L}\d])[A-Z]{3}(?![\p{L}\d])/gu;
-const JOINED_CODES = /(?<![A-Z\d])([A-Z]{3})([A-Z]{3})(?![A-Z\d])/g;
+/** Reservation systems run two codes together, beside the day: "15MAR 1 FRAJFK". */
+const JOINED_CODES = new RegExp(
+    String.raw`(?<=${COMPACT_DATE.source}\d{0,4}\s(?:\w\w?[\s*]?)?)[A-Z]{6}\b|\b[A-Z]{6}(?=\s${COMPACT_DATE.source})`,
+);
 /** Airports whose codes are far more often money, zones or words. */
 const USUALLY_NO_AIRPORT =
-    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|ADT|CET|GMT|UTC|[PMCE][SD]T|BST|MEZ|HRS|UHR|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|IDA|INR|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
+    /^(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|BRL|CAD|AUD|VAT|TAX|MRS|PNR|REF|NVA|BAG|ADT|CET|GMT|UTC|[PMCE][SD]T|BST|MEZ|HRS|UHR|SAS|KLM|TAP|LOT|AIR|THE|AND|FOR|NON|DEP|ARR|ICE|IDA|INR|PDF|APP|VIA|SAT|SUN|MON|TUE|WED|THU|FRI)$/;
 
 const PARTICLE =
     "(?:de la|de|del|al|da|do|dos|di|du|des|la|le|les|am|an der|im|upon|on|sur|en|aan den|nad|hl\\.n\\.|[dl]')";
 const WORD = String.raw`\p{Lu}[\p{L}.'’+]*(?:[-/]\p{L}[\p{L}.']*)*`;
 const BRACKETS = String.raw`(?: ?\([\p{L} .'-]{2,30}\)|\(\p{Lu}\))`;
 const NAME = new RegExp(
-    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? (?:hl\.n|st)\.| / ${WORD}(?= |$)(?! \p{Lu})|${BRACKETS}(?:${WORD})?){0,7}(?![\p{L}\d])`,
+    String.raw`(?<![\p{L}\d])${WORD}(?:,? (?:${PARTICLE} ?)?${WORD}|,? (?:hl\.n|st)\.| \p{Ll}{0,12}station| / ${WORD}(?= |$)(?! \p{Lu})|${BRACKETS}(?:${WORD})?){0,7}(?![\p{L}\d])`,
     'gu',
 );
 const ROUTE_MARK = /^ ?(?:[-–—>→⇒➔➜➝✈›»]|->|=>)\ufe0f? ?$/u;
 const DASH = /^ [-–—] $/;
+const LEADING_TIME = /^ \d\d:\d\d/;
 const isJoint = (text: string): boolean => ROUTE_MARK.test(text) || SAYS.to.isExactly(text);
 const BETWEEN_FIELDS = /(?:^|[-–—>→|•·:,;#()[\]/]|\d) ?$/;
 const MAX_FIELD_LENGTH = 120;
@@ -60,11 +64,22 @@ const NO_PLACE = bookingMatcher(
     'looseReference',
     'legal',
     'greeting',
+    'room',
 );
-const NOT_ALONE = bookingMatcher('button', 'station', 'stay', 'address', 'columnTitle');
+const NOT_ALONE = bookingMatcher('button', 'station', 'stay', 'address', 'columnTitle', 'lodging', 'people');
 const ORIGIN = bookingMatcher('from', 'start');
 const DESTINATION = bookingMatcher('to', 'end');
 const VEHICLE = bookingMatcher('flight', 'train', 'schedule');
+
+function joinedCodesIn(text: string, rowText: string): (Span & { value: string })[] {
+    const joined = JOINED_CODES.exec(rowText)?.[0];
+    if (!joined || !text.includes(joined) || townsCalled(joined).length > 0 || airportOfName(joined)) return [];
+    const halves = [0, 3].map((offset) => {
+        const start = text.indexOf(joined) + offset;
+        return { start, end: start + 3, value: text.slice(start, start + 3) };
+    });
+    return halves.every(({ value }) => airportOfCode(value)) ? halves : [];
+}
 
 function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { value: string })[] {
     if (!/[A-Z]{3}/.test(text)) return [];
@@ -76,23 +91,18 @@ function codesIn({ text, row }: Piece, taken: Span[], page: Page): (Span & { val
         const airport = airportOfCode(match[0]);
         if (!airport) return [];
         const isAmongCapitals =
-            /^ (?:\p{Lu}{4}|\p{Lu}{2}\b(?<!TO)(?! ?\d))/u.test(after) || /\p{Lu}{4} $/u.test(before);
+            /^(?:[ /]\p{Lu}{4}| \p{Lu}{2}\b(?<!TO)(?! ?\d))/u.test(after) || /\p{Lu}{4} $/u.test(before);
         const isWord =
             isAmongCapitals &&
             (!townServedIn(text, airport) || townsIn(text).some(({ written }) => written.includes(match[0])));
         const isMoney = /^ ?\d+[.,]\d\d\b/.test(after) || /\d[.,]\d\d $/.test(before);
-        const isDoubtful =
-            isWord || isMoney || USUALLY_NO_AIRPORT.test(match[0]) || taken.some((each) => overlaps(each, span));
+        if (USUALLY_NO_AIRPORT.test(match[0]) && !(isBracketed && townServedIn(text, airport))) return [];
+        const isDoubtful = isWord || isMoney || taken.some((each) => overlaps(each, span));
         return isBracketed || !isDoubtful ? [{ ...span, value: match[0] }] : [];
     });
     const bracketed = codes.filter(({ start }) => text[start - 1] === '(');
     if (bracketed.length > 0) return bracketed;
-    if (codes.length > 0 || !COMPACT_DATE.test(page.rows[row]?.text ?? '')) return codes;
-    return [...text.matchAll(JOINED_CODES)].flatMap(({ index, 1: from = '', 2: to = '' }) =>
-        airportOfCode(from) && airportOfCode(to) && townsCalled(from + to).length === 0
-            ? [from, to].map((value, half) => ({ start: index + half * 3, end: index + half * 3 + 3, value }))
-            : [],
-    );
+    return codes.length > 0 ? codes : joinedCodesIn(text, page.rows[row]?.text ?? '');
 }
 
 /** The text with everything that is known to be no place blanked out, at the same length. */
@@ -102,7 +112,7 @@ function blanked(text: string, taken: Span[]): string {
         return !isParticle || /^(?:TO|DEP|ARR)$/.test(text.slice(start, end));
     });
     const details = ANY_DETAIL.findAll(text).flatMap(({ start, end }) => {
-        const value = /^[.:]? ?(?:\d\S*|[A-Z]{1,2}\b|$)/.exec(text.slice(end));
+        const value = /^[.:]? ?(?:\d\S*|(?!D[EIOU] )[A-Z]{1,2}\b|$)/.exec(text.slice(end));
         const endsName = start > 0 && value?.[0] === '.' && SAYS.station.isExactly(text.slice(start, end));
         return value && !endsName ? [{ start, end: end + value[0].length }] : [];
     });
@@ -126,8 +136,10 @@ function labelledRole({ piece, start }: Mark): Role | undefined {
             .trim()
             .split(' ') ?? [];
     const last = words.at(-1) ?? '';
-    if (ORIGIN.isExactly(last) || DESTINATION.isExactly(last)) return roleOfWords(last);
-    if (words.length === 2 && (/^(?:at|in|em|en)$/i.test(last) || last.endsWith(':')))
+    // FRA is Frankfurt, and not the Norwegian "from".
+    const isCode = airportOfCode(last) !== undefined && !USUALLY_NO_AIRPORT.test(last);
+    if (!isCode && (ORIGIN.isExactly(last) || DESTINATION.isExactly(last))) return roleOfWords(last);
+    if (words.length === 2 && (/^(?:at|in|em|en|station)$/i.test(last) || last.endsWith(':')))
         return roleOfWords(words[0] ?? '');
     const caption =
         start === 0 && captionsOf(piece).find(({ text }) => text.split(' ').length <= 3 && roleOfWords(text));
@@ -150,7 +162,9 @@ function namesIn(piece: Piece, taken: Span[], page: Page): (Span & { value: stri
     const { weekdays, months } = datePatternsOf(page.context.language);
     const names = [...blanked(piece.text, taken).matchAll(NAME)].map((match) => ({
         ...spanOf(match),
-        value: match[0].replace(/(?<=\p{L}{4})\.(?: .*)?$| ?\(\w+ Terminal\)$/u, ''),
+        value: match[0]
+            .replace(/(?<=\p{L}{4})\.(?: .*)?$| ?\(\w+ Terminal\)$/u, '')
+            .replace(/ \(\p{Ll}[^(]*$/u, (note) => (NO_PLACE.test(note) ? '' : note)),
     }));
     return names.filter(({ value }) => {
         const word = fold(value).replace('.', '');
@@ -180,7 +194,9 @@ function joinHalves(names: Mark[]): Mark[] {
         const gaps = inPiece.map((name, index) =>
             name.piece.text.slice(inPiece[index - 1]?.end ?? name.start, name.start),
         );
-        const hasOtherJoint = dashedByRow.get(row)?.length === 2 || gaps.some((gap) => !DASH.test(gap) && isJoint(gap));
+        const hasOtherJoint =
+            dashedByRow.get(row)?.length === 2 ||
+            gaps.some((gap) => !DASH.test(gap) && isJoint(gap.replace(LEADING_TIME, '')));
         for (const [index, name] of inPiece.entries()) {
             const town = DASH.test(gaps[index] ?? '') ? joined.at(-1) : undefined;
             const value = `${town?.value} - ${name.value}`;

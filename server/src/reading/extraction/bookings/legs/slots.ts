@@ -1,4 +1,5 @@
 /** A slot is a departure time with its arrival time. Everything else about a leg is found by its place around them. */
+import { daysBetween } from '@pfmail/common/time';
 import { SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { distance, type Mark, MAX_LABEL_LENGTH, orderOf } from '../layout/pieces';
@@ -22,6 +23,7 @@ const OVERNIGHT_COST = 5;
 const LABEL_WORTH = 4;
 const LOPSIDED_COST = 20;
 const TIE = 0.5;
+const MAX_DAYS_APART = 3;
 const MAX_LIFT_ROWS = 3;
 const MAX_PIECES_BACK = 60;
 
@@ -39,6 +41,20 @@ function isSameStop({ rows }: Page, first: Mark, second: Mark): boolean {
         /\p{L}{4}[\p{L} ]*/u.exec(rows[piece.row]?.text ?? '')?.[0].trim(),
     );
     return first.piece.row !== second.piece.row && one !== undefined && one === other;
+}
+
+/** Each has a day right before it, and no leg lasts from the one to the other. */
+function areDaysApart({ days, context }: Page, ...times: [Mark, Mark]): boolean {
+    const [first, second] = times.map((time) => {
+        const day = days.findLast((each) => orderOf(each) < orderOf(time));
+        return day && time.piece.row - day.piece.row <= 1 ? day.value : undefined;
+    });
+    return (
+        first !== undefined &&
+        second !== undefined &&
+        first > context.today &&
+        daysBetween(first, second) > MAX_DAYS_APART
+    );
 }
 
 /** Of two cells side by side, the right one may have fewer lines, which lifts its time above the left one's. */
@@ -66,7 +82,8 @@ function worthAsPair(page: Page, first: Mark, second: Mark | undefined): number 
         !second.role &&
         /^ ?[-–] ?\d\d?[:.h]\d\d/.test(second.piece.text.slice(second.end));
     if (opensRange) return 0;
-    if (second.role !== 'end' && headsReturn(page, first, second)) return 0;
+    const areLabelled = first.role === 'start' && second.role === 'end';
+    if (!areLabelled && (headsReturn(page, first, second) || areDaysApart(page, first, second))) return 0;
     if (!first.role && !second.role && isSameStop(page, first, second)) return 1;
     return (
         PAIR_WORTH -

@@ -1,6 +1,7 @@
 /** Decides which slots are legs. Opening hours and deadlines have times and places too. */
+import { SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import { isProse, type Mark } from '../layout/pieces';
+import { captionsOf, isProse, type Mark } from '../layout/pieces';
 import type { Clues } from './clues';
 import { type Kind, kindOf, talliesOf } from './kinds';
 import { MAX_LOOSE_COST, type Route } from './routes';
@@ -29,6 +30,10 @@ function routeOf(kind: Kind, { codes, names }: Clues): Route | undefined {
 const isBare = ({ piece, start }: Mark): boolean =>
     !isProse(piece) && !/(?: \p{Ll}{4,}|\d{4},) $/u.test(piece.text.slice(0, start).replace(/20\d\d, $/, ''));
 
+/** "Time: 13:45", in a list of fields. */
+const isTimeField = ({ piece, start }: Mark): boolean =>
+    [piece.text.slice(0, start), ...captionsOf(piece).map(({ text }) => text)].some(SAYS.schedule.isExactly);
+
 /** With no label and no number, only shape tells: bare times, with the places alike beside them or around them. */
 function isTimetableLine({ departure, last }: Slot, { from, to }: Route): boolean {
     const [before, after] = [departure.piece.row - from.piece.row, to.piece.row - last.piece.row];
@@ -48,7 +53,8 @@ function isLeg({ kind, route, clues: { slot, numbers, codes } }: Verdict): boole
 
     const isNumberClose = number !== undefined && distanceToSlot(number, slot) <= CLOSE;
     const isRouteClose = distanceToSlot(route.to, slot) <= CLOSE;
-    if (!slot.arrival) return isPlainRoute && (route.cost < CLOSE || (isNumberClose && isRouteClose));
+    const isItsField = number !== undefined && isTimeField(slot.departure);
+    if (!slot.arrival) return isPlainRoute && (route.cost < CLOSE || ((isNumberClose || isItsField) && isRouteClose));
     if (number && isPlainRoute) return isNumberClose || (isRouteClose && isBare(slot.departure));
     if (route.cost >= MAX_LOOSE_COST) return false;
     if (isNumberClose || route === codes) return true;

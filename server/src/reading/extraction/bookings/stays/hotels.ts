@@ -16,7 +16,7 @@ const OFFER_ROWS = 3;
 function roomOf({ rows, pieces }: Page): string | undefined {
     const isRoom = (text: string): boolean =>
         text.length <= MAX_ROOM_LENGTH &&
-        !SAYS.notAPlace.isExactly(text) &&
+        ![SAYS.notAPlace, SAYS.room].some((words) => words.isExactly(text)) &&
         /\p{L}{4}/u.test(text) &&
         !/[€£$:]|\d[.,]\d\d/.test(text);
     const underHeader = pieces.find(({ header, text }) => header && SAYS.room.isExactly(header.text) && isRoom(text));
@@ -65,8 +65,8 @@ function partsOfStays(page: Page, stays: Stay[], legRows: number[]): Page[] {
 /** `legRows` are where the page's flights and trains are. */
 export function readHotels(page: Page, legRows: number[]): { booking: HotelFacts; row: number }[] {
     const { subject } = page.letter;
-    if (page.days.length === 0 || (NOT_A_STAY.test(subject) && !STAYING.test(subject))) return [];
     const hasLegs = legRows.length > 0;
+    if (page.days.length === 0 || (!hasLegs && NOT_A_STAY.test(subject) && !STAYING.test(subject))) return [];
     const stays = findStays(page, hasLegs);
     const parts = hasLegs || stays.length > 1 ? partsOfStays(page, stays, legRows) : [page];
 
@@ -77,8 +77,10 @@ export function readHotels(page: Page, legRows: number[]): { booking: HotelFacts
             .some(({ text }) => SAYS.offer.test(text));
         const isMain = index === 0 && !hasLegs;
         // Confirmations come with offers of hotels for the same days, which have no address or room.
-        const isKept = booking.address ?? booking.room ?? (isMain && (!isOffered || STAYING.test(subject)));
-        return isKept && (isMain || !isOffered) ? [{ stay, booking }] : [];
+        const isDetailed = (booking.address ?? booking.room) !== undefined;
+        const isPlainlyBooked =
+            STAYING.test(subject) || (isDetailed && page.rows.some(({ text }) => SAYS.checkIn.test(text)));
+        return (isOffered ? isMain && isPlainlyBooked : isMain || isDetailed) ? [{ stay, booking }] : [];
     });
     const isAlone = !hasLegs && hotels.length === 1 && stays.length > 1;
     return hotels.map(({ stay, booking }) => ({

@@ -36,6 +36,8 @@ const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
 const MAX_TIME_GAP = 16;
 const MAX_STAYS = 5;
+const EARLIEST_CHECK_IN = '08:00';
+const LATEST_CHECK_OUT = '13:00';
 
 function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last: Day): Stay {
     return { first, last, firstRow: from.piece.row, lastRow: to.piece.row };
@@ -93,7 +95,10 @@ function stayOfRange(page: Page): Stay[] {
 function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
     const count = (words: WordMatcher, end?: number): number =>
         rows.slice(0, end).filter(({ text }) => words.test(text)).length;
-    return count(STAYING) + Number(STAYING.test(letter.from.name)) > count(TRAVELLING, stay.lastRow + 1);
+    return (
+        count(STAYING) + count(SAYS.checkOut) + Number(STAYING.test(letter.from.name)) >
+        count(TRAVELLING, stay.lastRow + 1)
+    );
 }
 
 /** A journey departs first and arrives later. */
@@ -144,5 +149,6 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
     );
     const isDeadline = !range && role === 'start' && followsUntil(time);
     const clock = range?.[role === 'start' ? 'first' : 'last'] ?? time.value;
-    return isDeadline || clock === '00:00' ? day : `${day}T${clock}`;
+    const isUsual = role === 'start' ? clock >= EARLIEST_CHECK_IN : clock > '00:00' && clock <= LATEST_CHECK_OUT;
+    return isDeadline || !isUsual ? day : `${day}T${clock}`;
 }

@@ -10,7 +10,7 @@ export const bookings: BookingWords = {
     looseReference: `bokning, kód transakce`,
     ticketNumber: `jízdenka č, číslo jízdenky, biljettnummer`,
     flight: `flyg, flygning, flyvning, lento`,
-    train: `tog, vlak*, juna, *tåg, *toget, vogn, vagn`,
+    train: `tog, vlak*, juna, vogn, vagn, {snabb|natt|regional}tåg, nattåg, tåg{et|nummer|biljett}, toget`,
     station: `hl.n, nádraží`,
     start: `avgång*, avgang*, afgang*, avreise, lähtö, odjezd`,
     end: `ankomst*, saapuminen, příjezd`,

@@ -63,4 +63,11 @@ export const bookings: BookingWords = {
     legal: `kvk, b.v., postbus`,
     orderNumber: `ordernummer, bestelnummer`,
     roomReady: `kamer is beschikbaar`,
+    proviso: `zodra, nadat`,
+    reminder: `herinnering`,
+    optOut: `afmelden, uitschrijven`,
+    unfinished: `{rond|maak} {je|uw} boeking af, niet afgerond, boeking afronden`,
+    adults: `volwassene*`,
+    airlineReference: `incheckcode`,
+    generalTalk: `treinen, vluchten, bussen, elk uur, ontbijt`,
 };

@@ -1,0 +1,130 @@
+import { describe, expect, test } from 'vitest';
+import type { BookingFacts } from '@pfmail/common/booking-facts';
+import { findingsIn } from '../messages';
+import { tables } from './samples';
+
+const OUT = 'Fri 9 April 2027|Flight ZL 412\n07:25|Dublin (DUB)\n10:10|Lisbon (LIS)';
+const BACK = 'Mon 19 April 2027|Flight ZL 413\n11:00|Lisbon (LIS)\n13:45|Dublin (DUB)';
+const TRAIN = 'Fri 9 April 2027|Train 9309\n07:25|Leeds\n07:55|York';
+const STAY = 'Check-in|9 April 2027\nCheck-out|12 April 2027';
+const TABLE = 'Table for 4 on Friday 9 April 2027 at 19:30';
+
+type Row = [name: string, text: string, ...expected: object[]];
+
+/** A field that is expected to be undefined must be absent. */
+async function expectFields(...[, text, ...expected]: Row): Promise<void> {
+    const body = tables(`Booking reference: K7PQ2M\n\n${text}`);
+    const { bookings } = await findingsIn({ subject: 'Your booking is confirmed', body });
+    const withAbsent = (booking: BookingFacts, index: number): object => ({
+        ...Object.fromEntries(Object.keys(expected[index] ?? {}).map((field) => [field, undefined])),
+        ...booking,
+    });
+    expect(bookings.map(withAbsent)).toMatchObject(expected);
+}
+
+describe('legs', () => {
+    test.each<Row>([
+        [
+            'a word of six capitals is not two airports',
+            'TICKET NUMBER|ISSUED 01MAR27\n\nDEPARTURE|TOKYO(HANEDA)|ZL841|02APR27|11:05\nARRIVAL|SINGAPORE||02APR27|17:25',
+            { from: { code: 'HND' }, to: { name: 'SINGAPORE' } },
+        ],
+        [
+            'across the date line, a flight lands the day before',
+            'Flight ZL 888|9 Apr 2027|HKG 00:55|YVR 21:30 -1',
+            { endLocal: '2027-04-08T21:30' },
+        ],
+        [
+            'a field called "Time" is the departure',
+            'Flight|ZL 412\nFrom|Dublin Airport\nTo|Lisbon Airport\nDate|9 April 2027\nTime|13:45',
+            { startLocal: '2027-04-09T13:45' },
+        ],
+        [
+            'a label after a time tells what it is',
+            'Flight ZL 412|DUB - LIS|9 April 2027|Departs 07:25\n\n05:25 Bag drop opens\n06:45 Bag drop closes',
+            { startLocal: '2027-04-09T07:25', endLocal: undefined },
+        ],
+        [
+            'a delay restates the departure in one paragraph',
+            'Your flight ZL412 from Dublin (DUB) to Lisbon (LIS) on 1 March 2027, scheduled to depart at 14:25, is delayed. The new departure time is 16:40.',
+            { startLocal: '2027-03-01T16:40' },
+        ],
+        [
+            'a narrow column wraps its date',
+            'Fri, Apr~09|Flight ZL 412|DUB 07:25|LIS 10:10',
+            { startLocal: '2027-04-09T07:25' },
+        ],
+        [
+            "a terminal under the arrival is the arrival's",
+            'Flight|Leaves|Gets in\nZL 412|9 Apr 2027 07:25~Dublin (DUB)|10:10~Lisbon (LIS)~Terminal 2',
+            { to: { terminal: '2' } },
+        ],
+        [
+            "seats above both legs are not the first one's",
+            `Traveller|Seats\nREED/ANNMRS|32A/28F\n\n${OUT}\n\n${BACK}`,
+            { seats: undefined, names: ['ANN REED'] },
+            { seats: undefined },
+        ],
+        [
+            "a footnote's operator is not the last leg's",
+            `${OUT}\n\n${BACK}\n\nSome are operated by Wren Regional`,
+            { operator: undefined },
+            { operator: undefined },
+        ],
+        [
+            'minutes are no platform',
+            `${TRAIN}\nBe on the platform 20 minutes early`,
+            { from: expect.not.objectContaining({ platform: '20' }) },
+        ],
+        ['days are no seat', `${TRAIN}\nWe will send you your seats 4 days before you go`, { seats: undefined }],
+        [
+            'a coach and a seat make it a train, even between airport codes',
+            '9 April 2027\nMIA|MCO\nMiami|Orlando\n2:45 PM|6:15 PM\nCoach 3, Seat 7A',
+            { kind: 'train', coach: '3' },
+        ],
+        [
+            'a number goes to the leg that it stands by',
+            'Train, 9 April 2027\nDeparts 08:40|Leeds\nArrives 09:10|York\n\nChange trains\nWalk over the bridge\n\nRE 17615\nDeparts 09:36|York\nArrives 10:25|Scarborough',
+            { number: undefined },
+            { number: 'RE 17615' },
+        ],
+    ])('%s', expectFields);
+});
+
+describe('hotels and restaurants', () => {
+    test.each<Row>([
+        [
+            'stars are no part of a name',
+            `Hotel Aurora ★★★\n4 Quay Street, Whitby YO21 1AB\n\n${STAY}`,
+            { name: 'Hotel Aurora' },
+        ],
+        ['children are guests', `Hotel Aurora\n${STAY}\nAdults: 2\nChildren: 1`, { guests: 3 }],
+        [
+            "the address under a guest's name is not the hotel's",
+            `Hotel Aurora\nMs Ann Reed\n12 High Street\nLeeds LS1 4AB\n\n${STAY}`,
+            { address: undefined },
+        ],
+        [
+            'an afternoon is no time to check out',
+            'Hotel Aurora\nCheck-in\n9 April 2027\n3:00 PM Checkout\n12 April 2027',
+            { endLocal: '2027-04-12' },
+        ],
+        [
+            'an offer of hotels leaves a table alone',
+            `${TABLE}\n\nNeed a hotel?\n9 - 12 April 2027\n3 nights`,
+            { kind: 'restaurant' },
+        ],
+        ["a table's number is no name", `${TABLE}\nTable: T12`, { name: undefined }],
+        [
+            'an address ends at its town',
+            `${TABLE}\n\nGasthaus Linde · Lindenweg 30 · 79098 Freiburg · Montag Ruhetag`,
+            { name: 'Gasthaus Linde', address: 'Lindenweg 30, 79098 Freiburg' },
+        ],
+        [
+            'a party at a mealtime, with nothing else booked, is a table',
+            '6 people\nApril 9, 2027 1:00 pm',
+            { kind: 'restaurant' },
+        ],
+        ['a party for something else is not', 'Intro to bouldering\nApril 9, 2027 7:00 pm\n3 adults'],
+    ])('%s', expectFields);
+});
