@@ -86,12 +86,18 @@ function deliverLocally(
         if (!recipient) return refuse('There is no such mailbox.');
         const target = await openMailbox(mailbox, recipient.userId);
         await lockMailboxes(mailbox, [mailbox.userId, target.userId]);
-        // A node that was only slow may have done this since its job was taken over.
-        if (!(await transfers.find(mailbox, id))?.pending.includes(rcptTo)) return;
+        // It may have gone with another address of that mailbox, or through a slow node whose job was taken over.
+        const pending = (await transfers.find(mailbox, id))?.pending ?? [];
+        if (!pending.includes(rcptTo)) return;
         if (!(await hasRoomFor(target, raw.length))) return refuse('Their mailbox is full.');
         await spoolMessage(target, raw, { addressId: recipient.addressId, mailFrom, rcptTo, client: null, ...origin });
-        await conclude(mailbox, id, [rcptTo], []);
+        await conclude(mailbox, id, await addressesOf(target, pending), []);
     });
+}
+
+async function addressesOf(target: Mailbox, emails: string[]): Promise<string[]> {
+    const recipients = await Promise.all(emails.map((email) => findRecipient(target, email)));
+    return emails.filter((_email, index) => recipients[index]?.userId === target.userId);
 }
 
 /** Takes recipients off the transfer, and ends it with the last of them. */

@@ -25,6 +25,16 @@ test('one Send is one delivery, however often it is retried', async () => {
     expect((await ann.call('POST', `/messages/${send.id}/cancel`)).body.error.code).toBe('too_late');
 });
 
+test('a mailbox gets one copy, however many of its addresses are named', async () => {
+    const { ann, bob, mail, wait } = await annAndBob();
+    const { email } = await bob.post('/addresses', { local: 'bob.shops' });
+    await ann.post('/messages/send', mail({ cc: ['BobRay+lunch@mail.test'], bcc: [email, ann.email] }));
+    await wait(5000);
+    expect(await bob.list()).toHaveLength(1);
+    expect(await ann.list()).toHaveLength(1);
+    expect((await ann.list('sent'))[0].sendFailures).toBeUndefined();
+});
+
 test('undo, edit and send again delivers the edited text, once', async () => {
     const { ann, bob, mail, wait } = await annAndBob();
     const first = mail();
