@@ -8,7 +8,7 @@ import type { BookingFacts } from '@pfmail/common/booking-facts';
 import { momentsOf, zonesOf } from '@pfmail/common/bookings';
 import type { CalendarEntry } from '@pfmail/common/companions';
 import { addDays, instantOf, isDay } from '@pfmail/common/time';
-import { entryIdIn, historyOf } from './history';
+import { entryIdIn, factsOf, historyOf } from './history';
 import { byAge, entryIdOf, idOf, mentionsIn, type Mention, type Note } from './note';
 import { findNote, notesNear, putNote } from './store';
 import { placeOf, titleOf } from './view';
@@ -26,11 +26,12 @@ function timesOf(facts: BookingFacts): Pick<CalendarEntry, 'start' | 'end' | 'ti
     return { start: instantOf(start), end: hasEnd && end ? instantOf(end) : undefined, timeZone, endTimeZone };
 }
 
-function entryOf(mailbox: Mailbox, id: string, mention: Mention): CalendarEntry {
-    const { note, facts } = mention;
+function entryOf(mailbox: Mailbox, id: string, mention: Mention, related: Note[]): CalendarEntry {
+    const { note } = mention;
+    const facts = factsOf(mention, historyOf(mention, related));
     return {
         id,
-        title: titleOf(mention),
+        title: titleOf({ note, facts }),
         ...timesOf(facts),
         location: placeOf(facts),
         messageId: note.id,
@@ -62,7 +63,7 @@ export async function followWithCalendar(mailbox: Mailbox, related: Note[]): Pro
     for (const [entryId, mention] of oldestByEntry) {
         const standing = standingOf(mention, related);
         await (standing
-            ? calendar.put(mailbox, entryOf(mailbox, entryId, standing))
+            ? calendar.put(mailbox, entryOf(mailbox, entryId, standing, related))
             : calendar.remove(mailbox, entryId));
         // The entry must still be followed after the older message is deleted.
         if (standing) await rememberEntry(mailbox, standing, entryId);
@@ -85,7 +86,7 @@ export function addBookingsToCalendar(mailbox: Mailbox, messageId: string, ids: 
             if (history.outcome)
                 throw new Refusal(409, 'out_of_date', `This booking has been ${history.outcome.status}.`);
             const entryId = entryIdIn(mention, history) ?? newId();
-            await calendar.put(mailbox, entryOf(mailbox, entryId, mention));
+            await calendar.put(mailbox, entryOf(mailbox, entryId, mention, related));
             await rememberEntry(mailbox, mention, entryId);
         }
     });

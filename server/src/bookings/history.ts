@@ -1,7 +1,9 @@
 /** How messages about one booking bear on each other. It depends on when they were written, not on their arrival. */
 import { speaksFor } from '@/senders/sender';
+import type { BookingFacts } from '@pfmail/common/booking-facts';
 import type { Booking } from '@pfmail/common/bookings';
-import { cancels, counterpartIn, differences, isReplacedIn } from './matching';
+import { differences, withStandingDetails } from './differences';
+import { cancels, counterpartIn, isReplacedIn } from './matching';
 import { byAge, entryIdOf, mentionsIn, surelyOverAt, type Mention, type Note } from './note';
 
 export interface History extends Pick<Booking, 'was' | 'outcome'> {
@@ -48,6 +50,11 @@ export function historyOf(mention: Mention, related: Note[]): History {
             history.outcome = { status: 'cancelled', messageId: other.id };
     }
     return history;
+}
+
+/** What the message says, with its gaps filled from the earlier ones. */
+export function factsOf(mention: Mention, { earlier }: History): BookingFacts {
+    return [...earlier, mention].map(({ facts }) => facts).reduce(withStandingDetails);
 }
 
 /** The booking's calendar entry, whichever of its messages it was added from. */

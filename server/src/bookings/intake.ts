@@ -2,6 +2,7 @@
 import type { FollowUpStep } from '@/messages/arrival';
 import type { MessageListener } from '@/messages/stored-message';
 import type { Findings } from '@/reading/extraction/findings';
+import { SAYS } from '@/reading/extraction/languages/booking-words';
 import { announce, type Mailbox } from '@/runtime/services';
 import { isMutedIn, provenanceOf } from '@/senders/provenance';
 import { senderOf } from '@/senders/sender';
@@ -55,6 +56,7 @@ export const noteBookings: FollowUpStep = async (mailbox, arrival) => {
         forwardedParty: author?.party || undefined,
         bookings: bookings.slice(0, MAX_BOOKINGS_A_MESSAGE),
         cancellations: cancellations.slice(0, MAX_BOOKINGS_A_MESSAGE),
+        isChange: SAYS.changed.test(message.subject),
         isDiscarded: isDiscarded(message),
         hiddenIds: [],
         entryIds: {},

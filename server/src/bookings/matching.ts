@@ -1,14 +1,12 @@
-/** Whether two messages speak of the same leg, stay or table, and what differs between them. */
-import type { BookingFacts, BookingUpdate, Stop } from '@pfmail/common/booking-facts';
-import { isLeg, type ChangeableDetail, type FormerDetails } from '@pfmail/common/bookings';
-import { daysBetween, isDay } from '@pfmail/common/time';
-import type { Mention, Note } from './note';
+/** Whether two messages speak of the same leg, stay or table. */
+import type { BookingFacts, BookingUpdate } from '@pfmail/common/booking-facts';
+import { isLeg } from '@pfmail/common/bookings';
+import { daysBetween, HOUR_MS, isDay } from '@pfmail/common/time';
+import { byAge, type Mention, type Note } from './note';
+import { compact, dayOf, isSame, isSameNumber, isSameStop } from './sameness';
 
-const compact = (text = ''): string => text.replace(/[\s-]/g, '').toUpperCase();
-const isSame = (one?: string, other?: string): boolean => compact(one) !== '' && compact(one) === compact(other);
-const isSameStop = (one?: Stop, other?: Stop): boolean =>
-    isSame(one?.code, other?.code) || isSame(one?.name, other?.name);
-const dayOf = (time: string): string => time.slice(0, 10);
+const MAX_MOVE_MS = 3 * HOUR_MS;
+
 const daysApart = (one: BookingFacts, other: BookingFacts): number =>
     Math.abs(daysBetween(dayOf(one.startLocal), dayOf(other.startLocal)));
 
@@ -22,21 +20,27 @@ export function lookupKeysOf({ sender, forwardedParty, bookings, cancellations }
     return [...new Set(parties.flatMap((party) => clues.map((clue) => `${party} ${clue}`)))];
 }
 
-/** Without a reference on both, only the very same start shows that two are one. */
-function isSameBooking(one: BookingFacts, other: BookingFacts): boolean {
+/** Without a reference on both, two are one by the very same start, or by a near one in a notice of change. */
+function isSameBooking(one: BookingFacts, other: BookingFacts, isChange: boolean): boolean {
     if (one.kind !== other.kind) return false;
     if (one.reference && other.reference) return isSame(one.reference, other.reference);
     const isOtherVenue = !isLeg(one) && !isLeg(other) && one.name && other.name && !isSame(one.name, other.name);
-    return one.startLocal === other.startLocal && !isOtherVenue;
+    const apart = Math.abs(Date.parse(`${one.startLocal}Z`) - Date.parse(`${other.startLocal}Z`));
+    return (one.startLocal === other.startLocal || (isChange && apart <= MAX_MOVE_MS)) && !isOtherVenue;
 }
 
 /** Zero for two different things. A leg that is rerouted keeps one of its ends, and about its day. */
-function likeness(one: BookingFacts, other: BookingFacts): number {
-    if (!isSameBooking(one, other)) return 0;
+function likeness(one: BookingFacts, other: BookingFacts, isChange = false): number {
+    if (!isSameBooking(one, other, isChange)) return 0;
     const days = daysApart(one, other);
     const nearness = 1 / (1 + days);
     if (!isLeg(one) || !isLeg(other)) return nearness;
-    const shared = [isSameStop(one.from, other.from), isSameStop(one.to, other.to), isSame(one.number, other.number)];
+    const shared = [
+        isSameStop(one.from, other.from),
+        isSameStop(one.to, other.to),
+        isSameNumber(one.number, other.number),
+        one.startLocal === other.startLocal && !isDay(one.startLocal),
+    ];
     const count = shared.filter(Boolean).length;
     return count >= 2 || (count === 1 && days <= 1) ? count + nearness : 0;
 }
@@ -47,13 +51,14 @@ function best(candidates: BookingFacts[], scoreOf: (candidate: BookingFacts) => 
     return top > 0 ? candidates[scores.indexOf(top)] : undefined;
 }
 
-const likest = (facts: BookingFacts, { bookings }: Note): BookingFacts | undefined =>
-    best(bookings, (candidate) => likeness(facts, candidate));
+const likest = (facts: BookingFacts, { bookings }: Note, isChange?: boolean): BookingFacts | undefined =>
+    best(bookings, (candidate) => likeness(facts, candidate, isChange));
 
 /** Each must be the other's best match, so that news of one leg leaves a like leg alone. */
 export function counterpartIn(other: Note, { note, facts }: Mention): Mention | undefined {
-    const found = likest(facts, other);
-    return found && likest(found, note) === facts ? { note: other, facts: found } : undefined;
+    const { isChange } = byAge(other, note) > 0 ? other : note;
+    const found = likest(facts, other, isChange);
+    return found && likest(found, note, isChange) === facts ? { note: other, facts: found } : undefined;
 }
 
 /** A direct leg that replaces a connection is the counterpart of one of its legs, and ends the others too. */
@@ -87,37 +92,7 @@ export function cancels({ kind, reference, number, startLocal }: BookingUpdate, 
     return (
         isNamed &&
         (kind === 'booking' || kind === facts.kind) &&
-        (!number || !isLeg(facts) || !facts.number || isSame(number, facts.number)) &&
+        (!number || !isLeg(facts) || !facts.number || isSameNumber(number, facts.number)) &&
         (!startLocal || dayOf(startLocal) === dayOf(facts.startLocal))
     );
-}
-
-function detailsOf(facts: BookingFacts): FormerDetails {
-    const times = { startLocal: facts.startLocal, endLocal: facts.endLocal };
-    if (facts.kind === 'hotel') return { ...times, guests: facts.guests?.toString(), room: facts.room };
-    if (facts.kind === 'restaurant') return { ...times, partySize: facts.partySize?.toString() };
-    const { number, from, to, coach, seats } = facts;
-    return {
-        ...times,
-        number,
-        from: from?.code ?? from?.name,
-        to: to?.code ?? to?.name,
-        terminal: from?.terminal,
-        gate: from?.gate,
-        platform: from?.platform,
-        coach,
-        seats: seats?.toSorted().join(', '),
-    };
-}
-
-/** The old values. A detail that only one of them gives has not changed, and nor has a day that gains a time. */
-export function differences(before: BookingFacts, after: BookingFacts): FormerDetails | undefined {
-    const current = detailsOf(after);
-    const changed = Object.entries(detailsOf(before)).filter(([detail, old]) => {
-        const value = current[detail as ChangeableDetail];
-        if (!old || !value) return false;
-        const isByDay = detail.endsWith('Local') && (isDay(old) || isDay(value));
-        return isByDay ? dayOf(old) !== dayOf(value) : !isSame(old, value);
-    });
-    return changed.length > 0 ? Object.fromEntries(changed) : undefined;
 }

@@ -10,6 +10,8 @@ export interface Note extends Provenance {
     forwardedParty?: string;
     bookings: BookingFacts[];
     cancellations: BookingUpdate[];
+    /** Its subject says that something has changed. */
+    isChange?: boolean;
     /** In Junk or Trash, so it shows no card. */
     isDiscarded: boolean;
     hiddenIds: string[];

@@ -2,7 +2,7 @@
 import type { BookingFacts } from '@pfmail/common/booking-facts';
 import { isLeg, momentsOf, type Booking } from '@pfmail/common/bookings';
 import { instantOf } from '@pfmail/common/time';
-import { cancelledBy, entryIdIn, historyOf, type History } from './history';
+import { cancelledBy, entryIdIn, factsOf, historyOf, type History } from './history';
 import { idOf, mentionsIn, type Mention, type Note } from './note';
 
 export function titleOf({ note: { sender }, facts }: Mention): string {
@@ -22,14 +22,15 @@ function nearbyZone({ note: { bookings }, facts }: Mention): string | undefined 
 }
 
 export function toBooking(mention: Mention, history: History, userZone: string): Booking {
-    const { note, facts } = mention;
+    const { note } = mention;
+    const facts = factsOf(mention, history);
     const [start, end] = momentsOf(facts, nearbyZone(mention) ?? userZone);
     const id = idOf(mention);
     return {
         ...facts,
         id,
         messageId: note.id,
-        title: titleOf(mention),
+        title: titleOf({ note, facts }),
         start: instantOf(start),
         end: end && instantOf(end),
         place: placeOf(facts),

@@ -117,6 +117,17 @@ describe('changes', () => {
         expect(await upcoming()).toMatchObject([{ number: 'ZL 214' }, { number: 'ZL 880' }]);
     });
 
+    it('to a table with no reference go by the nearest time', async () => {
+        const { send, upcoming } = await start();
+        const at = (time: string): object => table(`2027-03-13T${time}`, { reference: '' });
+        for (const time of ['13:00', '19:30']) await send(confirmation(at(time)));
+        await send(change(at('20:30')));
+        expect(await upcoming()).toMatchObject([
+            { startLocal: '2027-03-13T13:00' },
+            { startLocal: '2027-03-13T20:30', was: { startLocal: '2027-03-13T19:30' } },
+        ]);
+    });
+
     it('are not seen in a later stay under the same reference', async () => {
         const { server, send, cardsOf } = await start();
         const spring = await send(confirmation(STAY));
@@ -124,6 +135,54 @@ describe('changes', () => {
         const summer = await send(confirmation(stay('2027-07-02T15:00', '2027-07-04T11:00')));
         expect((await cardsOf(spring))[0]).not.toHaveProperty('outcome');
         expect((await cardsOf(summer))[0]).not.toHaveProperty('was');
+    });
+});
+
+describe('a later message that words a flight differently', () => {
+    const letter = (subject: string, ...lines: string[]): Mail => ({
+        from: TRAVEL,
+        subject,
+        text: ['Booking reference: Q7XK2M', ...lines].join('\n'),
+    });
+    const pass = (name: string, seat: string): Mail =>
+        letter(
+            'Your boarding pass',
+            `Passenger: ${name}`,
+            'Flight ZL 214',
+            'LGW - LIS',
+            '19 March 2027',
+            `Seat ${seat}`,
+        );
+
+    it('keeps its times in the list and the calendar, and adds the seat', async () => {
+        const { send, upcoming, linkCalendar, addToCalendar, entries } = await start();
+        await linkCalendar();
+        await addToCalendar(await send(confirmation(OUT)));
+        await send(pass('Ann Reed', '12A'));
+        expect(await upcoming()).toMatchObject([{ startLocal: '2027-03-19T07:25', seats: ['12A'] }]);
+        expect(await entries()).toMatchObject([{ start: '2027-03-19T07:25:00Z' }]);
+    });
+
+    it('changes nothing by leaving out the airline and the codes', async () => {
+        const { send, cardsOf, upcoming } = await start();
+        const booked = await send(confirmation(OUT));
+        await send(letter('Check in', 'Flight 214, 19 March 2027', 'Departs London 07:25', 'Arrives Lisbon 10:15'));
+        expect((await cardsOf(booked))[0]).not.toHaveProperty('outcome');
+        expect(await upcoming()).toMatchObject([{ from: { code: 'LGW' }, earlierMessageIds: [booked.id] }]);
+    });
+
+    it("changes nothing by giving another passenger's seat", async () => {
+        const { send, cardsOf } = await start();
+        const first = await send(pass('Ann Reed', '12A'));
+        await send(pass('Tom Reed', '12B'));
+        expect(await cardsOf(first)).toEqual([expect.not.objectContaining({ outcome: expect.anything() })]);
+    });
+
+    it('cancels it by its digits', async () => {
+        const { send, upcoming } = await start();
+        await send(confirmation(OUT, ...HOME));
+        await send(letter('Flight 214 is cancelled'));
+        expect(await upcoming()).toMatchObject([{ number: 'ZL 630' }, { number: 'ZL 219' }]);
     });
 });
 
