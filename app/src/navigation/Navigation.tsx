@@ -61,11 +61,11 @@ export function Navigation(): ReactNode {
                     {isSignedIn && hasMailbox && (
                         <>
                             <Stack.Screen name="Tabs" component={Tabs} />
-                            {Object.entries(SCREENS).map(([name, { component }]) => (
+                            {Object.entries(SCREENS).map(([name, { getComponent }]) => (
                                 <Stack.Screen
                                     key={name}
                                     name={name as keyof Routes}
-                                    component={component as ComponentType}
+                                    getComponent={getComponent as () => ComponentType}
                                 />
                             ))}
                         </>

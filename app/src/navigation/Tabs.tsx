@@ -14,10 +14,10 @@ import { screenLayout } from './screenLayout';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-    { name: 'Inbox', component: InboxScreen, icon: 'mail', title: 'mail.tabs.inbox' },
-    { name: 'Search', component: SearchScreen, icon: 'search', title: 'mail.tabs.search' },
-    { name: 'Folders', component: FoldersScreen, icon: 'folder', title: 'mail.tabs.folders' },
-    { name: 'Settings', component: SettingsScreen, icon: 'settings', title: 'mail.tabs.settings' },
+    { name: 'Inbox', getComponent: () => InboxScreen, icon: 'mail', title: 'mail.tabs.inbox' },
+    { name: 'Search', getComponent: () => SearchScreen, icon: 'search', title: 'mail.tabs.search' },
+    { name: 'Folders', getComponent: () => FoldersScreen, icon: 'folder', title: 'mail.tabs.folders' },
+    { name: 'Settings', getComponent: () => SettingsScreen, icon: 'settings', title: 'mail.tabs.settings' },
 ] as const;
 
 export function Tabs(): ReactNode {
@@ -38,11 +38,11 @@ export function Tabs(): ReactNode {
                 tabBarLabelStyle: { fontFamily: 'Inter_500Medium', fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
             }}
         >
-            {TABS.map(({ name, component, icon, title }) => (
+            {TABS.map(({ name, getComponent, icon, title }) => (
                 <Tab.Screen
                     key={name}
                     name={name}
-                    component={component}
+                    getComponent={getComponent}
                     options={{
                         title: t(title),
                         tabBarAccessibilityLabel: t(title),

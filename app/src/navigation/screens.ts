@@ -18,28 +18,28 @@ import type { Routes, ScreenProps } from '@/routes';
 
 type Screens = {
     [Name in Exclude<keyof Routes, 'SignIn' | 'AddressSetup' | 'Tabs'>]: {
-        component: ComponentType<ScreenProps<Name>>;
+        getComponent: () => ComponentType<ScreenProps<Name>>;
         /** Its deep link, after `pfmail://` or `/app/`. */
         path: string;
     };
 };
 
-/** The screens that open over the tabs. */
+/** The screens that open over the tabs. The code of each runs only once it is opened. */
 export const SCREENS: Screens = {
-    Addresses: { component: AddressesScreen, path: 'addresses' },
-    AddAddress: { component: AddAddressScreen, path: 'new-address' },
-    Address: { component: AddressScreen, path: 'address/:id' },
-    BlockedSenders: { component: BlockedSendersScreen, path: 'blocked-senders' },
-    Bookings: { component: BookingsScreen, path: 'bookings' },
-    Message: { component: MessageScreen, path: 'message/:id' },
-    Vacation: { component: VacationScreen, path: 'vacation' },
-    Export: { component: ExportScreen, path: 'export' },
-    Compose: { component: ComposeScreen, path: 'compose' },
-    Outbox: { component: OutboxScreen, path: 'outbox' },
-    AllCards: { component: AllCardsScreen, path: 'cards' },
-    BillCorrection: { component: BillCorrectionScreen, path: 'cards/:id/correct' },
-    MessageList: { component: MessageListScreen, path: 'list/:list' },
-    Filters: { component: FiltersScreen, path: 'filters' },
-    NewFilter: { component: NewFilterScreen, path: 'new-filter' },
-    Filter: { component: FilterScreen, path: 'filter/:id' },
+    Addresses: { getComponent: () => AddressesScreen, path: 'addresses' },
+    AddAddress: { getComponent: () => AddAddressScreen, path: 'new-address' },
+    Address: { getComponent: () => AddressScreen, path: 'address/:id' },
+    BlockedSenders: { getComponent: () => BlockedSendersScreen, path: 'blocked-senders' },
+    Bookings: { getComponent: () => BookingsScreen, path: 'bookings' },
+    Message: { getComponent: () => MessageScreen, path: 'message/:id' },
+    Vacation: { getComponent: () => VacationScreen, path: 'vacation' },
+    Export: { getComponent: () => ExportScreen, path: 'export' },
+    Compose: { getComponent: () => ComposeScreen, path: 'compose' },
+    Outbox: { getComponent: () => OutboxScreen, path: 'outbox' },
+    AllCards: { getComponent: () => AllCardsScreen, path: 'cards' },
+    BillCorrection: { getComponent: () => BillCorrectionScreen, path: 'cards/:id/correct' },
+    MessageList: { getComponent: () => MessageListScreen, path: 'list/:list' },
+    Filters: { getComponent: () => FiltersScreen, path: 'filters' },
+    NewFilter: { getComponent: () => NewFilterScreen, path: 'new-filter' },
+    Filter: { getComponent: () => FilterScreen, path: 'filter/:id' },
 };

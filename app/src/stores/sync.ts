@@ -1,4 +1,5 @@
 /** Starts the stores, and keeps them in step with the server for as long as there is a session. */
+import './everyStore';
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';

@@ -1,7 +1,7 @@
 import { usePresent } from '@/hooks/usePresent';
+import { queueSend, type Send } from '@/stores/sendCalls';
 import { useOutboxStore } from '@/stores/useOutboxStore';
 import { MINUTE_MS } from '@pfmail/common/time';
-import { queueSend, type Send } from '../sending';
 
 const STUCK_AFTER_MS = 5 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 /** The top of the Inbox. */
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -60,7 +60,7 @@ function FoldRow({ label, isOpen, onPress }: { label: string; isOpen: boolean; o
     );
 }
 
-export function NeedsYou(): ReactNode {
+export const NeedsYou = memo(function NeedsYou(): ReactNode {
     const { t } = useTranslation();
     const present = usePresent();
     const items = useActionItems(present);
@@ -100,4 +100,4 @@ export function NeedsYou(): ReactNode {
             </View>
         </>
     );
-}
+});
