@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
@@ -7,10 +7,15 @@ import { SHEET_ID, type MailFrameProps } from '../mailDocument';
 /** A mail that ends the process itself must not be loaded for ever. */
 const MAX_RESTARTS = 3;
 
-/** The only script that runs in a body. It fits the mail, and reports its height and the links that are tapped. */
-const REPORTER = `
-    const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+/**
+ * The only script that runs in a body. It fits the mail, and reports its height and the links that are tapped.
+ * It may be injected many times, and takes effect once the page has been parsed.
+ */
+const REPORTER = `(() => {
     const sheet = document.getElementById('${SHEET_ID}');
+    if (!sheet || sheet.isWatched || document.readyState === 'loading') return;
+    sheet.isWatched = true;
+    const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
     let width = 0;
     function fit() {
         width = document.documentElement.clientWidth;
@@ -18,7 +23,7 @@ const REPORTER = `
         sheet.style.transform = 'scale(' + scale + ')';
         report({ height: Math.ceil(sheet.scrollHeight * scale) });
     }
-    document.addEventListener('load', fit, true);
+    for (const pictureEvent of ['load', 'error']) document.addEventListener(pictureEvent, fit, true);
     window.addEventListener('resize', () => width !== document.documentElement.clientWidth && fit());
     document.addEventListener('click', (event) => {
         const link = event.target.closest('a[href]');
@@ -27,10 +32,11 @@ const REPORTER = `
         report({ link: link.href });
     });
     fit();
-    true;`;
+})(); true;`;
 
 export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
     const { t } = useTranslation();
+    const view = useRef<WebView>(null);
     const [height, setHeight] = useState(120);
     // The system may end a WebView's process to free memory, which leaves it blank.
     const [restarts, setRestarts] = useState(0);
@@ -44,10 +50,13 @@ export function MailFrame({ page, onLink }: MailFrameProps): ReactNode {
         <View style={{ height }}>
             <WebView
                 key={restarts}
+                ref={view}
                 accessibilityLabel={t('mail.body')}
                 source={{ html: page }}
                 style={{ backgroundColor: 'transparent' }}
                 injectedJavaScript={REPORTER}
+                // Android injects that only after the last picture, and on a slow network the text must not wait.
+                onLoadProgress={() => view.current?.injectJavaScript(REPORTER)}
                 onMessage={receive}
                 // A narrower list would hand other URLs to the system's browser, without asking.
                 originWhitelist={['*']}

@@ -66,7 +66,8 @@ export function SignInScreen(): ReactNode {
         if (choosesServer && origin !== serverUrl()) useDeviceStore.setState({ chosenServerUrl: origin });
         setServerInvalid(false);
         // Asking the server first turns a dead address into a banner here, and not an error page in a browser.
-        void run(() => loadHealth().then(authorise));
+        // A browser asks only once, since it blocks a pop-up that comes too long after the tap.
+        void run(!choosesServer && health ? authorise : () => loadHealth().then(authorise));
     };
     const retry = { label: t('common.retry'), onPress: signIn };
 
