@@ -56,8 +56,10 @@ test('Reply all leaves from the address written to, and the signature follows Fr
     const signed = /^\n\n-- \nA\. Lee\n\nOn .*, Tom Okafor <tom@okafor.example> wrote:\n> How many\?$/;
     await expect(field(page, 'Message')).toHaveValue(signed);
     await inspectScreen(page, 'compose-reply');
+    await button(page, `From ${shops.email}`).click();
     await button(page, ann.email).click();
     await expect(field(page, 'Message')).toHaveValue(/^\n\nOn /);
+    await button(page, `From ${ann.email}`).click();
     await button(page, shops.email).click();
     await expect(field(page, 'Message')).toHaveValue(signed);
 

@@ -18,6 +18,9 @@ test('acceptance 1: a new account claims an address, sees an empty Inbox, and se
     await inspectScreen(page, 'empty-inbox');
     const { items } = await (await server.signIn()).get('/addresses');
     expect(items).toMatchObject([{ email: 'ann.lee@mail.test', isDefault: true }]);
+    await button(page, 'Compose').click();
+    await expect(button(page, 'From ann.lee@mail.test')).toBeVisible();
+    await button(page, 'Close').click();
 
     await server.sendMail({ to: 'ann.lee@mail.test', subject: 'Welcome', text: 'Good to have you here.' });
     await row(page, 'Welcome').click();

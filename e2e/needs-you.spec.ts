@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { billMail, invitationMail, ORGANISER, parcelMail, receiptMail } from '../server/test/support/card-mail';
 import { button, expect, inspectScreen, row, signIn, test } from './support/fixtures';
 import { enlargeText, layoutFaultsIn } from './support/layout';
+import { holdRequests } from './support/network';
 
 test.use({ serverOptions: { now: '2027-03-10T12:00:00Z' }, timezoneId: 'Europe/Berlin' });
 test.beforeEach(({ server }) => server.authorise('riverside.example', 'northwind.example', 'plots.example'));
@@ -99,6 +100,39 @@ test('offline, an answer fails at once, while Paid waits and days still pass', a
     await expect
         .poll(() => ann.get('/action-items'))
         .toMatchObject({ items: [{ kind: 'invitation', status: 'open' }] });
+});
+
+test('on a slow network, a tap on a card shows before the server has answered', async ({ app, server, ann }) => {
+    await server.deliver(ann, invitationMail(TOMORROW));
+    await server.deliver(ann, parcelMail('2027-03-11'));
+    for (const day of [13, 14]) await server.deliver(ann, billMail(`2027-03-${day}`));
+    await expect(area(app).getByRole('group')).toHaveCount(4);
+    const letThrough = await holdRequests(app, '**/*');
+
+    await button(app, 'Yes').click();
+    await expect(button(app, 'Yes')).toHaveAttribute('aria-busy', 'true');
+    await expect(button(app, 'No')).toBeDisabled();
+    await button(app, 'Got it').click();
+    await expect(card(app, 'Parcel')).toBeHidden();
+    await button(app, 'Paid').first().click();
+    await expect(card(app, 'Bill')).toHaveCount(1);
+    await button(app, 'Remind me').click();
+    await expect(card(app, 'Bill')).toBeHidden();
+    expect((await ann.get('/action-items')).items).toHaveLength(4);
+
+    letThrough();
+    await expect(card(app, 'Invitation')).toBeHidden();
+    await expect.poll(() => ann.get('/action-items')).toMatchObject({ items: [] });
+});
+
+test('a later answer takes away the offer to retry one that failed', async ({ app, server, ann }) => {
+    await server.deliver(ann, invitationMail(TOMORROW));
+    await app.route('**/rsvp', (route) => route.fulfill({ status: 500 }), { times: 1 });
+    await button(app, 'Yes').click();
+    await expect(app.getByRole('alert')).toContainText('Your answer was not sent');
+    await button(app, 'No').click();
+    await expect(card(app, 'Invitation')).toBeHidden();
+    await expect(button(app, 'Try again')).toBeHidden();
 });
 
 test('bills past the third fold into a row, and a dismissal can be undone', async ({ app, server, ann }) => {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { billMail } from '../server/test/support/card-mail';
 import { button, expect, inspectScreen, openTab, row, test } from './support/fixtures';
+import { holdRequests } from './support/network';
 
 test.use({ serverOptions: { now: '2027-03-10T10:00:00Z' }, timezoneId: 'UTC' });
 
@@ -102,12 +103,7 @@ test('acceptance 11: a filter made in the editor stars and labels matching mail'
 test('a swipe archives before the server answers, and Undo brings the message back', async ({ app, server, ann }) => {
     await server.deliver(ann, { subject: 'Stays', text: 'Hello' });
     const { id } = await server.deliver(ann, { subject: 'Goes', text: 'Hello' });
-    let letThrough = () => {};
-    const held = new Promise<void>((resolve) => (letThrough = resolve));
-    await app.route(`**/messages/${id}`, async (route) => {
-        await held;
-        await route.continue();
-    });
+    const letThrough = await holdRequests(app, `**/messages/${id}`);
 
     await swipe(app, row(app, 'Goes'), 220);
     await expect(row(app, 'Goes')).toBeHidden();

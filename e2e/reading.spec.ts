@@ -110,6 +110,20 @@ test('the text is shown whole while a picture is still on its way', async ({ app
     await expect(messageBody(app).getByText('The end')).toBeInViewport();
 });
 
+test('a message that cannot be drawn says so, and the rest of the app goes on', async ({ app, server, ann }) => {
+    await app.route('**/messages/*', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ json: { ...(await response.json()), bodyHtmlSanitised: null } });
+    });
+    await server.deliver(ann, { subject: 'Garbled', text: 'Hello' });
+    await row(app, 'Garbled').click();
+    await expect(app.getByText('This could not be shown')).toBeVisible();
+    await inspectScreen(app, 'crashed');
+    await button(app, 'Back').click();
+    await expect(row(app, 'Garbled')).toBeVisible();
+    await app.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('bodies are readable in the dark', async ({ app, server, ann }) => {
     await app.emulateMedia({ colorScheme: 'dark' });
     await server.deliver(ann, { subject: 'Plain', text: 'Plain words' });

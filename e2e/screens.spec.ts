@@ -84,12 +84,12 @@ test('mail can be opened, answered and sent by keyboard alone', async ({ app, se
     await press(button(app, 'More'));
     await press(button(app, 'Star'));
     await press(button(app, 'Reply'));
-    await tabTo(field(app, 'Message'));
+    await expect(field(app, 'Message')).toBeFocused();
     await app.keyboard.type('Yes, at one.');
     await press(button(app, 'Send'));
 
     await expect
         .poll(() => ann.list('scheduled'))
-        .toMatchObject([{ snippet: expect.stringContaining('Yes, at one.') }]);
+        .toMatchObject([{ snippet: expect.stringMatching(/^Yes, at one\./) }]);
     expect(await ann.list()).toMatchObject([{ isStarred: true }]);
 });

@@ -63,12 +63,14 @@ interface FormFrameProps extends FrameProps {
     isDirty: boolean;
     submitLabel: string;
     canSubmit?: boolean;
+    /** Nothing is submitted unless this gives true. */
+    confirmFirst?: () => Promise<boolean>;
     /** The screen closes when this ends, unless it returns false. If it throws, a banner says why. */
     onSubmit: () => Promise<boolean | void> | boolean | void;
 }
 
 export function FormFrame(props: PropsWithChildren<FormFrameProps>): ReactNode {
-    const { isDirty, submitLabel, canSubmit = true, onSubmit, children, ...frame } = props;
+    const { isDirty, submitLabel, canSubmit = true, confirmFirst, onSubmit, children, ...frame } = props;
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { run, isBusy, error } = useTask();
@@ -90,16 +92,13 @@ export function FormFrame(props: PropsWithChildren<FormFrameProps>): ReactNode {
         isSaved.current = (await onSubmit()) !== false;
         if (isSaved.current && navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
     };
+    const press = async (): Promise<void> => {
+        if (!confirmFirst || (await confirmFirst())) await run(submit);
+    };
     const footer = (
         <>
             {error && <Banner tone="error" text={error} />}
-            <Button
-                variant="filled"
-                label={submitLabel}
-                isBusy={isBusy}
-                disabled={!canSubmit}
-                onPress={() => run(submit)}
-            />
+            <Button variant="filled" label={submitLabel} isBusy={isBusy} disabled={!canSubmit} onPress={press} />
         </>
     );
     return (

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import type { ColorRole } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 
-interface IconButtonProps {
+export interface IconButtonProps {
     icon: IconName;
     /** What a screen reader calls it. */
     label: string;

@@ -20,12 +20,10 @@ function Panel({ overlay }: { overlay: Overlay & { id: string } }): ReactNode {
                 className={`z-10 max-h-[85%] w-full bg-surface ${isDocked ? 'rounded-t-2xl' : 'max-w-[420px] rounded-2xl'}`}
                 style={{ paddingBottom: 8 + (isDocked ? insets.bottom : 0) }}
             >
-                <View className="min-h-14 flex-row items-center justify-end pl-4 pr-1.5">
-                    {overlay.title && (
-                        <Text role="heading" size="large" weight="bold" numberOfLines={3} className="flex-1 py-3">
-                            {overlay.title}
-                        </Text>
-                    )}
+                <View className="min-h-14 flex-row items-center pl-4 pr-1.5">
+                    <Text role="heading" size="large" weight="bold" numberOfLines={3} className="flex-1 py-3">
+                        {overlay.title}
+                    </Text>
                     {isSheet && (
                         <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={closeOverlay} />
                     )}
@@ -41,14 +39,9 @@ function Panel({ overlay }: { overlay: Overlay & { id: string } }): ReactNode {
 
 /** Shows the one dialog or sheet over its children. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-    const { t } = useTranslation();
     const overlay = useFeedbackStore((store) => store.overlay);
     return (
-        <OverlayLayer
-            cover={overlay && <Panel overlay={overlay} />}
-            label={overlay?.title ?? t('common.more')}
-            onClose={closeOverlay}
-        >
+        <OverlayLayer cover={overlay && <Panel overlay={overlay} />} label={overlay?.title} onClose={closeOverlay}>
             {children}
         </OverlayLayer>
     );

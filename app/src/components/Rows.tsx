@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { clauses } from '@/services/formatting';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -48,7 +49,7 @@ export function LinkRow({ onPress, value, endIcon = 'chevron-forward', accessory
         <View className="flex-row items-center">
             <Pressable
                 role="button"
-                aria-label={[text.label, text.detail, value].filter(Boolean).join(', ')}
+                aria-label={clauses(text.label, text.detail, value)}
                 onPress={() => onPress()}
                 className={`flex-1 active:opacity-60 ${ROW}`}
             >

@@ -58,7 +58,7 @@ interface TextFieldProps extends FieldProps, TextInputProps {
     icon?: IconName;
     /** Marks the box as wrong, for a field that words its own errors. */
     isInvalid?: boolean;
-    /** It has no box, for a row of a card, which shows the label itself. */
+    /** It has no box, for a row of a card, which shows the label itself. With many lines, it fills the card. */
     isBare?: boolean;
     /** Shown inside the box, before the text, which wraps below it when there is no room. */
     start?: ReactNode;
@@ -71,7 +71,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     const {
         label,
         isBare,
-        isLabelHidden = isBare,
+        isLabelHidden,
         isOptional,
         hint,
         error,
@@ -88,30 +88,32 @@ export function TextField(props: TextFieldProps): ReactNode {
     const box = `rounded-lg border bg-surface px-3 ${isInvalid ? 'border-error' : calmBorder}`;
     // Until something is typed it needs little room, so it stays on the last line of what it follows.
     const widthAfterStart = input.value ? 'w-36 grow' : 'w-2 grow';
-    return (
-        <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
-            <View className={`flex-row items-center gap-x-2 ${start ? 'flex-wrap' : ''} ${isBare ? '' : box}`}>
-                {icon && <Icon name={icon} tone="quiet" />}
-                {start}
-                <TextInput
-                    aria-label={label}
-                    aria-invalid={isInvalid}
-                    placeholderTextColor={colors.quiet}
-                    keyboardAppearance={scheme}
-                    textAlignVertical={input.multiline ? 'top' : 'center'}
-                    {...input}
-                    onFocus={(event) => {
-                        setFocused(true);
-                        input.onFocus?.(event);
-                    }}
-                    onBlur={(event) => {
-                        setFocused(false);
-                        input.onBlur?.(event);
-                    }}
-                    className={`${start ? widthAfterStart : 'min-w-0 flex-1'} py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
-                />
-                {end}
-            </View>
-        </Field>
+    const fills = isBare && input.multiline;
+    const control = (
+        <View
+            className={`flex-row gap-x-2 ${fills ? 'h-44 grow' : 'items-center'} ${start ? 'flex-wrap' : ''} ${isBare ? '' : box}`}
+        >
+            {icon && <Icon name={icon} tone="quiet" />}
+            {start}
+            <TextInput
+                aria-label={label}
+                aria-invalid={isInvalid}
+                placeholderTextColor={colors.quiet}
+                keyboardAppearance={scheme}
+                textAlignVertical={input.multiline ? 'top' : 'center'}
+                {...input}
+                onFocus={(event) => {
+                    setFocused(true);
+                    input.onFocus?.(event);
+                }}
+                onBlur={(event) => {
+                    setFocused(false);
+                    input.onBlur?.(event);
+                }}
+                className={`${start ? widthAfterStart : 'min-w-0 flex-1'} py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'} ${className}`}
+            />
+            {end}
+        </View>
     );
+    return isBare ? control : <Field {...{ label, isLabelHidden, isOptional, hint, error }}>{control}</Field>;
 }

@@ -3,14 +3,14 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { showOverlay } from '@/stores/useFeedbackStore';
-import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { LinkRow, type LinkRowProps } from './Rows';
 import { Text } from './Text';
 
 /** Shows any content until it calls `answer`. Undefined when the user closes it without one. */
 export function ask<Answer = void>(
     placement: 'dialog' | 'sheet',
-    title: string | undefined,
+    title: string,
     render: (answer: (value: Answer) => void) => ReactNode,
 ): Promise<Answer | undefined> {
     return new Promise((resolve) => {
@@ -29,26 +29,31 @@ export function ask<Answer = void>(
 
 interface Question {
     title: string;
+    /** What the question is about, shown above its detail. */
+    subject?: ReactNode;
     detail?: string;
     confirmLabel: string;
     cancelLabel?: string;
     isDestructive?: boolean;
 }
 
-export async function confirm({ title, detail, confirmLabel, cancelLabel, isDestructive }: Question): Promise<boolean> {
+export async function confirm(question: Question): Promise<boolean> {
+    const { title, subject, detail, confirmLabel, cancelLabel, isDestructive } = question;
     const isConfirmed = await ask<boolean>('dialog', title, (answer) => (
-        <View className="gap-5 px-4 pb-2">
+        <View className="gap-4 px-4 pb-2">
+            {subject}
             {detail && <Text tone="quiet">{detail}</Text>}
-            <View className="flex-row flex-wrap gap-2">
-                <Button className="grow" label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
-                <Button
-                    className="grow"
-                    variant={isDestructive ? 'outlined' : 'filled'}
-                    isDestructive={isDestructive}
-                    label={confirmLabel}
-                    onPress={() => answer(true)}
-                />
-            </View>
+            <ButtonRow
+                buttons={[
+                    { label: cancelLabel ?? t('common.cancel'), onPress: () => answer(false) },
+                    {
+                        label: confirmLabel,
+                        variant: isDestructive ? 'outlined' : 'filled',
+                        isDestructive,
+                        onPress: () => answer(true),
+                    },
+                ]}
+            />
         </View>
     ));
     return isConfirmed ?? false;
@@ -57,7 +62,7 @@ export async function confirm({ title, detail, confirmLabel, cancelLabel, isDest
 export type MenuItem = Omit<LinkRowProps, 'accessory'>;
 
 /** A bottom sheet of actions. Items that are false are left out. */
-export function showMenu(title: string | undefined, items: (MenuItem | false)[]): void {
+export function showMenu(title: string, items: (MenuItem | false)[]): void {
     showOverlay({
         placement: 'sheet',
         title,

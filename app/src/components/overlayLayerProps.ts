@@ -5,6 +5,6 @@ export interface OverlayLayerProps {
     children: ReactNode;
     /** What covers them, if anything does. */
     cover: ReactNode;
-    label: string;
+    label: string | undefined;
     onClose: () => void;
 }

@@ -34,11 +34,6 @@ export async function readText(name: string): Promise<string | null> {
     return file.exists ? file.text() : null;
 }
 
-export async function readBytes(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
-    const file = fileNamed(name);
-    return file.exists ? file.bytes() : null;
-}
-
 export async function removeFile(name: string): Promise<void> {
     const file = fileNamed(name);
     if (file.exists) file.delete();

@@ -28,11 +28,6 @@ export async function readText(name: string): Promise<string | null> {
     return (await readBlob(name))?.text() ?? null;
 }
 
-export async function readBytes(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
-    const blob = await readBlob(name);
-    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
-}
-
 export function removeFile(name: string): Promise<void> {
     return del(name, files);
 }

@@ -86,3 +86,8 @@ export function formatBytes(bytes: number): string {
 export function joined(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ');
 }
+
+/** The parts that are known, as clauses of one sentence, such as a screen reader says. */
+export function clauses(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(', ');
+}

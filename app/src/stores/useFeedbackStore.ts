@@ -16,6 +16,8 @@ export interface Toast {
 }
 
 export interface Notice {
+    /** The id of the record that it concerns. */
+    about?: string;
     title?: string;
     text: string;
     tone?: 'accent' | 'warning' | 'error';
@@ -24,7 +26,7 @@ export interface Notice {
 
 export interface Overlay {
     placement: 'dialog' | 'sheet';
-    title?: string;
+    title: string;
     render: (close: () => void) => ReactNode;
     /** Called however it closes. */
     onClose?: () => void;
@@ -56,6 +58,10 @@ export function showNotice(notice: Notice): void {
 
 export function dismissNotice(notice: Notice): void {
     useFeedbackStore.setState(({ notices }) => ({ notices: notices.filter((other) => other !== notice) }));
+}
+
+export function dismissNoticesAbout(id: string): void {
+    useFeedbackStore.setState(({ notices }) => ({ notices: notices.filter(({ about }) => about !== id) }));
 }
 
 export function showOverlay(overlay: Overlay): void {

@@ -2,6 +2,7 @@ export const compose = {
     compose: 'Compose',
     titles: { new: 'New message', reply: 'Reply', replyAll: 'Reply all', forward: 'Forward', draft: 'Draft' },
     from: 'From',
+    fromAddress: 'From {{email}}',
     to: 'To',
     cc: 'Cc',
     bcc: 'Bcc',
@@ -58,9 +59,6 @@ export const compose = {
     },
 
     edit: 'Edit',
-    reply: 'Reply',
-    replyAll: 'Reply all',
-    forward: 'Forward',
     wrote: 'On {{date}}, {{sender}} wrote:',
     forwarded:
         '---------- Forwarded message ----------\nFrom: {{sender}}\nDate: {{date}}\nSubject: {{subject}}\nTo: {{to}}',

@@ -16,6 +16,5 @@ export const exporting = {
     download: 'Download',
     shareLink: 'Share the link',
     copyLink: 'Copy the link',
-    copied: 'Link copied',
     linkFooter: 'Anyone who has the link can download your mail, until {{moment, inSentence}}.',
 } as const;

@@ -35,7 +35,7 @@ class Entry {
     create = () => this.write('');
     write = (content: string | Uint8Array) => void files.set(this.uri, Buffer.from(content));
     text = async () => String(files.get(this.uri));
-    bytes = async () => new Uint8Array(files.get(this.uri)!);
+
     move = async ({ uri }: Entry) => {
         files.set(uri, files.get(this.uri)!);
         this.delete();

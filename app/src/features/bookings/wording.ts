@@ -1,7 +1,7 @@
 /** Times here are the wall clock at the place, as on the ticket, and are never moved to the device's zone. */
 import { t } from 'i18next';
 import type { Tint } from '@/components/tints';
-import { deviceTimeZone, formatDay, formatNearDay, formatTime } from '@/services/formatting';
+import { clauses, deviceTimeZone, formatDay, formatNearDay, formatTime } from '@/services/formatting';
 import type { Day, WallClock } from '@pfmail/common/api';
 import type { Stop } from '@pfmail/common/booking-facts';
 import { isLeg, isOver, type Booking } from '@pfmail/common/bookings';
@@ -13,9 +13,6 @@ export const ICONS = { flight: 'airplane', train: 'train', hotel: 'bed', restaur
 const COUNTDOWN_MS = 6 * HOUR_MS;
 const DAYS_A_MONTH = 30.4;
 const MAX_DAYS_COUNTED = 60;
-
-/** The parts that are known, as clauses of one sentence. */
-export const clauses = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(', ');
 
 export const dayText = (time: WallClock): string => formatDay(time.slice(0, 10));
 export const clockText = (time?: WallClock): string | undefined =>

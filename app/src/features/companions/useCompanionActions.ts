@@ -1,24 +1,15 @@
 import { t } from 'i18next';
 import type { MenuItem } from '@/components/dialogs';
-import { pickDateTime } from '@/components/pickDateTime';
+import { pickLaterTime } from '@/components/pickLaterTime';
 import { remindOfMessage } from '@/features/reminders/reminding';
 import { newId } from '@/services/ids';
-import { daysFromNow, usualTimes } from '@/services/usualTimes';
 import { queueSavingAttachments, queueTask } from '@/stores/companionCalls';
 import { useSettings } from '@/stores/useAccountStore';
 import { showToast } from '@/stores/useFeedbackStore';
 import type { Message, MessageRow } from '@pfmail/common/messages';
-import { MINUTE_MS } from '@pfmail/common/time';
 
 async function addToCalendar(row: MessageRow): Promise<void> {
-    const earliest = new Date(Date.now() + MINUTE_MS);
-    const fireAt = await pickDateTime({
-        title: t('companions.addToCalendar'),
-        confirmLabel: t('companions.add'),
-        initial: daysFromNow(1),
-        presets: usualTimes(earliest),
-        earliest,
-    });
+    const fireAt = await pickLaterTime(t('companions.addToCalendar'), t('companions.add'));
     if (fireAt) remindOfMessage(row, fireAt);
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Share } from 'react-native';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { CopyButton, copyText } from '@/components/CopyButton';
+import { copyText } from '@/components/CopyButton';
 import { Text } from '@/components/Text';
 import { AddressText } from './AddressText';
 
@@ -27,18 +27,22 @@ export function AddressCard({ email, hint }: { email: string; hint?: string }): 
                     {hint}
                 </Text>
             )}
-            <View className="flex-row flex-wrap gap-2">
-                <View className="grow">
-                    <CopyButton value={email} accessibilityLabel={t('addresses.copy')} />
-                </View>
-                <Button
-                    className="grow"
-                    icon="share-outline"
-                    label={t('addresses.share')}
-                    accessibilityLabel={t('addresses.shareLabel')}
-                    onPress={() => share(email)}
-                />
-            </View>
+            <ButtonRow
+                buttons={[
+                    {
+                        icon: 'copy-outline',
+                        label: t('common.copy'),
+                        accessibilityLabel: t('addresses.copy'),
+                        onPress: () => copyText(email),
+                    },
+                    {
+                        icon: 'share-outline',
+                        label: t('addresses.share'),
+                        accessibilityLabel: t('addresses.shareLabel'),
+                        onPress: () => share(email),
+                    },
+                ]}
+            />
         </Card>
     );
 }

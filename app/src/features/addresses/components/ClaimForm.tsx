@@ -1,12 +1,10 @@
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
 import { FormFrame } from '@/components/Frames';
 import type { HeaderProps } from '@/components/Header';
-import { Text } from '@/components/Text';
-import { ask } from '@/components/dialogs';
+import { confirm } from '@/components/dialogs';
 import { refusalOf } from '@/services/api';
 import { useAccountStore } from '@/stores/useAccountStore';
 import { useAddressStore, useDefaultAddress } from '@/stores/useAddressStore';
@@ -18,25 +16,18 @@ import { AddressPicker } from './AddressPicker';
 import { AddressText } from './AddressText';
 import { IdentityFields } from './IdentityFields';
 
-function confirmSpelling(email: string): Promise<boolean | undefined> {
-    Keyboard.dismiss();
-    return ask<boolean>('dialog', t('addresses.confirmTitle'), (answer) => (
-        <View className="gap-4 px-4 pb-2">
+function confirmSpelling(email: string): Promise<boolean> {
+    return confirm({
+        title: t('addresses.confirmTitle'),
+        subject: (
             <View className="rounded-lg bg-accent-tint px-3 py-4">
                 <AddressText email={email} size="large" className="text-center" />
             </View>
-            <Text tone="quiet">{t('addresses.confirmDetail')}</Text>
-            <View className="flex-row flex-wrap gap-2">
-                <Button className="grow" label={t('addresses.confirmBack')} onPress={() => answer(false)} />
-                <Button
-                    className="grow"
-                    variant="filled"
-                    label={t('addresses.confirmClaim')}
-                    onPress={() => answer(true)}
-                />
-            </View>
-        </View>
-    ));
+        ),
+        detail: t('addresses.confirmDetail'),
+        confirmLabel: t('addresses.confirmClaim'),
+        cancelLabel: t('addresses.confirmBack'),
+    });
 }
 
 interface ClaimFormProps extends HeaderProps {
@@ -61,7 +52,6 @@ export function ClaimForm({ above, below, ...header }: ClaimFormProps): ReactNod
     const mayClaim = check.status === 'free' || check.status === 'unknown';
 
     const claim = async (): Promise<boolean> => {
-        if (!(await confirmSpelling(email))) return false;
         try {
             await useAddressStore.getState().claim({ local, ...identity });
             return true;
@@ -79,6 +69,7 @@ export function ClaimForm({ above, below, ...header }: ClaimFormProps): ReactNod
             isDirty={header.exit !== 'none' && (local !== '' || identity.signature !== '')}
             submitLabel={t('addresses.claim')}
             canSubmit={mayClaim}
+            confirmFirst={() => confirmSpelling(email)}
             onSubmit={claim}
         >
             {above}

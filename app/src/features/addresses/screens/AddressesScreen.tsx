@@ -8,6 +8,7 @@ import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/routes';
+import { clauses } from '@/services/formatting';
 import { useAddressStore } from '@/stores/useAddressStore';
 import type { Address } from '@pfmail/common/addresses';
 import { MAX_ADDRESSES } from '@pfmail/common/limits';
@@ -20,7 +21,7 @@ function AddressRow({ address, onPress }: { address: Address; onPress: () => voi
     return (
         <Pressable
             role="button"
-            aria-label={[email, displayName, standing].filter(Boolean).join(', ')}
+            aria-label={clauses(email, displayName, standing)}
             onPress={onPress}
             className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
         >

@@ -5,11 +5,11 @@ import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { CopyableValue } from '@/components/CopyableValue';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { Pill } from '@/components/Pill';
 import { LinkRow } from '@/components/Rows';
 import { Text } from '@/components/Text';
-import { showMenu } from '@/components/dialogs';
+import type { MenuItem } from '@/components/dialogs';
 import { AttachmentRow } from '@/features/messages/components/Attachments';
 import { useOpenMessage } from '@/features/messages/hooks/useOpenMessage';
 import { usePresent } from '@/hooks/usePresent';
@@ -55,15 +55,14 @@ export function BookingCard({ card, tickets }: { card: Several<Booking>; tickets
     const tone = standing.length > 0 ? 'accent' : 'quiet';
     const title = journeyTitle(journeysOf(card).find((journey) => journey.includes(next)) ?? card);
     const earlierId = card.flatMap(({ earlierMessageIds }) => earlierMessageIds).at(-1);
-    const showOptions = (): void =>
-        showMenu(title, [
-            earlierId !== undefined && {
-                icon: 'mail-outline',
-                label: t('bookings.openEarlier'),
-                onPress: () => openMessage(earlierId),
-            },
-            { icon: 'eye-off-outline', label: t('bookings.hide'), onPress: () => setHidden(card, true) },
-        ]);
+    const menu: (MenuItem | false)[] = [
+        earlierId !== undefined && {
+            icon: 'mail-outline',
+            label: t('bookings.openEarlier'),
+            onPress: () => openMessage(earlierId),
+        },
+        { icon: 'eye-off-outline', label: t('bookings.hide'), onPress: () => setHidden(card, true) },
+    ];
     const rows = [
         ...tickets.map((ticket) => <AttachmentRow key={ticket.id} attachment={ticket} />),
         ...(linkCalendar && standing.length > 0 ? [<CalendarRow key="calendar" bookings={standing} />] : []),
@@ -84,14 +83,7 @@ export function BookingCard({ card, tickets }: { card: Several<Booking>; tickets
                             {standing.some(({ was }) => was) && <Pill label={t('bookings.changed')} tone="warning" />}
                         </View>
                     </View>
-                    <IconButton
-                        icon="ellipsis-horizontal"
-                        size={20}
-                        tone="quiet"
-                        label={t('bookings.options')}
-                        onPress={showOptions}
-                        className="-m-2.5"
-                    />
+                    <MenuButton title={title} items={menu} size={20} label={t('bookings.options')} className="-m-2.5" />
                 </View>
                 {isLeg(next) ? <Legs legs={card.filter(isLeg)} next={next} /> : <Venue booking={next} />}
                 {reference && (

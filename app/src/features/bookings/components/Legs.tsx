@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native';
 import { Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { clauses } from '@/services/formatting';
 import { foldsOf, journeysOf, type Leg } from '../journeys';
-import { clauses, dayText, journeyTitle, layoverText } from '../wording';
+import { dayText, journeyTitle, layoverText } from '../wording';
 import { Aside } from './Details';
 import { LegView } from './LegView';
 

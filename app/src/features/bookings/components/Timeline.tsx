@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { joined } from '@/services/formatting';
+import { clauses, joined } from '@/services/formatting';
 import type { Leg } from '../journeys';
-import { clauses, clockText, daysApart, durationText, formerTimeText, ICONS } from '../wording';
+import { clockText, daysApart, durationText, formerTimeText, ICONS } from '../wording';
 import { Aside, Clock, Former } from './Details';
 
 function Call({ leg, side, isNext }: { leg: Leg; side: 'from' | 'to'; isNext: boolean }): ReactNode {

@@ -1,9 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { DetailFrame } from '@/components/Frames';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
@@ -24,6 +23,7 @@ import { AttachedFiles } from './AttachedFiles';
 import { HeaderLine } from './HeaderLine';
 import { RecipientField } from './RecipientField';
 import { SendBar } from './SendBar';
+import { SenderLine } from './SenderLine';
 
 export function ComposeForm({ title, start }: { title: string; start: Draft }): ReactNode {
     const { t } = useTranslation();
@@ -37,7 +37,17 @@ export function ComposeForm({ title, start }: { title: string; start: Draft }): 
     // A selection holds only for the text that it was made in.
     const [selected, setSelected] = useState<{ text: string; range: TextRange } | null>(null);
     const fields = useRef<Partial<Record<RecipientFieldName, { focus: () => void } | null>>>({});
+    const body = useRef<TextInput>(null);
     const isRefused = refused?.draft === draft;
+
+    useEffect(() => {
+        if (start.to.length === 0) return fields.current.to?.focus();
+        // Text that opens with a blank line has room for an answer, above the signature and the quoted mail.
+        if (!start.text.startsWith('\n')) return;
+        body.current?.focus();
+        // A browser has no such method, and starts there by itself.
+        body.current?.setSelection?.(0, 0);
+    }, [start]);
 
     const sender = addresses.find(({ id }) => id === draft.addressId);
     const chooseSender = (address: Address): void =>
@@ -94,21 +104,8 @@ export function ComposeForm({ title, start }: { title: string; start: Draft }): 
                 />
             }
         >
-            <Card>
-                <HeaderLine label={t('compose.from')}>
-                    <View className="flex-row flex-wrap gap-x-2">
-                        {addresses
-                            .filter((address) => !address.disabled || address === sender)
-                            .map((address) => (
-                                <Chip
-                                    key={address.id}
-                                    label={address.email}
-                                    isSelected={address === sender}
-                                    onPress={() => chooseSender(address)}
-                                />
-                            ))}
-                    </View>
-                </HeaderLine>
+            <Card className="grow">
+                <SenderLine sender={sender} onChoose={chooseSender} />
                 {RECIPIENT_FIELDS.filter((field) => field === 'to' || showsCopies).map((field) => (
                     <RecipientField
                         key={field}
@@ -132,7 +129,8 @@ export function ComposeForm({ title, start }: { title: string; start: Draft }): 
                 <TextField
                     isBare
                     multiline
-                    className="h-60 px-4"
+                    ref={body}
+                    className="px-4"
                     label={t('compose.body')}
                     placeholder={t('compose.body')}
                     value={draft.text}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import type { IconName } from '@/components/Icon';
 import { useTask } from '@/hooks/useTask';
 import type { ComposeSource } from '@/routes';
 import { formatMoment } from '@/services/formatting';
@@ -35,20 +36,12 @@ export function MessageFooter({ message, onLeave }: { message: Message; onLeave:
         return (
             <>
                 <Banner icon="time-outline" text={t('compose.scheduled', { moment: formatMoment(receivedAt) })} />
-                <View className="flex-row flex-wrap gap-2">
-                    <Button
-                        className="grow"
-                        label={t('compose.cancelSend')}
-                        disabled={isBusy}
-                        onPress={() => run(() => cancelSend(id))}
-                    />
-                    <Button
-                        className="grow"
-                        label={t('compose.edit')}
-                        disabled={isBusy}
-                        onPress={() => run(takeBackAndEdit)}
-                    />
-                </View>
+                <ButtonRow
+                    buttons={[
+                        { label: t('compose.cancelSend'), disabled: isBusy, onPress: () => run(() => cancelSend(id)) },
+                        { label: t('compose.edit'), disabled: isBusy, onPress: () => run(takeBackAndEdit) },
+                    ]}
+                />
             </>
         );
     }
@@ -56,21 +49,14 @@ export function MessageFooter({ message, onLeave }: { message: Message; onLeave:
         return <Button variant="filled" icon="create-outline" label={t('compose.edit')} onPress={edit} />;
     }
     const hasOthers = replyRecipients(message, addresses).cc.length > 0;
-    return (
-        <View className="flex-row flex-wrap gap-2">
-            <Button
-                className="grow"
-                icon="arrow-undo-outline"
-                label={t('compose.reply')}
-                onPress={() => compose('reply')}
-            />
-            {hasOthers && <Button className="grow" label={t('compose.replyAll')} onPress={() => compose('replyAll')} />}
-            <Button
-                className="grow"
-                icon="arrow-redo-outline"
-                label={t('compose.forward')}
-                onPress={() => compose('forward')}
-            />
-        </View>
-    );
+    const answer = (mode: 'reply' | 'replyAll' | 'forward', icon?: IconName): ButtonProps => ({
+        icon,
+        label: t(`compose.titles.${mode}`),
+        onPress: () => compose(mode),
+    });
+    // Three buttons have no room for icons.
+    const buttons = hasOthers
+        ? [answer('reply'), answer('replyAll'), answer('forward')]
+        : [answer('reply', 'arrow-undo-outline'), answer('forward', 'arrow-redo-outline')];
+    return <ButtonRow buttons={buttons} />;
 }

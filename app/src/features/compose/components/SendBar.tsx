@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { pickDateTime } from '@/components/pickDateTime';
 import { formatMoment } from '@/services/formatting';
 import { usualTimes } from '@/services/usualTimes';
@@ -44,20 +43,17 @@ export function SendBar({ sendAt, problem, isBusy, onChangeTime, onSend }: SendB
                     action={{ label: t('compose.clearTime'), onPress: () => onChangeTime(undefined) }}
                 />
             )}
-            <View className="flex-row gap-2">
-                <Button
-                    className="flex-1"
-                    label={t(sendAt ? 'compose.changeTime' : 'compose.sendLater')}
-                    onPress={chooseTime}
-                />
-                <Button
-                    variant="filled"
-                    className="flex-1"
-                    label={t(sendAt ? 'compose.schedule' : 'compose.send')}
-                    isBusy={isBusy}
-                    onPress={onSend}
-                />
-            </View>
+            <ButtonRow
+                buttons={[
+                    { label: t(sendAt ? 'compose.changeTime' : 'compose.sendLater'), onPress: chooseTime },
+                    {
+                        label: t(sendAt ? 'compose.schedule' : 'compose.send'),
+                        variant: 'filled',
+                        isBusy,
+                        onPress: onSend,
+                    },
+                ]}
+            />
         </>
     );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DetailFrame } from '@/components/Frames';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { EmptyState } from '@/components/States';
-import { confirm, showMenu } from '@/components/dialogs';
+import { confirm, type MenuItem } from '@/components/dialogs';
 import type { ScreenProps } from '@/routes';
 import { swapFilters, useFilterStore, type SavedFilter } from '@/stores/useFilterStore';
 import { useFolderStore } from '@/stores/useFolderStore';
@@ -23,21 +23,20 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode
         const question = { title: t('filters.deleteTitle'), detail: t('filters.deleteDetail'), isDestructive: true };
         if (await confirm({ ...question, confirmLabel: t('common.delete') })) remove(filter);
     };
-    const showOptions = (filter: SavedFilter, index: number): void =>
-        showMenu(describeConditions(filter), [
-            index > 0 && { icon: 'arrow-up', label: t('filters.moveUp'), onPress: () => swapFilters(index, index - 1) },
-            index < filters.length - 1 && {
-                icon: 'arrow-down',
-                label: t('filters.moveDown'),
-                onPress: () => swapFilters(index, index + 1),
-            },
-            {
-                icon: 'trash-outline',
-                label: t('common.delete'),
-                isDestructive: true,
-                onPress: () => confirmDeletion(filter),
-            },
-        ]);
+    const menuOf = (filter: SavedFilter, index: number): (MenuItem | false)[] => [
+        index > 0 && { icon: 'arrow-up', label: t('filters.moveUp'), onPress: () => swapFilters(index, index - 1) },
+        index < filters.length - 1 && {
+            icon: 'arrow-down',
+            label: t('filters.moveDown'),
+            onPress: () => swapFilters(index, index + 1),
+        },
+        {
+            icon: 'trash-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: () => confirmDeletion(filter),
+        },
+    ];
 
     return (
         <DetailFrame
@@ -55,11 +54,10 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode
                             detail={describeActions(filter, known)}
                             onPress={() => navigation.navigate('Filter', { id: filter.id })}
                             accessory={
-                                <IconButton
-                                    icon="ellipsis-horizontal"
-                                    tone="quiet"
+                                <MenuButton
+                                    title={describeConditions(filter)}
+                                    items={menuOf(filter, index)}
                                     label={t('filters.options', { position: index + 1 })}
-                                    onPress={() => showOptions(filter, index)}
                                 />
                             }
                         />

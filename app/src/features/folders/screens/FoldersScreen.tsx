@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
-import { showMenu } from '@/components/dialogs';
 import { deleteLabel, editLabel } from '@/features/labels/editing';
 import { useFolderStore } from '@/stores/useFolderStore';
 import { useLabelStore } from '@/stores/useLabelStore';
@@ -24,12 +23,16 @@ interface OptionsProps {
 
 function Options({ name, editText, onEdit, onDelete }: OptionsProps): ReactNode {
     const { t } = useTranslation();
-    const open = (): void =>
-        showMenu(name, [
-            { icon: 'pencil-outline', label: editText, onPress: onEdit },
-            { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: onDelete },
-        ]);
-    return <IconButton icon="ellipsis-horizontal" tone="quiet" label={t('folders.options', { name })} onPress={open} />;
+    return (
+        <MenuButton
+            title={name}
+            label={t('folders.options', { name })}
+            items={[
+                { icon: 'pencil-outline', label: editText, onPress: onEdit },
+                { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: onDelete },
+            ]}
+        />
+    );
 }
 
 export function FoldersScreen(): ReactNode {

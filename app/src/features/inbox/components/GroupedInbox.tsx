@@ -11,6 +11,7 @@ import { FolderMessages } from '@/features/messages/components/FolderMessages';
 import { useList } from '@/features/messages/hooks/useList';
 import { correspondentOf } from '@/features/messages/wording';
 import { NeedsYou } from '@/features/needs-you/components/NeedsYou';
+import { clauses } from '@/services/formatting';
 import { inboxList, type Group } from '@pfmail/common/message-lists';
 import type { MessageRow } from '@pfmail/common/messages';
 
@@ -43,7 +44,7 @@ function GroupRow({ group, count, rows }: GroupSummary): ReactNode {
     return (
         <Pressable
             role="button"
-            aria-label={spoken.filter(Boolean).join(', ')}
+            aria-label={clauses(...spoken)}
             onPress={() => navigation.navigate('MessageList', { list: inboxList(group) })}
             className="flex-row items-center gap-3 px-4 py-3 active:bg-accent-tint"
         >

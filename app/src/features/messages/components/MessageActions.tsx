@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
-import { showMenu } from '@/components/dialogs';
+import { MenuButton } from '@/components/MenuButton';
 import { useCompanionActions } from '@/features/companions/useCompanionActions';
 import type { Message, MessageRow } from '@pfmail/common/messages';
 import { actionsFor } from '../actions';
+import { subjectOf } from '../wording';
 
 interface MessageActionsProps {
     row: MessageRow;
@@ -18,12 +19,12 @@ export function MessageActions({ row, message, onLeave }: MessageActionsProps): 
     const { t } = useTranslation();
     const { shelve, delete: remove, star, read, snooze, label, move, junk, block } = actionsFor(row, onLeave);
     const companions = useCompanionActions(row, message);
-    const openMenu = (): void => showMenu(undefined, [star, read, snooze, label, move, ...companions, junk, block]);
+    const menu = [star, read, snooze, label, move, ...companions, junk, block];
     return (
         <>
             {shelve && <IconButton {...shelve} />}
             {remove && <IconButton {...remove} />}
-            <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
+            <MenuButton title={subjectOf(row)} items={menu} tone="ink" label={t('common.more')} />
         </>
     );
 }

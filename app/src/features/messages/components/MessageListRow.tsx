@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { showMenu } from '@/components/dialogs';
 import { LabelTags } from '@/features/labels/components/LabelTags';
-import { formatListDay, formatMoment } from '@/services/formatting';
+import { clauses, formatListDay, formatMoment } from '@/services/formatting';
 import { useLabelsAmong } from '@/stores/useLabelStore';
 import type { MessageRow } from '@pfmail/common/messages';
 import { actionsFor } from '../actions';
@@ -95,7 +95,7 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
             {(isSwiped) => (
                 <Pressable
                     role="button"
-                    aria-label={spoken.filter(Boolean).join(', ')}
+                    aria-label={clauses(...spoken)}
                     accessibilityActions={menu.map(({ label }) => ({ name: label, label }))}
                     onAccessibilityAction={({ nativeEvent }) =>
                         menu.find(({ label }) => label === nativeEvent.actionName)?.onPress()

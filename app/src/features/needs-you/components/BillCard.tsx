@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import type { ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Text, type Tone } from '@/components/Text';
-import { showMenu } from '@/components/dialogs';
 import { cancelReminder, remindOfBill } from '@/features/reminders/reminding';
 import { formatDay, formatMoment, formatMoney } from '@/services/formatting';
 import { useActionItemStore } from '@/stores/useActionItemStore';
@@ -13,58 +11,22 @@ import type { Bill } from '@pfmail/common/action-items';
 import { hasFired, reminderOf } from '@pfmail/common/reminders';
 import { dismiss } from '../dismissing';
 import { billChangeOf, dueOf } from '../wording';
-import { CardFrame, Fact, Line, Note, type CardProps } from './CardFrame';
+import { CardFrame, type CardProps } from './CardFrame';
+import { Fact, Line, Note } from './CardLines';
 
-/** Below this width the three controls fit on one line only without their icons. */
-const ROOM_FOR_ICONS = 360;
-
-function BillActions({ item, present }: CardProps<Bill>): ReactNode {
+function BillActions({ item, present, onCorrect }: CardProps<Bill> & { onCorrect: () => void }): ReactNode {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const hasIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
-    const { id, title, dueDate, isCollected } = item;
     const reminder = reminderOf(item, '', present.timeZone);
-
-    const correct = (): void => {
-        useActionItemStore.getState().put(item);
-        navigation.navigate('BillCorrection', { id });
+    const remind: ButtonProps = reminder
+        ? { label: t('reminders.cancel'), onPress: () => cancelReminder(reminder) }
+        : { icon: 'alarm-outline', label: t('needsYou.bill.remindMe'), onPress: () => remindOfBill(item) };
+    const setDay: ButtonProps = { icon: 'calendar-outline', label: t('needsYou.bill.setDay'), onPress: onCorrect };
+    const settle: ButtonProps = {
+        icon: 'checkmark',
+        label: t(item.isCollected ? 'needsYou.gotIt' : 'needsYou.bill.paid'),
+        onPress: () => dismiss(item, 'done'),
     };
-    const openMenu = (): void =>
-        showMenu(title, [
-            { icon: 'create-outline', label: t('needsYou.bill.correct'), onPress: correct },
-            {
-                icon: 'close-circle-outline',
-                label: t('needsYou.bill.notABill'),
-                onPress: () => dismiss(item, 'removed'),
-            },
-        ]);
-    const remind = reminder
-        ? ({ label: t('reminders.cancel'), onPress: () => cancelReminder(reminder) } as const)
-        : ({ icon: 'alarm-outline', label: t('needsYou.bill.remindMe'), onPress: () => remindOfBill(item) } as const);
-    const first = dueDate
-        ? remind
-        : ({ icon: 'calendar-outline', label: t('needsYou.bill.setDay'), onPress: correct } as const);
-    return (
-        <>
-            <View className="flex-1 flex-row flex-wrap gap-2">
-                <Button className="grow" {...first} icon={hasIcons ? first.icon : undefined} />
-                <Button
-                    className="grow"
-                    icon={hasIcons ? 'checkmark' : undefined}
-                    label={t(isCollected ? 'needsYou.gotIt' : 'needsYou.bill.paid')}
-                    onPress={() => dismiss(item, 'done')}
-                />
-            </View>
-            <IconButton
-                icon="ellipsis-horizontal"
-                size={20}
-                tone="quiet"
-                className="-ml-2 -mr-3"
-                label={t('needsYou.moreFor', { title })}
-                onPress={openMenu}
-            />
-        </>
-    );
+    return <ButtonRow buttons={[item.dueDate ? remind : setDay, settle]} />;
 }
 
 function toneOf({ dueDate, isCollected }: Bill, today: string): Tone {
@@ -74,10 +36,15 @@ function toneOf({ dueDate, isCollected }: Bill, today: string): Tone {
 
 export function BillCard({ item, present, onOpen }: CardProps<Bill>): ReactNode {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const { amount, currency, dueDate, reference, accountNumber } = item;
     const day = dueDate && formatDay(dueDate);
     const reminder = reminderOf(item, '', present.timeZone);
     const isLive = item.status !== 'dismissed';
+    const correct = (): void => {
+        useActionItemStore.getState().put(item);
+        navigation.navigate('BillCorrection', { id: item.id });
+    };
     return (
         <CardFrame
             {...{ item, onOpen }}
@@ -96,7 +63,15 @@ export function BillCard({ item, present, onOpen }: CardProps<Bill>): ReactNode 
                     </>
                 )
             }
-            actions={<BillActions {...{ item, present }} />}
+            menu={[
+                { icon: 'create-outline', label: t('needsYou.bill.correct'), onPress: correct },
+                {
+                    icon: 'close-circle-outline',
+                    label: t('needsYou.bill.notABill'),
+                    onPress: () => dismiss(item, 'removed'),
+                },
+            ]}
+            actions={<BillActions {...{ item, present }} onCorrect={correct} />}
         >
             {isLive ? (
                 <Line lead={dueOf(item, present.today)} tone={toneOf(item, present.today)} text={day} />

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { Text, type Tone } from '@/components/Text';
+import { Icon } from '@/components/Icon';
+import { MenuButton } from '@/components/MenuButton';
+import { Text } from '@/components/Text';
+import type { MenuItem } from '@/components/dialogs';
 import type { ActionItem } from '@pfmail/common/action-items';
 import type { Present } from '@pfmail/common/needs-you';
 import { dismissalText, putBack } from '../dismissing';
+import { Note } from './CardLines';
 
 export interface CardProps<Item extends ActionItem> {
     item: Item;
@@ -26,78 +29,15 @@ const LOOKS = {
 /** It takes all the spare width. A button beside it drops below when large text would squeeze it. */
 const TEXT_BLOCK = '-m-3 min-w-[78%] grow-[999] basis-0 flex-row gap-2.5 p-3';
 
-/** A line under the title. `lead` is the part that the eye should catch. */
-export function Line({
-    lead,
-    tone = 'quiet',
-    text,
-    lines,
-}: {
-    lead?: string;
-    tone?: Tone;
-    text?: string;
-    lines?: number;
-}): ReactNode {
-    if (!lead && !text) return null;
-    return (
-        <Text size="small" tone="quiet" numberOfLines={lines}>
-            {lead && (
-                <Text size="small" weight="semibold" tone={tone}>
-                    {lead}
-                </Text>
-            )}
-            {lead && text ? ` · ${text}` : text}
-        </Text>
-    );
-}
-
-export function Note({
-    icon,
-    tone = 'quiet',
-    text,
-}: {
-    icon: IconName;
-    tone?: Tone;
-    text: string | false | undefined;
-}): ReactNode {
-    if (!text) return null;
-    return (
-        <View className="mt-0.5 flex-row gap-1.5">
-            <View className="pt-0.5">
-                <Icon name={icon} size={14} tone={tone} />
-            </View>
-            <Text size="small" weight={tone === 'quiet' ? 'regular' : 'medium'} tone={tone} className="min-w-0 flex-1">
-                {text}
-            </Text>
-        </View>
-    );
-}
-
-export function Fact({ label, value }: { label: string; value: string | undefined }): ReactNode {
-    if (!value) return null;
-    return (
-        <View className="shrink grow">
-            <Text size="small" tone="quiet">
-                {label}
-            </Text>
-            <Text weight="semibold" selectable>
-                {value}
-            </Text>
-        </View>
-    );
-}
-
-function SenderNote({ item: { sender, status } }: { item: ActionItem }): ReactNode {
+function SenderNote({ item, className }: { item: ActionItem; className?: string }): ReactNode {
     const { t } = useTranslation();
-    const { party } = sender;
-    if (!sender.isAuthenticated)
-        return <Note icon="alert-circle" tone="error" text={t('needsYou.unverifiedSender', { party })} />;
-    return (
-        <Note
-            icon="person-add-outline"
-            text={sender.isFirst && status !== 'dismissed' && t('needsYou.firstSender', { party })}
-        />
-    );
+    const { party, isAuthenticated, isFirst } = item.sender;
+    if (!isAuthenticated) {
+        const text = t('needsYou.unverifiedSender', { party });
+        return <Note icon="alert-circle" tone="error" text={text} className={className} />;
+    }
+    if (!isFirst || item.status === 'dismissed' || item.status === 'answered') return null;
+    return <Note icon="person-add-outline" text={t('needsYou.firstSender', { party })} className={className} />;
 }
 
 interface CardFrameProps extends Omit<CardProps<ActionItem>, 'present'> {
@@ -105,6 +45,8 @@ interface CardFrameProps extends Omit<CardProps<ActionItem>, 'present'> {
     figure?: ReactNode;
     /** A control beside the text. */
     beside?: ReactNode;
+    /** Behind a button in the corner. */
+    menu?: MenuItem[] | false;
     /** Labelled numbers, which only the message shows. */
     facts?: ReactNode;
     /** Left out once the card is dismissed or closed. */
@@ -112,23 +54,27 @@ interface CardFrameProps extends Omit<CardProps<ActionItem>, 'present'> {
 }
 
 export function CardFrame(props: PropsWithChildren<CardFrameProps>): ReactNode {
-    const { item, onOpen, figure, beside, facts, actions, children } = props;
+    const { item, onOpen, figure, beside, menu, facts, actions, children } = props;
     const { t } = useTranslation();
     const { icon, tone } = LOOKS[item.kind];
     const isLive = item.status !== 'dismissed';
     const dismissal = item.outcome ? undefined : item.dismissal;
+    // A sender's domain is too long to share its line with a control.
+    const isSenderBelow = isLive && Boolean(beside);
     const text = (
         <>
             <Icon name={icon} tone={isLive ? tone : 'quiet'} />
             <View className="flex-1 gap-0.5">
-                <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+                <View
+                    className={`flex-row flex-wrap items-start justify-between gap-x-3 ${isLive && menu ? 'pr-8' : ''}`}
+                >
                     <Text weight="semibold" numberOfLines={onOpen && 2} className="min-w-[45%] flex-1">
                         {item.title}
                     </Text>
                     {figure}
                 </View>
                 {children}
-                <SenderNote item={item} />
+                {!isSenderBelow && <SenderNote item={item} />}
             </View>
         </>
     );
@@ -152,11 +98,21 @@ export function CardFrame(props: PropsWithChildren<CardFrameProps>): ReactNode {
                     <View className={TEXT_BLOCK}>{text}</View>
                 )}
                 {isLive && beside}
+                {isLive && menu && (
+                    <MenuButton
+                        title={item.title}
+                        items={menu}
+                        size={20}
+                        className="absolute right-0 top-0"
+                        label={t('needsYou.moreFor', { title: item.title })}
+                    />
+                )}
             </View>
+            {isSenderBelow && <SenderNote item={item} className="-mt-2 mb-3 ml-[42px] mr-3" />}
             {!onOpen && facts && (
                 <View className="mx-3 flex-row flex-wrap items-center gap-3 border-t border-divider py-3">{facts}</View>
             )}
-            {isLive && actions && <View className="flex-row flex-wrap gap-2 px-3 pb-3">{actions}</View>}
+            {isLive && actions && <View className="gap-2 px-3 pb-3">{actions}</View>}
             {dismissal && (
                 <View className="mx-3 flex-row items-center border-t border-divider">
                     <Text size="small" tone="quiet" className="flex-1">

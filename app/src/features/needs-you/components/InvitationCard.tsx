@@ -1,105 +1,48 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { showMenu } from '@/components/dialogs';
-import { describeError } from '@/services/api';
+import type { MenuItem } from '@/components/dialogs';
 import { joined } from '@/services/formatting';
-import { useActionItemStore } from '@/stores/useActionItemStore';
-import { useConnectionStore } from '@/stores/useConnectionStore';
-import { showNotice, showToast } from '@/stores/useFeedbackStore';
-import { RSVPS, type Invitation, type Rsvp } from '@pfmail/common/action-items';
+import type { Invitation } from '@pfmail/common/action-items';
 import { hasPassed } from '@pfmail/common/needs-you';
 import { dismiss } from '../dismissing';
 import { moveOf, organiserTimeOf, repetitionOf, whenOf } from '../wording';
-import { CardFrame, Line, Note, type CardProps } from './CardFrame';
-
-function Answers({ item }: { item: Invitation }): ReactNode {
-    const { t } = useTranslation();
-    const [sending, setSending] = useState<Rsvp>();
-    // Equal thirds, unless large text needs the buttons to wrap.
-    const isLargeText = useWindowDimensions().fontScale > 1.2;
-
-    async function answer(rsvp: Rsvp): Promise<void> {
-        const fail = (text: string): void =>
-            showNotice({
-                tone: 'error',
-                title: t('needsYou.invitation.notSent'),
-                text,
-                action: { label: t('common.retry'), onPress: () => answer(rsvp) },
-            });
-        if (!useConnectionStore.getState().isOnline) return fail(t('needsYou.invitation.needsConnection'));
-        setSending(rsvp);
-        try {
-            await useActionItemStore.getState().answer(item.id, rsvp);
-            showToast({ text: t(`needsYou.invitation.told.${rsvp}`, { name: item.organiserName ?? item.organiser }) });
-        } catch (error) {
-            fail(describeError(error));
-        }
-        setSending(undefined);
-    }
-
-    return RSVPS.map((rsvp) => (
-        <Button
-            key={rsvp}
-            className={`grow web:min-w-fit ${isLargeText ? '' : 'basis-0'} ${item.rsvp === rsvp ? 'min-w-[100px]' : ''}`}
-            label={t(`needsYou.invitation.answers.${rsvp}`)}
-            isSelected={item.rsvp && item.rsvp === rsvp}
-            isBusy={sending === rsvp}
-            disabled={sending !== undefined && sending !== rsvp}
-            onPress={() => item.rsvp === rsvp || answer(rsvp)}
-        />
-    ));
-}
+import { Answers } from './Answers';
+import { CardFrame, type CardProps } from './CardFrame';
+import { Line, Note } from './CardLines';
 
 export function InvitationCard({ item, present, onOpen }: CardProps<Invitation>): ReactNode {
     const { t } = useTranslation();
-    const { title, organiser, attendee, failedRsvp, clashesWith, outcome } = item;
+    const { organiser, attendee, failedRsvp, clashesWith, outcome } = item;
     const isAhead = !outcome && !hasPassed(item, present);
     const isAsking = isAhead && item.status === 'open';
-    const openMenu = (): void =>
-        showMenu(title, [
-            {
-                icon: 'eye-off-outline',
-                label: t('needsYou.invitation.remove'),
-                onPress: () => dismiss(item, 'removed'),
-            },
-        ]);
+    const remove: MenuItem = {
+        icon: 'eye-off-outline',
+        label: t('needsYou.invitation.remove'),
+        onPress: () => dismiss(item, 'removed'),
+    };
     return (
         <CardFrame
             {...{ item, onOpen }}
-            // The menu's button lies over the corner, so only the title's line makes room for it.
             figure={
-                <View className="-my-0.5 min-w-5">
-                    {!isAhead && (
+                !isAhead && (
+                    <View className="-my-0.5">
                         <Pill
                             tone={outcome ? 'error' : 'quiet'}
                             label={t(`needsYou.invitation.${outcome ? 'cancelled' : 'past'}`)}
                         />
-                    )}
-                </View>
-            }
-            beside={
-                isAsking && (
-                    <IconButton
-                        icon="ellipsis-horizontal"
-                        size={20}
-                        tone="quiet"
-                        className="absolute right-0 top-0"
-                        label={t('needsYou.moreFor', { title })}
-                        onPress={openMenu}
-                    />
+                    </View>
                 )
             }
+            menu={isAsking && [remove]}
             actions={
                 isAhead && (
                     <>
                         <Answers item={item} />
                         {!onOpen && (
-                            <Text size="caption" tone="quiet" className="w-full">
+                            <Text size="caption" tone="quiet">
                                 {t('needsYou.invitation.answerGoesTo', { organiser, attendee })}
                             </Text>
                         )}

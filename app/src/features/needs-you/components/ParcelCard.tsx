@@ -6,7 +6,8 @@ import { formatDay, joined } from '@/services/formatting';
 import type { Parcel } from '@pfmail/common/action-items';
 import { dismiss } from '../dismissing';
 import { arrivalOf, slotOf } from '../wording';
-import { CardFrame, Fact, Line, Note, type CardProps } from './CardFrame';
+import { CardFrame, type CardProps } from './CardFrame';
+import { Fact, Line, Note } from './CardLines';
 
 export function ParcelCard({ item, present, onOpen }: CardProps<Parcel>): ReactNode {
     const { t } = useTranslation();
