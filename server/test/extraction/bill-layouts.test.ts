@@ -66,6 +66,11 @@ describe('days', () => {
             'not the day that something else is due',
             'Your bill of $120.00 is due March 22. Meter readings are due March 9.',
         ],
+        ['a day after a pronoun', "This month you're paying $120.00.\n\nThat's due on 22 March."],
+        [
+            'a sentence that ends in its day',
+            'Your bill of $120.00 is due on March 22nd. Readings are due on March 9th.',
+        ],
         ['terms with no word before them', 'Amount due: $120.00\n21 days net'],
         ['a weekday and a day with no month', 'Amount due: $120.00\nDue date: Monday 22nd'],
         ['a short date after a word that announces one', 'Your bill of $120.00 is due on 3/22.'],
@@ -85,6 +90,13 @@ describe('tables', () => {
         [
             'amounts for before and after the day',
             table(['Amount due<br>by March 22', 'Amount due<br>after March 22'], ['$120.00', '$130.00']),
+        ],
+        ['a "Paid" that is answered with no', table(['Total', '$120.00'], ['Due', 'March 22'], ['Paid', 'No'])],
+        ['a "Paid" above nothing', `Total\n120.00 usd\nPaid\n0.00 usd${DUE}`],
+        ['an earlier bill that was paid', `Amount due: $120.00${DUE}\nYour February bill was paid on February 14.`],
+        [
+            'a part payment in its own column',
+            table(['Due date', 'Total', 'Paid', 'Open'], ['March 22', '$200.00', '$80.00', '$120.00']),
         ],
         ['net, tax and gross in a line', `Total $100.00 $20.00 $120.00${DUE}`],
         [
@@ -136,6 +148,9 @@ describe('who asks', () => {
             body: 'Please complete your payment before March 22.\n\nAmount: $120.00\nIBAN: GB33 1234 5678',
         }));
 
+    it('an invoice may refer to a quote', () =>
+        expectBill({ subject: 'Invoice 77 for quote Q-12', body: `Total: $120.00${DUE}` }, { reference: '77' }));
+
     it('a person may send an invoice', () =>
         expectBill(
             {
@@ -169,6 +184,13 @@ describe('who asks', () => {
         ['Automatic reply: Invoice 77 for $120.00, due March 22', 'Away until Monday.'],
         ['Document', 'Order confirmation\nInvoice address\nNo. 12345\nTotal: $120.00\nPayment terms: 30 days'],
         ['Rounding on invoices', 'Set terms to Net 14.\nThe page says "Amount due: $100.01", as you can see.'],
+        ['The phone bill', 'Hi! The baby is due on March 5.\n\nThey sent an invoice for $95, which seems steep.'],
+        ['Your points statement', 'Account number: 44710092\nYour items are due on March 22.'],
+        ['Upgrade', 'Your plan will renew at $120 a year.\n\nPay nothing until March 22.'],
+        [
+            'Late payment rules change',
+            'One reader got an invoice for $49. The firm must pay a fine of $350 by March 9. Check your statement.',
+        ],
         ['Goodbye', 'Your subscription has ended. You will not be charged $12.00 on April 1.'],
         ['Upcoming payment', 'Your salary of $3,100.00 will be paid on March 22.'],
     ])('"%s" is no bill', async (subject, body, from) => {

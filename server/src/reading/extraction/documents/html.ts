@@ -5,6 +5,7 @@ import { type DraftRow, MAX_CELLS_IN_ROW, MAX_ROWS, rowOf, tidy } from './rows';
 
 const MAX_DEPTH = 200;
 const MAX_LINKS = 300;
+const MAX_LINE_LENGTH = 10_000;
 /** A lone cell of more lines than this frames the page; it is not a value in a column. */
 const MAX_VALUE_LINES = 4;
 
@@ -56,7 +57,7 @@ function breakLine(page: Page, setting: Setting): void {
 
 function writeText(text: string, page: Page): void {
     const isBlank = text.trim() === '';
-    if (isBlank && !page.line) return;
+    if ((isBlank && !page.line) || page.line.length > MAX_LINE_LENGTH) return;
     // A stylesheet may be all that sets a label apart from its value.
     if (page.line && STARTS_AS_VALUE.test(text) && /[a-z]{2}/.test(page.line.slice(-2))) page.line += ' ';
     page.line += isBlank ? ' ' : text;

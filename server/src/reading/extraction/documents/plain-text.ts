@@ -4,7 +4,7 @@ import { type DraftRow, MAX_ROWS, tidy } from './rows';
 const MAX_LENGTH = 300_000;
 const TAB_WIDTH = 8;
 const FULL_LINE = /^[^\s>•-].{46,78}[^.!?:]$/;
-const REST_OF_SENTENCE = /^(?!\p{Lu}[^:]{1,32}:\s)[^\s>•-].{0,1000}[.!?:] ?$/u;
+const REST_OF_SENTENCE = /^(?!\p{Lu}[^:]{1,32}:\s)[^\s>•-].{0,1000}[.!?:] ?$|^\p{Ll}[\p{Ll} ]{0,80}\. /u;
 const QUOTE_MARKS = /^(?: ?>){1,20} ?/;
 const LINK = /<?(https?:\/\/[^\s<>)\]]+)>?/g;
 /** What is left of a link's brackets, and the stars that stand for bold. */

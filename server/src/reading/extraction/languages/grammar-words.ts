@@ -21,6 +21,8 @@ export interface GrammarWords {
     pasts: string[];
     /** In a label, what follows these is part of the amount. */
     inclusions: string[];
+    /** These carry a sentence on without naming anything new. */
+    pronouns: string[];
     possessives: string[];
     /** With the possessives, these show that the text speaks to its reader, as a news item does not. */
     addresses: string[];

@@ -88,8 +88,11 @@ export function sumAskedFor(allSums: Sum[]): Sum | undefined {
         const rivals = sums.filter((sum) => sum.standing === standing && (mayBeNothing || sum.size > 0));
         if (rivals.length === 0) continue;
         const sum = chosen(rivals, sums);
-        if (sum && standing === 'unnamed') return isPartOfMore(sum, sums) ? undefined : sum;
-        return sum && carriedDown(sum, sums);
+        if (!sum || standing !== 'unnamed') return sum && carriedDown(sum, sums);
+        // Under a column's heading it may be one line's total, until a payment is taken off it.
+        const isPaidOff = sum.isField && sums[sums.indexOf(sum) + 1]?.standing === 'paid';
+        if (isPaidOff) return carriedDown({ ...sum, standing: 'total' }, sums);
+        return isPartOfMore(sum, sums) ? undefined : sum;
     }
     return undefined;
 }

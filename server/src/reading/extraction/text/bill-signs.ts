@@ -2,14 +2,15 @@
 import type { WordMatcher } from '../languages/words';
 import { CLOSING_ROWS, type Evidence, isAskedFor } from './bill-verdict';
 import { isWritten } from './due-date';
-import { affirms, isYours, states, totalWeight } from './notice';
-import { asksForPayment, type BillNotice, type Sum } from './sums';
+import { affirms, isYours, speaksToReader, states, totalWeight } from './notice';
+import { amountsIn, asksForPayment, type BillNotice, type Sum } from './sums';
 
 const WEIGHT_OF_A_BILL = 5;
 const MAX_BRIEF_LENGTH = 1500;
 const MAX_LETTER_LENGTH = 3500;
 /** In prose, an amount and a day further apart than this are seldom about one thing. */
 const MAX_ROWS_APART = 8;
+const FIRST_SENTENCES = 4;
 const FORTUNE = 100_000;
 /** The number of anything that the reader holds, such as a licence or a student's record. */
 const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|iban|#)[ .:\t]{1,4}[A-Z]{0,4}\d[\d /-]{3}/i;
@@ -44,8 +45,24 @@ function isFortune(sum: Sum | undefined): boolean {
     return Number(sum?.amount) >= FORTUNE && ['USD', 'EUR', 'GBP'].includes(sum?.currency ?? '');
 }
 
+/** A bill gives its amount straight after the greeting, before any other. */
+function opensWith(sum: Sum | undefined, notice: BillNotice): boolean {
+    const [first] = notice.sentences.slice(0, FIRST_SENTENCES).flatMap(({ text }) => amountsIn(text, notice));
+    return first === Number(sum?.amount);
+}
+
+/** Nothing asks for it, and its sentence is neither about the reader's bill nor beside the day. */
+function isPassingRemark({ sum, due }: Evidence, notice: BillNotice): boolean {
+    if (!sum?.sentence) return false;
+    const isToReader = speaksToReader(sum.sentence, notice);
+    const hasDay = notice.figuresIn(sum.sentence).some((figure) => figure.kind === 'days' && figure.last === due?.day);
+    if (sum.standing === 'unnamed') return sum.row !== due?.row || !(isToReader || hasDay);
+    return sum.standing === 'mentioned' && !isToReader;
+}
+
 /** An article, an advert or a friend may name a bill, an amount and a day too, but seldom with many of these signs. */
-function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notice: BillNotice): number {
+function weightOf(evidence: Evidence, notice: BillNotice): number {
+    const { title, sum, due, hasReference, hasAccount } = evidence;
     const { words, grammar, subject, text, source, senderKind } = notice;
     const lastRow = Math.max(sum?.row ?? 0, due?.row ?? 0);
     const news = notice.news.filter(({ row }) => row <= lastRow + CLOSING_ROWS);
@@ -56,6 +73,7 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
     );
     const isPersonal = notice.isPersonal && !isEnclosed && source !== 'pdf';
     const isReaders = (list: WordMatcher): boolean => news.some((sentence) => isYours(sentence.text, list, notice));
+    const isToThePoint = title === 'bill' && opensWith(sum, notice);
     const signs = totalWeight([
         [title === 'bill', source === 'pdf' ? 3 : 2],
         [title === 'purchase', -1],
@@ -68,14 +86,15 @@ function weightOf({ title, sum, due, hasReference, hasAccount }: Evidence, notic
         [sum?.isField && (isAskedFor(sum) || sum.standing === 'billTotal'), 1],
         [isWritten(due), 1],
         [due?.isField, 1],
-        [isAskedFor(sum) && isWritten(due) && text.length < MAX_BRIEF_LENGTH, 1],
+        [(isAskedFor(sum) || isToThePoint) && isWritten(due) && text.length < MAX_BRIEF_LENGTH, 1],
         [!sum || !due, isForm || sum?.isField ? -1 : -2],
-        [words.adverts.test(subject), -2],
+        [!hasReference && !due?.isField && !isToThePoint && isPassingRemark(evidence, notice), -2],
+        [words.adverts.test(subject) || subject.endsWith('?'), -2],
         [notice.pitches > 0, (hasReference ? -1 : -2) * notice.pitches],
     ]);
     const doubtsOfProse = totalWeight([
         [isPersonal, 3],
-        [![grammar.addresses, grammar.possessives, ANY_NUMBER].some((sign) => sign.test(text)), 2],
+        [!speaksToReader(text, notice) && !ANY_NUMBER.test(text), 2],
         [senderKind === 'marketing', 2],
         [senderKind === 'person' && !isEnclosed, 2],
         [notice.isBulk, text.length < MAX_BRIEF_LENGTH ? 1 : 2],

@@ -1,8 +1,9 @@
 /** Tells what a sheet calls itself, and whether it says that it is paid. */
+import { withoutUnits } from './currencies';
 import { type DueDay, isWritten } from './due-date';
 import { reports, reportsDone, wordsOf } from './notice';
 import type { Sentence } from './sentences';
-import type { BillNotice, Sum } from './sums';
+import { amountsIn, type BillNotice, type Sum } from './sums';
 
 export type Title = 'bill' | 'receipt' | 'other' | 'purchase' | 'none';
 
@@ -18,6 +19,7 @@ export interface Evidence {
 const HEADING_ROWS = { html: 12, text: 12, pdf: 40 };
 const MAX_HEADING_LENGTH = 60;
 const MAX_COLUMN_HEADING_LENGTH = 14;
+const NOTHING = /^ ?(?:[-–—]|0[0.,]{0,4}) ?$/;
 const OPENING_SENTENCES = 8;
 /** This many rows after its figures, a sheet's small print begins. */
 export const CLOSING_ROWS = 3;
@@ -31,10 +33,20 @@ function isTitledReceipt(text: string, notice: BillNotice): boolean {
     return !words.titles.findAll(text).some(({ start, end }) => start <= receipt.start && receipt.end <= end);
 }
 
+/** "Invoice 12 for quote Q-7" only refers to the quote. */
+function isTitledOther(subject: string, { words }: BillNotice): boolean {
+    return words.otherTitles
+        .findAll(subject)
+        .some(
+            ({ start, end }) =>
+                !words.titles.test(subject.slice(0, start)) || !/^ #?[A-Z-]{0,5}\d/.test(subject.slice(end)),
+        );
+}
+
 /** What the subject calls the message or, failing that, the first heading that says. */
 function ownTitleOf(notice: BillNotice): Title {
     const { subject, rows, source, words } = notice;
-    if (words.otherTitles.test(subject)) return 'other';
+    if (isTitledOther(subject, notice)) return 'other';
     if (reports(subject, words.settled, notice) || isTitledReceipt(subject, notice)) return 'receipt';
     if (words.adverts.test(subject)) return 'none';
     if (words.titles.test(subject)) return 'bill';
@@ -70,22 +82,25 @@ function hasPaidStamp(evidence: Evidence, notice: BillNotice): boolean {
         // "Paid" before an amount only lists a payment.
         const money = notice.figuresIn(text).find(({ kind }) => kind === 'money');
         if (money) return money.start === 0 && cells.length === 1 && paidStamps.isExactly(text.slice(money.end));
-        return cells.some((cell) => paidStamps.isExactly(wordsOf(cell.text, notice)));
+        const stamp = cells.findIndex((cell) => paidStamps.isExactly(wordsOf(cell.text, notice)));
+        const answer = (cells[stamp + 1] ?? notice.rows[row + 1])?.text ?? '';
+        return stamp >= 0 && !NOTHING.test(withoutUnits(answer)) && !notice.grammar.negations.isExactly(answer);
     });
 }
 
 /** A sentence says that this very bill is paid. With another amount, or in a few words, it only lists a payment. */
 function saysSettled(evidence: Evidence, notice: BillNotice): boolean {
-    const { rows, sentences, words } = notice;
+    const { rows, sentences, words, dates } = notice;
+    const isStillToPay = isAskedFor(evidence.sum) && (evidence.due?.day ?? '') > dates.today;
     return sentences.some(({ text, row, opensCell }) => {
         const isSaid = reports(text, words.settled, notice);
         if (!isSaid && !(words.titles.test(text) && reportsDone(text, words.paidStamps, notice))) return false;
         const start = (isSaid ? words.settled : words.paidStamps).find(text)?.start ?? 0;
         // "Paid in full" reports only at the start: goods also stay the seller's "until paid in full".
         if (isSaid && start > 0 && words.paidStamps.find(text.slice(start))?.start === 0) return false;
-        const isEarlierBill = words.otherAmounts.test(text.slice(0, start));
-        const listed = notice.figuresIn(text.length < 30 && opensCell ? (rows[row]?.text ?? '') : text);
-        const amounts = listed.flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
+        const isPast = notice.figuresIn(text).some((figure) => figure.kind === 'days' && figure.last < dates.today);
+        const isEarlierBill = words.otherAmounts.test(text.slice(0, start)) || (isPast && isStillToPay && start > 0);
+        const amounts = amountsIn(text.length < 30 && opensCell ? (rows[row]?.text ?? '') : text, notice);
         const isWhole = text.length >= 30 && amounts.includes(Number(evidence.sum?.amount ?? amounts[0]));
         return !isEarlierBill && !isBesidePart(row, evidence) && (amounts.length === 0 || isWhole);
     });

@@ -72,7 +72,7 @@ const COUNTRY_MARKS = {
 
 const CODE = CODES.replaceAll(' ', '|');
 const DOLLAR = String.raw`(?:US|CA|AU|NZ|HK|MX|NT|[RCAS])\$|\$US`;
-const WORD = String.raw`[Ee]uros?|Eur|EUROS?|z[łl]|ZŁ|Kč|(?:[Kk]r|R[Ss])(?:\.|(?!\.))|[Yy]en|Ft|lei|RM|Fr\.(?= ?[\d']+\.(?:\d\d(?!\.)|[-–]))|Rp|dollars|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
+const WORD = String.raw`[Ee]uros?|[Ee]ur|usd|gbp|EUROS?|z[łl]|ZŁ|Kč|(?:[Kk]r|R[Ss])(?:\.|(?!\.))|[Yy]en|Ft|lei|RM|Fr\.(?= ?[\d']+\.(?:\d\d(?!\.)|[-–]))|Rp|dollars|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
 export const UNIT = `(?<![A-Za-z])(?:${CODE}|${DOLLAR}|${WORD})(?![A-Za-z])|[€£$¥￥₹₩₺₪₴₱₦฿₫円]`;
 const ANY_UNIT = new RegExp(UNIT, 'g');
 

@@ -3,13 +3,12 @@ import type { Day } from '@pfmail/common/api';
 import { daysBetween } from '@pfmail/common/time';
 import { blanked, type DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
-import { affirms, endsWith, states, withoutLinks } from './notice';
+import { affirms, endsWith, isOnlyLinks, speaksToReader, states } from './notice';
 import { atFullPrice, dayByTerms } from './payment-terms';
-import { asksForPayment, type BillNotice, type Sum } from './sums';
+import { amountsIn, asksForPayment, type BillNotice, type Sum } from './sums';
 
 const MAX_DAYS_AWAY = 400;
 const MAX_UNNAMED_DAYS_AHEAD = 62;
-const LONGER_THAN_A_PRONOUN = /\p{L}{6}/u;
 
 /** What a day may stand as, surest first. */
 const STANDINGS = ['dueField', 'due', 'collection', 'payment', 'demanded', 'terms', 'threat', 'unnamed'] as const;
@@ -33,19 +32,33 @@ function isDemanded({ text, value, lead }: DayMention, notice: BillNotice): bool
     // "Pay today" urges; only "collected today" names the day.
     if (value.isRelative) return states(text, words.collections, notice);
     const isAsking = asksForPayment(text, notice);
-    if (value.last > dates.today) return isAsking || (affirms(text, words.paying, notice) && !words.adverts.test(text));
-    return isAsking && endsWith(lead, words.dayLeads, notice);
+    if (value.last <= dates.today) return isAsking && endsWith(lead, words.dayLeads, notice);
+    // Some languages put the verb last.
+    const isForPaying =
+        affirms(text.slice(0, value.start), words.paying, notice) ||
+        (affirms(text, words.paying, notice) && endsWith(text, words.paying, notice));
+    return isAsking || (isForPaying && !words.adverts.test(text) && !notice.grammar.negations.test(lead));
 }
 
-/** Papers and tax returns fall due too. */
-function isAboutMoney({ text, lead, row }: DayMention, notice: BillNotice): boolean {
-    const { titles, charges, paying, amountLabels, dueDateLabels } = notice.words;
+/** Papers, decisions and babies are due too. */
+function isOtherThingDue({ text, row, setting }: DayMention, notice: BillNotice): boolean {
+    const { titles, charges, paying, amountLabels, totalLabels, collections, dueDateLabels } = notice.words;
+    const label = dueDateLabels.find(text);
+    if (!label || row < 0 || setting !== 'prose') return false;
+    const subject = text.slice(0, label.start).split(/[,:] /).findLast(Boolean) ?? '';
+    const { pronouns, possessives } = notice.grammar;
     return (
-        row < 0 ||
-        notice.figuresIn(text).some(({ kind }) => kind === 'money') ||
-        [titles, charges, paying, amountLabels].some((list) => list.test(text)) ||
-        !LONGER_THAN_A_PRONOUN.test(withoutLinks(blanked(lead, dueDateLabels.findAll(lead)), notice))
+        !notice.figuresIn(text).some(({ kind }) => kind === 'money') &&
+        ![titles, charges, paying, amountLabels, totalLabels, collections].some((list) => list.test(text)) &&
+        (possessives.test(subject) || !isOnlyLinks(blanked(subject, pronouns.findAll(subject)), notice))
     );
+}
+
+/** Its sentence is about another amount, and not to the reader. */
+function isOthersDebt({ text, setting }: DayMention, sum: Sum | undefined, notice: BillNotice): boolean {
+    if (!sum?.sentence || setting !== 'prose' || speaksToReader(text, notice)) return false;
+    const amounts = amountsIn(text, notice);
+    return amounts.length > 0 && !amounts.includes(Number(sum.amount));
 }
 
 function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotice): Standing | undefined {
@@ -54,9 +67,8 @@ function standingOf(mention: DayMention, sum: Sum | undefined, notice: BillNotic
     const ahead = daysBetween(dates.today, value.last);
     if (value.first || cues.includes('other') || Math.abs(ahead) > MAX_DAYS_AWAY) return undefined;
     const isEarly = atFullPrice(text, notice)[value.start] === ' ' || (lead === '' && words.discounts.test(label));
-    if (isEarly) return undefined;
+    if (isEarly || isOtherThingDue(mention, notice) || isOthersDebt(mention, sum, notice)) return undefined;
 
-    if (cues.includes('due') && setting === 'prose' && !isAboutMoney(mention, notice)) return undefined;
     // "If it is not received by Friday" may be the only day that a reminder names.
     if (cues.includes('due'))
         return isConditional(mention, notice) ? 'threat' : setting === 'prose' ? 'due' : 'dueField';

@@ -128,13 +128,9 @@ export function noticeOf(letter: Letter, sheet: Sheet, horizon: Horizon): Notice
     };
 }
 
-export function withoutLinks(text: string, { grammar }: Notice): string {
-    return blanked(text, grammar.links.findAll(text));
-}
-
 /** The text holds nothing but such words as "is" and "on the", and punctuation. */
-export function isOnlyLinks(text: string, notice: Notice): boolean {
-    return !/[\p{L}\d]/u.test(withoutLinks(text, notice).replace(/[º°]/g, ''));
+export function isOnlyLinks(text: string, { grammar }: Notice): boolean {
+    return !/[\p{L}\d]/u.test(blanked(text, grammar.links.findAll(text)).replace(/[º°]/g, ''));
 }
 
 /** What is left of a text whose figures are blanked, without currencies and rates of tax. */
@@ -188,6 +184,10 @@ export function isYours(text: string, words: WordMatcher, { grammar }: Notice): 
         const phrase = text.slice(start).split(' ', MAX_NOUN_PHRASE_WORDS).join(' ');
         return words.test(phrase.split(/[,;:!?]/)[0] ?? '');
     });
+}
+
+export function speaksToReader(text: string, { grammar }: Notice): boolean {
+    return [grammar.addresses, grammar.possessives, grammar.enclosures].some((words) => words.test(text));
 }
 
 export function totalWeight(signs: [isSeen: boolean | undefined, weight: number][]): number {

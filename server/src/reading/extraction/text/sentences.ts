@@ -19,7 +19,7 @@ interface Reader {
 const MAX_PIECES = 3;
 const MAX_PIECE_LENGTH = 80;
 const AFTER_WORD = String.raw`[a-zß-ž]{3}[.;]| (?:i[nst]|u[sp]|o[np]|me|[dt]o|a[bfn]|zu)\.|[!?]|[€)]\.`;
-const AFTER_FIGURE = String.raw`(?:\d{4}|[$£€]\d{1,3}|[.,:]\d\d|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
+const AFTER_FIGURE = String.raw`(?:\d{3}|[$£€/]\d\d?|[.,:]\d\d|\d(?:st|nd|rd|th)|(?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6} \d\d?|\d May)\.`;
 const ABBREVIATION = String.raw`\b(?:[Ii]n[ck]l?|[Ee]x[ck]l?|[az]b?zgl|einschl|ges|gesetzl|[Vv]orauss|approx|acct)\.`;
 /** Not the full stop in "7. Mai", "Thu. March 5" or "incl. VAT". */
 const SENTENCE_END = new RegExp(`(?<=${AFTER_WORD}|${AFTER_FIGURE}) (?<!${ABBREVIATION} )(?=[A-ZÀ-ÞĄ-Ż¡¿])`);

@@ -36,6 +36,8 @@ export interface Sum {
     /** It stands beside its label as in a form, and not in prose. */
     isField: boolean;
     label: string;
+    /** The sentence that it stands in, when it is neither a field nor by itself. */
+    sentence?: string;
     row: number;
 }
 
@@ -58,6 +60,10 @@ function labelsOf({ words }: BillNotice) {
 }
 
 type Cue = keyof ReturnType<typeof labelsOf>;
+
+export function amountsIn(text: string, notice: Notice): number[] {
+    return notice.figuresIn(text).flatMap((figure) => (figure.kind === 'money' ? Number(figure.amount) : []));
+}
 
 export function asksForPayment(text: string, notice: BillNotice): boolean {
     const { demands, collections } = notice.words;
@@ -136,6 +142,7 @@ export function findSums(notice: BillNotice): Sum[] {
             standing: standingOf(mention, notice),
             isField: mention.setting !== 'prose' && mention.cues.length > 0,
             label: mention.label,
+            sentence: mention.setting === 'prose' && !isOnlyLinks(mention.lead, notice) ? mention.text : undefined,
             row: mention.row,
         };
     });

@@ -7,14 +7,16 @@ export const links = phrases(`
     diese, dieser, datum, frühestens, etwa, sind`);
 export const conditions = phrases(`
     wenn, falls, sofern, sobald, ob, nachdem, sollten sie, solltest du,
-    sollte {der|die|das|es|sich|ihr|ihre|dein|deine}`);
+    sollte {der|die|das|es|sich|ihr|ihre|dein|deine}, bis {sie|die|der|alle},
+    {haben sie|hast du} {die|den|bereits|inzwischen|schon}`);
 export const negations = phrases(`nicht, kein*, leider, fehlgeschlagen`);
 export const choices = phrases(`oder, oder am`);
 export const futures = phrases(`wird, werden, kann, muss`);
 export const pasts = phrases(`wurde, wurden, haben wir, wir haben, ist`);
 export const inclusions = phrases(`inkl, inklusive, einschließlich, einschl, enthält`);
 export const possessives = phrases(`ihr, ihre, ihren, ihrer, ihrem, dein, deine, deinen, deiner, deinem`);
-export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, wir, liebe*`);
+export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, wir, liebe*, guten tag`);
 export const enclosures = phrases(`anbei, anhang, beigefügt*, angehängt*, anlage`);
 export const personal = phrases(`ich`);
 export const pitches = phrases(`sie haben gewonnen, sie wurden ausgewählt, lieber freund, lotterie, ohne schufa`);
+export const pronouns = phrases(`sie, er, es, und, aber, wird, werden, bereits, welche*`);

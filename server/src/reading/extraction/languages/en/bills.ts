@@ -38,8 +38,8 @@ export const otherTitles = phrases(`
 export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
-    rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar,
-    chip in`);
+    rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar, chip in,
+    {lower|cut|reduce|slash|eliminate|what|why|understand|understanding} your`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar, order {confirmation|acknowledgement}`);
@@ -115,7 +115,7 @@ export const otherAmounts = phrases(`
     written off, points, estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget,
     avoid, cgst, sgst, igst, payoff, {loan|coverage|financed|purchase|reward|settlement} {amount|balance|figure},
     {amount|sum} financed, unit {price|cost}, per unit, {line|item|items} {total|price|amount|subtotal},
-    amount enclosed, suggested`);
+    amount enclosed, suggested, spent, earned`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},

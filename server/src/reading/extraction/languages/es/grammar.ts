@@ -15,3 +15,4 @@ export const addresses = phrases(`usted, te, le, por favor, hola, estimad*`);
 export const enclosures = phrases(`adjunt*`);
 export const personal = phrases(`yo, te he, te mandé`);
 export const pitches = phrases(`{has|ha} {ganado|sido seleccionad*}, querido amigo, lotería`);
+export const pronouns = phrases(`que, y, pero, esta, este, cuya, cuyo, con`);

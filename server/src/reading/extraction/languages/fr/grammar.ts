@@ -12,7 +12,9 @@ export const futures = phrases(`sera, seront, être`);
 export const pasts = phrases(`{a|ont} {bien|} été`);
 export const inclusions = phrases(`incluant, y compris, comprend, inclut`);
 export const possessives = phrases(`votre, vos, ton, ta, tes`);
-export const addresses = phrases(`vous, tu, veuillez, merci, bonjour`);
+export const addresses = phrases(`vous, tu, veuillez, merci, bonjour, madame, monsieur`);
 export const enclosures = phrases(`ci-joint*, pièce jointe`);
 export const personal = phrases(`je, j'ai`);
 export const pitches = phrases(`vous avez {gagné|été sélectionné*|été tiré au sort}, cher ami, loterie`);
+export const pronouns = phrases(`
+    il, elle, ils, elles, celle-ci, celui-ci, qui, et, mais, son, sa, dont, avec, une, l', arriv*`);

@@ -61,7 +61,8 @@ export const discounts = phrases(`*korting`);
 export const demands = phrases(`
     te {betalen|voldoen}, betaal, over te maken, overmaken, maak het, vervalt, vervallen, verlopen, verval{datum|dag},
     openstaand*, staat {nog|} open, {betaal|betalings}termijn, verschuldigd, graag ontvangen, ontvangen {we|wij} graag,
-    bijbetalen, bij te betalen, {moet|dient} {*|} betalen, verzoeken {u|je|wij|we}, nog niet {betaald|voldaan}`);
+    bijbetalen, bij te betalen, {moet|dient} {*|} betalen, verzoeken {u|je|wij|we}, nog niet {betaald|voldaan},
+    {we|wij} ontvangen {dit|het} {bedrag|} graag`);
 export const collections = phrases(`
     afgeschreven, geïncasseerd, schrijven {we|wij}, {we|wij} schrijven, incasseren, {automatische|via|per} incasso,
     automatisch verlengd, afschrijven, incasseert`);

@@ -14,3 +14,4 @@ export const addresses = phrases(`prosimy, ci, ciebie, dzień dobry, szanown*, c
 export const enclosures = phrases(`załącz*`);
 export const personal = phrases(`ja, wysłałem, wysłałam`);
 export const pitches = phrases(`wygrałeś, wygrałaś, zostałeś wybrany, drogi przyjacielu`);
+export const pronouns = phrases(`któr*, i, a, ale, jej, jego, z, upływa, mija`);

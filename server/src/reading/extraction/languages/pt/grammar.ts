@@ -15,3 +15,4 @@ export const addresses = phrases(`você, lhe, por favor, olá, prezad*, caro, ca
 export const enclosures = phrases(`anexo, anexa*, está disponível`);
 export const personal = phrases(`eu, enviei, mandei`);
 export const pitches = phrases(`você {ganhou|foi selecionad*|foi sortead*}, caro amigo`);
+export const pronouns = phrases(`que, e, mas, ela, ele, esta, com, cujo`);
