@@ -98,6 +98,21 @@ describe('hotels and restaurants', () => {
             `Hotel Aurora ★★★\n4 Quay Street, Whitby YO21 1AB\n\n${STAY}`,
             { name: 'Hotel Aurora' },
         ],
+        [
+            'a room from one day to another is a stay',
+            'Room|Deluxe\nFrom|2027-04-09\nTo|2027-04-12',
+            { endLocal: '2027-04-12' },
+        ],
+        [
+            "a car's time is no time to check in",
+            `Hotel Aurora\n${STAY}\n\nPick up:|9 April 2027 14:00`,
+            { startLocal: '2027-04-09' },
+        ],
+        [
+            'a reservation for a number is a table',
+            'Your reservation for 4 at Lilac is on April 9 at 7:00 PM.',
+            { partySize: 4 },
+        ],
         ['children are guests', `Hotel Aurora\n${STAY}\nAdults: 2\nChildren: 1`, { guests: 3 }],
         [
             "the address under a guest's name is not the hotel's",

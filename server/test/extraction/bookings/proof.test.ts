@@ -19,3 +19,10 @@ describe('with no reference, a stay', () => {
         expect(await linesIn({ subject: 'Your stay at Hotel Aurora', body: `${text}\n\n${STAY}` })).toEqual([]);
     });
 });
+
+test('a reminder with only the day to check in is a stay with no end', async () => {
+    const body = 'Booking ID: 42\nCheck-in date: 9 April 2027';
+    expect(await linesIn({ subject: 'Your stay at Hotel Aurora', body })).toEqual([
+        'hotel 42 2027-04-09 -; name: Hotel Aurora',
+    ]);
+});

@@ -46,11 +46,11 @@ export function withSubject({ subject }: Letter, rows: Row[]): Row[] {
 
 type Found = { booking: BookingFacts; row: number };
 
-/** Hotels and restaurants also tell how to get there, so legs with no number or no route give way to them. */
+/** Hotels and restaurants also tell how to get there, so legs with no route, or no number or seat, give way. */
 function findBookings(page: Page, placedLegs: PlacedLeg[]): Found[] {
     const legs = placedLegs.map(({ leg, slot }) => ({ booking: leg, row: slot.departure.piece.row }));
     const isJourney = placedLegs.some(
-        ({ leg, route }) => route && (leg.number ?? kindNamedIn(page.letter.subject) === leg.kind),
+        ({ leg, route }) => route && (leg.number ?? leg.seats ?? kindNamedIn(page.letter.subject) === leg.kind),
     );
     const hotels = readHotels(page, isJourney ? legs.map(({ row }) => row) : []);
     const [hotel] = hotels;

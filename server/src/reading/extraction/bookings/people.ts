@@ -32,6 +32,7 @@ const COUNT = String.raw`(\d{1,3}|${SMALL_NUMBERS.join('|')})`;
 const countBefore = (list: 'people' | 'children' | 'nights'): RegExp =>
     new RegExp(String.raw`(?<![\w:.,/-])${COUNT}(?: ?[x×])?[ -]${bookingPattern(list)}(?!:)`);
 const [PEOPLE, CHILDREN, NIGHTS] = [countBefore('people'), countBefore('children'), countBefore('nights')];
+const RESERVED_FOR = new RegExp(`reservation for ${COUNT} (?:at|on|is|has) `);
 const LEADING_COUNT = new RegExp(String.raw`^]? ?${COUNT}(?![\w/]|[.:,]\d| [a-z]{3,9}\.?,? \d\d)`);
 /** Before a word, makes it no label: "2 guests", "Supper Club Night". */
 const ENDS_COUNT_OR_TITLE = /\d $|^(?:\p{Lu}\p{L}{2,20} ){2,6}$/u;
@@ -84,7 +85,9 @@ function labelledCount(rows: Row[], label: WordMatcher): Labelled<number> | unde
 export function findHeadCount({ rows }: Page): number | undefined {
     const labelled = labelledCount(rows, HEAD_COUNT_LABEL);
     const row = rows.slice(0, labelled && labelled.row + 2).find(({ text }) => PEOPLE.test(fold(text)));
-    const adults = row ? countIn(row.text, PEOPLE) : labelled?.value;
+    const adults = row
+        ? countIn(row.text, PEOPLE)
+        : (labelled?.value ?? rows.map(({ text }) => countIn(text, RESERVED_FOR)).find(Boolean));
     const isOfAdults = labelled && SAYS.adults.test(labelled.label);
     const children =
         countIn(row?.text ?? '', CHILDREN) ?? (isOfAdults && !row ? labelledCount(rows, SAYS.children)?.value : 0);

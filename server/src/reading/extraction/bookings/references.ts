@@ -20,6 +20,8 @@ export interface Reference {
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber', 'orderNumber', 'code'] as const;
 const LOCATOR_LISTS = ['airlineReference', 'reference'] as const;
 const ANY_LABEL = bookingMatcher(...LISTS);
+/** A UUID's. */
+const MAX_CODE_LENGTH = 36;
 const MAX_REFERENCES = 60;
 const MIN_TABLE_COLUMNS = 4;
 const MAX_FIELD_ROW_LENGTH = 150;
@@ -59,9 +61,11 @@ function isWord(code: string): boolean {
 
 function codeAtStart(text: string, isLoose: boolean): string | undefined {
     const code = CODE.exec(text.replace(FILLER, ''))?.[0].replace(AIRLINE_PREFIX, '');
-    if (!code || code.length > 30) return undefined;
+    if (!code || code.length > MAX_CODE_LENGTH) return undefined;
     if (/\d/.test(code)) {
-        const isTooPlain = code.length < 3 || (isLoose && /^(?:20\d\d|\d{3})$/.test(code) && !text.includes('#'));
+        const isTooPlain =
+            code.length < (!isLoose && code === text ? 2 : 3) ||
+            (isLoose && /^(?:20\d\d|\d{3})$/.test(code) && !text.includes('#'));
         return isTooPlain || (DATE_OR_TIME.test(code) && !RECORD_LOCATOR.test(code)) ? undefined : code;
     }
     const isShouted = /^[A-Z]+ \p{Lu}{2}/u.test(text.replace(FILLER, ''));

@@ -21,6 +21,7 @@ const MEALTIME = /^(?:1[2389]|2[01]):/;
 const OPENING_ROWS = 40;
 const NEARBY_ROWS = 3;
 const MAX_ROW_LENGTH = 400;
+const MAX_TIMES_IN_PIECE = 3;
 const MAX_DISTANCE = 9;
 const MAX_CANDIDATES = 12;
 /** In the units of `distance`. */
@@ -58,7 +59,7 @@ function isAboutAMeal(page: Page, time: Mark, partySize: number | undefined): bo
             !SAYS.stay.test(lead)
         );
     const against = SOMETHING_ELSE.findAll(lead).length + SAYS.stay.findAll(lead).length / 2;
-    return dining > against && (partySize !== undefined || dining > 1);
+    return dining > against && (partySize !== undefined || dining > 1 || (against === 0 && RESERVING.test(lead)));
 }
 
 /** "Booking date" is the day of the meal as often as the day of booking; a day still ahead tells which. */
@@ -85,10 +86,19 @@ function findSitting(page: Page): Sitting | undefined {
     const { today } = page.context;
     const allDays = withRoles(page.days, LABELS).slice(0, MAX_CANDIDATES);
     const days = allDays.filter((day) => mayBeTheDay(day, today));
+    const isInListOfHours = (time: Mark): boolean =>
+        !days.some(({ piece }) => piece === time.piece) &&
+        page.times.filter(({ piece }) => piece === time.piece).length > MAX_TIMES_IN_PIECE;
     const times = withRoles(page.times, LABELS).filter((time) => {
         const isOtherwiseLabelled =
             time.role === 'other' && !days.some((day) => day.piece === time.piece && day.role === 'other');
-        return time.role !== 'old' && !isOtherwiseLabelled && !followsUntil(time) && !isGeneralTalk(time);
+        return (
+            time.role !== 'old' &&
+            !isInListOfHours(time) &&
+            !isOtherwiseLabelled &&
+            !followsUntil(time) &&
+            !isGeneralTalk(time)
+        );
     });
     const sittings = times.slice(0, MAX_CANDIDATES).flatMap((time) => {
         const inRow = allDays.filter(({ piece }) => piece.row === time.piece.row);

@@ -50,6 +50,7 @@ const isRule = (sentence: string, span: Span): boolean =>
     sentence.endsWith('?') || (sentence.startsWith('is ', span.start) && hasProviso(sentence, span));
 
 const isOfExtras = (sentence: string, { start, end }: Span): boolean =>
+    SAYS.otherParty.isExactly(sentence.slice(0, start)) ||
     SAYS.extras.test(`${sentence.slice(0, start)} ${sentence.slice(end, end + PROVISO_LENGTH)}`);
 
 /** The first sentence that says one of the words as a fact, and is not passed over. */

@@ -5,6 +5,7 @@ import type { Page } from '../layout/page';
 import { isProse, type Mark, type Piece, type Role } from '../layout/pieces';
 import { followsUntil, isGeneralTalk, labelFinder, withRoles } from '../layout/roles';
 import { DAY_LABELS } from './days';
+import { isPlainAirportCode } from './places';
 
 const OF_A_LEG = bookingMatcher('flight', 'train', 'schedule', 'outbound', 'inbound', 'start', 'end', 'notAPlace');
 export const DAY_MINUTES = 24 * 60;
@@ -77,8 +78,11 @@ function hasUnknownLabel({ text, previous, row }: Piece): boolean {
 }
 
 /** In a sentence, a time with no label counts only if the sentence is about a journey. */
-function mayHoldBareTime(piece: Piece, isDated: boolean): boolean {
+function mayBeBare({ piece, start, end }: Mark, isDated: boolean): boolean {
     const { text } = piece;
+    // A body that has lost all its line breaks still has each time by its airport's code.
+    const beside = [/\b([A-Z]{3})\)? $/.exec(text.slice(0, start)), /^ \(?([A-Z]{3})\b/.exec(text.slice(end))];
+    if (isDated && beside.some((match) => isPlainAirportCode(match?.[1] ?? ''))) return true;
     if (text.length > MAX_UNLABELLED_TEXT || (!isDated && hasUnknownLabel(piece))) return false;
     const isSentence = isProse(piece) || /[?!]/.test(text);
     return !isSentence || isDated || TRAVELLING.test(text) || /\([A-Z]{3}\)/.test(text);
@@ -99,7 +103,7 @@ export function timesOfLegs(page: Page): Mark[] {
             (day) =>
                 day.piece.row === piece.row && piece.index - day.piece.index <= 1 && day.piece.index <= piece.index,
         );
-        return !followsOtherDay && mayHoldBareTime(piece, dated.has(piece));
+        return !followsOtherDay && mayBeBare(time, dated.has(piece));
     });
     return withoutDurations(withoutOddOnes(possible.filter((time, index) => !restates(time, possible[index - 1]))));
 }

@@ -36,7 +36,7 @@ function isAfterSlot(day: DayMark, { last }: Slot): boolean {
 }
 
 /** A day under a leg may be the next leg's heading. It is the leg's own when all have one, alike or with none above. */
-function daysTrail(days: DayMark[], slots: Slot[]): boolean {
+function daysTrail(days: DayMark[], slots: Slot[], today: Day): boolean {
     const offsets = slots
         .filter((slot) => slot.arrival ?? slots.length === 1)
         .map(
@@ -46,6 +46,12 @@ function daysTrail(days: DayMark[], slots: Slot[]): boolean {
         );
     const noneLeads = !days.some(({ piece }) => piece.row > 0 && piece.row <= (slots[0]?.last.piece.row ?? 0));
     if (noneLeads) return offsets.every((offset) => offset <= MAX_ROWS_TO_ONLY_DAY);
+    // One leg shows no pattern, so a coming day in a field above it is its own.
+    const isOverOnlyLeg = ({ piece, value = '' }: DayMark): boolean => {
+        const rowsUp = (slots[0]?.last.piece.row ?? 0) - piece.row;
+        return piece.row > 0 && rowsUp >= 0 && rowsUp <= MAX_TRAILING_ROWS && value > today && !isProse(piece);
+    };
+    if (slots.length === 1 && days.some(isOverOnlyLeg)) return false;
     return offsets.every((offset) => offset <= MAX_TRAILING_ROWS && offset === offsets[0]);
 }
 
@@ -122,7 +128,7 @@ export function tripDays(page: Page): DayMark[] {
 
 export function daysOfSlots(page: Page, slots: Slot[]): SlotDays[] {
     const days = tripDays(page);
-    const mayTrail = daysTrail(days, slots);
+    const mayTrail = daysTrail(days, slots, page.context.today);
     let usedUpTo = -1;
     return slots.map((slot, index) => {
         const othersRows = [slots[index - 1]?.last, slots[index + 1]?.departure]

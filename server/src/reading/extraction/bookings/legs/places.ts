@@ -71,6 +71,10 @@ const ORIGIN = bookingMatcher('from', 'start');
 const DESTINATION = bookingMatcher('to', 'end');
 const VEHICLE = bookingMatcher('flight', 'train', 'schedule');
 
+export function isPlainAirportCode(word: string): boolean {
+    return airportOfCode(word) !== undefined && !USUALLY_NO_AIRPORT.test(word);
+}
+
 function joinedCodesIn(text: string, rowText: string): (Span & { value: string })[] {
     const joined = JOINED_CODES.exec(rowText)?.[0];
     if (!joined || !text.includes(joined) || townsCalled(joined).length > 0 || airportOfName(joined)) return [];
@@ -137,8 +141,7 @@ function labelledRole({ piece, start }: Mark): Role | undefined {
             .split(' ') ?? [];
     const last = words.at(-1) ?? '';
     // FRA is Frankfurt, and not the Norwegian "from".
-    const isCode = airportOfCode(last) !== undefined && !USUALLY_NO_AIRPORT.test(last);
-    if (!isCode && (ORIGIN.isExactly(last) || DESTINATION.isExactly(last))) return roleOfWords(last);
+    if (!isPlainAirportCode(last) && (ORIGIN.isExactly(last) || DESTINATION.isExactly(last))) return roleOfWords(last);
     if (words.length === 2 && (/^(?:at|in|em|en|station)$/i.test(last) || last.endsWith(':')))
         return roleOfWords(words[0] ?? '');
     const caption =

@@ -40,7 +40,7 @@ function hotelOf(part: Page, { first, last }: Stay): HotelFacts {
     return {
         kind: 'hotel',
         startLocal: withCheckTime(part, 'start', first),
-        endLocal: withCheckTime(part, 'end', last),
+        endLocal: last && withCheckTime(part, 'end', last),
         ...findVenue(part, 'lodging'),
         guests: findHeadCount(part),
         room: roomOf(part),

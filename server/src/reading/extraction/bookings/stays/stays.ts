@@ -12,7 +12,7 @@ import { findHeadCount, findNights } from '../people';
 
 export interface Stay {
     first: Day;
-    last: Day;
+    last?: Day;
     /** The rows that give its first and last day. */
     firstRow: number;
     lastRow: number;
@@ -30,6 +30,7 @@ const CHECK_LABELS = labelFinder([...OTHER, ...CHECKING]);
 const CHECK_TIME_LABELS = labelFinder([...OTHER, ...CHECKING, ['roomReady', 'start']]);
 /** A guest's arrival starts a stay, where a traveller's ends a leg. */
 const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['start', 'end']]);
+const ROOM_LABEL = bookingMatcher('room', 'lodging');
 const OF_GUESTS = bookingMatcher('stay', 'lodging', 'people');
 export const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
 const MAX_CHECK_OUT_DISTANCE = 20;
@@ -39,7 +40,7 @@ const MAX_STAYS = 5;
 const EARLIEST_CHECK_IN = '08:00';
 const LATEST_CHECK_OUT = '13:00';
 
-function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last: Day): Stay {
+function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last?: Day): Stay {
     return { first, last, firstRow: from.piece.row, lastRow: to.piece.row };
 }
 
@@ -62,7 +63,10 @@ function labelledStays(page: Page, labels: LabelFinder): Stay[] {
 function stayOfRange(page: Page): Stay[] {
     const nights = findNights(page);
     const hasChecks = [SAYS.checkIn, SAYS.checkOut].every((words) => page.rows.some(({ text }) => words.test(text)));
-    if (!nights && !hasChecks && !findHeadCount(page)) return [];
+    const hasRoomField = page.pieces.some(
+        ({ text, isAlone }) => (!isAlone || text.includes(':')) && ROOM_LABEL.isExactly(text.split(':')[0] ?? ''),
+    );
+    if (!nights && !hasChecks && !hasRoomField && !findHeadCount(page)) return [];
     const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
     const fits = (first: Day, last: Day): boolean => (nights ? addDays(first, nights) === last : first < last);
 
@@ -89,6 +93,17 @@ function stayOfRange(page: Page): Stay[] {
     const isOnlyDay =
         nights && opening && first && !last && !ahead.some((day) => day.role === 'end' || followsUntil(day));
     return isOnlyDay ? [stayAt(opening, opening, first, addDays(first, nights))] : [];
+}
+
+/** A hotel's reminder may give only the day to check in. */
+function openStay(page: Page): Stay[] {
+    const days = withRoles(page.days, CHECK_LABELS).filter(({ role }) => role !== 'other');
+    const checkIn = days.find(({ role }) => role === 'start');
+    if (!checkIn?.value || days.some(({ value }) => value !== checkIn.value)) return [];
+    const isAtHotel = STAYING.test(`${page.letter.from.name} ${page.letter.subject}`);
+    return isAtHotel && !page.rows.some(({ text }) => SAYS.dining.test(text))
+        ? [stayAt(checkIn, checkIn, checkIn.value)]
+        : [];
 }
 
 /** Arrival days and ranges of days are any trip's. They are a stay's where rooms and nights outweigh travel so far. */
@@ -119,11 +134,12 @@ export function findStays(page: Page, hasLegs: boolean): Stay[] {
     if (stays.length === 0 && !hasLegs && !departsFirst(page)) {
         const arrived = labelledStays(page, ARRIVAL_LABELS);
         stays = arrived.length > 0 ? arrived : stayOfRange(page);
+        if (stays.length === 0) stays = openStay(page);
         if (stays[0] && !isAboutStaying(page, stays[0])) return [];
     }
     // Nobody sleeps in two places, so a stay that overlaps an earlier one only repeats or prices it.
     const isFirstFor = (stay: Stay, index: number): boolean =>
-        stays.findIndex(({ first, last }) => first < stay.last && stay.first < last) === index;
+        stays.findIndex(({ first, last }) => !last || !stay.last || (first < stay.last && stay.first < last)) === index;
     return stays.filter(isFirstFor).slice(0, MAX_STAYS);
 }
 
@@ -139,8 +155,8 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
     const named = withRoles(page.times, CHECK_TIME_LABELS).filter((time) => time.role === role);
     const near = withRoles(page.times, ARRIVAL_LABELS).filter(
         (time) =>
-            (time.role === role && apart(time) <= MAX_TIME_DISTANCE && !SAYS.otherTransport.test(time.piece.text)) ||
-            (!time.role && isByDay(time)),
+            (time.role ? time.role === role && apart(time) <= MAX_TIME_DISTANCE : isByDay(time)) &&
+            !SAYS.otherTransport.test(page.rows[time.piece.row]?.text ?? ''),
     );
     const time = cheapest(named, apart) ?? named[0] ?? near[0];
     if (!time) return day;

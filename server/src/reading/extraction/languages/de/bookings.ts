@@ -13,7 +13,7 @@ export const bookings: BookingWords = {
     cancelled: `storniert, *stornierung*, annulliert, *annullierung, gestrichen, abgesagt, fällt aus, zugausfall`,
     wasCancelled: `storniert, annulliert, gestrichen, stornierungsbestätigung, fällt aus`,
     conditional: `falls, wenn, kann, können, kostenlos*, kostenfrei*, nicht, sollte, wird, werden, gilt, andernfalls,
-        sonst`,
+        sonst, im falle, darf`,
     changed: `*änderung*, geändert, umgebucht, umbuchung, verschoben, verspät*`,
     old: `alt, alte, alter, bisher*, ursprünglich*, vorher*, statt, annulliert*, storniert*`,
     new: `neu, neue, neuer, neuen, aktuell*, jetzt`,

@@ -8,7 +8,7 @@ export const bookings: BookingWords = {
         aanbieding*`,
     cancelled: `geannuleerd, annulering*`,
     wasCancelled: `geannuleerd`,
-    conditional: `als, indien, kan, kunt, niet, wordt`,
+    conditional: `als, indien, kan, kunt, niet, wordt, kunnen, worden, kun`,
     changed: `*wijziging*, gewijzigd, omgeboekt`,
     old: `oud, oude, oorspronkelijk*, vorige, in plaats van, geannuleerde`,
     new: `nieuw, nieuwe`,
