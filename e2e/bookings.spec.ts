@@ -151,6 +151,20 @@ test('a change and a cancellation show on every message, and in the calendar', a
     await inspectScreen(app, 'booking-cancelled');
 });
 
+test('the list does not say that there are no bookings while they cannot be loaded', async ({ app }) => {
+    const isCall = ({ pathname }: URL) => pathname === '/bookings';
+    await app.route(isCall, (route) => route.fulfill({ status: 500 }));
+    // Connecting would load them again, and take the button away.
+    await app.routeWebSocket(/socket\.io/, () => {});
+    await app.goto('/app/bookings');
+    await expect(app.getByText('This could not be loaded')).toBeVisible();
+    await expect(app.getByText('No upcoming bookings')).toBeHidden();
+
+    await app.unroute(isCall);
+    await button(app, 'Try again').click();
+    await expect(app.getByText('No upcoming bookings')).toBeVisible();
+});
+
 test('a wrong card can be hidden, which takes it off the list, and shown again', async ({ app, server, ann }) => {
     await open(app, await server.deliver(ann, confirmation(TABLE)));
     await button(app, 'Booking options').click();

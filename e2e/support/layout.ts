@@ -2,8 +2,10 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** As a phone's text size setting does: type grows, while margins, icons and the screen stay as they are. */
-export function enlargeText(page: Page) {
-    return page.evaluate((scale) => {
+export async function enlargeText(page: Page) {
+    // A browser narrows text to fit its row. A phone does so only where a class asks for it.
+    await page.addStyleTag({ content: ':where([dir=auto]) { flex-shrink: 0; min-width: 0 }' });
+    await page.evaluate((scale) => {
         const rules = [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules]);
         for (const rule of rules) {
             if (!(rule instanceof CSSStyleRule) || !/^\.(text|leading)-\\\[/.test(rule.selectorText)) continue;
@@ -22,12 +24,16 @@ export function layoutFaultsIn(boxes: Locator) {
             const { left, right } = box.getBoundingClientRect();
             const lines: { text: string; rect: DOMRect }[] = [];
             for (const nodes = document.createTreeWalker(box, NodeFilter.SHOW_TEXT); nodes.nextNode();) {
+                const block = nodes.currentNode.parentElement!.closest('div, h1, h2')!;
+                if (!block.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
                 const range = new Range();
                 range.selectNodeContents(nodes.currentNode);
                 const text = range.toString().trim();
                 // Text that is cut short on purpose still reports its hidden lines.
-                const shown = nodes.currentNode.parentElement!.closest('div')!.getBoundingClientRect();
-                for (const rect of range.getClientRects())
+                const shown = block.getBoundingClientRect();
+                const endsInDots =
+                    getComputedStyle(block).textOverflow === 'ellipsis' && block.scrollWidth > block.clientWidth;
+                for (const rect of endsInDots ? [shown] : range.getClientRects())
                     if (text && rect.top < shown.bottom - 4) lines.push({ text, rect });
             }
             // A line's box is a little larger than its letters.

@@ -37,7 +37,6 @@ export function Banner({
     onDismiss,
 }: BannerProps): ReactNode {
     const { t } = useTranslation();
-    const button = action && <Button variant="text" {...action} />;
     const isLong = text.length > SHORT_LENGTH;
     return (
         <View
@@ -46,16 +45,17 @@ export function Banner({
             className={`min-h-11 flex-row items-center rounded-xl pl-3 pr-1 ${TINTS[tone]}`}
         >
             <Icon name={icon} tone={tone} />
-            <View className="flex-1 px-2.5 py-2.5">
-                {title && (
-                    <Text size="detail" weight="semibold">
-                        {title}
-                    </Text>
-                )}
-                <Text size="detail">{text}</Text>
-                {isLong && button && <View className="-mb-2 -ml-2 items-start">{button}</View>}
+            <View className="flex-1 flex-row flex-wrap items-center pl-0.5">
+                <View className={`grow px-2 py-2.5 ${isLong ? 'w-full' : 'w-1/2'}`}>
+                    {title && (
+                        <Text size="detail" weight="semibold">
+                            {title}
+                        </Text>
+                    )}
+                    <Text size="detail">{text}</Text>
+                </View>
+                {action && <Button variant="text" className={isLong ? '-mt-2.5' : ''} {...action} />}
             </View>
-            {!isLong && button}
             {onDismiss && <IconButton icon="close" size={20} label={t('common.dismiss')} onPress={onDismiss} />}
         </View>
     );

@@ -5,8 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-    filled: 'min-h-[50px] px-2.5 bg-accent-fill',
-    outlined: 'min-h-11 px-2.5 border border-outline',
+    filled: 'min-h-[50px] px-4 bg-accent-fill',
+    outlined: 'min-h-11 px-3 border border-outline',
     text: 'min-h-11 px-2',
 };
 

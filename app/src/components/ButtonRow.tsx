@@ -8,10 +8,12 @@ const ROOM_FOR_EQUAL_WIDTHS = 350;
 /** Buttons that fill a line, and wrap when they must. Those that are false are left out. */
 export function ButtonRow({ buttons }: { buttons: (ButtonProps | false)[] }): ReactNode {
     const { width, fontScale } = useWindowDimensions();
-    const share = width / fontScale < ROOM_FOR_EQUAL_WIDTHS ? 'grow' : 'grow basis-0 web:min-w-fit';
+    const share = width / fontScale < ROOM_FOR_EQUAL_WIDTHS ? '' : 'basis-0 web:min-w-fit';
     return (
         <View className="flex-row flex-wrap gap-2">
-            {buttons.map((button, index) => button && <Button key={index} {...button} className={share} />)}
+            {buttons.map(
+                (button, index) => button && <Button key={index} {...button} className={`grow !px-2 ${share}`} />,
+            )}
         </View>
     );
 }

@@ -12,8 +12,6 @@ import { Header, type HeaderProps } from './Header';
 import { StatusBanners } from './StatusBanners';
 import { confirm } from './dialogs';
 
-const COLUMN = 'w-full max-w-[760px] self-center';
-
 interface FrameProps extends HeaderProps {
     /** For a pane beside a list, which shows them already. */
     hidesBanners?: boolean;
@@ -36,22 +34,25 @@ export function ListFrame({ hidesBanners, children, ...header }: PropsWithChildr
 interface DetailFrameProps extends FrameProps {
     /** Stays at the bottom, above the keyboard. */
     footer?: ReactNode;
+    /** On a wide window, a form reads better in a narrow column. */
+    isNarrow?: boolean;
 }
 
 /** A scrolling column with margins and gaps. */
-export function DetailFrame({ footer, children, ...frame }: PropsWithChildren<DetailFrameProps>): ReactNode {
+export function DetailFrame({ footer, isNarrow, children, ...frame }: PropsWithChildren<DetailFrameProps>): ReactNode {
     const insets = useSafeAreaInsets();
+    const column = `w-full self-center ${isNarrow ? 'max-w-[520px]' : 'max-w-[760px]'}`;
     const fieldInView = useFocusedFieldInView();
     return (
         <ListFrame {...frame}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow" {...fieldInView}>
-                <View className={`grow gap-3 p-4 ${COLUMN}`} style={{ marginBottom: footer ? 0 : insets.bottom }}>
+                <View className={`grow gap-3 p-4 ${column}`} style={{ marginBottom: footer ? 0 : insets.bottom }}>
                     {children}
                 </View>
             </ScrollView>
             {footer && (
                 <View className="border-t border-divider bg-surface" style={{ paddingBottom: insets.bottom }}>
-                    <View className={`gap-2 px-4 py-2.5 ${COLUMN}`}>{footer}</View>
+                    <View className={`gap-2 px-4 py-2.5 ${column}`}>{footer}</View>
                 </View>
             )}
         </ListFrame>
@@ -102,7 +103,7 @@ export function FormFrame(props: PropsWithChildren<FormFrameProps>): ReactNode {
         </>
     );
     return (
-        <DetailFrame {...frame} footer={footer}>
+        <DetailFrame {...frame} isNarrow footer={footer}>
             <View className="grow gap-5">{children}</View>
         </DetailFrame>
     );

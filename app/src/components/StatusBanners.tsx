@@ -7,6 +7,9 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 import { dismissNotice, useFeedbackStore, type Notice } from '@/stores/useFeedbackStore';
 import { useOutboxStore } from '@/stores/useOutboxStore';
 import { Banner } from './Banner';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
     const { action } = notice;
@@ -18,28 +21,40 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
     return <Banner {...notice} action={action && { label: action.label, onPress: act }} onDismiss={dismiss} />;
 }
 
-/** The "Offline" banner and the notices, on the screen that is in front. */
-export function StatusBanners(): ReactNode {
+/** One line, since it may stay for hours, and a ticket under it must still fit the screen. */
+function OfflineStrip(): ReactNode {
     const { t } = useTranslation();
+    const waiting = useOutboxStore((store) => store.calls.length);
+    return (
+        <View role="status" aria-live="polite" className="flex-row items-center gap-2 bg-divider pl-4 pr-1.5">
+            <Icon name="cloud-offline" size={18} tone="quiet" />
+            <View className="flex-1 flex-row flex-wrap gap-x-1.5 py-1">
+                <Text size="small" weight="semibold">
+                    {t('common.offline')}
+                </Text>
+                <Text size="small" className="max-w-full">
+                    {waiting > 0 ? t('common.waiting', { count: waiting }) : t('common.offlineDetail')}
+                </Text>
+            </View>
+            <IconButton icon="refresh" size={20} tone="accent" label={t('common.retry')} onPress={refreshStores} />
+        </View>
+    );
+}
+
+/** "Offline" and the newest notice, on the screen that is in front. Dismissing a notice shows the one before. */
+export function StatusBanners(): ReactNode {
     const isFocused = useIsFocused();
     const isOnline = useConnectionStore((store) => store.isOnline);
-    const waiting = useOutboxStore((store) => store.calls.length);
-    const notices = useFeedbackStore((store) => store.notices);
-    if (!isFocused || (isOnline && notices.length === 0)) return null;
+    const notice = useFeedbackStore((store) => store.notices.at(-1));
+    if (!isFocused) return null;
     return (
-        <View className="gap-2 px-4 pb-1 pt-3">
-            {!isOnline && (
-                <Banner
-                    tone="quiet"
-                    icon="cloud-offline"
-                    title={t('common.offline')}
-                    text={waiting > 0 ? t('common.waiting', { count: waiting }) : t('common.offlineDetail')}
-                    action={{ label: t('common.retry'), onPress: refreshStores }}
-                />
+        <>
+            {!isOnline && <OfflineStrip />}
+            {notice && (
+                <View className="px-4 pb-1 pt-3">
+                    <NoticeBanner notice={notice} />
+                </View>
             )}
-            {notices.map((notice) => (
-                <NoticeBanner key={`${notice.title} ${notice.text}`} notice={notice} />
-            ))}
-        </View>
+        </>
     );
 }

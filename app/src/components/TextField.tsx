@@ -34,8 +34,10 @@ export function Field(props: PropsWithChildren<FieldProps>): ReactNode {
     return (
         <View className="gap-2">
             {!isLabelHidden && (
-                <View className="flex-row items-baseline gap-1.5">
-                    <Text weight="medium">{label}</Text>
+                <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+                    <Text weight="medium" className="max-w-full">
+                        {label}
+                    </Text>
                     {isOptional && (
                         <Text size="small" tone="quiet">
                             {t('common.optional')}

@@ -58,7 +58,8 @@ export function formatListDay(moment: Instant): string {
 }
 
 export function formatTime(moment: Instant | Date, timeZone?: string): string {
-    return new Date(moment).toLocaleTimeString(undefined, { timeStyle: 'short', timeZone });
+    // A line must not break between a time and its AM or PM.
+    return new Date(moment).toLocaleTimeString(undefined, { timeStyle: 'short', timeZone }).replace(/\s/g, '\u00a0');
 }
 
 /** `Tomorrow, 18:30`. */

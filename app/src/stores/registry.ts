@@ -1,5 +1,5 @@
 /** Every store that holds a mailbox's data is listed here, so that it is kept fresh and wiped on sign-out. */
-import type { StoreApi } from 'zustand';
+import { create, type StoreApi } from 'zustand';
 import type { Change, Topic } from '@pfmail/common/api';
 
 interface Registration {
@@ -12,6 +12,7 @@ interface Registration {
 }
 
 interface Entry extends Registration {
+    store: object;
     reset: () => void;
     changedIds: Set<string>;
     isStale: boolean;
@@ -21,9 +22,24 @@ interface Entry extends Registration {
 const entries: Entry[] = [];
 let wipes = 0;
 
+/** Whether a store has been loaded since the app started, and if not, why the last try failed. */
+type LoadOutcome = { isLoaded: true } | { isLoaded: false; error: unknown };
+
+const useLoadOutcomes = create(() => new Map<object, LoadOutcome>());
+
+/** Undefined while the first try is under way. */
+export function useLoadOutcome(store: object): LoadOutcome | undefined {
+    return useLoadOutcomes((outcomes) => outcomes.get(store));
+}
+
+function recordOutcome({ store }: Entry, outcome: LoadOutcome): void {
+    const outcomes = useLoadOutcomes.getState();
+    if (!outcomes.get(store)?.isLoaded) useLoadOutcomes.setState(new Map(outcomes).set(store, outcome), true);
+}
+
 export function registerStore<Store>(store: StoreApi<Store>, registration: Registration = {}): void {
     const reset = (): void => store.setState(store.getInitialState(), true);
-    entries.push({ ...registration, reset, changedIds: new Set(), isStale: false });
+    entries.push({ ...registration, store, reset, changedIds: new Set(), isStale: false });
 }
 
 async function refreshUntilFresh(entry: Entry): Promise<void> {
@@ -31,8 +47,11 @@ async function refreshUntilFresh(entry: Entry): Promise<void> {
         const changedIds = [...entry.changedIds];
         entry.changedIds.clear();
         entry.isStale = false;
+        const isSameMailbox = watchMailbox();
+        let outcome: LoadOutcome = { isLoaded: true };
         // The cache stands meanwhile. The API client reports a lost connection, whose return refreshes again.
-        await entry.refresh?.(changedIds).catch(() => undefined);
+        await entry.refresh?.(changedIds).catch((error: unknown) => (outcome = { isLoaded: false, error }));
+        if (isSameMailbox()) recordOutcome(entry, outcome);
     }
     entry.running = undefined;
 }
@@ -61,6 +80,7 @@ export function watchMailbox(): () => boolean {
 
 export async function wipeStores(): Promise<void> {
     wipes += 1;
+    useLoadOutcomes.setState(new Map(), true);
     for (const entry of entries) {
         entry.isStale = false;
         entry.reset();

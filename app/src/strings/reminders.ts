@@ -10,6 +10,6 @@ export const reminders = {
     cancelled: 'Reminder cancelled',
     dismissFor: 'Dismiss reminder for {{title}}',
     deniedTitle: 'Notifications are off',
-    denied: 'Your reminder is saved, and will show in the app. Turn on notifications to be told on time.',
+    denied: 'Your reminder is saved. Turn them on to be told on time.',
     settings: 'Settings',
 } as const;

@@ -34,7 +34,7 @@ const LAYOUT_RULES = `
     html, body { margin: 0 !important; padding: 0 !important; height: auto !important; }
     body { font: 15px/1.45 system-ui, sans-serif; overflow-wrap: break-word; }
     #${SHEET_ID} { display: flow-root; padding: 14px 16px; transform-origin: 0 0; }
-    #${SHEET_ID} > :first-child { margin-top: 0; }
+    #${SHEET_ID} > :first-child, #${SHEET_ID} > div:first-child > :first-child { margin-top: 0; }
     img { max-width: 100%; height: auto; }
     a { overflow-wrap: anywhere; }
     pre { white-space: pre-wrap; }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { DetailFrame, FormFrame } from '@/components/Frames';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { LinkRow, SwitchRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { EmptyState } from '@/components/States';
@@ -67,7 +68,9 @@ export function AddressScreen({ route }: ScreenProps<'Address'>): ReactNode {
     if (address) return <AddressForm address={address} />;
     return (
         <DetailFrame title={t('addresses.address')}>
-            <EmptyState icon="at-outline" title={t('addresses.missing')} />
+            <OnceLoaded store={useAddressStore}>
+                <EmptyState icon="at-outline" title={t('addresses.missing')} />
+            </OnceLoaded>
         </DetailFrame>
     );
 }

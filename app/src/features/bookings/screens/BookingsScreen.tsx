@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { EmptyState } from '@/components/States';
@@ -48,7 +49,9 @@ export function BookingsScreen(): ReactNode {
     return (
         <DetailFrame title={t('bookings.title')}>
             {days.length === 0 && (
-                <EmptyState icon="ticket-outline" title={t('bookings.none')} detail={t('bookings.noneDetail')} />
+                <OnceLoaded store={useBookingStore}>
+                    <EmptyState icon="ticket-outline" title={t('bookings.none')} detail={t('bookings.noneDetail')} />
+                </OnceLoaded>
             )}
             {days.map((day) => (
                 <Section

@@ -14,7 +14,7 @@ export function HeaderLine({ label, end, children }: PropsWithChildren<HeaderLin
     return (
         <>
             <View className={`flex-row items-start gap-x-2 pl-4 ${end ? '' : 'pr-4'}`}>
-                <View className="min-h-12 min-w-14 justify-center">
+                <View className="min-h-12 min-w-10 justify-center">
                     <Text tone="quiet">{label}</Text>
                 </View>
                 <View className="min-h-12 min-w-0 flex-1 justify-center">{children}</View>

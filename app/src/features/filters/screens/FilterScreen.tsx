@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { EmptyState } from '@/components/States';
 import type { ScreenProps } from '@/routes';
 import { useFilterStore } from '@/stores/useFilterStore';
@@ -16,7 +17,9 @@ export function FilterScreen({ route }: ScreenProps<'Filter'>): ReactNode {
     if (filter) return <FilterForm key={filter.id} filter={filter} />;
     return (
         <DetailFrame title={t('filters.edit')}>
-            <EmptyState icon="funnel-outline" title={t('filters.missing')} />
+            <OnceLoaded store={useFilterStore}>
+                <EmptyState icon="funnel-outline" title={t('filters.missing')} />
+            </OnceLoaded>
         </DetailFrame>
     );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DetailFrame } from '@/components/Frames';
 import { MenuButton } from '@/components/MenuButton';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { LinkRow } from '@/components/Rows';
 import { Section } from '@/components/Section';
 import { EmptyState } from '@/components/States';
@@ -44,7 +45,9 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>): ReactNode
             footer={<Button variant="filled" icon="add" label={t('filters.new')} onPress={add} />}
         >
             {filters.length === 0 ? (
-                <EmptyState icon="funnel-outline" title={t('filters.none')} detail={t('filters.noneDetail')} />
+                <OnceLoaded store={useFilterStore}>
+                    <EmptyState icon="funnel-outline" title={t('filters.none')} detail={t('filters.noneDetail')} />
+                </OnceLoaded>
             ) : (
                 <Section footer={t('filters.footer')}>
                     {filters.map((filter, index) => (

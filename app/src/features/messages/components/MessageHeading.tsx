@@ -61,20 +61,18 @@ export function MessageHeading({ row, message }: HeadingProps): ReactNode {
                 aria-expanded={showsDetails}
                 accessibilityHint={t('mail.showDetails')}
                 onPress={() => setShowsDetails(!showsDetails)}
-                className="-mt-1 min-h-11 flex-row items-center gap-1 active:opacity-60"
+                className="-mt-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5 py-2 active:opacity-60"
             >
-                <View className="shrink flex-row flex-wrap gap-x-1">
-                    <Text size="small" weight="semibold" numberOfLines={1} className="max-w-full">
-                        {correspondentOf(row)}
+                <Text size="small" weight="semibold" numberOfLines={1} className="max-w-full">
+                    {correspondentOf(row)}
+                </Text>
+                {domain !== '' && (
+                    <Text size="small" tone="quiet" className="max-w-full">
+                        {domain}
                     </Text>
-                    {domain !== '' && (
-                        <Text size="small" tone="quiet" className="max-w-full">
-                            · {domain}
-                        </Text>
-                    )}
-                </View>
+                )}
                 <Icon name={showsDetails ? 'chevron-up' : 'chevron-down'} size={14} tone="quiet" />
-                <Text size="small" tone="quiet" className="ml-auto shrink-0 pl-2">
+                <Text size="small" tone="quiet" className="ml-auto">
                     {formatListDay(row.receivedAt)}
                 </Text>
             </Pressable>

@@ -52,7 +52,7 @@ function FoldRow({ label, isOpen, onPress }: { label: string; isOpen: boolean; o
             onPress={onPress}
             className="mb-2 min-h-11 flex-row items-center justify-between rounded-xl bg-surface px-4 active:opacity-60"
         >
-            <Text size="detail" weight="semibold" tone="accent">
+            <Text size="detail" weight="semibold" tone="accent" className="shrink">
                 {label}
             </Text>
             <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="accent" />

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailFrame } from '@/components/Frames';
 import { LeavingList, type Entry } from '@/components/LeavingList';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useReminders } from '@/features/reminders/hooks/useReminders';
 import { usePresent } from '@/hooks/usePresent';
 import type { ScreenProps } from '@/routes';
+import { useActionItemStore } from '@/stores/useActionItemStore';
 import { SHELVES, shelfOf } from '@pfmail/common/needs-you';
 import { cardEntry } from '../components/ItemCard';
 import { useActionItems } from '../hooks/useActionItems';
@@ -37,12 +39,14 @@ export function AllCardsScreen({ navigation }: ScreenProps<'AllCards'>): ReactNo
     return (
         <DetailFrame title={t('needsYou.allTitle')}>
             {entries.length === 0 ? (
-                <EmptyState
-                    icon="checkmark-done-outline"
-                    title={t('needsYou.empty')}
-                    detail={t('needsYou.emptyDetail')}
-                    action={{ label: t('needsYou.backToInbox'), onPress: navigation.goBack }}
-                />
+                <OnceLoaded store={useActionItemStore}>
+                    <EmptyState
+                        icon="checkmark-done-outline"
+                        title={t('needsYou.empty')}
+                        detail={t('needsYou.emptyDetail')}
+                        action={{ label: t('needsYou.backToInbox'), onPress: navigation.goBack }}
+                    />
+                </OnceLoaded>
             ) : (
                 <View className="-mt-3">
                     <LeavingList entries={entries} />

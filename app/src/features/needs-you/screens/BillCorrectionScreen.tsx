@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DateTimeInput } from '@/components/DateTimeInput';
 import { DetailFrame, FormFrame } from '@/components/Frames';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { Field, TextField } from '@/components/TextField';
@@ -109,11 +110,13 @@ export function BillCorrectionScreen({ route, navigation }: ScreenProps<'BillCor
     if (item?.kind === 'bill') return <BillForm bill={item} />;
     return (
         <DetailFrame title={t('needsYou.bill.formTitle')}>
-            <EmptyState
-                icon="receipt-outline"
-                title={t('needsYou.bill.notFound')}
-                action={{ label: t('needsYou.backToInbox'), onPress: navigation.goBack }}
-            />
+            <OnceLoaded store={useActionItemStore}>
+                <EmptyState
+                    icon="receipt-outline"
+                    title={t('needsYou.bill.notFound')}
+                    action={{ label: t('needsYou.backToInbox'), onPress: navigation.goBack }}
+                />
+            </OnceLoaded>
         </DetailFrame>
     );
 }

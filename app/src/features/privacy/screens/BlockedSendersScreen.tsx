@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DetailFrame } from '@/components/Frames';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { Section } from '@/components/Section';
 import { ShortForm } from '@/components/ShortForm';
 import { EmptyState } from '@/components/States';
@@ -33,11 +34,13 @@ export function BlockedSendersScreen(): ReactNode {
             footer={<Button variant="filled" icon="add" label={t('privacy.blockAddress')} onPress={add} />}
         >
             {senders.length === 0 ? (
-                <EmptyState
-                    icon="ban-outline"
-                    title={t('privacy.nobodyBlocked')}
-                    detail={t('privacy.nobodyBlockedDetail')}
-                />
+                <OnceLoaded store={useBlockedSenderStore}>
+                    <EmptyState
+                        icon="ban-outline"
+                        title={t('privacy.nobodyBlocked')}
+                        detail={t('privacy.nobodyBlockedDetail')}
+                    />
+                </OnceLoaded>
             ) : (
                 <Section footer={t('privacy.blockedFooter')}>
                     {senders.map(({ id, address }) => (

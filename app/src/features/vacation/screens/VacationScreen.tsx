@@ -1,21 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailFrame } from '@/components/Frames';
-import { ErrorState, LoadingState } from '@/components/States';
-import { useTask } from '@/hooks/useTask';
+import { OnceLoaded } from '@/components/OnceLoaded';
 import { useVacationStore } from '@/stores/useVacationStore';
 import { VacationForm } from '../components/VacationForm';
 
 export function VacationScreen(): ReactNode {
     const { t } = useTranslation();
-    const { vacation, load } = useVacationStore();
-    const { run, error } = useTask();
-    useEffect(() => void run(load), [run, load]);
+    const vacation = useVacationStore((store) => store.vacation);
 
     if (vacation) return <VacationForm saved={vacation} />;
     return (
         <DetailFrame title={t('vacation.title')}>
-            {error ? <ErrorState text={error} onRetry={() => run(load)} /> : <LoadingState />}
+            <OnceLoaded store={useVacationStore} />
         </DetailFrame>
     );
 }
