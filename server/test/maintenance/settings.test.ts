@@ -16,6 +16,8 @@ test.each([
     ['SMTP_RELAY_URL', "'smtps://user:secret@relay.example:465'"],
     ['FETCH_ALLOWED_HOSTS', 'http://127.0.0.1:9000/'],
     ['TRUSTED_PROXIES', 'localhost'],
+    ['DATABASE_URL', 'mysql://user:secret@db.example/mail'],
+    ['LOG_LEVEL', 'loud'],
     ['PORT', '80a'],
 ])('%s=%s is refused by its name, and no password is shown', (name, value) => {
     expect(() => readConfig({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*secret)`));
