@@ -132,7 +132,10 @@ const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
     ],
     [
         'a day in a wording that no list has',
-        { subject: 'Order 5512 has shipped', body: 'Keep an eye out on Friday, March 5.\nReturns end on March 12.' },
+        {
+            subject: 'Order 5512 has shipped',
+            body: 'Keep an eye out for it on Friday, March 5.\nReturns end on March 12.',
+        },
         { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-05', progress: 'shipped' },
     ],
     [
@@ -149,6 +152,11 @@ const CASES: [name: string, draft: Draft, ...parcels: Parcel[]][] = [
         'a day set in pieces, which is not the nearest Thursday',
         { subject: 'Your order 5512', body: '<p>Estimated delivery</p><p>THU</p><p>11</p><p>MAR</p>' },
         { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-11' },
+    ],
+    [
+        '"today" before its date, under a label',
+        { subject: 'Your order 5512', body: 'Arriving:\ntoday, 1 March' },
+        { shop: 'Acme', orderNumber: '5512', arrivalDate: '2027-03-01' },
     ],
     [
         'two days with "or" on a line between them',
@@ -336,6 +344,26 @@ describe('news of a parcel without a day makes no card, but is passed on', () =>
             actionItems: [],
             bookings: [],
             updates: [{ kind: 'parcel', status, shop: 'Acme', ...identity }],
+        });
+    });
+});
+
+describe('a shipping notice takes neither a day nor a number from', () => {
+    it.each([
+        'Your Black Friday order is on its way.',
+        'Tracking will be available tomorrow.',
+        'Join our workshop on Saturday, March 6.',
+        'Tomorrow and Tomorrow, paperback',
+        'Your parcel will be delivered between Monday and Friday.',
+        'We gave your parcel to the courier today, and it should arrive soon.',
+        `Return tracking number: ${UPS}`,
+        'Track order 55120000',
+        'Guten Morgen, Ihr Paket ist auf dem Weg und wir danken für die Bestellung.',
+    ])('"%s"', async (line) => {
+        const body = `${line}\n\nTracking number: ${POSTAL}`;
+        expect(await findingsIn({ subject: 'Order 5512 has shipped', body })).toMatchObject({
+            actionItems: [],
+            updates: [{ status: 'shipped', trackingNumber: POSTAL }],
         });
     });
 });

@@ -16,6 +16,8 @@ export interface DateWords {
     weekdays: string[];
     /** Today, tomorrow, the day after. */
     nearDays: string[];
+    /** These hold a day's name and mean no near day. */
+    notDays: string[];
     /** Stand before a day, and tell 3/4 from a fraction. */
     beforeDay: string[];
     /** Before a weekday, these rule out today. */

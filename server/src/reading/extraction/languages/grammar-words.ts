@@ -15,6 +15,7 @@ export interface GrammarWords {
     conditions: string[];
     negations: string[];
     choices: string[];
+    conjunctions: string[];
     /** Before "paid" or "delivered", these put it in the future. */
     futures: string[];
     /** These put it in the past, where they may stand far before it. */

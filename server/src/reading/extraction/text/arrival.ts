@@ -25,6 +25,7 @@ export interface Arrival extends Sentence {
 
 const MAX_DAYS_AHEAD = 180;
 const MAX_UNNAMED_DAYS_AHEAD = 14;
+const WORKING_WEEK_DAYS = 5;
 const MAX_PRONOUN_WORDS = 2;
 const MAX_SLOT_LINE_LENGTH = 60;
 
@@ -41,24 +42,28 @@ function isAboutParcel({ text, row }: Sentence, verbStart: number, notice: Parce
     return row < 0 || isShort || [words.things, grammar.possessives, grammar.addresses].some((list) => list.test(text));
 }
 
-/** An advert's promise, a choice still to be made, or the heading of an empty list. */
+/** An advert's promise, a choice still to be made, the heading of an empty list, or "Monday to Friday". */
 function isSetAside(mention: DayMention, notice: ParcelNotice): boolean {
     const { words, rows } = notice;
-    const { text, row, cues } = mention;
+    const { text, row, cues, value } = mention;
+    const isWorkingWeek =
+        value.isRelative && daysBetween(value.first ?? value.last, value.last) >= WORKING_WEEK_DAYS - 1;
     const isEmptyList = [0, 1, 2].some((step) => words.noParcels.test(rows[row + step]?.text ?? ''));
     const isInDoubt = text.endsWith('?') || (isConditional(mention, notice) && !words.handovers.test(text));
-    return cues.includes('other') || words.offers.test(text) || isInDoubt || isEmptyList;
+    return cues.includes('other') || words.offers.test(text) || isInDoubt || isEmptyList || isWorkingWeek;
 }
 
 /** Nothing names it, but it stands where a notice gives its news: by itself, with a time, or with the parcel. */
-function mayBeArrival({ text, value, lead, trail, cell }: DayMention, notice: ParcelNotice): boolean {
-    const { words, news, dates } = notice;
+function mayBeArrival({ text, value, lead, cell }: DayMention, notice: ParcelNotice): boolean {
+    const { words, grammar, news, dates } = notice;
     const ahead = daysBetween(dates.today, value.first ?? value.last);
     const isNews = news.some((sentence) => sentence.text === text && sentence.cell === cell);
     if (!isNews || ahead > MAX_UNNAMED_DAYS_AHEAD || words.otherDays.test(lead)) return false;
     // A notice prints its own date, and says "today" of what has happened.
     if (ahead < 1) return ahead === 0 && findTimeRanges(text, dates).length > 0;
-    return !value.isRelative || !value.first || words.things.test(lead + trail);
+    const isAlone = isOnlyLinks(wordsOf(text, notice), notice);
+    if (value.isRelative) return isAlone ? !value.first : words.things.test(lead);
+    return isAlone || words.things.test(text) || grammar.pronouns.test(lead);
 }
 
 function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undefined {
@@ -79,7 +84,8 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
     const hasDayAfterVerb = notice
         .figuresIn(text)
         .some(({ kind, start }) => kind === 'days' && start > (verb?.start ?? 0));
-    if (verb && value.start < verb.start && hasDayAfterVerb) return undefined;
+    const isInOtherClause = grammar.conjunctions.test(wordsOf(text.slice(value.end, verb?.start), notice));
+    if (verb && value.start < verb.start && (hasDayAfterVerb || isInOtherClause)) return undefined;
     if (verb) return endsWith(clauseBefore(text, verb.start), words.otherDays, notice) ? undefined : 'told';
     if (hasPrice) return undefined;
     if (cues.includes('vague')) return setting === 'prose' ? 'unnamed' : 'vague';

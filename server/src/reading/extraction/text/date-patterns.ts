@@ -62,7 +62,10 @@ function compile(language: Language): DatePatterns {
         nearDays,
         foreignMonths,
         date: new RegExp(String.raw`(?<![a-z\d]|\d:)(?:${iso}|${dayFirst}|${monthFirst}|${numeric})`, 'g'),
-        relativeDay: new RegExp(String.raw`(?<![a-z])(?:${wordsPattern([...nearDays.keys()])}|${weekday})`, 'g'),
+        relativeDay: new RegExp(
+            String.raw`(?<![a-z])(?:(?<notDay>${spokenWords('notDays')})|${wordsPattern([...nearDays.keys()])}|${weekday})`,
+            'g',
+        ),
         weekdayBefore: new RegExp(String.raw`(?<![a-z])(${weekday})\.?,? ?(?:the |den |le |dia |- )?$`),
         leadBefore: new RegExp(`(?<![a-z])${spokenWords('beforeDay')}:? $`),
         followingBefore: new RegExp(`(?<![a-z])${spokenWords('following')} $`),

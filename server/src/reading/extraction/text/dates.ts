@@ -160,7 +160,8 @@ export function findDays(text: string, context: DateContext): FoundDay[] {
         while ((dates[next]?.end ?? Infinity) + 2 < match.index) next++;
         const neighbour = dates[next];
         const touchesDate = neighbour && neighbour.start <= spanOf(match).end + 2;
-        const found = touchesDate ? undefined : readRelativeDay(match, text, context);
+        if (touchesDate) neighbour.start = Math.min(neighbour.start, match.index);
+        const found = touchesDate || match.groups?.notDay ? undefined : readRelativeDay(match, text, context);
         if (found) relative.push(found);
     }
     return [...dates, ...relative].sort((a, b) => a.start - b.start);

@@ -46,11 +46,12 @@ function isOtherThingDue({ text, row, setting }: DayMention, notice: BillNotice)
     const label = dueDateLabels.find(text);
     if (!label || row < 0 || setting !== 'prose') return false;
     const subject = text.slice(0, label.start).split(/[,:] /).findLast(Boolean) ?? '';
-    const { pronouns, possessives } = notice.grammar;
+    const { pronouns, conjunctions, possessives } = notice.grammar;
+    const nouns = blanked(subject, [...pronouns.findAll(subject), ...conjunctions.findAll(subject)]);
     return (
         !notice.figuresIn(text).some(({ kind }) => kind === 'money') &&
         ![titles, charges, paying, amountLabels, totalLabels, collections].some((list) => list.test(text)) &&
-        (possessives.test(subject) || !isOnlyLinks(blanked(subject, pronouns.findAll(subject)), notice))
+        (possessives.test(subject) || !isOnlyLinks(nouns, notice))
     );
 }
 

@@ -39,9 +39,13 @@ function leadingNumber(text: string, notice: Notice): string | undefined {
     return number.replace(/\D/g, '').length >= 5 && !/^\d{4}-\d\d-\d\d$/.test(number) ? number : undefined;
 }
 
-function labelledNumbers(notice: Notice, labels: WordMatcher): FoundNumber[] {
+function labelledNumbers(notice: ParcelNotice, labels: WordMatcher): FoundNumber[] {
     const rows = rowsWithSubject(notice);
-    const found = findLabelled(rows, labels, (text) => leadingNumber(text, notice));
+    const { orderLabels, otherTitles } = notice.words;
+    // Not "Track order 5512", nor a return's number.
+    const found = findLabelled(rows, labels, (text) => leadingNumber(text, notice)).filter(
+        ({ before, text }) => orderLabels.find(text)?.start !== 0 && !otherTitles.isExactly(before),
+    );
     const pieces = found.filter(({ before }) => !MASTER.test(before));
     return (pieces.length > 0 ? pieces : found).flatMap(({ value, row, text, place }) => {
         // Further numbers of the same length may follow, in the line or down the column.

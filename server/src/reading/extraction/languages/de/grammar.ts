@@ -19,4 +19,5 @@ export const addresses = phrases(`sie, ihnen, du, dir, bitte, hallo, geehrte*, w
 export const enclosures = phrases(`anbei, anhang, beigefügt*, angehängt*, anlage`);
 export const personal = phrases(`ich`);
 export const pitches = phrases(`sie haben gewonnen, sie wurden ausgewählt, lieber freund, lotterie, ohne schufa`);
-export const pronouns = phrases(`sie, er, es, und, aber, wird, werden, bereits, welche*`);
+export const pronouns = phrases(`sie, er, es, wird, werden, bereits, welche*`);
+export const conjunctions = phrases(`und, aber`);

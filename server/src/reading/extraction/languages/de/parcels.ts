@@ -4,8 +4,8 @@ export const things = phrases(`
     *paket, paket*, bestellbestätigung, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel,
     zustellung, ware, versand*, spedition`);
 export const otherTitles = phrases(`
-    storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten,
-    bewertung, warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen, abholung`);
+    storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten, bewertung,
+    warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen, abholung, retouren`);
 export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise, techniker, restaurant, dein essen`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
@@ -13,7 +13,7 @@ export const offers = phrases(`
 export const asides = phrases(`
     wählen, wähle, ändern, änderung*, umleiten, abholen, stornieren, widerruf*, rückgabe, gültig, aktion, erreichbar,
     erreichen {sie|uns}, kundenservice, zahlung, zahlbar, fällig, abgebucht, bereit, abhol*, packstation, gelagert,
-    lagerfrist, wunsch*, vorrätig, lieferbar, erstatt*`);
+    lagerfrist, wunsch*, vorrätig, lieferbar, erstatt*, möglich, verfügbar, aktiv`);
 export const arrivalLabels = phrases(`
     {voraussichtliche|geplante|erwartete|neue} {lieferung|zustellung|ankunft},
     {liefer|zustell|ankunfts}{termin|datum|tag},

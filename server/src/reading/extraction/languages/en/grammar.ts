@@ -6,7 +6,7 @@ export const links = phrases(`
     number, no, {order|package|parcel|shipment|item|items|delivery|bill|invoice|account}, in full, as follows, new,
     updated, changed, rescheduled, moved, set, scheduled, estimated, expected,
     {incl|inc|including|with} {vat|tax|taxes|gst}, end of day, due, supposed, meant, it's, approx, just, shortly,
-    on or after, on or {just|shortly} after, on or before, only, expected to be`);
+    on or after, on or {just|shortly} after, on or before, only, expected to be, est`);
 export const conditions = phrases(`
     if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your, until your,
     may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example, say that, assuming`);
@@ -36,4 +36,5 @@ export const pitches = phrases(`
     debt {consolidation|free}, no prescription, make money, work {from|at} home, absolutely free,
     click here to {claim|order}, marketing partners`);
 export const pronouns = phrases(`
-    it, they, that, that's, these, which, and, but, all, also, already, becomes, became, falls, fell, will`);
+    it, they, that, that's, these, which, all, also, already, becomes, became, falls, fell, will`);
+export const conjunctions = phrases(`and, but`);

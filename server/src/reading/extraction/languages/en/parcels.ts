@@ -15,16 +15,17 @@ export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
     appointment, e-tickets, your {tickets|seats}, doors open, please arrive,
-    your {wire|transfer|payment|refund} {of|to|is}, your {check|cheque} {should|will}, vacation package`);
+    your {wire|transfer|payment|refund} {of|to|is}, your {check|cheque} {should|will}, vacation package,
+    delivered {by|via} {email|e-mail}, delivered to your {inbox|email|device}`);
 export const offers = phrases(`
     order {by|before|within|now|today}, {shop|buy} {now|today|by}, orders placed, orders over, free {delivery|shipping},
     next order, guaranteed delivery for, {when|if} you order, ships free, {place|complete} {your|an} order,
     use {promo|} code, pre-order {your|now}`);
 export const asides = phrases(`
     change, choose, select, reschedule, cancel, collect, pick up, return, returns, sale, offer, expire, expires, ends,
-    valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge},
-    charged, payment, due date, warranty, review, generated, stock, backorder, instalment, installment, invoice, bill,
-    waiting, ready, drop off, release, released, restock*, points, coupon, voucher`);
+    valid, open, opening, closed, contact, call, support, questions, next {order|box|autoship|shipment|charge}, charged,
+    payment, due date, warranty, review, generated, stock, backorder, instalment, installment, invoice, bill, waiting,
+    ready, drop off, release, released, restock*, points, coupon, voucher, available, active`);
 export const arrivalLabels = phrases(`
     arriving, arrives, arrive,
     {estimated|expected|scheduled|anticipated|guaranteed|planned|projected|promised|new|revised|updated|rescheduled|est|est.}

@@ -11,3 +11,4 @@ export const following = phrases(`próximo`);
 export const until = phrases(`al, a, y, y el, y las, a las, hasta, hasta el`);
 export const beforeTime = phrases(`las`);
 export const afterTime = phrases(`horas, hs`);
+export const notDays = phrases(`la mañana, viernes santo`);

@@ -15,4 +15,5 @@ export const addresses = phrases(`usted, te, le, por favor, hola, estimad*`);
 export const enclosures = phrases(`adjunt*`);
 export const personal = phrases(`yo, te he, te mandé`);
 export const pitches = phrases(`{has|ha} {ganado|sido seleccionad*}, querido amigo, lotería`);
-export const pronouns = phrases(`que, y, pero, esta, este, cuya, cuyo, con`);
+export const pronouns = phrases(`que, esta, este, cuya, cuyo, con`);
+export const conjunctions = phrases(`y, pero`);

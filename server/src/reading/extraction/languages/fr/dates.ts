@@ -11,3 +11,4 @@ export const following = phrases(`prochain`);
 export const until = phrases(`au, à, et, et le, jusqu'au`);
 export const beforeTime = phrases(`vers`);
 export const afterTime = phrases(`heures`);
+export const notDays = phrases(`vendredi saint`);

@@ -16,5 +16,5 @@ export const addresses = phrases(`vous, tu, veuillez, merci, bonjour, madame, mo
 export const enclosures = phrases(`ci-joint*, pièce jointe`);
 export const personal = phrases(`je, j'ai`);
 export const pitches = phrases(`vous avez {gagné|été sélectionné*|été tiré au sort}, cher ami, loterie`);
-export const pronouns = phrases(`
-    il, elle, ils, elles, celle-ci, celui-ci, qui, et, mais, son, sa, dont, avec, une, l', arriv*`);
+export const pronouns = phrases(`il, elle, ils, elles, celle-ci, celui-ci, qui, son, sa, dont, avec, une, l', arriv*`);
+export const conjunctions = phrases(`et, mais`);

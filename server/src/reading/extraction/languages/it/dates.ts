@@ -11,3 +11,4 @@ export const following = phrases(`prossim*`);
 export const until = phrases(`al, alle, e, e il, e le, fino al`);
 export const beforeTime = phrases(`ore, alle, dalle`);
 export const afterTime: string[] = [];
+export const notDays = phrases(`venerdì santo`);

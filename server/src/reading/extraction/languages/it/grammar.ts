@@ -15,4 +15,5 @@ export const addresses = phrases(`ti, lei, gentile, ciao, preghiamo`);
 export const enclosures = phrases(`allegat*, allego`);
 export const personal = phrases(`io, ti ho`);
 export const pitches = phrases(`hai vinto, sei {stato|stata} selezionat*, caro amico, lotteria`);
-export const pronouns = phrases(`che, e, ma, questa, essa, con, cui`);
+export const pronouns = phrases(`che, questa, essa, con, cui`);
+export const conjunctions = phrases(`e, ma`);

@@ -12,3 +12,4 @@ export const following = phrases(`volgende, komende`);
 export const until = phrases(`tot, tot en met, t/m, en`);
 export const beforeTime = phrases(`om`);
 export const afterTime = phrases(`uur`);
+export const notDays = phrases(`goede {vrijdag|morgen}`);

@@ -15,4 +15,5 @@ export const addresses = phrases(`u, jij, graag, beste, geachte, gelieve`);
 export const enclosures = phrases(`bijlage, bijgevoegd*, bijgaand*, hierbij`);
 export const personal = phrases(`ik`);
 export const pitches = phrases(`{u heeft|je hebt} gewonnen, {u|je} bent geselecteerd, beste vriend`);
-export const pronouns = phrases(`die, deze, dit, hij, en, maar, met, als`);
+export const pronouns = phrases(`die, deze, dit, hij, met, als`);
+export const conjunctions = phrases(`en, maar`);

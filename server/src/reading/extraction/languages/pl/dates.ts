@@ -13,3 +13,4 @@ export const following = phrases(`przyszł*, następn*`);
 export const until = phrases(`do, a`);
 export const beforeTime = phrases(`godz., godz, godzinie, godzina`);
 export const afterTime: string[] = [];
+export const notDays = phrases(`wielki piątek`);

@@ -14,4 +14,5 @@ export const addresses = phrases(`prosimy, ci, ciebie, dzień dobry, szanown*, c
 export const enclosures = phrases(`załącz*`);
 export const personal = phrases(`ja, wysłałem, wysłałam`);
 export const pitches = phrases(`wygrałeś, wygrałaś, zostałeś wybrany, drogi przyjacielu`);
-export const pronouns = phrases(`któr*, i, a, ale, jej, jego, z, upływa, mija`);
+export const pronouns = phrases(`któr*, a, jej, jego, z, upływa, mija`);
+export const conjunctions = phrases(`i, ale`);

@@ -11,3 +11,4 @@ export const following = phrases(`próxim*`);
 export const until = phrases(`a, até, e, às, e as`);
 export const beforeTime = phrases(`pelas`);
 export const afterTime = phrases(`horas, hs`);
+export const notDays = phrases(`sexta-feira santa, segunda via`);

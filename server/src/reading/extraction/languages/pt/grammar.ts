@@ -15,4 +15,5 @@ export const addresses = phrases(`você, lhe, por favor, olá, prezad*, caro, ca
 export const enclosures = phrases(`anexo, anexa*, está disponível`);
 export const personal = phrases(`eu, enviei, mandei`);
 export const pitches = phrases(`você {ganhou|foi selecionad*|foi sortead*}, caro amigo`);
-export const pronouns = phrases(`que, e, mas, ela, ele, esta, com, cujo`);
+export const pronouns = phrases(`que, ela, ele, esta, com, cujo`);
+export const conjunctions = phrases(`e, mas`);
