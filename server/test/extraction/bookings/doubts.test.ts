@@ -32,6 +32,13 @@ test.each(['Your booking is cancelled after 24 hours without payment.', 'Has you
     },
 );
 
+test.each(['Your e-ticket and cancellation terms', 'Your receipt and hotel offers'])(
+    'a flight stands under the subject: %s',
+    async (subject) => {
+        expect(await linesOf(FLIGHT, subject)).toEqual([LINE]);
+    },
+);
+
 test('the second word of a title is no reference', async () => {
     const body = tables(`BOOKING POLICY\n\nReservation: K7PQ2M\n\n${FLIGHT}`);
     expect(await linesIn({ subject: 'Your itinerary', body })).toEqual([LINE]);

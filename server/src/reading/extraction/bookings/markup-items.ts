@@ -54,7 +54,7 @@ function partsOf(item: MarkupItem): MarkupItem[] {
     return parts.map((part) => ({ ...part, reservationNumber: referenceOf(part) ?? referenceOf(item) }));
 }
 
-/** A subject may be named by its id. In microdata with a stray or missing tag, it falls out or spills its properties. */
+/** A subject may be named by its id. In broken microdata, it falls out or spills its properties. */
 function subjectsOf(item: MarkupItem, kind: BookingKind, all: MarkupItem[]): MarkupItem[] {
     const own = itemsAt(item, 'reservationFor').map((subject) => ({
         ...all.find((other) => other['@id'] && other['@id'] === subject['@id']),

@@ -11,6 +11,7 @@ export interface Standing {
     /** It speaks of "your booking". */
     isYours: boolean;
     isNotBought: boolean;
+    isAdvert: boolean;
     hasOptOut: boolean;
     isSubjectOnBooking: boolean;
     invitesToBook: boolean;
@@ -24,6 +25,7 @@ const PROVISO_LENGTH = 16;
 const ABOUT_BOOKINGS = bookingMatcher('booking', 'reference', 'confirmed', 'reminder');
 const PERSONAL = bookingMatcher('reference', 'airlineReference', 'ticketNumber', 'cancelled', 'checkIn');
 const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
+const POLICY = bookingMatcher('conditional', 'terms');
 const TWO_AIRPORTS = /\([A-Z]{3}\)[^(]{1,80}\([A-Z]{3}\)/;
 const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
@@ -79,7 +81,7 @@ export function standingOf(letter: Letter): Standing | undefined {
     // A newsletter may speak of tickets and flights, but not of the reader's own.
     if (letter.isBulk && confirmation === 'none' && !PERSONAL.test(text)) return undefined;
 
-    const isCancelledInSubject = SAYS.cancelled.test(subject) && !SAYS.conditional.test(subject);
+    const isCancelledInSubject = SAYS.cancelled.test(subject) && !POLICY.test(subject);
     const cancellation = isCancelledInSubject
         ? subject
         : !SAYS.confirmed.test(subject)
@@ -89,6 +91,7 @@ export function standingOf(letter: Letter): Standing | undefined {
         confirmation,
         isYours,
         isSubjectOnBooking: ABOUT_BOOKINGS.test(subject),
+        isAdvert: SAYS.advert.test(subject),
         hasOptOut: SAYS.optOut.test(opening),
         isNotBought:
             SAYS.notBought.test(subject) ||
@@ -113,9 +116,10 @@ export function proofOfPurchase(
     const { confirmation, isYours, isSubjectOnBooking, invitesToBook, hasOptOut } = standing;
     const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
     if (standing.isNotBought || isMarkedAsOther) return 'none';
+    const isLabelled = references.some(({ list }) => isPlainLabel(list));
+    if (standing.isAdvert) return isLabelled ? 'legs' : 'none';
     const mayBeAdvert = (letter.isBulk || invitesToBook) && confirmation !== 'plain';
     if (references.length > 0 || (locatorInSubject(letter.subject) ?? bareLocator(letter))) {
-        const isLabelled = references.some(({ list }) => isPlainLabel(list));
         if (!mayBeAdvert || (isSubjectOnBooking && (isLabelled || confirmation !== 'none'))) return 'whole';
         const isPersonal = references.some(({ list }) => list !== 'code') || (isSubjectOnBooking && !letter.isBulk);
         return isPersonal ? 'legs' : 'none';

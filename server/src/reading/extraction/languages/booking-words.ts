@@ -26,12 +26,16 @@ export interface BookingWords {
     optOut?: string;
     /** In a subject: a quote, a search, a request, or a look back. */
     notBought?: string;
+    /** In a subject, says the same unless the message has a booking's reference. */
+    advert?: string;
     /** In a subject, one of these is enough. */
     cancelled?: string;
     /** In a body, it takes a statement. */
     wasCancelled?: string;
     /** Makes a mention of cancelling a policy and not news. */
     conditional?: string;
+    /** Does the same in a subject. */
+    terms?: string;
     changed?: string;
     old?: string;
     new?: string;

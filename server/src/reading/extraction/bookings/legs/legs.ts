@@ -91,9 +91,8 @@ function timedLegs(page: Page, slots: Slot[]): PlacedLeg[] {
         const later =
             (daysLater(slot.arrival) ?? Number(slot.last.value < slot.departure.value && kind === 'train')) -
             (daysLater(slot.departure) ?? 0);
-        const endLocal =
-            slot.arrival &&
-            `${days.arrival ?? addDays(day, Math.max(daysLater(slot.departure) ? 0 : -1, later))}T${slot.arrival.value}`;
+        const lastDay = days.arrival ?? addDays(day, Math.max(daysLater(slot.departure) ? 0 : -1, later));
+        const endLocal = slot.arrival && `${lastDay}T${slot.arrival.value}`;
         legs.push({
             slot,
             route,

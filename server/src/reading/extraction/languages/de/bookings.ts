@@ -20,7 +20,7 @@ export const bookings: BookingWords = {
     schedule: `*zeit, *zeiten, datum, *daten, *verbindung, buchung, reiseplan, termin`,
     reference: `buchungscode, buchungsnummer, buchungsnr, buchungs-nr, buchungsreferenz, reservierungsnummer,
         reservierungscode, reservierungsnr, reservierungs-nr, bestätigungsnummer, bestätigungscode, auftragsnummer,
-        auftrags-nr, auftragsnr, reservierungs-id, buchungs-id, reservierungs-nummer, buchungs-nummer`,
+        auftrags-nr, auftragsnr, reservierungs-id, buchungs-id, reservierungs-nummer, buchungs-nummer, buchungs-code`,
     airlineReference: `airline-buchungscode, buchungscode der airline, buchungscode der fluggesellschaft,
         airline-{buchungsnr|buchungsnummer|referenz}, check-in-code`,
     looseReference: `referenz, buchung, reservierung, auftrag, *bestätigung, vorgang`,
@@ -92,4 +92,5 @@ export const bookings: BookingWords = {
     adults: `erwachsene*`,
     generalTalk: `züge, flüge, busse, stündlich, frühstück`,
     extras: `*wunsch, *wünsche, sitzplatz*, punkte, meilen`,
+    terms: `*bedingungen, *frist, *richtlinie*`,
 };

@@ -16,7 +16,7 @@ export const bookings: BookingWords = {
     reference: `localizador, localizador de reserva, código de reserva, código de la reserva, número de reserva,
         nº de reserva, n.º de reserva, referencia de reserva, referencia de la reserva, código de confirmación,
         número de confirmación, reserva nº, {clave|código|número} de reservación, clave de {reserva|confirmación},
-        código de compra`,
+        código de compra, reserva n.º`,
     airlineReference: `localizador de la aerolínea, código {de|para|para el} {web|} check-in, código de la aerolínea`,
     looseReference: `referencia, reserva, confirmación, reservación`,
     ticketNumber: `número de billete, nº de billete`,
@@ -80,4 +80,5 @@ export const bookings: BookingWords = {
     optOut: `{darte|darse} de baja`,
     generalTalk: `trenes, vuelos, autobuses, cada, desayuno`,
     extras: `peticiones, asiento*, puntos`,
+    terms: `condiciones`,
 };

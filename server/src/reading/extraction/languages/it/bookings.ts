@@ -76,4 +76,5 @@ export const bookings: BookingWords = {
     optOut: `disiscriviti`,
     generalTalk: `treni, voli, navetta, ogni, colazione`,
     extras: `richiest{a|e} special{e|i}, punti`,
+    terms: `condizioni`,
 };

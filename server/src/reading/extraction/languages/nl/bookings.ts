@@ -14,7 +14,7 @@ export const bookings: BookingWords = {
     new: `nieuw, nieuwe`,
     schedule: `*tijd, *tijden, *schema, boeking`,
     reference: `boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer, reserveringscode,
-        bevestigingsnummer, bevestigingscode`,
+        bevestigingsnummer, bevestigingscode, boekingsnr, reserveringsnr`,
     looseReference: `referentie, referentienummer, boeking, reservering, *bevestiging`,
     flight: `vlucht*, heenvlucht, terugvlucht, luchthaven`,
     train: `trein*, spoor, rijtuig, centraal`,
@@ -70,4 +70,5 @@ export const bookings: BookingWords = {
     adults: `volwassene*`,
     airlineReference: `incheckcode`,
     generalTalk: `treinen, vluchten, bussen, elk uur, ontbijt`,
+    terms: `*voorwaarden`,
 };

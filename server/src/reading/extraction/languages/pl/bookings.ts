@@ -14,7 +14,7 @@ export const bookings: BookingWords = {
     new: `nowy, nowa, nowe`,
     schedule: `godzin*, rozkład, plan`,
     reference: `numer rezerwacji, nr rezerwacji, kod rezerwacji, numer potwierdzenia, kod potwierdzenia, rezerwacja nr,
-        rezerwację nr, rezerwacji nr`,
+        rezerwację nr, rezerwacji nr, nr rez`,
     looseReference: `rezerwacja, rezerwacji`,
     ticketNumber: `numer biletu, nr biletu, bilet nr`,
     flight: `lot, lotu, loty, rejs, rejsu, lotnisko, wylot, przylot`,
@@ -76,4 +76,5 @@ export const bookings: BookingWords = {
     optOut: `wypisz się`,
     adults: `dorosł*`,
     generalTalk: `pociągi, autobusy, śniadani*`,
+    terms: `warunki`,
 };

@@ -69,4 +69,5 @@ export const bookings: BookingWords = {
     reminder: `lembrete`,
     optOut: `descadastr*`,
     generalTalk: `comboios, voos, café da manhã`,
+    terms: `condições`,
 };
