@@ -21,7 +21,7 @@ export function Chip({ label, onPress, icon, isSelected, accessibilityLabel = la
             aria-pressed={isSelected}
             accessibilityState={{ selected: isSelected }}
             onPress={() => onPress()}
-            className="min-h-11 max-w-[92%] justify-center active:opacity-60"
+            className="min-h-11 max-w-[96%] justify-center active:opacity-60"
         >
             <View className={`flex-row items-center gap-1.5 rounded-full border px-3 py-1.5 ${look}`}>
                 {icon && <Icon name={icon} size={16} tone={tone} />}

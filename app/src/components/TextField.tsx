@@ -89,7 +89,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     const calmBorder = isFocused ? 'border-accent' : 'border-outline';
     const box = `rounded-lg border bg-surface px-3 ${isInvalid ? 'border-error' : calmBorder}`;
     // Until something is typed it needs little room, so it stays on the last line of what it follows.
-    const widthAfterStart = input.value ? 'w-36 grow' : 'w-2 grow';
+    const widthAfterStart = input.value ? 'w-36 grow' : 'w-px grow';
     const fills = isBare && input.multiline;
     const control = (
         <View
