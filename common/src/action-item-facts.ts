@@ -59,7 +59,7 @@ export interface ParcelFacts {
     /** A time slot on the recipient's wall clock, `HH:mm`. "By 20:00" has only slotEnd. */
     slotStart?: string;
     slotEnd?: string;
-    progress?: 'shipped' | 'delayed' | 'out-for-delivery';
+    progress?: 'shipped' | 'delayed' | 'out-for-delivery' | 'ready-for-collection';
 }
 
 export type ActionItemFacts = InvitationFacts | BillFacts | ParcelFacts;
@@ -70,7 +70,10 @@ export type ParcelUpdate = { kind: 'parcel'; status: 'shipped' | 'delayed' } & P
     'shop' | 'carrier' | 'trackingNumber' | 'orderNumber'
 >;
 
-/** News that only ends an earlier card. It carries whatever identifies that card. */
+/** Why a parcel is no longer on its way. */
+export type ParcelEnding = 'delivered' | 'order-cancelled' | 'ready-for-collection';
+
+/** News that only ends what an earlier card announced. It carries whatever identifies that card. */
 export type ActionItemUpdate =
     | ({ kind: 'invitation'; status: 'cancelled' } & Pick<
           InvitationFacts,
@@ -80,4 +83,4 @@ export type ActionItemUpdate =
           BillFacts,
           'payee' | 'amount' | 'currency' | 'reference' | 'accountNumber'
       >)
-    | ({ kind: 'parcel'; status: 'delivered' } & Pick<ParcelFacts, 'carrier' | 'trackingNumber' | 'orderNumber'>);
+    | ({ kind: 'parcel'; status: ParcelEnding } & Pick<ParcelFacts, 'carrier' | 'trackingNumber' | 'orderNumber'>);

@@ -59,10 +59,11 @@ export function asOf(item: ActionItem, present: Present): ActionItem {
     return { ...current, status: statusOf(current, present) };
 }
 
-/** The day that an item is about; for a range, its first. */
-function dayOf(item: ActionItem, { timeZone }: Present): Day | undefined {
+/** The day that an item is about; for a range, its first. A parcel that waits can be fetched today. */
+function dayOf(item: ActionItem, { timeZone, today }: Present): Day | undefined {
     if (item.kind === 'bill') return item.dueDate;
-    if (item.kind === 'parcel') return item.arrivalFrom ?? item.arrivalDate;
+    if (item.kind === 'parcel')
+        return item.progress === 'ready-for-collection' ? today : (item.arrivalFrom ?? item.arrivalDate);
     return isDay(item.eventStart) ? item.eventStart : dayIn(Date.parse(item.eventStart), timeZone);
 }
 

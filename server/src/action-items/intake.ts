@@ -26,9 +26,8 @@ function newsIn({ actionItems, updates }: Findings): News[] {
     const changes = updates.flatMap((update): News | [] => {
         if (update.kind === 'invitation' || update.kind === 'bill') return update;
         if (update.kind !== 'parcel') return [];
-        if (update.status === 'delivered') return update;
         const { status, ...facts } = update;
-        return { ...facts, progress: status };
+        return status === 'shipped' || status === 'delayed' ? { ...facts, progress: status } : { ...facts, status };
     });
     return [...actionItems, ...changes].slice(0, MAX_NOTICES_A_MESSAGE);
 }

@@ -82,6 +82,52 @@ it('keeps one card as its mail arrives, and leads older messages to the newest',
     expect(early.actionItems).toMatchObject([card]);
 });
 
+describe('a parcel that will not come to the door', () => {
+    const news = (what: string, from = parcelMail('').from) => ({
+        from,
+        subject: `Your order ${what}`,
+        text: 'Order number: NB-88213',
+    });
+    const [CANCELLED, READY] = ['has been cancelled', 'is ready for collection'];
+
+    it('is closed when its order is cancelled', async () => {
+        const { server, ann, needsYou } = await start();
+        const [{ id }] = (await server.deliver(ann, parcelMail('2027-03-11'))).actionItems;
+        const { actionItems } = await server.deliver(ann, news(CANCELLED));
+        expect(actionItems).toMatchObject([{ id, status: 'dismissed', outcome: 'cancelled' }]);
+        expect(await needsYou()).toEqual([]);
+    });
+
+    it('waits for collection past its day, until it is handed over', async () => {
+        const { server, ann, needsYou } = await start();
+        const [{ id }] = (await server.deliver(ann, parcelMail('2027-03-11'))).actionItems;
+        await server.deliver(ann, news(READY));
+        await server.moveClockTo('2027-03-14T12:00:00Z');
+        const [card] = await needsYou();
+        expect(card).toMatchObject({ id, progress: 'ready-for-collection', trackingNumber: 'SP4471093277' });
+        expect(card.arrivalDate).toBeUndefined();
+        const { actionItems } = await server.deliver(ann, news('has been delivered'));
+        expect(actionItems).toMatchObject([{ id, outcome: 'delivered' }]);
+    });
+
+    it('is on its way again when a new day is given', async () => {
+        const { server, ann, needsYou } = await start();
+        for (const mail of [parcelMail('2027-03-10'), news(READY), parcelMail('2027-03-12')]) {
+            await server.deliver(ann, mail);
+            await server.advanceClock(1000);
+        }
+        expect(await needsYou()).toMatchObject([{ arrivalDate: '2027-03-12', progress: 'shipped' }]);
+    });
+
+    it.each([CANCELLED, READY])('is left alone by a stranger or forger who says that it %s', async (what) => {
+        const { server, ann, needsYou } = await start();
+        const forged = news(what, 'orders@forged.northwind.example');
+        for (const mail of [forged, parcelMail('2027-03-11'), forged, news(what, 'a@plots.example')])
+            await server.deliver(ann, mail);
+        expect(await needsYou()).toMatchObject([{ arrivalDate: '2027-03-11', progress: 'shipped' }]);
+    });
+});
+
 it('says when a sender is new or not authenticated', async () => {
     const { server, ann } = await start();
     const senderOf = async (mail: object) => (await server.deliver(ann, mail)).actionItems[0].sender;

@@ -348,6 +348,50 @@ describe('news of a parcel without a day makes no card, but is passed on', () =>
     });
 });
 
+describe('a parcel that will not come to the door', () => {
+    const [ORDER, TRACKED] = [{ orderNumber: '551234' }, { trackingNumber: POSTAL }];
+    const marked = (orderStatus: string) =>
+        jsonLd({ '@type': 'ParcelDelivery', partOfOrder: { ...ORDER, orderStatus } });
+    const NOTICES: Record<string, [string, string, Parcel][]> = {
+        'order-cancelled': [
+            ['Your order 551234 was canceled', 'Estimated delivery: March 4', ORDER],
+            ['About order 551234', "We're sorry, we had to cancel your order. Your refund is on its way.", ORDER],
+            ['Stornierung', 'Wir haben Ihre Bestellung 551234 wie gewünscht storniert.', ORDER],
+            ['Votre commande 551234', 'Votre commande a été annulée et vous ne serez pas débité.', ORDER],
+            ['Hello', marked('OrderCancelled'), ORDER],
+        ],
+        'ready-for-collection': [
+            ['Order 551234 is ready for pickup', 'Bring your code by Friday 5 March.', ORDER],
+            ['Your parcel has arrived', `Your parcel ${POSTAL} is ready to collect until 8 March.`, TRACKED],
+            ['Ihre Sendung', `Ihr Paket ${POSTAL} liegt in der Filiale für Sie zur Abholung bereit.`, TRACKED],
+            ['Twoja paczka czeka na odbiór', `Numer przesyłki: ${POSTAL}. Odbierz ją do 3 marca, dziękujemy.`, TRACKED],
+            ['Hello', marked('OrderPickupAvailable'), ORDER],
+        ],
+    };
+    describe.each(Object.entries(NOTICES))('is %s', (status, notices) => {
+        it.each(notices)('by "%s"', async (subject, body, identity) => {
+            const { actionItems, updates } = await findingsIn({ subject, body });
+            expect([...actionItems, ...updates]).toEqual([{ kind: 'parcel', status, ...identity }]);
+        });
+    });
+
+    it.each([
+        'An item in your order has been cancelled',
+        'Your order was partially cancelled',
+        'Your order could not be cancelled',
+        'Your order will be cancelled',
+        'The return for your order was cancelled',
+        'Ihre Bestellung kann noch bis zum Versand von Ihnen storniert werden',
+        'We will write when your order is ready for collection',
+        'Your order is almost ready for pickup',
+        'Your order is ready for collection from Thursday 4 March',
+        'Your parcel is ready for collection by the courier',
+    ])('is not what "%s" says', async (line) => {
+        const { updates } = await findingsIn({ subject: line, body: `${line}.\n\nOrder number: 551234` });
+        expect(updates).toEqual([]);
+    });
+});
+
 describe('a shipping notice takes neither a day nor a number from', () => {
     it.each([
         'Your Black Friday order is on its way.',

@@ -78,7 +78,8 @@ export function billChangeOf({ previous, currency, isCorrected }: Bill): string 
     return t('needsYou.bill.changedFrom', { value });
 }
 
-export function arrivalOf({ arrivalFrom, arrivalDate }: Parcel, today: Day): string {
+export function arrivalOf({ arrivalFrom, arrivalDate, progress }: Parcel, today: Day): string {
+    if (progress === 'ready-for-collection') return t('needsYou.parcel.readyForCollection');
     if (!arrivalDate) return t('needsYou.parcel.noDay');
     const day = formatDay(arrivalDate);
     if (arrivalDate < today) return t('needsYou.parcel.expected', { day });

@@ -1,4 +1,5 @@
 /** Whether news of a parcel is about one that we already have. One order can be several parcels. */
+import type { Outcome } from '@pfmail/common/action-items';
 import { DAY_MS } from '@pfmail/common/time';
 import { agree, factsIn, isUpdate, latest, type ParcelNotice } from './notice';
 
@@ -6,6 +7,13 @@ import { agree, factsIn, isUpdate, latest, type ParcelNotice } from './notice';
 const UNNUMBERED_DAYS = 10;
 /** Carriers use a number again, so news this long after a parcel's last day is about another. */
 const REUSE_DAYS = 60;
+
+/** What closed the card. A parcel that came although it was cancelled is delivered. */
+export function parcelOutcome(group: ParcelNotice[]): Outcome | undefined {
+    const endings = group.flatMap(({ news }) => (isUpdate(news) ? news.status : []));
+    if (endings.includes('delivered')) return 'delivered';
+    return endings.includes('order-cancelled') ? 'cancelled' : undefined;
+}
 
 /** How surely `notice` belongs with the earlier `group`; 0 when it does not. */
 export function parcelMatch(group: ParcelNotice[], notice: ParcelNotice): number {
@@ -20,13 +28,14 @@ export function parcelMatch(group: ParcelNotice[], notice: ParcelNotice): number
     const sameOrder = agree(news.orderNumber, latest(known, 'orderNumber'));
     const isListedBeside = group.some(({ messageId }) => messageId === notice.messageId);
     if (sameOrder === false || isListedBeside) return 0;
-    // More news of an order that was delivered is about another of its parcels.
-    if (known.some(isUpdate)) return 0;
+    // More news of an order that has come is about another of its parcels, unless it ends the wait for this one.
+    if (isUpdate(news) ? parcelOutcome(group) : known.some(isUpdate)) return 0;
 
     const isOnTheDay =
         latest(factsIn(group), 'arrivalDate') ===
         (isUpdate(news) ? new Date(notice.writtenAt).toISOString().slice(0, 10) : (news.arrivalDate ?? null));
     if (sameOrder) return isOnTheDay ? 4 : 3;
+    if (parcelOutcome([notice]) === 'cancelled') return 0;
 
     // With nothing to compare, only the same sender's news that moves a parcel on can be about it.
     const last = group.at(-1);

@@ -1,4 +1,5 @@
 /** What a group of notices adds up to. */
+import { known } from '@/reading/extraction/known';
 import type { BillFacts, InvitationFacts, ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Bill, Invitation, Outcome, Parcel } from '@pfmail/common/action-items';
 import { occurrencesOf } from '@pfmail/common/needs-you';
@@ -16,6 +17,7 @@ import {
     type InvitationNotice,
     type Notice,
 } from './notice';
+import { parcelOutcome } from './same-parcel';
 import { mayChange } from './trust';
 
 export interface Summary {
@@ -157,12 +159,19 @@ function foldParcel(notices: ParcelNotice[]): ParcelFacts {
 
 function summariseParcel(group: ParcelNotice[]): Summary | undefined {
     const steps = stepsOf(group, foldParcel);
-    if (steps.every(({ facts }) => !facts.arrivalDate)) return undefined;
     const facts = steps.at(-1)?.facts;
+    if (!facts || steps.every((step) => !step.facts.arrivalDate)) return undefined;
+    const outcome = parcelOutcome(group);
+    // A later day means that it will be brought after all.
+    const newest = group.findLast(({ news }) => isUpdate(news) || news.arrivalDate);
+    if (!outcome && newest && isUpdate(newest.news)) {
+        const { kind, shop, carrier, trackingNumber, orderNumber } = { ...newest.news, ...known(facts) };
+        return { facts: { kind, shop, carrier, trackingNumber, orderNumber, progress: 'ready-for-collection' } };
+    }
     const { previous } = lastChange(steps, ({ arrivalDate }, after) =>
         arrivalDate && arrivalDate < (after.arrivalDate ?? '~') ? { arrivalDate } : undefined,
     );
-    return facts && { facts: { ...facts, previous }, outcome: steps.length < group.length ? 'delivered' : undefined };
+    return { facts: { ...facts, previous }, outcome };
 }
 
 /** Undefined while the group has only a receipt that came before its bill, or news of a parcel without a day. */

@@ -6,7 +6,7 @@ import { readMarkedUpParcels } from './markup/parcels';
 import { senderName } from './sender-name';
 import { mayBeParcel, type ParcelReading, readParcelSheet } from './text/parcels';
 
-const isNews = ({ isDelivered, facts }: ParcelReading): boolean => isDelivered || facts.arrivalDate !== undefined;
+const isNews = ({ ending, facts }: ParcelReading): boolean => (ending ?? facts.arrivalDate) !== undefined;
 
 /** The first sheet that has news, or else the first that has a number. */
 function readSheets(letter: Letter): ParcelReading[] {
@@ -32,7 +32,7 @@ function completed(marked: ParcelReading, written: ParcelReading[], letter: Lett
         ...(!arrivalDate && { arrivalFrom }),
         ...known(marked.facts),
     };
-    return { isDelivered: marked.isDelivered || (same?.isDelivered ?? false), facts };
+    return { ending: marked.ending ?? same?.ending, facts };
 }
 
 export function readParcels(letter: Letter): Partial<Findings> {
@@ -44,12 +44,12 @@ export function readParcels(letter: Letter): Partial<Findings> {
             : written;
 
     const findings: Pick<Findings, 'actionItems' | 'updates'> = { actionItems: [], updates: [] };
-    for (const { isDelivered, facts } of readings) {
+    for (const { ending, facts } of readings) {
         const { shop, carrier, trackingNumber, orderNumber, arrivalDate, progress } = facts;
         const identity = { kind: 'parcel' as const, carrier, trackingNumber, orderNumber };
-        if (!isDelivered && arrivalDate) findings.actionItems.push(known({ kind: 'parcel', ...facts }));
+        if (!ending && arrivalDate) findings.actionItems.push(known({ kind: 'parcel', ...facts }));
         else if (!trackingNumber && !orderNumber) continue;
-        else if (isDelivered) findings.updates.push(known({ ...identity, status: 'delivered' }));
+        else if (ending) findings.updates.push(known({ ...identity, status: ending }));
         else if (progress === 'delayed') findings.updates.push(known({ ...identity, shop, status: progress }));
         else if (trackingNumber) findings.updates.push(known({ ...identity, shop, status: 'shipped' }));
     }

@@ -40,7 +40,8 @@ export function ParcelCard({ item, present, onOpen }: CardProps<Parcel>): ReactN
                 )
             }
         >
-            {item.outcome && <Line lead={t('needsYou.parcel.delivered')} tone="success" />}
+            {item.outcome === 'delivered' && <Line lead={t('needsYou.parcel.delivered')} tone="success" />}
+            {item.outcome === 'cancelled' && <Line lead={t('needsYou.parcel.cancelled')} tone="quiet" />}
             {status !== 'dismissed' && (
                 <Line
                     lead={arrivalOf(item, present.today)}

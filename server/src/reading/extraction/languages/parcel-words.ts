@@ -45,6 +45,11 @@ export interface ParcelWords {
     deliveredLabels: string[];
     /** After "delivered" or "arrived", these are only a stop on the way. */
     depots: string[];
+    /** It is ready for the reader to fetch. */
+    waiting: string[];
+    cancelled: string[];
+    /** A sentence with these cancels or holds ready only a part or something else, or does not do so yet. */
+    caveats: string[];
 
     trackingLabels: string[];
     /** Trusted only before a long number, when nothing surer is found. */

@@ -1,5 +1,5 @@
 /** Reads one sheet as news of parcels. */
-import type { ParcelFacts } from '@pfmail/common/action-item-facts';
+import type { ParcelEnding, ParcelFacts } from '@pfmail/common/action-item-facts';
 import type { Letter, Sheet } from '../documents/letter';
 import { GRAMMAR_WORDS } from '../languages/grammar-words';
 import { PARCEL_WORDS } from '../languages/parcel-words';
@@ -10,12 +10,12 @@ import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
 import { noticeOf, openingOf } from './notice';
 import { isShipment, TITLES } from './parcel-signs';
-import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
+import { isDelivered, outForDelivery, type ParcelNotice, stageOf, whyNotComing } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { hintsIn, vocabularies } from './vocabulary';
 
 export interface ParcelReading {
-    isDelivered: boolean;
+    ending?: ParcelEnding;
     facts: Omit<ParcelFacts, 'kind'>;
 }
 
@@ -105,18 +105,21 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const numbers = findTrackingNumbers(notice, namedCarrier, orderNumber);
     const arrivals = findArrivals(notice);
     const carrier = namedCarrier ?? numbers.map(({ number }) => carrierOfNumber(number)).find(Boolean);
-    if (!isShipment({ hasTracking: numbers.length > 0, carrier, orderNumber, arrival: arrivals[0] }, notice)) return [];
+    const isOnVan = outForDelivery(notice) !== undefined;
+    const isLater = arrivals.some(({ days, standing }) => standing !== 'unnamed' && days.arrivalDate > dates.today);
+    const halt = whyNotComing(notice, isOnVan || isLater);
+    const evidence = { hasTracking: numbers.length > 0, carrier, orderNumber, arrival: arrivals[0] };
+    if (!halt && !isShipment(evidence, notice)) return [];
 
     const identify = (trackingNumber?: string): ParcelReading['facts'] => ({
         carrier: namedCarrier ?? (trackingNumber && carrierOfNumber(trackingNumber)),
         trackingNumber,
         orderNumber: orderNumber === trackingNumber ? undefined : orderNumber,
     });
-    const isOnVan = outForDelivery(notice) !== undefined;
-    const isLater = arrivals.some(({ days, standing }) => standing !== 'unnamed' && days.arrivalDate > dates.today);
-    if (isDelivered(notice, isOnVan || isLater)) {
-        const delivered = numbers.length > 0 ? numbers.map(({ number }) => identify(number)) : [identify()];
-        return delivered.map((facts) => ({ isDelivered: true, facts }));
+    const ending = halt ?? (isDelivered(notice, isOnVan || isLater) ? 'delivered' : undefined);
+    if (ending) {
+        const ended = numbers.length > 0 ? numbers.map(({ number }) => identify(number)) : [identify()];
+        return ended.map((facts) => ({ ending, facts }));
     }
     const days = arrivals.length > 0 ? separateArrivals(arrivals) : [undefined];
     const parcels =
@@ -124,7 +127,6 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
             ? numbers.map((found) => ({ number: found.number, arrival: arrivalOf(found, numbers, arrivals, notice) }))
             : days.map((arrival) => ({ number: undefined, arrival }));
     return parcels.map(({ number, arrival }) => ({
-        isDelivered: false,
         facts: {
             shop: sendingCarrier ? shopInCarrierNotice(notice, number) : senderName(letter),
             ...identify(number),

@@ -4,8 +4,8 @@ export const things = phrases(`
     *paket, paket*, bestellbestätigung, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel,
     zustellung, ware, versand*, spedition`);
 export const otherTitles = phrases(`
-    storniert, stornierung, retoure, rücksendung, rückgabe, *erstattung, abholbereit, zur abholung, bewerten, bewertung,
-    warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen, abholung, retouren`);
+    stornierung, retoure, rücksendung, rückgabe, *erstattung, zur abholung, bewerten, bewertung, warenkorb, verkauft,
+    liegt {*|} {in der|im|bereit}, abholen, abholung, retouren`);
 export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise, techniker, restaurant, dein essen`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,
@@ -46,6 +46,12 @@ export const delivered = phrases(`
     liegt {bei|beim} {*|} nachbarn`);
 export const deliveredLabels = phrases(`zugestellt, geliefert, abgegeben, abgelegt`);
 export const depots = phrases(`*zentrum, depot, zoll, zielland`);
+export const waiting = phrases(`
+    abholbereit, zur abholung bereit, bereit zur abholung, wartet auf {ihre|deine|die|} abholung,
+    kann {jetzt|ab sofort} abgeholt werden, liegt {*|} {in der|im} {packstation|filiale|paketshop|paketstation}`);
+export const cancelled = phrases(`storniert, annulliert, mussten {*|} {*|} {*|} stornieren`);
+export const caveats = phrases(`
+    artikel, position*, teil*, retoure*, rücksendung, zahlung, storniert werden, bald, in kürze, demnächst`);
 export const trackingLabels = phrases(`
     {sendungs|paket|tracking|sendungsverfolgungs|paketschein|verfolgungs|frachtbrief}{nummer|nr|-nummer|-nr|-id|code},
     sendungsverfolgung, {sendungs|paket}-{id|nr|nummer}, {sendung|paket} {nr|mit der nummer}`);

@@ -4,8 +4,7 @@ export const things = phrases(`
     package, packages, parcel, parcels, shipment, shipments, consignment, delivery, order, item, items, goods,
     shipping, tracking, purchase, box, ordered, ships`);
 export const otherTitles = phrases(`
-    cancelled, canceled, cancellation, refund, refunded, return, returned, returns,
-    ready {for|to} {pickup|pick up|pick-up|collection|collect}, review, rate your, feedback, how was, cart, basket,
+    cancellation, refund, refunded, return, returned, returns, review, rate your, feedback, how was, cart, basket,
     back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
     {collection|pickup} {is|} {booked|scheduled|confirmed},
     {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by,
@@ -90,6 +89,18 @@ export const deliveredLabels = phrases(`delivered`);
 export const depots = phrases(`
     to {the|our|a} {carrier|courier|shipping}, depot, hub, facility, warehouse, sorting,
     {distribution|delivery|service} {centre|center|office}, country, customs, in the uk, post office`);
+export const waiting = phrases(`
+    ready {for|to} {pickup|pick up|pick-up|collection|collect|be collected|be picked up},
+    {waiting|available} {for|to|for you to} {pickup|pick up|pick-up|collection|collect|be collected},
+    awaiting collection {at|from}, {can|may} now {collect|pick up},
+    waiting {for you|} {at|in} {the|a|your|our} {*|} {locker|post office|store|shop|pickup point}`);
+export const cancelled = phrases(`cancelled, canceled, had to cancel`);
+export const caveats = phrases(`
+    {item|items|item(s)|product|products} {in|from|of|on}, {item|items|item(s)} {was|were|has been|have been|} cancel*,
+    {from|in|part of|some of|rest of} {your|this|the|} order, partial*, partly,
+    {return|refund|payment|pickup|collection|request|change|changes} {for|of|to|on} {your|} order,
+    {return|refund|payment|request} {was|has been|} cancel*, by {the|our|a} {courier|carrier|driver}, almost, nearly,
+    soon, getting, replaced`);
 export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,

@@ -2,8 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
 export const otherTitles = phrases(`
-    cancelado, cancelación, devolución, reembolso, {listo|disponible} para {recoger|su recogida|retirar}, valora,
-    opinión, carrito, cesta, te {espera|está esperando}, ya {puedes|puede} recoger*`);
+    cancelación, devolución, reembolso, valora, opinión, carrito, cesta, te {espera|está esperando}`);
 export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia, técnico, restaurante, comida`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
 export const asides = phrases(`
@@ -36,6 +35,13 @@ export const delivered = phrases(`
 export const deliveredLabels = phrases(`entregado`);
 export const depots = phrases(`
     {al|a la} {transportista|mensajería|paquetería|agencia}, centro, almacén, delegación, aduana`);
+export const waiting = phrases(`
+    {listo|lista|disponible} para {recoger|recogerlo|su recogida|recogida|retirar|ser recogido},
+    ya {puedes|puede} recoger*,
+    {te espera|te está esperando|disponible} en {el|tu|la|su} {punto|oficina|tienda|taquilla}`);
+export const cancelled = phrases(`cancelado, anulado, cancelamos`);
+export const caveats = phrases(`
+    artículo*, producto*, parte, parcial*, devolución, pago, pronto, estará, por el transportista`);
 export const trackingLabels = phrases(`
     {número|n°|nº|n.º|código|no} de {seguimiento|envío|guía|rastreo|expedición}, seguimiento, guía,
     localizador del envío`);

@@ -36,6 +36,12 @@ export const delivered = phrases(`
     avons livré`);
 export const deliveredLabels = phrases(`livré, livrée`);
 export const depots = phrases(`au transporteur, agence, centre, plateforme, entrepôt, douane`);
+export const waiting = phrases(`
+    {disponible|arrivé|arrivée|vous attend} {en|au|dans votre|à votre|dans le} {point|relais|bureau de poste|magasin|consigne},
+    {prêt|prête} à être {retiré|retirée|récupéré|récupérée}, {disponible|prêt|prête} {au|pour le|pour} retrait`);
+export const cancelled = phrases(`annulé, annulée, avons dû annuler`);
+export const caveats = phrases(`
+    article*, produit*, partie*, retour, paiement, bientôt, prochainement, sera, par le transporteur`);
 export const trackingLabels = phrases(`
     {numéro|n°|no|code|référence} {de|du|} {suivi|colis}, {numéro|n°} {d'envoi|d'expédition}, colis n°, suivi,
     {numéro|n°|no} de repérage`);

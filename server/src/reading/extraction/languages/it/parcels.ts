@@ -1,9 +1,7 @@
 import { phrases } from '../words';
 
 export const things = phrases(`pacco, pacchi, ordine, spedizione, consegna, articolo, articoli, acquisto`);
-export const otherTitles = phrases(`
-    annullat*, cancellat*, reso, rimborso, {pronto|disponibile} per il ritiro, recensione, valuta, carrello,
-    ti aspetta {al|in|presso}, in giacenza`);
+export const otherTitles = phrases(`annullat*, cancellat*, reso, rimborso, recensione, valuta, carrello, in giacenza`);
 export const journeys = phrases(`volo, passegger*, treno, soggiorno, tecnico, ristorante`);
 export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
 export const asides = phrases(`
@@ -34,6 +32,12 @@ export const delivered = phrases(`
     consegna {effettuata|avvenuta|completata}`);
 export const deliveredLabels = phrases(`consegnato, consegnata`);
 export const depots = phrases(`al {corriere|vettore}, filiale, centro, magazzino, dogana`);
+export const waiting = phrases(`
+    {pronto|pronta|disponibile} {per il|al} ritiro, {pronto|pronta} per essere ritirat*, ti aspetta {al|in|presso},
+    {ora puoi|puoi già} ritirare`);
+export const cancelled = phrases(`annullato, annullata, cancellato, cancellata`);
+export const caveats = phrases(`
+    articol*, prodott*, parte, parzial*, reso, pagamento, presto, a breve, sarà, {dal|del} corriere`);
 export const trackingLabels = phrases(`
     {numero|codice|n.|n°} {di|della|} {tracciabilità|tracciamento|spedizione|tracking|ricerca}, lettera di vettura,
     spedizione {n|n°|numero}`);

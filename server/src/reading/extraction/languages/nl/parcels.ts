@@ -4,8 +4,8 @@ export const things = phrases(`
     {verzend|bestel|order}bevestiging, pakket, pakketje, pakketten, pakje, bestelling, zending, bezorging, levering,
     artikel, artikelen, bezorger`);
 export const otherTitles = phrases(`
-    geannuleerd, annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*,
-    winkelmand*, af te halen, op te halen, ligt {*|} {bij|op|in}`);
+    annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*, winkelmand*,
+    af te halen, op te halen, ligt {*|} {bij|op|in}`);
 export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf, monteur, restaurant, maaltijd`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
 export const asides = phrases(`
@@ -36,6 +36,13 @@ export const delivered = phrases(`
     {is|zijn} {zojuist|vandaag|succesvol|} {bezorgd|afgeleverd|geleverd}, {pakket|bestelling} {bezorgd|afgeleverd}`);
 export const deliveredLabels = phrases(`bezorgd, afgeleverd`);
 export const depots = phrases(`sorteercentrum, depot, vervoerder, douane`);
+export const waiting = phrases(`
+    {ligt|staat} {voor je|voor u|} klaar {bij|op|in de winkel}, klaar om {op te halen|af te halen|opgehaald te worden},
+    {kan|kun je|kunt u} {nu|} {worden opgehaald|opgehaald worden|ophalen|afhalen}`);
+export const cancelled = phrases(`geannuleerd, moeten annuleren`);
+export const caveats = phrases(`
+    artikel*, product*, deel, gedeelte*, retour*, betaling, geannuleerd worden, binnenkort, bijna,
+    door de {vervoerder|koerier}`);
 export const trackingLabels = phrases(`
     track {&|en|and} trace{-code| code|code|-nummer|}, {zending|zendings|pakket|tracking|volg}{nummer|code},
     barcode`);

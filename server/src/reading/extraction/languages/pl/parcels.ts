@@ -1,8 +1,7 @@
 import { phrases } from '../words';
 
 export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
-export const otherTitles = phrases(`
-    anulowan*, zwrot*, {gotowa|gotowe} do odbioru, czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka`);
+export const otherTitles = phrases(`zwrot*, czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka`);
 export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt, technik, restauracj*`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
 export const asides = phrases(`
@@ -34,6 +33,11 @@ export const delivered = phrases(`
     dostarczyliśmy, doręczyliśmy`);
 export const deliveredLabels = phrases(`dostarczono, doręczono`);
 export const depots = phrases(`sortowni*, oddział*, magazyn*, przez kuriera od nadawcy`);
+export const waiting = phrases(`
+    {gotowa|gotowe} do odbioru, czeka {już|} na {odbiór|ciebie w},
+    czeka {już|} w {punkcie|automacie|paczkoma*|placówce}, możesz już odebrać`);
+export const cancelled = phrases(`anulowan*, anulowaliśmy`);
+export const caveats = phrases(`produkt*, pozycj*, częś*, zwrot*, płatność, wkrótce, będzie, przez kuriera`);
 export const trackingLabels = phrases(`
     {numer|nr|numerze} {przesyłki|paczki|listu przewozowego|śledzenia|nadania},
     {przesyłka|paczka|przesyłkę|paczkę|przesyłki|paczki} {*|} {nr|numer|o numerze}`);

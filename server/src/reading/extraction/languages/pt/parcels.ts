@@ -3,8 +3,7 @@ import { phrases } from '../words';
 export const things = phrases(`
     encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
 export const otherTitles = phrases(`
-    cancelad*, cancelamento, devolução, reembolso, {disponível|pronto|pronta} para {retirada|levantamento}, avalie,
-    avaliação, carrinho, à sua espera, aguardando retirada`);
+    cancelad*, cancelamento, devolução, reembolso, avalie, avaliação, carrinho, à sua espera`);
 export const journeys = phrases(`voo, passageiro*, embarque, estadia, técnico, restaurante, refeição`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
 export const asides = phrases(`
@@ -35,6 +34,13 @@ export const delivered = phrases(`
     chegou`);
 export const deliveredLabels = phrases(`entregue`);
 export const depots = phrases(`{à|para a} transportadora, aos correios, centro, unidade, armazém, alfândega`);
+export const waiting = phrases(`
+    {disponível|pronto|pronta} para {retirada|levantamento|retirar|levantar}, aguardando retirada, aguarda levantamento,
+    já pode {retirar|levantar}`);
+export const cancelled = phrases(`cancelado, cancelada, cancelamos`);
+export const caveats = phrases(`
+    item, itens, artigo*, produto*, parte, parcial*, devolução, pagamento {foi|} cancelado, em breve, estará, ficará,
+    pela transportadora`);
 export const trackingLabels = phrases(`
     {código|número|n°|nº|n.º} {de|do|da} {rastreio|rastreamento|seguimento|envio|objeto|acompanhamento}, rastreio,
     rastreamento`);
