@@ -212,6 +212,28 @@ describe('what is not an invitation', () => {
         expect(first(event(`${START}\nSUMMARY:Review of departure and arrival boards`, 'UID:t2'))).toBeDefined();
     });
 
+    const asking = (summary: string, end: string, lines: string): unknown =>
+        first(
+            event(`DTSTART:20270308T081500Z\nDTEND:20270308T${end}00Z\n${lines}`, PEOPLE.replace('Seed swap', summary)),
+        );
+
+    it.each([
+        ['Jízdenka: Lipová hl.n. → Dubnice', '1047', 'DESCRIPTION:Vlak R 1240, vůz 3, místo 41'],
+        ['Resa Ekby C - Almstad C', '1047', 'LOCATION:Ekby C'],
+        ['IC 560 Hársfa -> Tölgyes', '1045', 'LOCATION:Hársfa\nDESCRIPTION:09:15 Hársfa\\n11:45 Tölgyes'],
+    ])('"%s", which has the shape of a ticket', (summary, end, lines) => {
+        expect(asking(summary, end, lines)).toBeUndefined();
+    });
+
+    it.each([
+        ['Priya - Ann', '0844', "LOCATION:Priya's shed"],
+        ['Priya - Ann', '0837', 'LOCATION:Village hall'],
+        ['Oakby → Elmstead walk', '1045', 'LOCATION:Oakby\nDESCRIPTION:Bring map OS 164'],
+        ['Handover Priya → Ann', '0915', 'DESCRIPTION:Room B 12\\n08:15 Priya\\n08:45 Ann'],
+    ])('but "%s", until %s, only looks like one', (summary, end, lines) => {
+        expect(asking(summary, end, lines)).toMatchObject({ title: summary });
+    });
+
     it('a cancellation, which is an update', () => {
         expect(
             read(calendar(event('SEQUENCE:3\nRECURRENCE-ID;TZID=Europe/Berlin:20270705T100000'), 'METHOD:CANCEL')),

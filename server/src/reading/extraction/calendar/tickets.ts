@@ -1,4 +1,5 @@
 /** Carriers and hotels send tickets as requests, so that they land in the calendar. Nobody waits for an answer. */
+import { DAY_MS, MINUTE_MS } from '@pfmail/common/time';
 import type { CalendarEvent } from './events';
 
 const word = (words: string, followedBy = ''): RegExp =>
@@ -30,11 +31,60 @@ const MEETING = word(
     'meeting|review|call|interview|besprechung|réunion|reunión|riunione|vergadering|reunião|spotkanie',
 );
 
+const MAX_SUMMARY_LENGTH = 200;
+const MAX_DESCRIPTION_LENGTH = 3000;
+const ROUTE_MARK = /[→⇒➔➜➝➞➡⟶►▶»>]| [-–—] /;
+const NAME = /\p{Lu}\p{L}{2,}/gu;
+/** "EC 173", "R 1240", "rj 75". */
+const SERVICE_NUMBER = /(?<![\p{L}\d])(?:[A-Z]{1,3}|[A-Za-z]{2}) ?(?!20[2-9]\d)\d{2,5}(?![\p{L}\d]|[.:/-]\d)/u;
+const CLOCK = /\b(\d\d?)[:.h](\d\d)\b/g;
+
+const namesIn = (text: string): string[] => text.match(NAME) ?? [];
+
+/** Each end of the route stands in a line with a time, and the two times are as far apart as the event's. */
+function hasTimetable(description: string, stops: string[][], minutes: number): boolean {
+    const timesAt = (names: string[]): number[] =>
+        description
+            .split('\n')
+            .filter((line) => namesIn(line).some((name) => names.includes(name)))
+            .flatMap((line) => [...line.matchAll(CLOCK)].map(([, hour, minute]) => 60 * Number(hour) + Number(minute)));
+    const [departures = [], ...later] = stops.map(timesAt).filter((times) => times.length > 0);
+    const arrivals = new Set(later.flat());
+    return departures.some((time) => arrivals.has((time + minutes) % (DAY_MS / MINUTE_MS)));
+}
+
+/** In any language, a journey is titled "A → B" and keeps to a timetable. */
+function isShapedAsJourney(
+    { summary = '', location = '', start, end, recurrenceRule }: CalendarEvent,
+    description: string,
+    isAnswerExpected: boolean,
+): boolean {
+    const stops = summary
+        .slice(0, MAX_SUMMARY_LENGTH)
+        .split(ROUTE_MARK)
+        .map(namesIn)
+        .filter((names) => names.length > 0);
+    if (stops.length < 2 || !start || !end || recurrenceRule) return false;
+    const minutes = (Date.parse(end.at) - Date.parse(start.at)) / MINUTE_MS;
+    const [place = ''] = namesIn(location);
+    // People meet for a round number of minutes, or one short of it.
+    const isOddLength = minutes % 5 !== 0 && minutes % 15 !== 14;
+    const isNumbered = SERVICE_NUMBER.test(`${summary}\n${description}`);
+    const isTimetabled = hasTimetable(description, stops, minutes);
+    const startsAtOrigin = stops.slice(0, -1).flat().includes(place);
+    const signs = [isOddLength, isNumbered, isTimetabled, startsAtOrigin].filter(Boolean).length;
+    return signs >= (isAnswerExpected && !isOddLength ? 3 : 2);
+}
+
 export function isTicket(event: CalendarEvent): boolean {
     const guests = event.attendees.filter(({ address }) => address !== event.organiser?.address);
     if (guests.length > 1) return false;
-    const text = [event.summary, event.location, event.description?.slice(0, 3000)].join('\n');
+    const description = event.description?.slice(0, MAX_DESCRIPTION_LENGTH) ?? '';
+    const text = [event.summary, event.location, description].join('\n');
     if (MEETING.test(`${event.summary} ${event.location}`)) return false;
     const isAnswerExpected = event.organiser !== undefined && guests.some((guest) => guest.isAskedToReply);
-    return SIGNS.filter((sign) => sign.test(text)).length >= (isAnswerExpected ? 3 : 2);
+    return (
+        SIGNS.filter((sign) => sign.test(text)).length >= (isAnswerExpected ? 3 : 2) ||
+        isShapedAsJourney(event, description, isAnswerExpected)
+    );
 }
