@@ -286,6 +286,31 @@ describe('a receipt', () => {
     });
 });
 
+describe('a total with a labelled day', () => {
+    const billsIn = async (subject: string, label: string, total = 'Total') => {
+        const body = table(['No. 48812907'], [label], ['2027-03-20'], [total, '€240.00'], ['See it in your account.']);
+        return (await findingsIn({ from: 'Larch Inn <billing@larch.example>', subject, body })).actionItems;
+    };
+
+    it.each([
+        ['Your booking is confirmed', 'Cancellation deadline'],
+        ['Your booking is confirmed', 'When'],
+        ['See you at Larch Inn', 'Cancellation deadline'],
+        ['See you at Larch Inn', 'Deadline for changes'],
+        ['Votre réservation est confirmée', "Date limite d'annulation"],
+        ['Tu reserva para el hotel', 'Fecha límite de cancelación'],
+        ['La tua prenotazione', 'Scadenza cancellazione', 'Totale'],
+    ])('is no bill in "%s" under "%s"', async (subject, label, total?: string) => {
+        expect(await billsIn(subject, label, total)).toEqual([]);
+    });
+
+    it.each(['Payment deadline', 'Due date'])('is a bill in a booking under "%s"', async (label) => {
+        expect(await billsIn('Your booking is confirmed', label)).toMatchObject([
+            { amount: '240.00', dueDate: '2027-03-20' },
+        ]);
+    });
+});
+
 describe('mail about money that is neither', () => {
     it.each([
         ['Payment received for invoice 88', 'Amount paid: $40.00\nBalance due: $60.00'],

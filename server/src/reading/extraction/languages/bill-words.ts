@@ -49,6 +49,8 @@ export interface BillWords {
     otherAmounts: string[];
 
     dueDateLabels: string[];
+    /** Those of them that could name the day for anything. */
+    vagueDueDateLabels: string[];
     collectionDateLabels: string[];
     /** A receipt has these too, so only a day still to come counts. */
     paymentDateLabels: string[];

@@ -20,12 +20,15 @@ function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNo
     const { rows, sentences, words, source, text, dates } = notice;
     const isDue = due?.standing === 'dueField' || due?.standing === 'due';
     if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
+    const isAsking = (): boolean =>
+        sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
     if (title !== 'bill') {
         if (!sum || !due) return false;
         const isDemand =
             (isAskedFor(sum) && sum.row === due.row) ||
             (isWritten(due) && states(rows[due.row ?? -1]?.text ?? '', words.demands, notice));
-        if (title === 'purchase') return (isDue || isDemand) && due.day > dates.today;
+        if (title === 'purchase') return ((isDue && !due.isVague) || isDemand) && due.day > dates.today;
+        if (due.isVague && !hasReference && !isAskedFor(sum) && !isAsking()) return false;
         return sum.standing !== 'amount' || hasReference || due.isField || due.standing === 'demanded';
     }
     if (!sum) return isWritten(due);
@@ -34,10 +37,9 @@ function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNo
     // A bank statement has a balance too, but no day due.
     if (sum.standing === 'statement') return false;
     if (!hasReference && !sum.isField && (sum.standing === 'unnamed' || sum.standing === 'amount')) return false;
-    const isAsking = sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
     const isBare = !hasReference && (sum.standing === 'total' || source === 'pdf');
     const mayBeRecord = isBare || words.purchases.test(text) || words.cards.test(text);
-    return isAsking || isAskedFor(sum) || !mayBeRecord;
+    return isAsking() || isAskedFor(sum) || !mayBeRecord;
 }
 
 /** Scams and news items name such sums, and a bill for one would have its number. */

@@ -21,6 +21,8 @@ export interface DueDay {
     isField: boolean;
     /** Payment is asked for "by" it. */
     isDeadline?: boolean;
+    /** Its label, such as "Deadline", does not say that it is for paying. */
+    isVague?: boolean;
     row?: number;
 }
 
@@ -119,7 +121,10 @@ export function findDueDay(notice: BillNotice, sum?: Sum): DueDay | undefined {
         const isField = mention.setting !== 'prose' && mention.cues.length > 0 && mention.row >= 0;
         const isDeadline =
             standing !== 'threat' && standing !== 'unnamed' && endsWith(mention.lead, words.deadlines, notice);
-        return standing ? { day: mention.value.last, standing, isField, isDeadline, row: mention.row } : [];
+        const isVague =
+            words.vagueDueDateLabels.test(mention.label) &&
+            ![words.paying, words.charges].some((list) => list.test(mention.label));
+        return standing ? { day: mention.value.last, standing, isField, isDeadline, isVague, row: mention.row } : [];
     });
     const byTerms = dayByTerms(notice, issueDay(mentions, dates.today));
     if (byTerms) days.push({ day: byTerms, standing: 'terms', isField: false });

@@ -61,6 +61,7 @@ export const dueDateLabels = phrases(`
     fällig, fälligkeit, fälligkeitsdatum, fälligkeitstermin, zahlbar bis, zahlungsziel, zahlungsfrist, zahlungstermin,
     zu zahlen bis, zahlung bis, {zahlen|bezahlen|überweisen} bis, zahlungseingang bis, frist, fälligkeitstag,
     netto bis, valuta, tage {netto|ohne abzug}`);
+export const vagueDueDateLabels = phrases(`frist`);
 export const collectionDateLabels = phrases(`
     abbuchung, abbuchungs{datum|termin|tag}, einzug, einzugs{datum|termin}, lastschrift am, belastungsdatum,
     lastschrift{datum|termin}, abgebucht am, verlängerung am`);
@@ -69,7 +70,7 @@ export const issueDateLabels = phrases(`rechnungsdatum, belegdatum, ausstellungs
 export const renewals = phrases(`verlänger*, testphase, probe*, nächste {abrechnung|zahlung|abbuchung}`);
 export const otherDays = phrases(`
     vom, seit dem, letzte*, ursprünglich*, erstellt, ausgestellt, *zeitraum, gültig, stand, berücksichtigt,
-    zahlungseingänge, kündigen, nächste rechnung, {bestell|liefer|leistungs|auftrags}datum`);
+    zahlungseingänge, kündigen, nächste rechnung, {bestell|liefer|leistungs|auftrags}datum, storn*`);
 export const dayLeads = phrases(`am, bis, zum, ab, dem, den, spätestens, seit`);
 export const deadlines = phrases(`bis, spätestens, zum`);
 export const termLeads = phrases(`

@@ -123,6 +123,7 @@ export const dueDateLabels = phrases(`
     {settle|settled} {by|before}, {pay|paid|settled|payable|payment} no later than, {will be|is} due, payment's due,
     {payment|funds} {must|should} {reach us|arrive|be received|clear} by, {to be|must be} {paid|received} {on|by},
     mature*, {pay|due} until, {pay|settle} {this|it|this amount|this bill} {by|before}`);
+export const vagueDueDateLabels = phrases(`deadline, when`);
 export const collectionDateLabels = phrases(`
     {collection|debit|draft|withdrawal|autopay|auto pay|auto-pay|renewal|charge} date,
     {scheduled|automatic} payment date, {auto pay|autopay|payment} {is|} scheduled, renews,
@@ -136,10 +137,10 @@ export const issueDateLabels = phrases(`
 export const renewals = phrases(`renew*, auto-renew*, trial, upcoming, next {billing|payment|charge}`);
 export const otherDays = phrases(`
     previous, last, prior, original, originally, following, next {bill|invoice|statement}, dated, issued, generated,
-    created, sent, raised, invoiced, billed, placed, posted, received, made, period, ending, ended, since, as of,
-    as at, expires, expire, expiry, valid, {suspended|disconnected|cancelled|canceled|terminated}, cancel, read,
-    reading, {order|ship|delivery|service|start|end|transaction|closing|purchase|supply|sale} date, effective, closes,
-    dividend, interest`);
+    created, sent, raised, invoiced, billed, placed, posted, received, made, period, ending, ended, since, as of, as at,
+    expires, expire, expiry, valid, {suspended|disconnected|cancelled|canceled|terminated}, cancel, read, reading,
+    {order|ship|delivery|service|start|end|transaction|closing|purchase|supply|sale} date, effective, closes, dividend,
+    interest, cancellation, cancelation, cancellations, refundable`);
 export const dayLeads = phrases(`on, by, before, until, for, around, about, after, than, due, is, from, renews, renew`);
 export const deadlines = phrases(`by, before, no later than`);
 export const termLeads = phrases(`
@@ -157,13 +158,13 @@ export const demands = phrases(`
     due {on|by|date|in|today|tomorrow|upon}, overdue, past due, past-due, unpaid, payable,
     please {pay|remit|settle|transfer}, {make|arrange|send|submit|complete} {a|the|your|} payment,
     pay {by|before|within|it by|online|now|invoice|bill|the|your|this}, {need|needs|have|has} to {pay|be paid},
-    {must|should|to} be paid, you owe, payment {terms|is required|is expected|must|should}, terms: net,
-    {receive|expect} {your|} payment, {requested|requests|requesting} {a|} payment,
-    kindly {pay|remit|settle|transfer}, {grateful|appreciate} {if|payment|your},
-    {request|ask} {that you|you to|payment}, awaiting payment, {remains|still} {open|unpaid|owing}, payment's due,
-    {time|forget|remember} to pay, payment term, terms of payment, payment:,
-    {is|are|still|remains|now|amount|balance|total} outstanding,
-    outstanding {amount|balance|invoice|invoices|payment|bill|sum|charges|fees|on}`);
+    {must|should|to} be paid, you owe, terms: net, {receive|expect} {your|} payment,
+    {requested|requests|requesting} {a|} payment, kindly {pay|remit|settle|transfer},
+    {grateful|appreciate} {if|payment|your}, {request|ask} {that you|you to|payment}, awaiting payment,
+    {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term, terms of payment,
+    payment:, {is|are|still|remains|now|amount|balance|total} outstanding,
+    outstanding {amount|balance|invoice|invoices|payment|bill|sum|charges|fees|on},
+    payment {terms|deadline|is required|is expected|must|should}`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},

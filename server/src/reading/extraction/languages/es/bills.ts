@@ -44,12 +44,14 @@ export const dueDateLabels = phrases(`
     {fecha de|} vencimiento, vence, venció, fecha {límite|máxima} {de pago|}, {pagar|pague|paga} {antes|hasta},
     límite de pago, vencimientos, vto, vcto, {fecha|f.} vto, {pagar|pague|paga|pago} antes {de|del}, pagadero,
     pago oportuno, último día {de|para} {pago|pagar}, {páguese|pagadera} antes`);
+export const vagueDueDateLabels = phrases(`fecha {límite|máxima}`);
 export const collectionDateLabels = phrases(`fecha {de|del|prevista de} {cargo|cobro|adeudo|domiciliación|renovación}`);
 export const paymentDateLabels = phrases(`fecha de pago`);
 export const issueDateLabels = phrases(`fecha {de emisión|de factura|de la factura|factura|de expedición|}`);
 export const renewals = phrases(`renov*, renueva, prueba, próximo {pago|cobro|cargo}`);
 export const otherDays = phrases(`
-    emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido`);
+    emitida, con fecha, de fecha, periodo, desde, anterior, factura del, próxima factura, corte, válido, cancelación,
+    anulación`);
 export const dayLeads = phrases(`el, del, día, hasta, próximo, al, vence`);
 export const deadlines = phrases(`antes, hasta`);
 export const termLeads = phrases(`en, a, plazo de, dentro de, en los próximos`);

@@ -46,13 +46,14 @@ export const dueDateLabels = phrases(`
     {à payer|à régler|payable|paiement|règlement} {avant|au plus tard|le|pour}, exigible, date d'exigibilité, due le,
     échéances, {régler|payer|réglée|payée|acquitter} {avant|au plus tard|d'ici}, date de {paiement|règlement} limite,
     limite de paiement`);
+export const vagueDueDateLabels = phrases(`date limite`);
 export const collectionDateLabels = phrases(`date {de|du} prélèvement, prélèvement, prélevé, prélevée`);
 export const paymentDateLabels = phrases(`date de {règlement|paiement}`);
 export const issueDateLabels = phrases(`date {de la facture|de facture|de facturation|d'émission|}, émise le`);
 export const renewals = phrases(`renouvel*, essai, prochain {paiement|prélèvement}, prochaine échéance`);
 export const otherDays = phrases(`
     facture du, émise, datée, éditée, établie, période, depuis, précédent*, prochaine facture, dernière, valable,
-    en date, date de {commande|livraison}`);
+    en date, date de {commande|livraison}, annulation, annuler`);
 export const dayLeads = phrases(`le, au, du, avant, d'ici, tard`);
 export const deadlines = phrases(`avant, au plus tard, d'ici, jusqu'au`);
 export const termLeads = phrases(`sous, à, dans les, dans un délai de, dans`);

@@ -42,12 +42,14 @@ export const dueDateLabels = phrases(`
     {data di|data|} scadenza {pagamento|del pagamento|}, scade, scadrà, scaduta,
     {da pagare|pagare|pagabile|pagamento|paga} entro, termine di pagamento, scadenze, entro quando, quando scade,
     {saldare|versare|versamento} entro, scad, entro il`);
+export const vagueDueDateLabels = phrases(`entro {il|quando}`);
 export const collectionDateLabels = phrases(`data {di|dell'|} addebito, data di rinnovo, addebito {il|previsto}`);
 export const paymentDateLabels = phrases(`data {di|del} pagamento`);
 export const issueDateLabels = phrases(`data {di emissione|emissione|fattura|documento|}, emessa il`);
 export const renewals = phrases(`rinnov*, prova, prossimo {addebito|pagamento}`);
 export const otherDays = phrases(`
-    emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta`);
+    emessa, fattura del, bolletta del, periodo, dal, precedent*, prossima {fattura|bolletta}, valid*, offerta,
+    cancellazione, annullamento, disdetta`);
 export const dayLeads = phrases(`il, entro, al, giorno, data, l', scade`);
 export const deadlines = phrases(`entro`);
 export const termLeads = phrases(`entro, a, tra, fra`);

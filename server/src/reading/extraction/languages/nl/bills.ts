@@ -43,12 +43,13 @@ export const dueDateLabels = phrases(`
     verval{datum|dag}, vervalt, uiterste betaaldatum, {betalen|betaal|te voldoen|betaling} {voor|uiterlijk},
     betaaltermijn, betalingstermijn, {betalen|betaald|voldaan|overmaken} {vóór|uiterlijk}, uiterste {datum|betaaldag},
     uiterlijk betalen`);
+export const vagueDueDateLabels = phrases(`uiterste datum`);
 export const collectionDateLabels = phrases(`incassodatum, afschrijfdatum, {datum|} afschrijving, incasso {op|rond}`);
 export const paymentDateLabels = phrases(`betaaldatum`);
 export const issueDateLabels = phrases(`factuurdatum, notadatum, datum`);
 export const renewals = phrases(`verleng*, proef*, volgende {betaling|incasso}`);
 export const otherDays = phrases(`
-    factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt`);
+    factuur van, d.d, periode, sinds, vorige, volgende factuur, verstuurd, geldig, verwerkt, annuler*`);
 export const dayLeads = phrases(`op, voor, uiterlijk, rond, omstreeks, per, tot`);
 export const deadlines = phrases(`vóór, uiterlijk`);
 export const termLeads = phrases(`binnen, over, betaaltermijn, betaaltermijn:, betalingstermijn, betalingstermijn:`);

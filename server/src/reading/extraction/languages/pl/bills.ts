@@ -41,11 +41,13 @@ export const otherAmounts = phrases(`
 export const dueDateLabels = phrases(`
     termin* {płatności|zapłaty}, {płatne|płatna|zapłać|opłać|zapłaty|płatność} do, termin, do kiedy,
     {wpłatę|wpłaty|uregulować|opłacić|zapłacić} do, termin wpłaty, data wymagalności, w terminie do`);
+export const vagueDueDateLabels = phrases(`termin, do kiedy`);
 export const collectionDateLabels = phrases(`data {obciążenia|pobrania|odnowienia}`);
 export const paymentDateLabels = phrases(`data płatności`);
 export const issueDateLabels = phrases(`data {wystawienia|faktury|}, wystawiona`);
 export const renewals = phrases(`odnowi*, okres próbny, następna płatność`);
-export const otherDays = phrases(`z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*`);
+export const otherDays = phrases(`
+    z dnia, wystawion*, okres*, od, poprzedni*, następna faktura, ważn*, anulowania, anulacji, rezygnacji, odwołania`);
 export const dayLeads = phrases(`do, dnia, dniu, upływa, upłynął, mija, minął, w`);
 export const deadlines = phrases(`do`);
 export const termLeads = phrases(`w ciągu, w terminie, za, termin płatności, termin płatności:`);

@@ -43,12 +43,13 @@ export const otherAmounts = phrases(`
 export const dueDateLabels = phrases(`
     {data de|data do|} vencimento, vence, venceu, vencerá, {data|prazo} {limite|} {de|para} pagamento, data limite,
     {pagar|pague|pagável|pagamento} até, até quando, vencto, venc, {pago|paga|liquidar} até, limite de pagamento`);
+export const vagueDueDateLabels = phrases(`data limite, até quando`);
 export const collectionDateLabels = phrases(`data {de|do|da} {débito|cobrança|renovação}, débito {em|a partir de}`);
 export const paymentDateLabels = phrases(`data {de|do} pagamento`);
 export const issueDateLabels = phrases(`data {de emissão|da fatura|do documento|}, emitida em`);
 export const renewals = phrases(`renov*, período de teste, próxima cobrança, próximo {pagamento|débito}`);
 export const otherDays = phrases(`
-    emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*`);
+    emitida, emitido, período, desde, anterior, próxima {fatura|leitura}, fechamento, fechou, válid*, cancelamento`);
 export const dayLeads = phrases(`em, até, dia, a, de, para, vence`);
 export const deadlines = phrases(`até`);
 export const termLeads = phrases(`em, a, prazo de, dentro de`);
