@@ -38,6 +38,7 @@ const ASCII_LETTERS = /^[a-z0-9]+$/i;
 
 const NAMES = new Map(BRANDS.flatMap(namesOf).map((name) => [name.shape, name]));
 const MISSPELLABLE = [...NAMES.values()].filter(({ shape }) => shape.length >= MISSPELLABLE_NAME);
+const ANY_NAME = new RegExp([...NAMES.keys()].join('|'));
 const ADDED_WORD = new RegExp([...OFFICIAL_WORDS, ...FILLER_WORDS].sort((a, b) => b.length - a.length).join('|'), 'gy');
 
 function namesOf(brand: Brand): BrandName[] {
@@ -112,6 +113,7 @@ function mentionsWithin(shape: string, before: string[], after: string[]): Menti
         const isMeant = spelling === 'disguised' || (spelling === 'near' && !name.isOrdinary);
         if (isMeant) mentions.push(mentionOf(name, spelling, before, after));
     }
+    if (!ANY_NAME.test(shape)) return mentions;
     for (const name of NAMES.values()) {
         const at = name.isOrdinary && name.isShort ? -1 : shape.indexOf(name.shape);
         if (at < 0) continue;
