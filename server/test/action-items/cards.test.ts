@@ -86,7 +86,7 @@ describe('a parcel that will not come to the door', () => {
     const news = (what: string, from = parcelMail('').from) => ({
         from,
         subject: `Your order ${what}`,
-        text: 'Order number: NB-88213',
+        text: 'Order number: NB-88213\nOakby store',
     });
     const [CANCELLED, READY] = ['has been cancelled', 'is ready for collection'];
 

@@ -302,6 +302,7 @@ describe('a delivered parcel is no longer arriving', () => {
             { carrier: 'UPS', trackingNumber: UPS },
         ],
         ['Order #1042 has been delivered', 'Estimated delivery: March 3, 2027', { orderNumber: '1042' }],
+        ['Thanks for collecting your parcel', `Tracking number: ${POSTAL}`, { trackingNumber: POSTAL }],
         ['Delivered: Desk lamp', 'Order 112-555', { orderNumber: '112-555' }],
         [
             'Your shipment',
@@ -361,10 +362,18 @@ describe('a parcel that will not come to the door', () => {
             ['Hello', marked('OrderCancelled'), ORDER],
         ],
         'ready-for-collection': [
-            ['Order 551234 is ready for pickup', 'Bring your code by Friday 5 March.', ORDER],
-            ['Your parcel has arrived', `Your parcel ${POSTAL} is ready to collect until 8 March.`, TRACKED],
+            ['Order 551234 is ready for pickup', 'Come to the store by Friday 5 March.', ORDER],
+            [
+                'Your parcel has arrived',
+                `Your parcel ${POSTAL} is ready to collect from the locker until 8 March.`,
+                TRACKED,
+            ],
             ['Ihre Sendung', `Ihr Paket ${POSTAL} liegt in der Filiale für Sie zur Abholung bereit.`, TRACKED],
-            ['Twoja paczka czeka na odbiór', `Numer przesyłki: ${POSTAL}. Odbierz ją do 3 marca, dziękujemy.`, TRACKED],
+            [
+                'Twoja paczka czeka na odbiór',
+                `Numer przesyłki: ${POSTAL}. Odbierz ją w punkcie do 3 marca, dziękujemy.`,
+                TRACKED,
+            ],
             ['Hello', marked('OrderPickupAvailable'), ORDER],
         ],
     };
@@ -387,8 +396,24 @@ describe('a parcel that will not come to the door', () => {
         'Your order is ready for collection from Thursday 4 March',
         'Your parcel is ready for collection by the courier',
     ])('is not what "%s" says', async (line) => {
-        const { updates } = await findingsIn({ subject: line, body: `${line}.\n\nOrder number: 551234` });
+        const { updates } = await findingsIn({
+            subject: line,
+            body: `${line}.\n\nOrder number: 551234\n\nOakby store`,
+        });
         expect(updates).toEqual([]);
+    });
+
+    it.each([
+        ['Your order is ready for pickup by UPS', 'Estimated delivery: March 4\nVisit our store'],
+        ['Your order is packed', 'Your parcel is ready for collection and DPD will have it shortly.'],
+        ['Your order has shipped', 'Not home? Your parcel is then available for collection at the nearest shop.'],
+        ['Order 55123 has shipped', 'Order 55001 was cancelled last week.'],
+        ['Your order is confirmed', 'Unpaid after 7 days, your order is automatically cancelled.'],
+        ['Your plan', 'Your plan was cancelled but your order will still ship.'],
+        ['Cancelled: Desk lamp (order 551234)', 'The rest of your order is still on its way.'],
+    ])('is not announced by "%s": %s', async (subject, text) => {
+        const { updates } = await findingsIn({ subject, body: `${text}\n\nTracking number: ${POSTAL}` });
+        expect(updates.filter(({ status }) => status !== 'shipped')).toEqual([]);
     });
 });
 

@@ -45,9 +45,12 @@ export interface ParcelWords {
     deliveredLabels: string[];
     /** After "delivered" or "arrived", these are only a stop on the way. */
     depots: string[];
-    /** It is ready for the reader to fetch. */
+    /** It is ready to be fetched: by the reader, if one of the places is named. */
     waiting: string[];
+    pickupPlaces: string[];
     cancelled: string[];
+    /** These say it only in a subject, or after a "was". */
+    cancelledLabels: string[];
     /** A sentence with these cancels or holds ready only a part or something else, or does not do so yet. */
     caveats: string[];
 

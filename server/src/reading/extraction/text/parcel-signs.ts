@@ -70,9 +70,9 @@ function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence,
 }
 
 export function isShipment(evidence: Evidence, notice: ParcelNotice): boolean {
-    const { otherTitles, cancelled, waiting, shipped, arrivals } = notice.words;
+    const { otherTitles, cancelledLabels, waiting, shipped, arrivals } = notice.words;
     const subject = notice.subject.replace(PRODUCT_NAME, '');
-    const isOther = [otherTitles, cancelled, waiting].some((titles) => titles.test(subject));
+    const isOther = [otherTitles, cancelledLabels, waiting].some((titles) => titles.test(subject));
     if (isOther && !shipped.test(subject) && !arrivals.test(subject)) return false;
     return weightOf(evidence, notice) >= WEIGHT_OF_A_PARCEL;
 }

@@ -1,8 +1,6 @@
 /** Tells how far a parcel has come. */
-import type { ParcelEnding } from '@pfmail/common/action-item-facts';
 import type { ParcelWords } from '../languages/parcel-words';
-import type { WordMatcher } from '../languages/words';
-import { affirms, endsWith, isYours, type Notice, reports, reportsDone, wordsOf } from './notice';
+import { affirms, type Notice, reports, reportsDone, wordsOf } from './notice';
 import type { Sentence } from './sentences';
 import type { Vocabulary } from './vocabulary';
 
@@ -52,31 +50,6 @@ function saysDelivered(sentence: Sentence, notice: ParcelNotice): boolean {
 /** One part of an order may be delivered while the rest is still to come; then only the subject decides. */
 export function isDelivered(notice: ParcelNotice, isMoreToCome: boolean): boolean {
     return notice.news.slice(0, isMoreToCome ? 1 : undefined).some((sentence) => saysDelivered(sentence, notice));
-}
-
-/** It says one of the words of the whole parcel, as it is now. A day to come may only be the last one. */
-function announces({ text, row }: Sentence, said: WordMatcher, things: WordMatcher[], notice: ParcelNotice): boolean {
-    const { words, dates } = notice;
-    if (!reports(text, said, notice) || words.caveats.test(text)) return false;
-    const isLimit = (lead: string): boolean =>
-        [words.slotEndLeads, words.otherDays].some((leads) => endsWith(lead, leads, notice));
-    const isStillToCome = notice
-        .figuresIn(text)
-        .some((figure) => figure.kind === 'days' && figure.last > dates.today && !isLimit(text.slice(0, figure.start)));
-    const isNamed = row < 0 || /\d{4}/.test(text);
-    return !isStillToCome && things.some((thing) => (isNamed ? thing.test(text) : isYours(text, thing, notice)));
-}
-
-/** Why nothing will come to the door. As with a delivery, only the subject decides while more is to come. */
-export function whyNotComing(notice: ParcelNotice, isMoreToCome: boolean): ParcelEnding | undefined {
-    const { cancelled, waiting, things, orderLabels, vagueTrackingLabels } = notice.words;
-    const opening = notice.news
-        .slice(0, isMoreToCome ? 1 : undefined)
-        // A reply keeps the subject of a question.
-        .filter(({ row }) => row >= 0 || !notice.isPersonal);
-    if (opening.some((each) => announces(each, cancelled, [orderLabels, vagueTrackingLabels], notice)))
-        return 'order-cancelled';
-    return opening.some((each) => announces(each, waiting, [things], notice)) ? 'ready-for-collection' : undefined;
 }
 
 export function stageOf(notice: ParcelNotice): 'shipped' | 'delayed' | undefined {

@@ -9,8 +9,9 @@ import { carrierIn, carrierOfSender } from './carriers';
 import { findIdentifier, rowsWithSubject } from './identifiers';
 import { findLabelled } from './labels';
 import { noticeOf, openingOf } from './notice';
+import { haltOf } from './parcel-halts';
 import { isShipment, TITLES } from './parcel-signs';
-import { isDelivered, outForDelivery, type ParcelNotice, stageOf, whyNotComing } from './parcel-status';
+import { isDelivered, outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import { carrierOfNumber, findTrackingNumbers, type FoundNumber } from './tracking-numbers';
 import { hintsIn, vocabularies } from './vocabulary';
 
@@ -107,7 +108,7 @@ export function readParcelSheet(letter: Letter, sheet: Sheet): ParcelReading[] {
     const carrier = namedCarrier ?? numbers.map(({ number }) => carrierOfNumber(number)).find(Boolean);
     const isOnVan = outForDelivery(notice) !== undefined;
     const isLater = arrivals.some(({ days, standing }) => standing !== 'unnamed' && days.arrivalDate > dates.today);
-    const halt = whyNotComing(notice, isOnVan || isLater);
+    const halt = haltOf(notice, arrivals);
     const evidence = { hasTracking: numbers.length > 0, carrier, orderNumber, arrival: arrivals[0] };
     if (!halt && !isShipment(evidence, notice)) return [];
 

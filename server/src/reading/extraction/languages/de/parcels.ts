@@ -49,7 +49,9 @@ export const depots = phrases(`*zentrum, depot, zoll, zielland`);
 export const waiting = phrases(`
     abholbereit, zur abholung bereit, bereit zur abholung, wartet auf {ihre|deine|die|} abholung,
     kann {jetzt|ab sofort} abgeholt werden, liegt {*|} {in der|im} {packstation|filiale|paketshop|paketstation}`);
-export const cancelled = phrases(`storniert, annulliert, mussten {*|} {*|} {*|} stornieren`);
+export const pickupPlaces = phrases(`*station, *filiale, *shop, abhol{ort|code|punkt}, markt`);
+export const cancelled = phrases(`mussten {*|} {*|} {*|} stornieren`);
+export const cancelledLabels = phrases(`storniert, annulliert`);
 export const caveats = phrases(`
     artikel, position*, teil*, retoure*, rücksendung, zahlung, storniert werden, bald, in kürze, demnächst`);
 export const trackingLabels = phrases(`

@@ -5,11 +5,10 @@ export const things = phrases(`
     shipping, tracking, purchase, box, ordered, ships`);
 export const otherTitles = phrases(`
     cancellation, refund, refunded, return, returned, returns, review, rate your, feedback, how was, cart, basket,
-    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold, collecting,
+    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold,
     {collection|pickup} {is|} {booked|scheduled|confirmed},
-    {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by,
-    picked up your order, e-gift, undeliverable, {digital|download} {order|purchase|code|is ready}, rebate, errata,
-    bug`);
+    {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by, e-gift,
+    undeliverable, {digital|download} {order|purchase|code|is ready}, rebate, errata, bug`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,
@@ -84,7 +83,8 @@ export const delivered = phrases(`
     {we|we've|we have|successfully|has|have} delivered, {package|parcel|order|shipment|item|items} {is|} delivered,
     {has|have} {just|} arrived, delivery {complete|completed}, {package|parcel|order|shipment} arrived,
     {was|has been|we've|we have} left {at|in|with|on|by}, signed for by, {package|parcel|order|delivery} is here,
-    {was|has been} dropped off at your`);
+    {was|has been} dropped off at your, {you|you've|you have} {collected|picked up} your,
+    {thanks|thank you} for {collecting|picking up}`);
 export const deliveredLabels = phrases(`delivered`);
 export const depots = phrases(`
     to {the|our|a} {carrier|courier|shipping}, depot, hub, facility, warehouse, sorting,
@@ -94,7 +94,11 @@ export const waiting = phrases(`
     {waiting|available} {for|to|for you to} {pickup|pick up|pick-up|collection|collect|be collected},
     awaiting collection {at|from}, {can|may} now {collect|pick up},
     waiting {for you|} {at|in} {the|a|your|our} {*|} {locker|post office|store|shop|pickup point}`);
-export const cancelled = phrases(`cancelled, canceled, had to cancel`);
+export const pickupPlaces = phrases(`
+    locker, lockers, store, *shop, post office, delivery office, point, depot, branch, counter,
+    {pickup|pick-up|collection} {location|code|address|pin}`);
+export const cancelled = phrases(`{we|we've|we have} {cancelled|canceled}, had to cancel`);
+export const cancelledLabels = phrases(`cancelled, canceled`);
 export const caveats = phrases(`
     {item|items|item(s)|product|products} {in|from|of|on}, {item|items|item(s)} {was|were|has been|have been|} cancel*,
     {from|in|part of|some of|rest of} {your|this|the|} order, partial*, partly,

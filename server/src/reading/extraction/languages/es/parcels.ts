@@ -24,7 +24,7 @@ export const otherDays = phrases(`
 export const undated = phrases(`próximamente`);
 export const noParcels = phrases(`no hay paquetes`);
 export const slotLabels = phrases(`{franja|horario|hora|ventana} {horaria|de entrega|}`);
-export const slotEndLeads = phrases(`antes de las, hasta las`);
+export const slotEndLeads = phrases(`antes de las, hasta las, hasta`);
 export const shipped = phrases(`enviado, en camino, ha salido, en tránsito, despachado`);
 export const delayed = phrases(`retraso, retrasado, retrasa, demora, demorado, reprogramad*`);
 export const outForDelivery = phrases(`
@@ -39,7 +39,9 @@ export const waiting = phrases(`
     {listo|lista|disponible} para {recoger|recogerlo|su recogida|recogida|retirar|ser recogido},
     ya {puedes|puede} recoger*,
     {te espera|te está esperando|disponible} en {el|tu|la|su} {punto|oficina|tienda|taquilla}`);
-export const cancelled = phrases(`cancelado, anulado, cancelamos`);
+export const pickupPlaces = phrases(`punto, oficina, tienda, taquilla, sucursal`);
+export const cancelled = phrases(`cancelamos, {hemos|se ha} {cancelado|anulado}`);
+export const cancelledLabels = phrases(`cancelado, anulado`);
 export const caveats = phrases(`
     artículo*, producto*, parte, parcial*, devolución, pago, pronto, estará, por el transportista`);
 export const trackingLabels = phrases(`

@@ -39,7 +39,9 @@ export const depots = phrases(`au transporteur, agence, centre, plateforme, entr
 export const waiting = phrases(`
     {disponible|arrivé|arrivée|vous attend} {en|au|dans votre|à votre|dans le} {point|relais|bureau de poste|magasin|consigne},
     {prêt|prête} à être {retiré|retirée|récupéré|récupérée}, {disponible|prêt|prête} {au|pour le|pour} retrait`);
-export const cancelled = phrases(`annulé, annulée, avons dû annuler`);
+export const pickupPlaces = phrases(`point, relais, bureau de poste, magasin, consigne, code de retrait`);
+export const cancelled = phrases(`avons {annulé|dû annuler}`);
+export const cancelledLabels = phrases(`annulé, annulée`);
 export const caveats = phrases(`
     article*, produit*, partie*, retour, paiement, bientôt, prochainement, sera, par le transporteur`);
 export const trackingLabels = phrases(`

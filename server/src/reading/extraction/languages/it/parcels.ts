@@ -23,7 +23,7 @@ export const otherDays = phrases(`
 export const undated = phrases(`prossimamente`);
 export const noParcels = phrases(`nessun pacco`);
 export const slotLabels = phrases(`fascia oraria, orario {di consegna|previsto|}`);
-export const slotEndLeads = phrases(`entro le, prima delle`);
+export const slotEndLeads = phrases(`entro le, prima delle, entro`);
 export const shipped = phrases(`spedito, spedita, in viaggio, in transito, partito, partita, affidato`);
 export const delayed = phrases(`ritardo, ritardat*, posticipat*, riprogrammat*`);
 export const outForDelivery = phrases(`in consegna, corriere {è in arrivo|sta arrivando}`);
@@ -35,7 +35,9 @@ export const depots = phrases(`al {corriere|vettore}, filiale, centro, magazzino
 export const waiting = phrases(`
     {pronto|pronta|disponibile} {per il|al} ritiro, {pronto|pronta} per essere ritirat*, ti aspetta {al|in|presso},
     {ora puoi|puoi già} ritirare`);
-export const cancelled = phrases(`annullato, annullata, cancellato, cancellata`);
+export const pickupPlaces = phrases(`punto, ufficio postale, negozio, filiale`);
+export const cancelled = phrases(`abbiamo {annullato|cancellato}`);
+export const cancelledLabels = phrases(`annullato, annullata, cancellato, cancellata`);
 export const caveats = phrases(`
     articol*, prodott*, parte, parzial*, reso, pagamento, presto, a breve, sarà, {dal|del} corriere`);
 export const trackingLabels = phrases(`

@@ -26,7 +26,7 @@ export const otherDays = phrases(`
 export const undated = phrases(`binnenkort`);
 export const noParcels = phrases(`geen pakketten`);
 export const slotLabels = phrases(`tijdvak, tijdslot, bezorgtijd, tijd`);
-export const slotEndLeads = phrases(`voor, uiterlijk`);
+export const slotEndLeads = phrases(`voor, uiterlijk, tot {en met|}`);
 export const shipped = phrases(`verzonden, verstuurd, onderweg`);
 export const delayed = phrases(`vertraagd, vertraging, later dan, uitgesteld`);
 export const outForDelivery = phrases(`
@@ -37,9 +37,11 @@ export const delivered = phrases(`
 export const deliveredLabels = phrases(`bezorgd, afgeleverd`);
 export const depots = phrases(`sorteercentrum, depot, vervoerder, douane`);
 export const waiting = phrases(`
-    {ligt|staat} {voor je|voor u|} klaar {bij|op|in de winkel}, klaar om {op te halen|af te halen|opgehaald te worden},
-    {kan|kun je|kunt u} {nu|} {worden opgehaald|opgehaald worden|ophalen|afhalen}`);
-export const cancelled = phrases(`geannuleerd, moeten annuleren`);
+    klaar om {op te halen|af te halen|opgehaald te worden},
+    {kan|kun je|kunt u} {nu|} {worden opgehaald|opgehaald worden|ophalen|afhalen}, ligt {voor je|voor u|} klaar`);
+export const pickupPlaces = phrases(`*punt, winkel, *automaat, *kluis, afhaallocatie`);
+export const cancelled = phrases(`moeten annuleren`);
+export const cancelledLabels = phrases(`geannuleerd`);
 export const caveats = phrases(`
     artikel*, product*, deel, gedeelte*, retour*, betaling, geannuleerd worden, binnenkort, bijna,
     door de {vervoerder|koerier}`);

@@ -1,7 +1,7 @@
 import { phrases } from '../words';
 
 export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
-export const otherTitles = phrases(`zwrot*, czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka`);
+export const otherTitles = phrases(`zwrot*, czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka, anulowan*`);
 export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt, technik, restauracj*`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
 export const asides = phrases(`
@@ -22,7 +22,7 @@ export const otherDays = phrases(`
 export const undated = phrases(`wkrótce`);
 export const noParcels = phrases(`brak przesyłek`);
 export const slotLabels = phrases(`{godziny|przedział} {doręczenia|dostawy|czasowy}, w godzinach`);
-export const slotEndLeads = phrases(`do godziny, do godz, przed`);
+export const slotEndLeads = phrases(`do godziny, do godz, przed, do`);
 export const shipped = phrases(`wysłan*, nadan*, w drodze, wysłaliśmy, wysłał*, nadał*`);
 export const delayed = phrases(`opóźni*, przełożon*`);
 export const outForDelivery = phrases(`
@@ -36,7 +36,9 @@ export const depots = phrases(`sortowni*, oddział*, magazyn*, przez kuriera od 
 export const waiting = phrases(`
     {gotowa|gotowe} do odbioru, czeka {już|} na {odbiór|ciebie w},
     czeka {już|} w {punkcie|automacie|paczkoma*|placówce}, możesz już odebrać`);
-export const cancelled = phrases(`anulowan*, anulowaliśmy`);
+export const pickupPlaces = phrases(`punkt*, punkcie, automa{t|cie}, paczkoma*, placów*, sklepie, kod odbioru`);
+export const cancelled = phrases(`anulowaliśmy, anulowano`);
+export const cancelledLabels = phrases(`anulowan{e|a}`);
 export const caveats = phrases(`produkt*, pozycj*, częś*, zwrot*, płatność, wkrótce, będzie, przez kuriera`);
 export const trackingLabels = phrases(`
     {numer|nr|numerze} {przesyłki|paczki|listu przewozowego|śledzenia|nadania},

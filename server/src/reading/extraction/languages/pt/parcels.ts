@@ -24,7 +24,7 @@ export const otherDays = phrases(`
 export const undated = phrases(`em breve`);
 export const noParcels = phrases(`nenhuma encomenda`);
 export const slotLabels = phrases(`{horário|janela|período} {de entrega|previsto|}`);
-export const slotEndLeads = phrases(`até às, até as, antes das`);
+export const slotEndLeads = phrases(`até às, até as, antes das, até`);
 export const shipped = phrases(`enviad*, a caminho, expedid*, despachad*, postado, em trânsito`);
 export const delayed = phrases(`atraso, atrasad*, adiad*, reagendad*`);
 export const outForDelivery = phrases(`
@@ -37,7 +37,9 @@ export const depots = phrases(`{à|para a} transportadora, aos correios, centro,
 export const waiting = phrases(`
     {disponível|pronto|pronta} para {retirada|levantamento|retirar|levantar}, aguardando retirada, aguarda levantamento,
     já pode {retirar|levantar}`);
-export const cancelled = phrases(`cancelado, cancelada, cancelamos`);
+export const pickupPlaces = phrases(`ponto, agência, loja, cacifo`);
+export const cancelled = phrases(`cancelamos`);
+export const cancelledLabels = phrases(`cancelado, cancelada`);
 export const caveats = phrases(`
     item, itens, artigo*, produto*, parte, parcial*, devolução, pagamento {foi|} cancelado, em breve, estará, ficará,
     pela transportadora`);
