@@ -143,3 +143,72 @@ describe('hotels and restaurants', () => {
         ['a party for something else is not', 'Intro to bouldering\nApril 9, 2027 7:00 pm\n3 adults'],
     ])('%s', expectFields);
 });
+
+describe("a value that is not the booking's", () => {
+    const DUBLIN = { from: expect.not.objectContaining({ terminal: expect.anything() }) };
+
+    test.each<Row>([
+        ['a terminal in small print', `${OUT}\n\nOur lounge is in Terminal 2.`, DUBLIN],
+        ['a seat on offer', `${OUT}\n\nUpgrade to seat 1A for £30.`, { seats: undefined }],
+        ['but not a seat in a sentence to the reader', `${OUT}\n\nYou are in seat 4C.`, { seats: ['4C'] }],
+        [
+            'an old gate and seat',
+            `${OUT}\nPrevious gate: B12\nNew gate: C4\nOld seat: 12A\nNew seat: 14C`,
+            { from: { gate: 'C4' }, seats: ['14C'] },
+        ],
+        ['the gate that was left', `Your gate has changed from Gate B12 to Gate C4.\n${OUT}`, { from: { gate: 'C4' } }],
+        ["the buffet's coach", `${TRAIN}\n\nThe buffet is in coach F.`, { coach: undefined }],
+        ['one of two coaches', `${TRAIN}\nCoach B|Seat 12\nCoach D|Seat 40`, { coach: undefined }],
+        ['a number of seats', `${TRAIN}\nSeats: 2`, { seats: undefined }],
+        ['the first of a range of seats', `${TRAIN}\nCoach 7, seats 41-44`, { coach: '7', seats: undefined }],
+        ['half a seat', `${TRAIN}\nCar 7 Seat 12-D, 12-E`, { seats: ['12D', '12E'] }],
+        ['a rail card as the operator', `${TRAIN}\nSenior Rail Card`, { operator: undefined }],
+        [
+            'a reference as the flight number',
+            'Your flight from Dublin (DUB) to Lisbon (LIS) on 9 April 2027 departs at 07:25. Your reference is OL7734.',
+            { number: undefined },
+        ],
+        [
+            "the next leg's terminal",
+            'Flight ZL 412|9 April 2027\nDepart:|Dublin (DUB), Terminal 2\n07:25\nArrive:|Lisbon (LIS), Terminal 1\n10:10\n' +
+                'Flight ZL 413|19 April 2027\nDepart:|Lisbon (LIS), Terminal 1\n11:00\nArrive:|Dublin (DUB), Terminal 2\n13:45',
+            { from: { terminal: '2' }, to: { terminal: '1' } },
+            { from: { terminal: '1' }, to: { terminal: '2' } },
+        ],
+        [
+            'people who do not travel',
+            `${OUT}\n\nPassenger|Mr Tom Reed\nEmergency contact|Mrs Ann Reed\n\nPayment\nName|Acme Widgets`,
+            { names: ['Tom Reed'] },
+        ],
+        ['given names alone', `${OUT}\nPassenger|Reed, Tom James`, { names: undefined }],
+        ["a room's capacity", `Hotel Aurora\nSleeps up to 6 guests\n${STAY}\nGuests|2 adults`, { guests: 2 }],
+        ['a child counted twice', `Hotel Aurora\n${STAY}\n3 guests (2 adults, 1 child)`, { guests: 3 }],
+        ["one room's guests", `Hotel Aurora\n${STAY}\nRoom 1|2 adults\nRoom 2|2 adults`, { guests: undefined }],
+        ['a rule for large parties', `Parties of 8 people or more pay a deposit.\n${TABLE}`, { partySize: 4 }],
+        ['a rate as the room', `Hotel Aurora\n${STAY}\nRoom|Non-refundable`, { room: undefined }],
+        ['a room as the hotel', `${STAY}\nAccommodation: Garden Twin`, { name: undefined }],
+        ['a heading as the hotel', `${STAY}\nHotel Policies`, { name: undefined }],
+        ['a suggested hotel', `${STAY}\n\nYou might also like\nHotel Aurora`, { name: undefined }],
+        ['a link in the menu', `Stay|Dine|Gift vouchers\n\n${TABLE}`, { name: undefined }],
+        [
+            'a late arrival',
+            `Hotel Aurora\n${STAY}\nIf you check in after 18:00, ring the bell.`,
+            { startLocal: '2027-04-09' },
+        ],
+        [
+            "the guest's address",
+            `Sea View Hotel\n${STAY}\n\nGuest details\nName|Tom Reed\nPhone|0123 456\nAddress|12 Elm Road, Leeds LS1 4AB`,
+            { name: 'Sea View Hotel', address: undefined },
+        ],
+        ["the car park's address", `${TABLE}\nSee you then.\nParking is at 19 Dock Road, Bristol BS1 6XX`, { address: undefined }],
+        [
+            'the days of a set menu as a stay',
+            `${TABLE}\nFrom April 8 to 10 we serve a set menu.\nSave on a hotel night.`,
+            { kind: 'restaurant' },
+        ],
+        [
+            "a car's stay",
+            `Product|Long Stay North\n${STAY}\nVehicle|Blue estate\n\nA\nB\nC\nD\nAdd a room the night before.`,
+        ],
+    ])('%s', expectFields);
+});

@@ -46,3 +46,7 @@ test('a stay read from text has the zone of its address', async () => {
     const { bookings } = await findingsIn({ subject: 'Your stay is confirmed', body });
     expect(bookings).toMatchObject([{ startZone: 'Europe/Dublin', endZone: 'Europe/Dublin' }]);
 });
+
+test('the state of Washington is not the capital', () => {
+    expect(zoneOfAddress('12 Pine Avenue Forks, Washington 98331 USA')).toBeUndefined();
+});

@@ -212,6 +212,16 @@ test.each<[string, Draft]>([
                 Your order was cancelled. This is your confirmation.`,
         },
     ],
+    [
+        'a table that was refused',
+        {
+            subject: 'Your booking at Lilac Bistro',
+            body: `
+                Sorry, we are full at that time:
+                4 people
+                April 9, 2027 8:00 pm`,
+        },
+    ],
 ])('%s gives no booking', async (_, draft) => {
     expect(await linesIn(draft)).toEqual([]);
 });

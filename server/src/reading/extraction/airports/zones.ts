@@ -10,6 +10,8 @@ type Ends = [from: Spot | undefined, to: Spot | undefined];
 const TRAIN_RIDE_KM = 1300;
 const US_STATE = /\b([A-Z]{2}),? \d{5}(?:-\d{4})?\b/;
 const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/;
+/** The state is three hours behind the city. */
+const STATE_OR_CAPITAL = /^Washington(?!,? D\.?C)/i;
 const POSTCODE_BEFORE = /\d{3}(?: ?[A-Z]{2})? $/;
 
 /** A station's or an airport's name starts with its town. */
@@ -51,7 +53,7 @@ export function zoneOfAddress(address: string, countryOrCode = ''): string | und
     const country =
         (/^[A-Z]{2}$/.test(countryOrCode) ? countryOrCode : countryCalled(countryOrCode || lastWords)) ??
         (BRITISH_POSTCODE.test(address) ? 'GB' : undefined);
-    const named = townsIn(place);
+    const named = townsIn(place).filter(({ start }) => !STATE_OR_CAPITAL.test(place.slice(start)));
     const namesakes = named.flatMap((town) => town.namesakes);
 
     if (inState.length > 0 && (country ?? 'US') === 'US')

@@ -27,7 +27,10 @@ const OTHER_MATTER = bookingMatcher(
     'terminal',
     'coach',
 );
+const OF_ANOTHER = bookingMatcher('otherParty', 'otherPerson', 'person', 'otherTransport');
 const WORDS_OF_A_SENTENCE = /(?: \p{Ll}{3,}){3}|\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}{3}/u;
+/** "Parking is at 19 Dock Road". */
+const AT_NUMBER = / (?:at|is|on|to) \d/;
 const PARTS = /, | [-–|·•] |(?<=\d{4}|\d[A-Z]{2}|[a-z]{5})\. (?=[A-Z])/;
 const LABEL = /^([^:\d]{3,30}): /;
 const MAX_LENGTH = 130;
@@ -72,7 +75,10 @@ function withoutTail(parts: string[]): string[] {
     const coded = parts.findIndex((part, index) => index > 0 && /\p{L}/u.test(part) && POSTCODE.test(part));
     const isPlace = (part: string): boolean =>
         !part.includes(' ') || POSTCODE.test(part) || townsCalled(part).length > 0 || countryCalled(part) !== undefined;
-    const end = parts.findIndex((part, index) => coded >= 0 && index > coded && !isPlace(part));
+    const end = parts.findIndex(
+        (part, index) =>
+            ((coded >= 0 && index > coded) || (index > 1 && countryCalled(parts[index - 1] ?? ''))) && !isPlace(part),
+    );
     return end < 0 ? parts : parts.slice(0, end);
 }
 
@@ -82,16 +88,18 @@ function addressIn(piece: Piece, pieces: Piece[]): Address[] {
     const [opening = '', label] =
         LABEL.exec(piece.text) ??
         (bare?.start === 0 ? [piece.text.slice(0, bare.end + 1), piece.text.slice(0, bare.end)] : []);
-    const parts = piece.text.slice(opening.length).split(PARTS);
+    const parts = piece.text.slice(opening.length).replace(/^at /, '').split(PARTS);
     const first = parts.findIndex((part) => /\d/.test(part) || (SAYS.street.test(part) && !SAYS.lodging.test(part)));
     const rest = parts.slice(first);
     const end = rest.findIndex((part) => NOT_AN_ADDRESS.test(part) || OTHER_MATTER.test(part));
     const street = withoutTail(rest.slice(0, end < 0 ? undefined : end)).join(', ');
-    if (!isStreet(street)) return [];
+    if (!isStreet(street) || AT_NUMBER.test(street)) return [];
 
     const labels = label ? [label] : captionsOf(piece).map(({ text }) => text);
-    const isOthers = (text: string): boolean => SAYS.otherParty.test(text) || SAYS.person.test(text);
-    if (labels.some((text) => SAYS.address.test(text) && isOthers(text))) return [];
+    if (
+        labels.some((text) => SAYS.otherTransport.isExactly(text) || (SAYS.address.test(text) && OF_ANOTHER.test(text)))
+    )
+        return [];
     const isLabelled = labels.some((text) => SAYS.address.test(text) && text.split(' ').length <= 3);
     return [{ text: withLinesBelow(street, piece, pieces), piece, lead: first > 0 ? parts[0] : undefined, isLabelled }];
 }

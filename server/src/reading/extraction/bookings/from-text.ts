@@ -1,6 +1,7 @@
 /** Bookings from the visible text of one sheet. */
 import type { BookingFacts, BookingKind } from '@pfmail/common/booking-facts';
-import type { Letter, Row } from '../documents/letter';
+import { townsIn } from '../airports/towns';
+import type { Cell, Letter, Row } from '../documents/letter';
 import { rowOf } from '../documents/rows';
 import { withoutOffers } from './layout/offers';
 import { type Page, rowOfText } from './layout/page';
@@ -20,6 +21,8 @@ const MAX_LENGTH = 40_000;
 const MISSING_SPACE =
     /[a-z]{3}(?=[A-Z][A-Z\d]{4,7}\b)|(?:[A-Za-z]{3}|\b20\d\d)(?=\d\d?:\d\d)|\d:\d\d(?=[A-Z]{3}\b|[A-Z][a-z]{2})/g;
 const MAX_FIELD_ROW_LENGTH = 200;
+const LINK = /^\p{Lu}\p{Ll}[\p{L} &-]{1,20}$/u;
+const MENU_ROWS = 3;
 
 function spaced(row: Row): Row {
     if (row.text.length > MAX_FIELD_ROW_LENGTH || row.text.search(MISSING_SPACE) < 0) return row;
@@ -37,11 +40,23 @@ function underItsLabels(row: Row, index: number, rows: Row[]): Row {
     return { ...row, cells: row.cells.map((cell, at) => ({ ...cell, column: labels[at]?.column ?? cell.column })) };
 }
 
+/** Links such as "Parking | Hotels | Lounges" stand at the very top, with no values under them. */
+function isMenu({ cells }: Row, index: number, rows: Row[]): boolean {
+    const isLink = ({ text }: Cell): boolean => LINK.test(text) && townsIn(text).length === 0;
+    return index < MENU_ROWS && cells.length > 2 && rows[index + 1]?.cells.length === 1 && cells.every(isLink);
+}
+
 /** The rows that are read for bookings: the subject, then the top of the sheet. */
 export function withSubject({ subject }: Letter, rows: Row[]): Row[] {
     let length = 0;
     const top = rows.slice(0, MAX_ROWS).filter((row) => (length += row.text.length) <= MAX_LENGTH);
-    return [rowOfText(subject || '-'), ...withoutOffers(top).map(spaced).map(underItsLabels)];
+    return [
+        rowOfText(subject || '-'),
+        ...withoutOffers(top)
+            .filter((row, index, all) => !isMenu(row, index, all))
+            .map(spaced)
+            .map(underItsLabels),
+    ];
 }
 
 type Found = { booking: BookingFacts; row: number };

@@ -3,10 +3,10 @@ import type { Day } from '@pfmail/common/api';
 import type { RestaurantFacts } from '@pfmail/common/booking-facts';
 import { bookingMatcher, SAYS, STAYING } from '../languages/booking-words';
 import { findTimeRanges } from '../text/times';
+import { findHeadCount, mostPeopleOn } from './counts';
 import type { Page } from './layout/page';
 import { captionsOf, cheapest, distance, type Mark } from './layout/pieces';
 import { followsUntil, isGeneralTalk, labelFinder, withRoles } from './layout/roles';
-import { findHeadCount } from './people';
 import { findVenue } from './venues';
 
 const LABELS = labelFinder([
@@ -41,7 +41,7 @@ function namesWhatIsBooked({ pieces, days }: Page, time: Mark): boolean {
  * Some never say "table" or "restaurant"; a reservation for some people, or a booking at a mealtime, that is nothing
  * else is one. Only what leads up to the time counts against it: directions and terms come after.
  */
-function isAboutAMeal(page: Page, time: Mark, partySize: number | undefined): boolean {
+function isAboutAMeal(page: Page, time: Mark): boolean {
     const { rows, letter } = page;
     if (SOMETHING_ELSE.test(letter.subject) && !SAYS.dining.test(letter.subject)) return false;
     const textTo = (end: number): string =>
@@ -52,14 +52,14 @@ function isAboutAMeal(page: Page, time: Mark, partySize: number | undefined): bo
     const dining = SAYS.dining.findAll(opening).length;
     if (dining === 0)
         return (
-            (partySize ?? 0) > 1 &&
+            mostPeopleOn(page) > 1 &&
             (RESERVING.test(lead) || (MEALTIME.test(time.value) && !namesWhatIsBooked(page, time))) &&
             !SAYS.otherOuting.test(opening) &&
             !SOMETHING_ELSE.test(lead) &&
             !SAYS.stay.test(lead)
         );
     const against = SOMETHING_ELSE.findAll(lead).length + SAYS.stay.findAll(lead).length / 2;
-    return dining > against && (partySize !== undefined || dining > 1 || (against === 0 && RESERVING.test(lead)));
+    return dining > against && (dining > 1 || mostPeopleOn(page) > 0 || (against === 0 && RESERVING.test(lead)));
 }
 
 /** "Booking date" is the day of the meal as often as the day of booking; a day still ahead tells which. */
@@ -120,8 +120,7 @@ function findSitting(page: Page): Sitting | undefined {
 
 export function readRestaurant(page: Page): { booking: RestaurantFacts; row: number }[] {
     const best = findSitting(page);
-    const partySize = best && findHeadCount(page);
-    if (!best?.day.value || !isAboutAMeal(page, best.time, partySize)) return [];
+    if (!best?.day.value || !isAboutAMeal(page, best.time)) return [];
 
     const { day, time } = best;
     const range = findTimeRanges(time.piece.text, page.context).find(
@@ -136,7 +135,13 @@ export function readRestaurant(page: Page): { booking: RestaurantFacts; row: num
     ];
     return [
         {
-            booking: { kind: 'restaurant', startLocal, endLocal, ...findVenue(page, 'dining'), partySize },
+            booking: {
+                kind: 'restaurant',
+                startLocal,
+                endLocal,
+                ...findVenue(page, 'dining'),
+                partySize: findHeadCount(page),
+            },
             row: time.piece.row,
         },
     ];

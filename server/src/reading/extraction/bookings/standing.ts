@@ -12,7 +12,8 @@ export interface Standing {
     isYours: boolean;
     isNotBought: boolean;
     isAdvert: boolean;
-    hasOptOut: boolean;
+    /** It was sent to a list of customers, or says that it is sorry. */
+    isUnlikeConfirmation: boolean;
     isSubjectOnBooking: boolean;
     invitesToBook: boolean;
     showsChange: boolean;
@@ -92,7 +93,7 @@ export function standingOf(letter: Letter): Standing | undefined {
         isYours,
         isSubjectOnBooking: ABOUT_BOOKINGS.test(subject),
         isAdvert: SAYS.advert.test(subject),
-        hasOptOut: SAYS.optOut.test(opening),
+        isUnlikeConfirmation: SAYS.optOut.test(opening) || (!cancellation && SAYS.regret.test(opening)),
         isNotBought:
             SAYS.notBought.test(subject) ||
             (confirmation !== 'plain' && stated(opening, SAYS.unfinished, isOfExtras) !== undefined) ||
@@ -113,7 +114,7 @@ export function proofOfPurchase(
     standing: Standing,
     references: Reference[],
 ): 'whole' | 'legs' | 'none' {
-    const { confirmation, isYours, isSubjectOnBooking, invitesToBook, hasOptOut } = standing;
+    const { confirmation, isYours, isSubjectOnBooking, invitesToBook, isUnlikeConfirmation } = standing;
     const isMarkedAsOther = letter.markup.some((item) => OTHER_RESERVATION.test(item['@type'] ?? ''));
     if (standing.isNotBought || isMarkedAsOther) return 'none';
     const isLabelled = references.some(({ list }) => isPlainLabel(list));
@@ -126,5 +127,7 @@ export function proofOfPurchase(
     }
     if (confirmation === 'plain')
         return isSubjectOnBooking || (isYours && !letter.isBulk && !invitesToBook) ? 'whole' : 'none';
-    return isYours && isSubjectOnBooking && !isReply(letter.subject) && !mayBeAdvert && !hasOptOut ? 'whole' : 'none';
+    return isYours && isSubjectOnBooking && !isReply(letter.subject) && !mayBeAdvert && !isUnlikeConfirmation
+        ? 'whole'
+        : 'none';
 }

@@ -1,11 +1,11 @@
 /** The name and address of a hotel or a restaurant. No one sign is sure, so each name gathers votes. */
 import { townsCalled } from '../airports/towns';
-import { bookingMatcher, SAYS } from '../languages/booking-words';
+import { bookingMatcher, SAYS, TRAVELLING } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { findLabelled } from '../text/labels';
 import { type Address, findAddresses } from './addresses';
 import type { Page } from './layout/page';
-import { above, cheapest, groupBy, type Piece } from './layout/pieces';
+import { above, cheapest, groupBy, isLabelLike, type Piece } from './layout/pieces';
 import { findNames } from './people';
 
 export interface Venue {
@@ -39,19 +39,25 @@ const STARS = / ?[★☆⭐*]{1,5}$/u;
 const LEADING_KIND = /^(?:the|hotelu?|restaurante?|ristorante) /;
 const NOT_A_NAME = bookingMatcher(
     ...(['booking', 'notAPlace', 'checkIn', 'checkOut', 'schedule', 'person', 'title', 'address', 'people'] as const),
-    ...(['looseReference', 'button', 'greeting', 'legal', 'party', 'otherTime', 'cancelled'] as const),
+    ...(['looseReference', 'button', 'greeting', 'legal', 'party', 'otherTime', 'cancelled', 'venueTopic'] as const),
 );
+/** "View" opens a link, and stands inside many names. */
+const INNER_VIEW = / View\b/;
 const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed', 'welcoming');
 const KIND_OF_VENUE = bookingMatcher('lodging', 'dining');
+const OF_A_PERSON = bookingMatcher('person', 'otherPerson');
 const MAX_NAME_LENGTH = 60;
 const MAX_NAME_WORDS = 7;
 const OPENING_ROWS = 25;
 const MAX_ROWS_TO_ADDRESS = 4;
+const MAX_ROWS_TO_HEADING = 5;
 
 function isName(text: string): boolean {
     const isShort = text.length <= MAX_NAME_LENGTH && text.split(' ').length <= MAX_NAME_WORDS;
-    const isShaped = isShort && /\p{Lu}/u.test(text) && /\p{L}{2}/u.test(text) && !/[:!?@|]|\d{3}|[.,]$/.test(text);
-    return isShaped && !NOT_A_NAME.test(text) && !KIND_OF_VENUE.isExactly(text);
+    const isShaped =
+        isShort && /\p{Lu}/u.test(text) && /\p{L}{2}/u.test(text) && !/[:!?@|]|\d{3}|^\d+-|[.,]$/.test(text);
+    const isAnyVenues = KIND_OF_VENUE.isExactly(text) || SAYS.venuePart.isExactly(text);
+    return isShaped && !isAnyVenues && !NOT_A_NAME.test(text.replace(INNER_VIEW, ''));
 }
 
 /** "Your stay at Harbour House is confirmed". */
@@ -67,7 +73,8 @@ function namesInPhrase(piece: Piece, { days }: Page): string[] {
         if (KIND_OF_VENUE.test(whole)) return [name];
         const mayBeTown =
             townsCalled(name).length > 0 || (SAYS.inTown.isExactly(text.slice(start, end)) && !name.includes(' '));
-        return ABOUT_A_BOOKING.test(text.slice(0, end)) && !mayBeTown ? [name] : [];
+        const lead = text.slice(0, end);
+        return ABOUT_A_BOOKING.test(lead) && !TRAVELLING.test(lead) && !mayBeTown ? [name] : [];
     });
 }
 
@@ -108,6 +115,14 @@ function isGuest(name: string, { rows }: Page, guests: string[]): boolean {
     );
 }
 
+/** A member of staff has their name before the @, and the venue's after it. */
+function isStaff(name: string, { letter: { from } }: Page): boolean {
+    const [mailbox = '', domain = ''] = fold(from.address).split('@');
+    const words = fold(name).match(/[a-z]{3,}/g) ?? [];
+    const isMailbox = words.some((word) => mailbox.split(/[._]/).includes(word));
+    return from.name.startsWith(name) && isMailbox && !words.some((word) => domain.includes(word));
+}
+
 function nameOf(page: Page, list: VenueList, addresses: Address[]): string | undefined {
     const { pieces, rows, letter } = page;
     const dated = new Set([...page.days, ...page.times].map(({ piece }) => piece.text));
@@ -135,10 +150,24 @@ function nameOf(page: Page, list: VenueList, addresses: Address[]): string | und
         const signs = new Set(all.map(({ sign }) => sign));
         if (SAYS[list].test(name) && !SAYS.chain.test(name)) signs.add('saysItsKind');
         if (fold(letter.subject).includes(fold(name))) signs.add('inSubject');
-        const isOther = !signs.has('saysItsKind') && (townsCalled(name).length > 0 || isGuest(name, page, guests));
+        const isOther =
+            !signs.has('saysItsKind') &&
+            (townsCalled(name).length > 0 ||
+                isGuest(name, page, guests) ||
+                isStaff(name, page) ||
+                (list === 'lodging' && !signs.has('sender') && SAYS.roomType.test(name)));
         return { name, votes: isOther ? 0 : [...signs].reduce((sum, sign) => sum + VOTES[sign], 0) };
     });
     return cheapest(tallies, ({ votes }) => -votes, 1 - ENOUGH_VOTES)?.name;
+}
+
+/** "Guest details" is, and the head count "Guests: 2" is not. */
+function isOfAPerson(text: string): boolean {
+    return (
+        OF_A_PERSON.test(text) &&
+        !(/\d/.test(text) ? SAYS.people.test(text) : SAYS.people.isExactly(text)) &&
+        !SAYS.lodging.test(text)
+    );
 }
 
 /** The venue's address stands by its name or under a label. */
@@ -151,14 +180,16 @@ function addressOf({ rows, days }: Page, name: string | undefined, addresses: Ad
         const up = above.findIndex(({ cells }) => cells.some(({ text }) => isItsName(text)));
         return up < 0 ? Infinity : up;
     };
-    const isGuests = ({ piece }: Address): boolean =>
-        rows
-            .slice(Math.max(1, piece.row - 2), piece.row + 1)
-            .some(
-                ({ text }, up, all) =>
-                    SAYS.title.find(text)?.start === 0 ||
-                    (up >= all.length - 2 && SAYS.person.test(text) && !SAYS.people.test(text)),
-            );
+    const isGuests = ({ piece: { row } }: Address): boolean => {
+        const lines = rows.slice(Math.max(1, row - 2), row + 1).map(({ text }) => text);
+        const heading = rows
+            .slice(Math.max(1, row - MAX_ROWS_TO_HEADING), row)
+            .findLast((each) => each.cells.length === 1 && isLabelLike(each) && !each.text.includes(': '));
+        return (
+            lines.some((text) => SAYS.title.find(text)?.start === 0) ||
+            [heading?.text ?? '', ...lines.slice(-2)].some(isOfAPerson)
+        );
+    };
     const byName = addresses.find((address) => rowsFromName(address) <= 1);
     const others = addresses.filter((address) => !isGuests(address));
     // The sender's own address has its name before it, or stands far below the booking.
@@ -183,7 +214,14 @@ export function rowsOfVenues(page: Page): number[] {
     return [...overAddresses, ...named].map(({ row }) => row).sort((a, b) => a - b);
 }
 
-export function findVenue(page: Page, list: VenueList): Venue {
+/** What follows "You might also like" is about other places. */
+function withoutSuggestions(page: Page): Page {
+    const end = page.pieces.find((piece) => piece.row > 0 && isLabelLike(piece) && SAYS.suggestion.test(piece.text));
+    return end ? { ...page, rows: page.rows.slice(0, end.row), pieces: page.pieces.slice(0, end.index) } : page;
+}
+
+export function findVenue(wholePage: Page, list: VenueList): Venue {
+    const page = withoutSuggestions(wholePage);
     const addresses = findAddresses(page);
     const name = nameOf(page, list, addresses);
     return { name, address: addressOf(page, name, addresses) };

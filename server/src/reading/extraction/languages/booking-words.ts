@@ -141,6 +141,30 @@ export interface BookingWords {
     chain?: string;
     /** Marks the sender's own small print. */
     legal?: string;
+    /** Makes a sentence's gate, platform or seat the reader's. */
+    ownLeg?: string;
+    /** Beside a carrier's word, makes the name an agent's or a product's. */
+    seller?: string;
+    /** Makes a head count a rule or a capacity, and not the party's. */
+    limit?: string;
+    /** Follows or labels a number of rooms. */
+    rooms?: string;
+    /** Ends or opens a heading about a hotel or restaurant, which is not its name. */
+    venueTopic?: string;
+    /** A place inside any hotel or restaurant. */
+    venuePart?: string;
+    /** Heads other places than the one that is booked. */
+    suggestion?: string;
+    /** Labels somebody who need not be travelling. */
+    otherPerson?: string;
+    /** Those labels of a person that label a hotel or a company as well. */
+    anyName?: string;
+    /** Part of the names of rooms. */
+    roomType?: string;
+    /** Opens a refusal, where nothing says that the booking is confirmed. */
+    regret?: string;
+    /** Makes a sentence's time one that the guest may never meet. */
+    supposing?: string;
 }
 
 export type BookingList = keyof BookingWords;

@@ -3,7 +3,7 @@ import type { Row } from '../../documents/letter';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
 import { underHeadings } from './headings';
-import { type Mark, MAX_LABEL_LENGTH, type Piece } from './pieces';
+import { isLabelLike, type Mark, MAX_LABEL_LENGTH, type Piece } from './pieces';
 
 export type Age = 'old' | 'new';
 
@@ -29,7 +29,8 @@ function isLabel(text: string, { start, end }: Span): boolean {
 const ageAt = (text: string, { start, end }: Span): Age => (SAYS.new.isExactly(text.slice(start, end)) ? 'new' : 'old');
 
 /** A heading such as "Previous New" that has lost its columns. */
-function agesHeadedBy({ text }: Piece): Age[] {
+function agesHeadedBy({ text, previous, row }: Piece): Age[] {
+    if (previous?.row === row && !isLabelLike(previous)) return [];
     const labels = AGE.findAll(text);
     const isHeading = labels.length > 1 ? labels[0]?.start === 0 : ageIn(text) !== undefined;
     return isHeading && text.split(' ').length <= 3 * labels.length ? labels.map((label) => ageAt(text, label)) : [];

@@ -195,6 +195,10 @@ export function marksIn<Value>(pieces: Piece[], find: (piece: Piece) => (Span & 
     return pieces.flatMap((piece) => find(piece).map(({ start, end, value }) => ({ start, end, value, piece })));
 }
 
+export function sentenceBefore({ piece, start }: Mark<unknown>): string {
+    return piece.text.slice(0, start).split('. ').at(-1) ?? '';
+}
+
 /** A number that grows in reading order. */
 export function orderOf({ piece, start }: Mark<unknown>): number {
     return piece.index * MAX_PIECE_LENGTH + start;

@@ -1,7 +1,7 @@
 /** Tells from the labels around a mark whether it is a start, an end, or something else, such as a boarding time. */
 import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Span } from '../../languages/words';
-import { isLabelLike, isProse, type Mark, MAX_LABEL_LENGTH, type Piece, type Role } from './pieces';
+import { isLabelLike, isProse, type Mark, MAX_LABEL_LENGTH, type Piece, type Role, sentenceBefore } from './pieces';
 
 type Label = Span & { role: Role };
 export type LabelFinder = (piece: Piece) => Label[];
@@ -179,8 +179,8 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
 }
 
 /** "Trains leave at 09:30" is nobody's booking. */
-export function isGeneralTalk({ piece, start }: Mark<unknown>): boolean {
-    const sentence = piece.text.slice(0, start).split('. ').at(-1) ?? '';
+export function isGeneralTalk(mark: Mark<unknown>): boolean {
+    const sentence = sentenceBefore(mark);
     // With a capital inside a sentence, it is part of a company's name.
     const isWord = (word: Span): boolean => word.start === 0 || /^\p{Ll}/u.test(sentence.slice(word.start));
     return (

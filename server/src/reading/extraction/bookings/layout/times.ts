@@ -110,7 +110,8 @@ export function timesOn(sheet: DatedSheet): Mark[] {
     const daysByPiece = groupByPiece(sheet.days);
     const pieces = sheet.pieces.filter(({ text }) => /\d|noon|midday/i.test(text));
     const plain = groupByPiece(marksIn(pieces, (piece) => plainTimesIn(piece, sheet)));
-    const firstPlain = [...plain.keys()].find(({ text }) => text.length <= MAX_FIELD_LENGTH);
+    const isStamp = (piece: Piece): boolean => daysByPiece.get(piece)?.[0]?.value === sheet.context.today;
+    const firstPlain = [...plain.keys()].find((piece) => piece.text.length <= MAX_FIELD_LENGTH && !isStamp(piece));
     const isBeforePlain = ({ row }: Piece): boolean => row < (firstPlain?.row ?? Infinity) - DOTTED_LEAD_ROWS;
     const times = marksIn(pieces, (piece) => {
         const [row, days] = [rows[piece.row] as Row, daysByPiece.get(piece) ?? []];

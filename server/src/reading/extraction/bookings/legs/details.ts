@@ -1,20 +1,13 @@
 /** Terminals, gates, platforms, coaches, seats and operators, each given to the leg that it stands with. */
 import type { LegFacts, Stop } from '@pfmail/common/booking-facts';
 import type { Row } from '../../documents/letter';
-import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
+import { type BookingList, SAYS } from '../../languages/booking-words';
 import { spanOf } from '../../languages/words';
+import { agreed } from '../agreed';
 import type { Page } from '../layout/page';
-import {
-    captionsOf,
-    cheapest,
-    distance,
-    isLabelLike,
-    isProse,
-    type Mark,
-    marksIn,
-    orderOf,
-    type Piece,
-} from '../layout/pieces';
+import { captionsOf, cheapest, distance, isProse, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
+import { findDetails, isCurrentDetail, labelOf } from './detail-marks';
+import { operatorMarks, sendingOperator } from './operators';
 import { ANY_DETAIL } from './places';
 import type { Route } from './routes';
 import { distanceToSlot, share, type Slot } from './slots';
@@ -25,7 +18,10 @@ export interface PlacedLeg {
     route?: Route;
 }
 
-const END = String.raw`(?![\p{L}\d]|[:.,]\d\d\b| (?:min|mn|Min))`;
+type End = (typeof ENDS)[number];
+
+const ENDS = ['from', 'to'] as const;
+const END = String.raw`(?![\p{L}\d]|[:.,]\d\d\b| (?:min|mn|Min)|\. ?Kl)`;
 const valuePattern = (value: string): RegExp =>
     new RegExp(String.raw`^[ :.#]*(?:(?:n[°ºor]|number)\.?:? ?)?(${value})${END}`, 'u');
 
@@ -33,39 +29,19 @@ const TERMINAL = valuePattern(String.raw`T?\d{1,2}[A-Z]?|[A-Z]{1,2}|North|South`
 const GATE = valuePattern(String.raw`[A-Z]?\d{1,3}[A-Z]?`);
 const PLATFORM = valuePattern(String.raw`\d{1,2}(?: ?[A-Z]-[A-Z]|[A-Za-z])?|[IVX]{1,4}`);
 const COACH = valuePattern(String.raw`\d{1,3}|[A-Z]`);
-const SEAT = String.raw`\d{1,3}[A-L]?`;
-const SEATS = valuePattern(String.raw`${SEAT}(?:(?:, ?| | and | & | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`);
+const SEAT = String.raw`\d{1,3}(?:-?[A-L])?(?![-–]\d)`;
+const SEATS = valuePattern(
+    String.raw`${SEAT}(?:(?:, ?| | (?:and|und|e[nt]?|[yi&]) | ?/ ?)${SEAT}(?![\p{L}\d]| \p{Lu}\p{Ll})){0,8}`,
+);
 const SHORT_TERMINAL = /\(T(\d[A-Z]?)\)|\b(North|South) Terminal\b/g;
 const CLOSING_SEATS = /(?<=^| )\d\d?[A-K](?:,? \d\d?[A-K]){0,8}$/;
+/** A plural with one small number: "Seats: 2". */
+const NUMBER_OF_SEATS = /(?:s|ze|ti):? [1-9]$/i;
 const AFTER_JOINT = /\p{L}\)? (?:[-–→]|to) \p{Lu}[\p{L} ]{1,40}$/u;
-const CARRIER_NAME =
-    /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
-const OTHER_TITLE = bookingMatcher('flight', 'person', 'seat', 'start', 'end', 'schedule', 'notAPlace');
 const MAX_DETAIL_LENGTH = 200;
 const MAX_BARE_LENGTH = 20;
 const REACH = 12;
 const ARRIVAL_REACH = 6;
-const MAX_DETAILS = 200;
-
-function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[] {
-    const marks = marksIn(pieces, (piece) => {
-        const { text } = piece;
-        const inline = SAYS[list].findAll(text).flatMap(({ start, end }) => {
-            const [match, value] = pattern.exec(text.slice(end)) ?? [];
-            const isInsideCode = /\d/.test(text.charAt(start - 1));
-            const isCount = isProse(piece) && /^\d \p{Ll}{3,}s\b/u.test(text.slice(end + (match?.length ?? 0) - 1));
-            return match && value && !isInsideCode && !isCount ? [{ start, end: end + match.length, value }] : [];
-        });
-        if (inline.length > 0) return inline;
-        const [match, value] = pattern.exec(text) ?? [];
-        const isCaptioned = (caption: Piece): boolean =>
-            SAYS[list].find(caption.text)?.end === caption.text.replace(/[:. ]+$/, '').length;
-        return value && match === text && captionsOf(piece).some(isCaptioned)
-            ? [{ start: 0, end: text.length, value }]
-            : [];
-    });
-    return marks.slice(0, MAX_DETAILS);
-}
 
 /** "Barcelona (T1)" and "North Terminal". */
 function shortTerminals(pieces: Piece[]): Mark[] {
@@ -89,11 +65,14 @@ function seatsListedFor({ kind, number, from, to }: LegFacts, pieces: Piece[], r
     });
 }
 
-function endOf(mark: Mark, { slot, route }: PlacedLeg): 'from' | 'to' {
-    const label = `${captionsOf(mark.piece)
-        .map(({ text }) => text)
-        .join(' ')} ${mark.piece.text.slice(Math.max(0, mark.start - 12), mark.end)}`;
+/** The end that a label names, or whose place has the mark's row to itself. */
+function statedEndOf(mark: Mark, { route }: PlacedLeg): End | undefined {
+    const label = [...captionsOf(mark.piece).map(({ text }) => text), labelOf(mark)].join(' ');
     if (SAYS.end.test(label) !== SAYS.start.test(label)) return SAYS.end.test(label) ? 'to' : 'from';
+    return agreed(ENDS.filter((end) => route?.[end].piece.row === mark.piece.row));
+}
+
+function endOf(mark: Mark, { slot, route }: PlacedLeg): End {
     const { departure, arrival } = slot;
     const { piece } = mark;
     const before = piece.text.slice(0, mark.start).replace(/ ?\($/, '');
@@ -123,35 +102,20 @@ function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
     const inOrder = marks.toSorted((a, b) => orderOf(a) - orderOf(b));
     const { departure, last } = placed.slot;
     const opensAtArrival = departure.piece.row !== last.piece.row && inOrder[0]?.piece.row === last.piece.row;
-    const isOneForEachEnd = inOrder.length === 2 && field !== 'gate' && !opensAtArrival;
+    const areNear = inOrder.every((mark) => distanceToSlot(mark, placed.slot) <= REACH && !isProse(mark.piece));
+    const isOneForEachEnd = inOrder.length === 2 && field !== 'gate' && !opensAtArrival && areNear;
     for (const [index, mark] of inOrder.entries()) {
-        const end = isOneForEachEnd ? (['from', 'to'] as const)[index] : endOf(mark, placed);
+        const end = statedEndOf(mark, placed) ?? (isOneForEachEnd ? ENDS[index] : endOf(mark, placed));
         const stop = end && placed.leg[end];
         if (stop) stop[field] ??= mark.value.replace(/^T(?=\d)/, '');
     }
 }
 
-function operatorMarks(pieces: Piece[]): Mark[] {
-    const named = marksIn(pieces, (piece) => {
-        const name = /(?:^| [-|·] )(\p{Lu}[\p{L} ]{2,30}?)(?:$| [-|·] | (?=(?:[A-Z\d]{2} ?)?\d))/u.exec(
-            piece.text,
-        )?.[1];
-        const isCarrier =
-            name && SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !SAYS.notAPlace.test(name);
-        return isCarrier && !/ \p{Ll}{4}/u.test(name) && !SAYS.operatedBy.test(name) && !SAYS.booking.test(name)
-            ? [{ start: 0, end: name.length, value: name }]
-            : [];
-    });
-    const labelled = findDetails(pieces, 'operatedBy', CARRIER_NAME).filter(
-        ({ value, piece }) => !SAYS.booking.test(value) && !(isLabelLike(piece) && OTHER_TITLE.isExactly(value)),
-    );
-    return labelled.length > 0 ? labelled : named;
-}
-
 function seatsOf(marks: Mark[], kind: LegFacts['kind']): string[] | undefined {
     const seats = marks
+        .filter((mark) => !NUMBER_OF_SEATS.test(labelOf(mark)))
         .toSorted((a, b) => orderOf(a) - orderOf(b))
-        .flatMap((mark) => mark.value.match(/\d+[A-L]?/g) ?? []);
+        .flatMap((mark) => mark.value.replaceAll('-', '').match(/\d+[A-L]?/g) ?? []);
     const plausible = [...new Set(seats)].filter((seat) => kind === 'train' || /[A-L]/.test(seat));
     return plausible.length > 0 ? plausible : undefined;
 }
@@ -175,18 +139,37 @@ function sharedAmong(slots: Slot[], marks: Mark[]): Mark[][] {
     });
 }
 
+/** What is written after a leg's place is that leg's. The rest is shared out. */
+function sharedByPlace(legs: PlacedLeg[], marks: Mark[]): Mark[][] {
+    const own = legs.map(({ route }) => marks.filter(({ piece }) => ENDS.some((end) => route?.[end].piece === piece)));
+    const taken = new Set(own.flat());
+    const rest = sharedAmong(
+        legs.map(({ slot }) => slot),
+        marks.filter((mark) => !taken.has(mark)),
+    );
+    return own.map((each, index) => [...each, ...(rest[index] ?? [])]);
+}
+
 export function addDetails(page: Page, legs: PlacedLeg[]): void {
-    const slots = legs.map(({ slot }) => slot);
-    const shared = (marks: Mark[]): Mark[][] => sharedAmong(slots, marks);
+    const shared = (marks: Mark[]): Mark[][] => sharedByPlace(legs, marks);
     const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH && !SAYS.legal.test(text));
     const withDetails = pieces.filter(({ text }) => text.length <= MAX_BARE_LENGTH || ANY_DETAIL.test(text));
-    const find = (list: BookingList, pattern: RegExp): Mark[][] => shared(findDetails(withDetails, list, pattern));
-    const terminals = shared([...findDetails(withDetails, 'terminal', TERMINAL), ...shortTerminals(pieces)]);
+    const ofLegs = new Set(
+        legs.flatMap(({ slot, route }) =>
+            [slot.departure, slot.last, route?.from, route?.to].map((mark) => mark?.piece),
+        ),
+    );
+    const find = (list: BookingList, pattern: RegExp, more: Mark[] = []): Mark[][] =>
+        shared([...findDetails(withDetails, list, pattern), ...more].filter((mark) => isCurrentDetail(mark, ofLegs)));
+    const terminals = find('terminal', TERMINAL, shortTerminals(pieces));
     const [gates, platforms, coaches] = [find('gate', GATE), find('platform', PLATFORM), find('coach', COACH)];
     const listedSeats = legs.map(({ leg }) => seatsListedFor(leg, pieces, page.rows));
     const isListed = legs.length > 1 && listedSeats.some((marks) => marks.length > 0);
     const [seats, operators] = [isListed ? listedSeats : find('seat', SEATS), shared(operatorMarks(pieces))];
-    const sender = page.letter.from.name;
+    const sender = sendingOperator(
+        page.letter.from.name,
+        legs.map(({ leg }) => leg),
+    );
 
     for (const [index, placed] of legs.entries()) {
         const { leg } = placed;
@@ -195,15 +178,11 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
             addToStops('gate', gates[index] ?? [], placed);
         } else {
             addToStops('platform', platforms[index] ?? [], placed);
-            leg.coach = coaches[index]?.[0]?.value;
+            leg.coach = agreed(coaches[index]?.map(({ value }) => value) ?? []);
         }
         const [, coach, seat] = /^(\d+) ?\/ ?(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
         if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
         else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
-        leg.operator =
-            operators[index]?.[0]?.value ??
-            (SAYS.carrier.test(sender) && !SAYS.carrier.isExactly(sender) && !SAYS.booking.test(sender)
-                ? sender
-                : undefined);
+        leg.operator = operators[index]?.[0]?.value ?? sender;
     }
 }

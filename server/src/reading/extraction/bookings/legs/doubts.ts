@@ -67,6 +67,7 @@ function isApart(placed: PlacedLeg, all: PlacedLeg[]): boolean {
     const isFirm = ({ leg, slot }: PlacedLeg): boolean => Boolean(leg.number ?? slot.departure.role);
     if (isFirm(placed) || !all.some(isFirm)) return false;
     const { from, to, startLocal } = placed.leg;
+    if (to?.code && to.code === all[0]?.leg.from?.code) return false;
     return !all.some(
         ({ leg }) =>
             leg !== placed.leg &&

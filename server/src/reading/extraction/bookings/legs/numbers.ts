@@ -45,7 +45,7 @@ const CATEGORY = new RegExp(`^(?:${TRAIN_CATEGORIES}|${TRAIN_NAMES})$`, 'i');
 function isOtherNumber(piece: Piece, { start, end }: Span): boolean {
     const before = piece.text.slice(Math.max(0, start - LABEL_REACH), start);
     const label = OTHER_NUMBER_LABEL.findAll(before).at(-1);
-    if (label && /^[ :#.]*(?:(?:n[or°]|number|id)[ :#.]*)?$/i.test(before.slice(label.end))) return true;
+    if (label && /^[ :#.]*(?:(?:n[or°]|number|id|ist?|est?)[ :#.]*)?$/i.test(before.slice(label.end))) return true;
     // Telephone and tax numbers run on in groups; in a reservation system's line, times follow.
     if (/^ \d{3,}\b/.test(piece.text.slice(end)) && !COMPACT_DATE.test(piece.text)) return true;
     return (

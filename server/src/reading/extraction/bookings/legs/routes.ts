@@ -1,4 +1,5 @@
 /** Chooses, for each slot, the two places that sit around its times the way a route does. */
+import { airportOfCode, townServedIn } from '../../airports/airports';
 import { fold } from '../../languages/words';
 import { cheapest, distance, orderOf } from '../layout/pieces';
 import type { Place } from './places';
@@ -43,8 +44,18 @@ function lopsidedness(from: Place, to: Place, slot: Slot): number {
     return 2 * Math.abs(offsets);
 }
 
+/** A code with its town on the next line is one place. */
+function areOnePlace(from: Place, to: Place): boolean {
+    const [code, town] = from.value.length === 3 ? [from, to] : [to, from];
+    const airport = !from.role && to.piece.previous === from.piece ? airportOfCode(code.value) : undefined;
+    return (
+        fold(from.value) === fold(to.value) ||
+        (airport !== undefined && townServedIn(town.value, airport) === town.value)
+    );
+}
+
 function costOf(from: Place, to: Place, slot: Slot): number {
-    if (from.role === 'end' || to.role === 'start' || fold(from.value) === fold(to.value)) return Infinity;
+    if (from.role === 'end' || to.role === 'start' || areOnePlace(from, to)) return Infinity;
     if (isInColumns(to, from, slot) && to.piece.block === slot.departure.piece.block) return Infinity;
     const ends = [distance(from, slot.departure), distance(to, slot.last)];
     const doubt = [from, to].map((place, end) => {

@@ -1,4 +1,6 @@
 /** Decides which slots are legs. Opening hours and deadlines have times and places too. */
+import { airportOfCode, townServedIn } from '../../airports/airports';
+import { townsCalled } from '../../airports/towns';
 import { SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { captionsOf, isProse, type Mark } from '../layout/pieces';
@@ -21,9 +23,19 @@ const CLOSE = 6;
 const sureEndsOf = (route: Route | undefined): number =>
     Number(route?.from.isSure ?? 0) + Number(route?.to.isSure ?? 0);
 
+/** Codes that stand further off than the names, and are of other towns, belong to another leg. */
+function areOfOtherTowns(codes: Route, names: Route): boolean {
+    const [from, to] = (['from', 'to'] as const).map((end) => {
+        const [airport, { value }] = [airportOfCode(codes[end].value), names[end]];
+        return airport && (value.includes(airport.code) || townServedIn(value, airport));
+    });
+    return codes.cost > names.cost && !from && !to && townsCalled(names.from.value).length > 0;
+}
+
 function routeOf(kind: Kind, { codes, names }: Clues): Route | undefined {
     const named = names && (sureEndsOf(names) > 0 || names.cost < MAX_LOOSE_COST) ? names : undefined;
-    return kind === 'flight' && codes && codes.cost <= (named?.cost ?? Infinity) + CODE_ADVANTAGE ? codes : named;
+    if (kind === 'train' || !codes) return named;
+    return named && (codes.cost > named.cost + CODE_ADVANTAGE || areOfOtherTowns(codes, named)) ? named : codes;
 }
 
 /** No word of a sentence, and no telephone number, leads up to it. */

@@ -1,14 +1,15 @@
 /** Gives each stay its hotel, room and guests, from the part of the page that is about it. */
 import type { Day } from '@pfmail/common/api';
 import type { HotelFacts } from '@pfmail/common/booking-facts';
-import { SAYS, STAYING } from '../../languages/booking-words';
+import { bookingMatcher, SAYS, STAYING } from '../../languages/booking-words';
 import { findDays } from '../../text/dates';
 import { findLabelled } from '../../text/labels';
+import { findHeadCount, hasSeveralRooms } from '../counts';
 import { type Page, partOf } from '../layout/page';
-import { findHeadCount } from '../people';
 import { findVenue, rowsOfVenues } from '../venues';
 import { findStays, NOT_A_STAY, type Stay, withCheckTime } from './stays';
 
+const ONLY_A_COUNT = bookingMatcher('room', 'people', 'nights');
 const MAX_ROOM_LENGTH = 60;
 const MAX_LEAD_ROWS = 12;
 const OFFER_ROWS = 3;
@@ -17,6 +18,8 @@ function roomOf({ rows, pieces }: Page): string | undefined {
     const isRoom = (text: string): boolean =>
         text.length <= MAX_ROOM_LENGTH &&
         ![SAYS.notAPlace, SAYS.room].some((words) => words.isExactly(text)) &&
+        !SAYS.venueTopic.test(text) &&
+        !ONLY_A_COUNT.isExactly(text.replace(/^\d+ |,.*/g, '')) &&
         /\p{L}{4}/u.test(text) &&
         !/[€£$:]|\d[.,]\d\d/.test(text);
     const underHeader = pieces.find(({ header, text }) => header && SAYS.room.isExactly(header.text) && isRoom(text));
@@ -31,7 +34,8 @@ function roomOf({ rows, pieces }: Page): string | undefined {
 function freeCancellationOf({ rows, context }: Page, first: Day): Day | undefined {
     const read = (text: string): Day | undefined => {
         const day = findDays(text, context).find(({ form, start }) => form !== 'relative' && start < 50);
-        return day && day.day <= first && SAYS.until.test(text.slice(0, day.start)) ? day.day : undefined;
+        const lead = text.slice(0, day?.start);
+        return day && day.day <= first && SAYS.until.test(lead) && !/\bnot\b/.test(lead) ? day.day : undefined;
     };
     return findLabelled(rows, SAYS.freeCancellation, read)[0]?.value;
 }
@@ -42,7 +46,8 @@ function hotelOf(part: Page, { first, last }: Stay): HotelFacts {
         startLocal: withCheckTime(part, 'start', first),
         endLocal: last && withCheckTime(part, 'end', last),
         ...findVenue(part, 'lodging'),
-        guests: findHeadCount(part),
+        // With several rooms, a count may be of one room or of all.
+        guests: hasSeveralRooms(part) ? undefined : findHeadCount(part),
         room: roomOf(part),
         freeCancellationUntil: freeCancellationOf(part, first),
     };

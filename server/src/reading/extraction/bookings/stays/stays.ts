@@ -1,14 +1,14 @@
 /** Finds the days and times of stays. */
 import type { Day, WallClock } from '@pfmail/common/api';
 import { addDays } from '@pfmail/common/time';
-import { bookingMatcher, SAYS, STAYING, TRAVELLING } from '../../languages/booking-words';
+import { bookingMatcher, SAYS, STAYING } from '../../languages/booking-words';
 import type { WordMatcher } from '../../languages/words';
 import { findDayRanges } from '../../text/dates';
 import { findTimeRanges } from '../../text/times';
+import { findNights, mostPeopleOn } from '../counts';
 import type { Page } from '../layout/page';
-import { cheapest, distance, type Mark, orderOf } from '../layout/pieces';
+import { cheapest, distance, type Mark, orderOf, sentenceBefore } from '../layout/pieces';
 import { followsUntil, type LabelFinder, labelFinder, withRoles } from '../layout/roles';
-import { findHeadCount, findNights } from '../people';
 
 export interface Stay {
     first: Day;
@@ -33,11 +33,15 @@ const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['s
 const ROOM_LABEL = bookingMatcher('room', 'lodging');
 const OF_GUESTS = bookingMatcher('stay', 'lodging', 'people');
 export const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
+const OTHER_KIND = bookingMatcher('flight', 'train', 'dining');
+/** The fields of a booking run on about this far under its days. */
+const FIELD_ROWS = 5;
 const MAX_CHECK_OUT_DISTANCE = 20;
 const MAX_TIME_DISTANCE = 4;
 const MAX_TIME_GAP = 16;
 const MAX_STAYS = 5;
 const EARLIEST_CHECK_IN = '08:00';
+const LATEST_CHECK_IN = '19:00';
 const LATEST_CHECK_OUT = '13:00';
 
 function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last?: Day): Stay {
@@ -66,7 +70,7 @@ function stayOfRange(page: Page): Stay[] {
     const hasRoomField = page.pieces.some(
         ({ text, isAlone }) => (!isAlone || text.includes(':')) && ROOM_LABEL.isExactly(text.split(':')[0] ?? ''),
     );
-    if (!nights && !hasChecks && !hasRoomField && !findHeadCount(page)) return [];
+    if (!nights && !hasChecks && !hasRoomField && mostPeopleOn(page) === 0) return [];
     const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
     const fits = (first: Day, last: Day): boolean => (nights ? addDays(first, nights) === last : first < last);
 
@@ -106,14 +110,22 @@ function openStay(page: Page): Stay[] {
         : [];
 }
 
-/** Arrival days and ranges of days are any trip's. They are a stay's where rooms and nights outweigh travel so far. */
-function isAboutStaying({ rows, letter }: Page, stay: Stay): boolean {
-    const count = (words: WordMatcher, end?: number): number =>
-        rows.slice(0, end).filter(({ text }) => words.test(text)).length;
-    return (
-        count(STAYING) + count(SAYS.checkOut) + Number(STAYING.test(letter.from.name)) >
-        count(TRAVELLING, stay.lastRow + 1)
-    );
+function rowsSaying(words: WordMatcher, { rows, letter }: Page, end?: number): number {
+    return [letter.from.name, ...rows.slice(0, end).map(({ text }) => text)].filter(words.test).length;
+}
+
+/** Arrival days and ranges of days are anyone's. They are a stay's where rooms outweigh travel and dining so far. */
+function isAboutStaying(page: Page, { lastRow }: Stay): boolean {
+    return rowsSaying(STAYING, page) + rowsSaying(SAYS.checkOut, page) > rowsSaying(OTHER_KIND, page, lastRow + 1);
+}
+
+/** Pets, cars and delegates check in too, and offers of hotels may follow. */
+function isOfGuests(page: Page, { lastRow }: Stay): boolean {
+    const [guests, others] = [OF_GUESTS, NOT_A_STAY].map((words) => rowsSaying(words, page, lastRow + FIELD_ROWS)) as [
+        number,
+        number,
+    ];
+    return rowsSaying(OF_GUESTS, page) > 0 ? others <= 2 * guests + 1 : rowsSaying(NOT_A_STAY, page) === 0;
 }
 
 /** A journey departs first and arrives later. */
@@ -127,10 +139,7 @@ function departsFirst({ days }: Page): boolean {
 /** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
 export function findStays(page: Page, hasLegs: boolean): Stay[] {
     let stays = labelledStays(page, CHECK_LABELS);
-    // Pets, cars and delegates check in too.
-    const says = (words: WordMatcher): boolean =>
-        words.test(page.letter.from.name) || page.rows.some(({ text }) => words.test(text));
-    if (stays.length > 0 && !says(OF_GUESTS) && says(NOT_A_STAY)) return [];
+    if (stays[0] && !isOfGuests(page, stays[0])) return [];
     if (stays.length === 0 && !hasLegs && !departsFirst(page)) {
         const arrived = labelledStays(page, ARRIVAL_LABELS);
         stays = arrived.length > 0 ? arrived : stayOfRange(page);
@@ -159,12 +168,15 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
             !SAYS.otherTransport.test(page.rows[time.piece.row]?.text ?? ''),
     );
     const time = cheapest(named, apart) ?? named[0] ?? near[0];
-    if (!time) return day;
+    if (!time || SAYS.supposing.test(sentenceBefore(time))) return day;
     const range = findTimeRanges(time.piece.text, page.context).find(
         ({ start, end }) => start <= time.start && end >= time.end,
     );
     const isDeadline = !range && role === 'start' && followsUntil(time);
     const clock = range?.[role === 'start' ? 'first' : 'last'] ?? time.value;
-    const isUsual = role === 'start' ? clock >= EARLIEST_CHECK_IN : clock > '00:00' && clock <= LATEST_CHECK_OUT;
+    const isUsual =
+        role === 'start'
+            ? clock >= EARLIEST_CHECK_IN && clock <= LATEST_CHECK_IN
+            : clock > '00:00' && clock <= LATEST_CHECK_OUT;
     return isDeadline || !isUsual ? day : `${day}T${clock}`;
 }

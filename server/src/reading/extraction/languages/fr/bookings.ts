@@ -80,4 +80,13 @@ export const bookings: BookingWords = {
     optOut: `désabonner, désinscrire`,
     generalTalk: `vols, navette*, toutes les, petit-déjeuner`,
     extras: `demande* spéciale*, repas, siège*`,
+    ownLeg: `votre {vol|train|siège|place}`,
+    seller: `voyages`,
+    limit: `jusqu'à, plus de, ou plus, groupes`,
+    rooms: `chambres`,
+    venueTopic: `informations, équipe`,
+    suggestion: `aimerez aussi`,
+    otherPerson: `urgence`,
+    regret: `malheureusement, désolé*, regrettons`,
+    supposing: `si, en cas`,
 };

@@ -71,4 +71,13 @@ export const bookings: BookingWords = {
     airlineReference: `incheckcode`,
     generalTalk: `treinen, vluchten, bussen, elk uur, ontbijt`,
     terms: `*voorwaarden`,
+    ownLeg: `{je|uw} {vlucht|trein|stoel}`,
+    seller: `reizen`,
+    limit: `maximaal, meer dan, of meer, groepen`,
+    rooms: `kamers`,
+    venueTopic: `informatie`,
+    venuePart: `terras, receptie`,
+    anyName: `naam`,
+    regret: `helaas`,
+    supposing: `mocht, indien`,
 };

@@ -77,4 +77,11 @@ export const bookings: BookingWords = {
     adults: `dorosł*`,
     generalTalk: `pociągi, autobusy, śniadani*`,
     terms: `warunki`,
+    ownLeg: `twój {lot|pociąg}`,
+    limit: `maks*, powyżej, grup`,
+    rooms: `pokoje`,
+    venueTopic: `informacje, zespół`,
+    venuePart: `recepcja`,
+    regret: `niestety`,
+    supposing: `jeśli, jeżeli`,
 };

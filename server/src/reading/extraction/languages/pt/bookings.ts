@@ -70,4 +70,11 @@ export const bookings: BookingWords = {
     optOut: `descadastr*`,
     generalTalk: `comboios, voos, café da manhã`,
     terms: `condições`,
+    ownLeg: `seu {voo|comboio|assento|lugar}`,
+    seller: `viagens`,
+    limit: `mais de, ou mais`,
+    rooms: `quartos`,
+    venueTopic: `informações`,
+    regret: `infelizmente`,
+    supposing: `caso`,
 };
