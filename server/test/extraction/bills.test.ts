@@ -286,6 +286,22 @@ describe('a receipt', () => {
     });
 });
 
+describe('among other amounts, the one to pay', () => {
+    it.each([
+        [
+            'The work came to £300.00 and you sent £220.00, which leaves £80.00 outstanding. It is due on 15 March.',
+            'GBP',
+        ],
+        ['You were £12.00 in credit, so you have £80.00 left to pay. It must reach us by 15 March.', 'GBP'],
+        ['Total: $80.00\nPay by: 15 March\n\nA $5 fee may apply to overdue amounts above $30.', 'USD'],
+        ['Total payable: R 80.00\nDue date: 15 March\nDeposit held: R 500.00', 'ZAR'],
+        ['Client No.\nBill date\nDue date\n558812\n1 March 2027\n15 March 2027\n\nAmount due: €80.00', 'EUR'],
+    ])('is found in "%s"', async (body, currency) => {
+        const { actionItems } = await findingsIn({ subject: 'Your invoice 7710', body });
+        expect(actionItems).toMatchObject([{ amount: '80.00', currency, dueDate: '2027-03-15' }]);
+    });
+});
+
 describe('a total with a labelled day', () => {
     const billsIn = async (subject: string, label: string, total = 'Total') => {
         const body = table(['No. 48812907'], [label], ['2027-03-20'], [total, '€240.00'], ['See it in your account.']);
@@ -323,6 +339,7 @@ describe('mail about money that is neither', () => {
         ['Your payment is scheduled', 'Your payment of $2,100.00 will be deposited into your account on March 5.'],
         ['Order confirmation 55120', 'Subtotal   $40.00\nTotal due  $45.00'],
         ['Cut your energy bill: save £300', 'Switch by 31 March and pay just £89 a month.'],
+        ['Tu factura podría bajar', 'Total a pagar: 19,00 €\nContrata ya la tarifa para tu casa.'],
         ['Call for papers', 'Papers are due by March 20, 2027. Registration fee: $450. Payment is due by April 30.'],
         [
             'Senate bill is due for a vote',

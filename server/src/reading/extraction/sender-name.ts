@@ -19,7 +19,8 @@ export function senderName({ from }: Letter): string | undefined {
 
 export type SenderKind = 'billing' | 'marketing' | 'person';
 
-const MARKETING_MAILBOX = /news|offer|deal|promo|special|marketing|editor|feeds?$|digest|angebot|nieuwsbrief/;
+const MARKETING_MAILBOX =
+    /news|offer|oferta|offre|deal|promo|special|marketing|editor|feeds?$|digest|angebot|nieuwsbrief/;
 const BILLING_MAILBOX = /bill|invoic|statement|payment|account|renew|rechnung|buchhalt|fa[ckt]?tu[ur]|compta/;
 const ROBOT_MAILBOX = /not?.?repl|pas.?repondre|n(?:o|ao).?respond/;
 

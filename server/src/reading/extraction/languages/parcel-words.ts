@@ -13,6 +13,8 @@ export interface ParcelWords {
     things: string[];
     /** In a subject, these say that nothing is coming to the door. */
     otherTitles: string[];
+    /** The same, even when they are on their way. */
+    returns: string[];
     /** A sentence with these is an advert's promise. */
     offers: string[];
     /** A day in a sentence with these is for something else: a choice, a return, a sale, a help desk. */

@@ -1,7 +1,8 @@
 /** Finds when a parcel arrives: a day or a range of days, and a time slot. */
 import type { ParcelFacts } from '@pfmail/common/action-item-facts';
 import { daysBetween } from '@pfmail/common/time';
-import type { DaysFigure } from './figures';
+import type { Span } from '../languages/words';
+import { blanked, type DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
 import { affirms, endsWith, isOnlyLinks, isYours, states, wordsOf } from './notice';
 import { outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
@@ -27,6 +28,9 @@ const MAX_DAYS_AHEAD = 180;
 const MAX_UNNAMED_DAYS_AHEAD = 14;
 const WORKING_WEEK_DAYS = 5;
 const MAX_PRONOUN_WORDS = 2;
+const OPENING_SENTENCES = 12;
+const NEGATION_REACH = 20;
+const CONTRACTION = /['’]\p{L}+/u;
 const MAX_SLOT_LINE_LENGTH = 60;
 
 const clauseBefore = (text: string, end: number): string =>
@@ -35,11 +39,25 @@ const clauseBefore = (text: string, end: number): string =>
         .split(/[,:!–—] |\(/)
         .at(-1) ?? '';
 
-/** "Our spring range arrives in May" is about something else. A subject as short as "It" or "We" is taken on trust. */
-function isAboutParcel({ text, row }: Sentence, verbStart: number, notice: ParcelNotice): boolean {
-    const { words, grammar } = notice;
-    const isShort = wordsOf(clauseBefore(text, verbStart), notice).split(' ').length <= MAX_PRONOUN_WORDS;
-    return row < 0 || isShort || [words.things, grammar.possessives, grammar.addresses].some((list) => list.test(text));
+/** "Our spring range arrives in May" is about something else. "It" is taken on trust, as is a short name early on. */
+function isAboutParcel({ text, row, setting }: DayMention, verbStart: number, notice: ParcelNotice): boolean {
+    const { words, grammar, news } = notice;
+    if (row < 0 || [words.things, grammar.possessives, grammar.addresses].some((list) => list.test(text))) return true;
+    const subject = wordsOf(clauseBefore(text, verbStart), notice);
+    if (subject.split(' ').length > MAX_PRONOUN_WORDS) return false;
+    const isEarly = news.slice(0, OPENING_SENTENCES).some((sentence) => sentence.text === text);
+    const noun = subject.replace(CONTRACTION, '');
+    return setting !== 'prose' || isEarly || isOnlyLinks(blanked(noun, grammar.pronouns.findAll(noun)), notice);
+}
+
+/** A "not" stands just before the verb or, where the day comes first, just after it. A number's "no" is none. */
+function isDenied({ text, value }: DayMention, verb: Span, { grammar }: ParcelNotice): boolean {
+    const before = text
+        .slice(Math.max(0, verb.start - NEGATION_REACH), verb.end)
+        .split(/\d/)
+        .at(-1);
+    const [after] = value.start < verb.start ? text.slice(verb.end, verb.end + NEGATION_REACH).split(/[^\p{L} ]/u) : [];
+    return grammar.negations.test(`${before}${after ?? ''}`);
 }
 
 /** An advert's promise, a choice still to be made, the heading of an empty list, or "Monday to Friday". */
@@ -75,7 +93,7 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
 
     const label = cues.includes('arrival') ? (words.arrivalLabels.find(text) ?? { start: 0, end: 0 }) : undefined;
     const verb = label ?? words.arrivals.find(text);
-    if (verb && grammar.negations.test(text.slice(Math.max(0, verb.start - 20), verb.end))) return undefined;
+    if (verb && isDenied(mention, verb, notice)) return undefined;
     if (verb && !isAboutParcel(mention, verb.start, notice)) return undefined;
     // An instalment is "due on Friday" too.
     const hasPrice = notice.figuresIn(text).some(({ kind }) => kind === 'money');
@@ -122,13 +140,20 @@ function isOvertaken({ days, standing }: Arrival, onVan: Sentence | undefined, n
     return ahead < 1 && (standing === 'vague' || standing === 'unnamed') && stageOf(notice) === 'delayed';
 }
 
+/** A day in prose yields to a later one in news of a delay, and in the small print to one in the news. */
+function yieldsTo(other: Arrival, { days, label, row }: Arrival, notice: ParcelNotice, isDelayed: boolean): boolean {
+    if (label !== undefined || other.standing === 'unnamed') return false;
+    const lastRow = notice.news.at(-1)?.row ?? 0;
+    return other.row <= lastRow && (row > lastRow || (isDelayed && other.days.arrivalDate > days.arrivalDate));
+}
+
 /** The arrivals with the surest standing, best first. */
 export function findArrivals(notice: ParcelNotice): Arrival[] {
     const { words, dates } = notice;
     const lists = { other: words.otherDays, arrival: words.arrivalLabels, vague: words.vagueArrivalLabels };
     const mentions = mentionsOf(notice, 'days', lists);
     const onVan = outForDelivery(notice);
-    const arrivals = mentions
+    const named = mentions
         .sort((one, other) => Number(one.value.isRelative) - Number(other.value.isRelative))
         .flatMap((mention): Arrival | [] => {
             const { text, row, label, setting } = mention;
@@ -138,6 +163,8 @@ export function findArrivals(notice: ParcelNotice): Arrival[] {
             return standing ? { text, row, days, standing, label: isListed ? label : undefined } : [];
         })
         .filter((arrival) => !isOvertaken(arrival, onVan, notice));
+    const isDelayed = named.length > 1 && stageOf(notice) === 'delayed';
+    const arrivals = named.filter((arrival) => !named.some((other) => yieldsTo(other, arrival, notice, isDelayed)));
     const namesLaterDay = mentions.some(({ value }) => value.last > dates.today);
     const imminent = onVan ?? (namesLaterDay ? undefined : dueWithinHours(notice));
     if (imminent) arrivals.push({ ...imminent, days: { arrivalDate: dates.today }, standing: 'outForDelivery' });

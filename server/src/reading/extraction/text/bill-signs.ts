@@ -19,7 +19,12 @@ const ANY_NUMBER = /(?:number|nummer|n[uú]m[eé]ro?|\bid|\bn[or°º]|\bref\w*|i
 function wantsPaying({ title, sum, due, hasReference }: Evidence, notice: BillNotice): boolean {
     const { rows, sentences, words, source, text, dates } = notice;
     const isDue = due?.standing === 'dueField' || due?.standing === 'due';
-    if (!isDue && sentences.some((sentence) => affirms(sentence.text, words.credits, notice))) return false;
+    if (
+        !isDue &&
+        sum?.standing !== 'balance' &&
+        sentences.some((sentence) => affirms(sentence.text, words.credits, notice))
+    )
+        return false;
     const isAsking = (): boolean =>
         sentences.some(({ text }) => asksForPayment(text, notice) && !words.renewals.test(text));
     if (title !== 'bill') {

@@ -132,7 +132,7 @@ function runFrom(start: number, step: 1 | -1, fits: (text: string) => boolean, s
 /** Text copied out of a table may list all its labels and then all its values, which are then paired in order. */
 function inStack({ row }: Place, search: Search): string[] | undefined {
     const isValue = (text: string): boolean => /\d/.test(text) && !WORDY.test(wordsOf(text, search.notice));
-    const isLabel = (text: string): boolean => /^[^\d,]*[^\d.!,]$/.test(text);
+    const isLabel = (text: string): boolean => /^[^\d,]*(?:[^\d.!,]|\b(?:n[or]|ref|amt)\.)$/i.test(text);
     const offset = runFrom(row - 1, -1, isValue, search).length;
     const values = runFrom(row - offset, 1, isValue, search);
     const labels = runFrom(row - offset - 1, -1, isLabel, search);

@@ -16,6 +16,7 @@ const SIGNS: Record<string, string> = {
     rm: 'MYR',
     fr: 'CHF',
     rp: 'IDR',
+    r: 'ZAR',
     '£': 'GBP',
     '₹': 'INR',
     '₩': 'KRW',
@@ -54,7 +55,6 @@ const SHARED_SIGNS: Record<string, { byCountry: Record<string, string>; otherwis
     },
     '¥': { byCountry: { jp: 'JPY', cn: 'CNY' }, otherwise: 'JPY' },
     kr: { byCountry: { se: 'SEK', no: 'NOK', dk: 'DKK', is: 'ISK' } },
-    r: { byCountry: { za: 'ZAR' } },
     rs: { byCountry: { pk: 'PKR', lk: 'LKR', np: 'NPR' }, otherwise: 'INR' },
 };
 
@@ -72,7 +72,7 @@ const COUNTRY_MARKS = {
 
 const CODE = CODES.replaceAll(' ', '|');
 const DOLLAR = String.raw`(?:US|CA|AU|NZ|HK|MX|NT|[RCAS])\$|\$US`;
-const WORD = String.raw`[Ee]uros?|[Ee]ur|usd|gbp|EUROS?|z[łl]|ZŁ|Kč|(?:[Kk]r|R[Ss])(?:\.|(?!\.))|[Yy]en|Ft|lei|RM|Fr\.(?= ?[\d']+\.(?:\d\d(?!\.)|[-–]))|Rp|dollars|R(?=\d[\d ,]{0,12}\.\d\d\b)`;
+const WORD = String.raw`[Ee]uros?|[Ee]ur|usd|gbp|EUROS?|z[łl]|ZŁ|Kč|(?:[Kk]r|R[Ss])(?:\.|(?!\.))|[Yy]en|Ft|lei|RM|Fr\.(?= ?[\d']+\.(?:\d\d(?!\.)|[-–]))|Rp|dollars|R(?= ?\d[\d ,]{0,12}\.\d\d\b)`;
 export const UNIT = `(?<![A-Za-z])(?:${CODE}|${DOLLAR}|${WORD})(?![A-Za-z])|[€£$¥￥₹₩₺₪₴₱₦฿₫円]`;
 const ANY_UNIT = new RegExp(UNIT, 'g');
 

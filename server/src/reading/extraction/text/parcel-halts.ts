@@ -49,11 +49,12 @@ function saysWaiting({ text, row }: Sentence, notice: ParcelNotice): boolean {
     );
 }
 
-/** As with a delivery, only the subject decides where a day of arrival is named. */
+/** Where a day of arrival is named, the subject must speak against it. */
 export function haltOf(notice: ParcelNotice, arrivals: Arrival[]): ParcelEnding | undefined {
     const { news, words, dates } = notice;
     const days = arrivals.filter(({ standing }) => standing !== 'unnamed').map(({ days }) => days.arrivalDate);
-    const statements = statementsIn(notice).filter(({ row }) => row < 0 || days.every((day) => day < dates.today));
+    const isExpected = days.some((day) => day >= dates.today) && !words.otherTitles.test(notice.subject);
+    const statements = statementsIn(notice).filter(({ row }) => row < 0 || !isExpected);
     if (statements.some((each) => saysCancelled(each, notice)))
         return news.some((each) => isStillOnItsWay(each, notice)) ? undefined : 'order-cancelled';
     const isWaiting =

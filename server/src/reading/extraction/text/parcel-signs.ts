@@ -70,9 +70,10 @@ function weightOf({ hasTracking, carrier, orderNumber = '', arrival }: Evidence,
 }
 
 export function isShipment(evidence: Evidence, notice: ParcelNotice): boolean {
-    const { otherTitles, cancelledLabels, waiting, shipped, arrivals } = notice.words;
+    const { otherTitles, returns, cancelledLabels, waiting, shipped, arrivals } = notice.words;
     const subject = notice.subject.replace(PRODUCT_NAME, '');
-    const isOther = [otherTitles, cancelledLabels, waiting].some((titles) => titles.test(subject));
-    if (isOther && !shipped.test(subject) && !arrivals.test(subject)) return false;
+    const verb = shipped.find(subject) ?? arrivals.find(subject);
+    if (returns.test(subject.slice(0, verb?.start))) return false;
+    if (!verb && [otherTitles, cancelledLabels, waiting].some((titles) => titles.test(subject))) return false;
     return weightOf(evidence, notice) >= WEIGHT_OF_A_PARCEL;
 }

@@ -80,8 +80,8 @@ function standingInSentence(mention: Mention<MoneyFigure, Cue>, notice: BillNoti
     const isAboutBill = words.titles.test(text) || isYours(text, words.charges, notice);
     // Small print asks for money too, but names neither a day nor the bill.
     const hasDay = (line: string): boolean => notice.figuresIn(line).some(({ kind }) => kind === 'days');
-    if (asksForPayment(text, notice) && (isAboutBill || hasDay(cell?.text ?? text) || words.termUnits.test(text)))
-        return 'demanded';
+    const isDated = hasDay(cell?.text ?? text) || words.termUnits.test(text);
+    if (asksForPayment(text, notice) && (isAboutBill || isDated)) return 'demanded';
     if (hasDay(text) && affirms(text, words.paying, notice)) return 'demanded';
     // "This month it's $20" goes on from the title, and "$4 of calls outside your plan" does not.
     const isAnswer = lead !== '' && isOnlyLinks(`${lead} ${trail}`, notice);
@@ -114,9 +114,16 @@ function isQuoted({ text, value }: Mention<MoneyFigure, Cue>): boolean {
     return mark >= 0 && /^ ?["“]\p{L}/u.test(text.slice(Math.max(0, mark - 1), mark + 2));
 }
 
+/** "Which leaves $40 outstanding": what is left may be named after its amount. */
+function cueAfter({ setting, trail }: Mention<MoneyFigure, Cue>, notice: BillNotice): Cue | undefined {
+    const labels = labelsOf(notice);
+    return (['balance', 'debt', 'due'] as const).find((cue) => setting === 'prose' && labels[cue].isExactly(trail));
+}
+
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
     const { cues, setting, value } = mention;
-    const cue = (Object.keys(labelsOf(notice)) as Cue[]).find((each) => cues.includes(each));
+    const cue =
+        (Object.keys(labelsOf(notice)) as Cue[]).find((each) => cues.includes(each)) ?? cueAfter(mention, notice);
     if (cue === 'other' || isQualified(mention, notice)) return 'other';
     if (isConditional(mention, notice) || isQuoted(mention)) return 'unnamed';
     const isPlain = cue === 'total' || cue === 'amount' || cue === 'billTotal';

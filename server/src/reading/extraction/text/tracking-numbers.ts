@@ -41,10 +41,10 @@ function leadingNumber(text: string, notice: Notice): string | undefined {
 
 function labelledNumbers(notice: ParcelNotice, labels: WordMatcher): FoundNumber[] {
     const rows = rowsWithSubject(notice);
-    const { orderLabels, otherTitles } = notice.words;
+    const { orderLabels, returns } = notice.words;
     // Not "Track order 5512", nor a return's number.
     const found = findLabelled(rows, labels, (text) => leadingNumber(text, notice)).filter(
-        ({ before, text }) => orderLabels.find(text)?.start !== 0 && !otherTitles.isExactly(before),
+        ({ before, text }) => orderLabels.find(text)?.start !== 0 && !returns.isExactly(before),
     );
     const pieces = found.filter(({ before }) => !MASTER.test(before));
     return (pieces.length > 0 ? pieces : found).flatMap(({ value, row, text, place }) => {

@@ -13,7 +13,8 @@ export const otherTitles = phrases(`
     *gutschrift, storno*, rechnungskorrektur, korrekturrechnung, *erstattung, angebot, kostenvoranschlag, lieferschein,
     {gehalts|lohn}abrechnung, kontoauszug, umsatz*, preis{anpassung|änderung|erhöhung}, zählerstand,
     automatische antwort, abwesenheit*, unzustellbar`);
-export const adverts = phrases(`sparen, spare, rabatt, gewinnen, wechseln, nur heute, ab nur`);
+export const adverts = phrases(`
+    sparen, spare, rabatt, gewinnen, wechseln, nur heute, ab nur, rechnung könnte, jetzt wechseln, neukunden`);
 export const purchases = phrases(`
     *bestellung, bestellbestätigung, auftragsbestätigung, *buchung, buchungsbestätigung, reservierung*, ticket*,
     fahrkarte, reise, newsletter, versandbestätigung`);

@@ -4,8 +4,9 @@ export const things = phrases(`
     *paket, paket*, bestellbestätigung, pakete, päckchen, *sendung, sendungen, lieferung, bestellung, artikel,
     zustellung, ware, versand*, spedition`);
 export const otherTitles = phrases(`
-    stornierung, retoure, rücksendung, rückgabe, *erstattung, zur abholung, bewerten, bewertung, warenkorb, verkauft,
-    liegt {*|} {in der|im|bereit}, abholen, abholung, retouren`);
+    stornierung, zur abholung, bewerten, bewertung, warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen,
+    abholung`);
+export const returns = phrases(`retoure, retouren, rücksendung, rückgabe, *erstattung`);
 export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise, techniker, restaurant, dein essen`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,

@@ -39,7 +39,7 @@ export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
     rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar, chip in,
-    {lower|cut|reduce|slash|eliminate|what|why|understand|understanding} your`);
+    {lower|cut|reduce|slash|eliminate|what|why|understand|understanding} your, bill could be`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar, order {confirmation|acknowledgement}`);
@@ -115,7 +115,8 @@ export const otherAmounts = phrases(`
     written off, points, estimated {cost|value|saving}, promo*, {credit|wallet|gift card|prepaid} balance, budget,
     avoid, cgst, sgst, igst, payoff, {loan|coverage|financed|purchase|reward|settlement} {amount|balance|figure},
     {amount|sum} financed, unit {price|cost}, per unit, {line|item|items} {total|price|amount|subtotal},
-    amount enclosed, suggested, spent, earned`);
+    amount enclosed, suggested, spent, earned, {amounts|balances|bills|orders|payments} {above|below|under},
+    exceeding`);
 export const dueDateLabels = phrases(`
     {payment|invoice|bill|} due date, date due, due, due {on|by}, {pay|payable|paid} {by|before|on or before},
     pay by date, payment {deadline|required by}, last {day|date} {to pay|for payment|of payment},
@@ -164,7 +165,8 @@ export const demands = phrases(`
     {remains|still} {open|unpaid|owing}, payment's due, {time|forget|remember} to pay, payment term, terms of payment,
     payment:, {is|are|still|remains|now|amount|balance|total} outstanding,
     outstanding {amount|balance|invoice|invoices|payment|bill|sum|charges|fees|on},
-    payment {terms|deadline|is required|is expected|must|should}`);
+    payment {terms|deadline|is required|is expected|must|should},
+    {it|this|payment|money} {must|should|needs to|} {reach|reaches} us, left to pay`);
 export const collections = phrases(`
     {will|shall|to|*'ll} {*|} be {automatically|}
     {collected|debited|charged|taken|withdrawn|drafted|deducted|billed|auto-debited|auto-charged},

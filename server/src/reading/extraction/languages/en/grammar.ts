@@ -9,7 +9,8 @@ export const links = phrases(`
     on or after, on or {just|shortly} after, on or before, only, expected to be, est`);
 export const conditions = phrases(`
     if, unless, once, when, whenever, as soon as, in case, in the event, whether, should you, after your, until your,
-    may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example, say that, assuming`);
+    may have, might, until {it|the|this|payment}, say {your|you}, suppose, imagine, for example, say that, assuming,
+    may {apply|incur|attract|be charged|be added}`);
 export const negations = phrases(`
     not, no, never, yet to, unable, cannot, {haven|hasn|wasn|isn|didn|couldn|can|won|weren|don}'t, failed, unsuccessful,
     declined, nothing, unavailable`);

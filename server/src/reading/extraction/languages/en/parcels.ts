@@ -4,11 +4,11 @@ export const things = phrases(`
     package, packages, parcel, parcels, shipment, shipments, consignment, delivery, order, item, items, goods,
     shipping, tracking, purchase, box, ordered, ships`);
 export const otherTitles = phrases(`
-    cancellation, refund, refunded, return, returned, returns, review, rate your, feedback, how was, cart, basket,
-    back in stock, you made a sale, ship now, shipping label, new order, gift card, sold,
-    {collection|pickup} {is|} {booked|scheduled|confirmed},
+    cancellation, review, rate your, feedback, how was, cart, basket, back in stock, you made a sale, ship now,
+    shipping label, new order, gift card, sold, {collection|pickup} {is|} {booked|scheduled|confirmed},
     {waiting|available} {for|to} {you|pickup|collection|collect}, {you made|make} the sale, ship by, e-gift,
     undeliverable, {digital|download} {order|purchase|code|is ready}, rebate, errata, bug`);
+export const returns = phrases(`refund, refunded, return, returned, returns`);
 export const journeys = phrases(`
     departing, departs, flight, passenger, passengers, check-in, boarding, your stay, your trip, your journey,
     your ride, e-ticket, your money, funds, pizza, restaurant, your {food|meal|rider|table}, technician, engineer,

@@ -10,7 +10,7 @@ export const charges = phrases(`
 export const otherTitles = phrases(`
     nota de {crédito|abono}, factura {rectificativa|de abono}, reembolso, devolución, presupuesto, cotización, albarán,
     nómina, respuesta automática`);
-export const adverts = phrases(`ahorra, ahorre, descuento, gana`);
+export const adverts = phrases(`ahorra, ahorre, descuento, gana, factura podría, contrata, publicidad`);
 export const purchases = phrases(`
     pedido, reserva, billete*, compra, viaje, oferta*, rebajas, boletín, confirmación de pedido`);
 export const cards = phrases(`tarjeta, efectivo, bizum`);

@@ -1,8 +1,8 @@
 import { phrases } from '../words';
 
 export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
-export const otherTitles = phrases(`
-    cancelación, devolución, reembolso, valora, opinión, carrito, cesta, te {espera|está esperando}`);
+export const otherTitles = phrases(`cancelación, valora, opinión, carrito, cesta, te {espera|está esperando}`);
+export const returns = phrases(`devolución, reembolso`);
 export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia, técnico, restaurante, comida`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
 export const asides = phrases(`

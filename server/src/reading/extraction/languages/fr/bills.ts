@@ -11,7 +11,7 @@ export const charges = phrases(`
 export const otherTitles = phrases(`
     avoir, note de crédit, remboursement, devis, bon de {commande|livraison}, bulletin de {paie|salaire},
     virement {reçu|émis}, évolution {de nos|des} tarifs, réponse automatique`);
-export const adverts = phrases(`économisez, remise, promo*, gagnez`);
+export const adverts = phrases(`économisez, remise, promo*, gagnez, facture pourrait, souscrivez`);
 export const purchases = phrases(`
     commande, réservation, billet*, voyage, séjour, offre*, soldes, newsletter, achat, confirmation de commande`);
 export const cards = phrases(`carte {bancaire|bleue|de crédit}, cb, espèces`);

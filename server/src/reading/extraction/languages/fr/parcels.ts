@@ -2,8 +2,9 @@ import { phrases } from '../words';
 
 export const things = phrases(`colis, commande, envoi, livraison, article, articles, expédition, paquet`);
 export const otherTitles = phrases(`
-    annulé*, annulation, retour, remboursement, disponible, à retirer, votre avis, panier, vendu, vous attend,
+    annulé*, annulation, disponible, à retirer, votre avis, panier, vendu, vous attend,
     est arrivé {au|en|dans votre} {point|relais}`);
+export const returns = phrases(`retour, remboursement`);
 export const journeys = phrases(`départ à, vol, passager*, voyageur*, séjour, technicien, restaurant, repas`);
 export const offers = phrases(`commandez, livraison {gratuite|offerte}, toute commande`);
 export const asides = phrases(`

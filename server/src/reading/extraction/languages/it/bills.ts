@@ -9,7 +9,7 @@ export const charges = phrases(`
     pagamento, abbonamento, rata, canone, affitto, polizza, conto, fattura, bolletta, premio, quota`);
 export const otherTitles = phrases(`
     nota {di|} credito, rimborso, preventivo, storno, busta paga, documento di trasporto, risposta automatica`);
-export const adverts = phrases(`risparmia, sconto, vinci`);
+export const adverts = phrases(`risparmia, sconto, vinci, {bolletta|fattura} potrebbe, attiva ora`);
 export const purchases = phrases(`
     ordine, prenotazione, bigliett*, acquisto, viaggio, offert*, saldi, newsletter, conferma {d'|}ordine`);
 export const cards = phrases(`carta di {credito|debito}, contanti, contrassegno`);

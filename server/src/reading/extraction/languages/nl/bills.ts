@@ -9,7 +9,7 @@ export const charges = phrases(`
     betaling, abonnement, premie, huur, contributie, lidmaatschap, *factuur, *rekening, *nota, *bedrag, verzekering`);
 export const otherTitles = phrases(`
     credit{nota|factuur}, terugbetaling, offerte, pakbon, loonstrook, automatisch antwoord`);
-export const adverts = phrases(`bespaar, korting, win`);
+export const adverts = phrases(`bespaar, korting, win, stap {nu|} over`);
 export const purchases = phrases(`
     bestelling, orderbevestiging, boeking, reservering, ticket*, reis, aanbieding*, nieuwsbrief`);
 export const cards = phrases(`ideal, creditcard, bancontact, contant`);

@@ -4,8 +4,9 @@ export const things = phrases(`
     {verzend|bestel|order}bevestiging, pakket, pakketje, pakketten, pakje, bestelling, zending, bezorging, levering,
     artikel, artikelen, bezorger`);
 export const otherTitles = phrases(`
-    annulering, retour*, terugbetaling, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*, winkelmand*,
-    af te halen, op te halen, ligt {*|} {bij|op|in}`);
+    annulering, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*, winkelmand*, af te halen, op te halen,
+    ligt {*|} {bij|op|in}`);
+export const returns = phrases(`retour*, terugbetaling`);
 export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf, monteur, restaurant, maaltijd`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
 export const asides = phrases(`

@@ -10,7 +10,8 @@ export const charges = phrases(`
     parcela`);
 export const otherTitles = phrases(`
     nota de crédito, reembolso, estorno, orçamento, guia de remessa, recibo de vencimento, resposta automática`);
-export const adverts = phrases(`economize, poupe, desconto, ganhe`);
+export const adverts = phrases(`
+    economize, poupe, desconto, ganhe, {fatura|conta} poderia, contrate, assine {já|agora}`);
 export const purchases = phrases(`
     pedido, encomenda, reserva, bilhete*, passagem, compra, viagem, oferta*, promoção, newsletter,
     confirmação de {pedido|encomenda}`);

@@ -2,8 +2,8 @@ import { phrases } from '../words';
 
 export const things = phrases(`
     encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
-export const otherTitles = phrases(`
-    cancelad*, cancelamento, devolução, reembolso, avalie, avaliação, carrinho, à sua espera`);
+export const otherTitles = phrases(`cancelad*, cancelamento, avalie, avaliação, carrinho, à sua espera`);
+export const returns = phrases(`devolução, reembolso`);
 export const journeys = phrases(`voo, passageiro*, embarque, estadia, técnico, restaurante, refeição`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
 export const asides = phrases(`
