@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { api } from '@/services/api';
 import * as registry from '@/stores/registry';
 import { wallClockIn } from '@pfmail/common/time';
 import { happen, launchAsAnn, press, restart, setConnected } from './support/app';
@@ -66,6 +67,22 @@ test('the app catches up when the network returns, and not each time that it is 
     };
     expect([refreshesOn(true), refreshesOn(true)]).toEqual([1, 0]);
     await screen.findByText('No mail yet');
+});
+
+test('an answer that was on its way when the network went does not take the Offline banner away', async () => {
+    await launchAsAnn();
+    let arrive: (() => void) | undefined;
+    const call = api.get('/me', {
+        adapter: (config) =>
+            new Promise(
+                (resolve) => (arrive = () => resolve({ config, status: 200, statusText: '', headers: {}, data: {} })),
+            ),
+    });
+    await waitFor(() => expect(arrive).toBeDefined());
+    await setConnected(false);
+    await happen(arrive!);
+    await call;
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
 test('a zone’s clock is read right on a phone that insists on AM and PM', () => {

@@ -9,15 +9,17 @@ interface ApiHooks {
     serverUrl: () => string;
     token: () => string | null;
     onUnauthorised: () => void;
-    /** Told after each call whether the server was there. */
-    onContact: (isReachable: boolean) => void;
+    /** Called as each call begins. The function returned is told at its end whether the server was there. */
+    watchContact: () => (isReachable: boolean) => void;
 }
 
 const GATEWAY_FAILURES = [502, 503, 504];
 
 /** Hands the client what it needs from the stores, which sit above it. */
 export function configureApi(hooks: ApiHooks): void {
+    const reports = new WeakMap<object, (isReachable: boolean) => void>();
     api.interceptors.request.use((request) => {
+        reports.set(request, hooks.watchContact());
         const token = hooks.token();
         request.baseURL = hooks.serverUrl();
         if (token) request.headers.Authorization = `Bearer ${token}`;
@@ -25,12 +27,12 @@ export function configureApi(hooks: ApiHooks): void {
     });
     api.interceptors.response.use(
         (response) => {
-            hooks.onContact(true);
+            reports.get(response.config)?.(true);
             return response;
         },
         (error: unknown) => {
             if (!isAxiosError(error) || axios.isCancel(error)) throw error;
-            hooks.onContact(!isUnreachable(error));
+            if (error.config) reports.get(error.config)?.(!isUnreachable(error));
             // A late answer to an earlier session must not end the present one.
             const isThisSession = error.config?.headers.Authorization === `Bearer ${hooks.token()}`;
             if (statusOf(error) === 401 && isThisSession) hooks.onUnauthorised();

@@ -13,11 +13,21 @@ import { useSessionStore } from './useSessionStore';
 
 const setOnline = (isOnline: boolean): void => useConnectionStore.setState({ isOnline });
 
+let networkLosses = 0;
+
+/** An answer that was already on its way when the network went says nothing of the present. */
+function watchContact(): (isReachable: boolean) => void {
+    const lossesAtStart = networkLosses;
+    return (isReachable) => {
+        if (networkLosses === lossesAtStart) setOnline(isReachable);
+    };
+}
+
 configureApi({
     serverUrl,
     token: () => useSessionStore.getState().token,
     onUnauthorised: () => useSessionStore.getState().expire(),
-    onContact: setOnline,
+    watchContact,
 });
 
 export async function restoreDevice(): Promise<void> {
@@ -42,8 +52,9 @@ export function keepInSync(token: string): () => void {
         // Android reports the same network again whenever its signal changes.
         if (shallow(network, lastNetwork)) return;
         lastNetwork = network;
-        if (network.isConnected) catchUp();
-        else setOnline(false);
+        if (network.isConnected) return catchUp();
+        networkLosses += 1;
+        setOnline(false);
     };
     const subscriptions = [
         addNetworkStateListener(followNetwork),
