@@ -357,7 +357,7 @@ describe('a parcel that will not come to the door', () => {
         'order-cancelled': [
             ['Your order 551234 was canceled', 'Estimated delivery: March 4', ORDER],
             ['About order 551234', "We're sorry, we had to cancel your order. Your refund is on its way.", ORDER],
-            ['Order cancellation', 'Order 551234 has been cancelled.\n\nEstimated delivery: March 4', ORDER],
+            ['Order news', 'Order 551234 has been cancelled.\n\nEstimated delivery: March 4', ORDER],
             ['Stornierung', 'Wir haben Ihre Bestellung 551234 wie gewünscht storniert.', ORDER],
             ['Votre commande 551234', 'Votre commande a été annulée et vous ne serez pas débité.', ORDER],
             ['Hello', marked('OrderCancelled'), ORDER],
@@ -422,6 +422,7 @@ describe('among other days and numbers, the day of arrival', () => {
     const SMALL_PRINT = 'Thanks for shopping with us.\n\n'.repeat(25);
 
     it.each([
+        ['Colis en cours de livraison', 'Nous avons expédié votre colis.\nLivraison prévue le 4 mars'],
         ['Order update', 'Docket no 48120077, ETA 4 March'],
         ['Your parcel is delayed', 'We first said that it would arrive on 2 March. It is now expected on 4 March.'],
         ['Donderdag bezorgen we je pakket', 'Op 29 maart bezorgen we niet.'],
@@ -471,6 +472,7 @@ describe('mail about parcels that announces none', () => {
         ['your parcel', 'Hi love, I posted your parcel this morning, it should arrive on Wednesday.'],
         ['Your return', `Estimated arrival: March 25. Tracking number: ${UPS}`],
         ['Your refund is on the way', `It should arrive by March 8. Tracking number: ${UPS}`],
+        ['Ordine 551234 rimborsato', 'Il tuo ordine è chiuso. Riceverai la somma entro il 8 marzo.'],
         ['Your order 551234', 'Your pizza will arrive today at about 7:15 pm.'],
         ['Your parcel is waiting for you', `Collect ${POSTAL} by Thursday 4 March.`],
         ['Not too late for delivery', 'Send roses for $29.99. Your order will be delivered tomorrow.'],

@@ -133,10 +133,19 @@ function dueWithinHours(notice: ParcelNotice): Sentence | undefined {
     });
 }
 
+/** Whatever its subject says, the body tells of a parcel that has been sent, and of neither the van nor today. */
+function isOnlyShipped(notice: ParcelNotice): boolean {
+    const body = { ...notice, news: notice.news.filter(({ row }) => row >= 0) };
+    const saysToday = body.news
+        .flatMap(({ text }) => notice.figuresIn(text))
+        .some((figure) => figure.kind === 'days' && figure.isRelative && figure.last === notice.dates.today);
+    return stageOf(body) === 'shipped' && !outForDelivery(body) && !saysToday;
+}
+
 /** News of the van or of a delay may still print the first estimate. Its clock may be a day from the reader's. */
 function isOvertaken({ days, standing }: Arrival, onVan: Sentence | undefined, notice: ParcelNotice): boolean {
     const ahead = daysBetween(notice.dates.today, days.arrivalDate);
-    if (onVan) return onVan.row < 0 && ahead > 1;
+    if (onVan) return onVan.row < 0 && ahead > 1 && !isOnlyShipped(notice);
     return ahead < 1 && (standing === 'vague' || standing === 'unnamed') && stageOf(notice) === 'delayed';
 }
 

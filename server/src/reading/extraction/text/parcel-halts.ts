@@ -49,16 +49,15 @@ function saysWaiting({ text, row }: Sentence, notice: ParcelNotice): boolean {
     );
 }
 
-/** Where a day of arrival is named, the subject must speak against it. */
+/** A cancellation may reprint the day of arrival. A parcel that is due today is waiting only if the subject says so. */
 export function haltOf(notice: ParcelNotice, arrivals: Arrival[]): ParcelEnding | undefined {
     const { news, words, dates } = notice;
     const days = arrivals.filter(({ standing }) => standing !== 'unnamed').map(({ days }) => days.arrivalDate);
-    const isExpected = days.some((day) => day >= dates.today) && !words.otherTitles.test(notice.subject);
-    const statements = statementsIn(notice).filter(({ row }) => row < 0 || !isExpected);
+    const statements = statementsIn(notice);
     if (statements.some((each) => saysCancelled(each, notice)))
         return news.some((each) => isStillOnItsWay(each, notice)) ? undefined : 'order-cancelled';
     const isWaiting =
-        statements.some((each) => saysWaiting(each, notice)) &&
+        statements.some((each) => (each.row < 0 || !days.includes(dates.today)) && saysWaiting(each, notice)) &&
         days.every((day) => day <= dates.today) &&
         news.some(({ text }) => words.pickupPlaces.test(text));
     return isWaiting ? 'ready-for-collection' : undefined;

@@ -114,10 +114,12 @@ function isQuoted({ text, value }: Mention<MoneyFigure, Cue>): boolean {
     return mark >= 0 && /^ ?["“]\p{L}/u.test(text.slice(Math.max(0, mark - 1), mark + 2));
 }
 
-/** "Which leaves $40 outstanding": what is left may be named after its amount. */
+/** "Which leaves $40 outstanding": the whole or what is left may be named after its amount. */
 function cueAfter({ setting, trail }: Mention<MoneyFigure, Cue>, notice: BillNotice): Cue | undefined {
     const labels = labelsOf(notice);
-    return (['balance', 'debt', 'due'] as const).find((cue) => setting === 'prose' && labels[cue].isExactly(trail));
+    return (['balance', 'debt', 'due', 'total'] as const).find(
+        (cue) => setting === 'prose' && labels[cue].isExactly(trail),
+    );
 }
 
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {

@@ -6,7 +6,7 @@ export const things = phrases(`
 export const otherTitles = phrases(`
     stornierung, zur abholung, bewerten, bewertung, warenkorb, verkauft, liegt {*|} {in der|im|bereit}, abholen,
     abholung`);
-export const returns = phrases(`retoure, retouren, rücksendung, rückgabe, *erstattung`);
+export const returns = phrases(`retoure, retouren, rücksendung, rückgabe, *erstattung, *erstattet`);
 export const journeys = phrases(`abfahrt, abflug, fahrkarte, reisende*, anreise, techniker, restaurant, dein essen`);
 export const offers = phrases(`
     {jetzt|heute} bestellen, bestellen sie bis, bestelle bis, bei bestellung bis, {kostenloser|gratis} versand,

@@ -91,7 +91,7 @@ export const billTotalLabels = phrases(`
     renewal {price|premium}, billing amount, {tax|vat} {invoice|bill}, {council|property|road|vehicle} tax`);
 export const totalLabels = phrases(`
     {grand|gross|} total, total {amount|cost|price|gross|premium}, {account|current|total|} balance,
-    total after {tax|vat|discount|discounts}, gross amount`);
+    total after {tax|vat|discount|discounts}, gross amount, in {all|total}, altogether`);
 export const amountLabels = phrases(`
     amount, monthly {premium|rent|charge}, price, cost, how much, premium, rent, fee, charges, {current|new} charges,
     payment, instalment, installment, tuition, dues`);

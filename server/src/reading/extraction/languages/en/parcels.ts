@@ -104,7 +104,7 @@ export const caveats = phrases(`
     {from|in|part of|some of|rest of} {your|this|the|} order, partial*, partly,
     {return|refund|payment|pickup|collection|request|change|changes} {for|of|to|on} {your|} order,
     {return|refund|payment|request} {was|has been|} cancel*, by {the|our|a} {courier|carrier|driver}, almost, nearly,
-    soon, getting, replaced`);
+    soon, getting, replaced, {previous|original|duplicate} order`);
 export const trackingLabels = phrases(`
     tracking {number|numbers|no|nr|id|ids|code|reference|ref|#|info|information|details}, tracking, tracking#,
     {waybill|air waybill|airway bill|awb|consignment|parcel|package|article|barcode} {number|no|id|#}, waybill, awb,

@@ -2,7 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`paquete, paquetes, pedido, envío, entrega, producto, productos, compra`);
 export const otherTitles = phrases(`cancelación, valora, opinión, carrito, cesta, te {espera|está esperando}`);
-export const returns = phrases(`devolución, reembolso`);
+export const returns = phrases(`devolución, devuelto, reembols*`);
 export const journeys = phrases(`vuelo, pasajero*, viajero*, estancia, técnico, restaurante, comida`);
 export const offers = phrases(`{compra|pide} {ahora|hoy|antes}, envío {gratis|gratuito}, haz tu pedido`);
 export const asides = phrases(`

@@ -4,7 +4,7 @@ export const things = phrases(`colis, commande, envoi, livraison, article, artic
 export const otherTitles = phrases(`
     annulé*, annulation, disponible, à retirer, votre avis, panier, vendu, vous attend,
     est arrivé {au|en|dans votre} {point|relais}`);
-export const returns = phrases(`retour, remboursement`);
+export const returns = phrases(`retour, retourné*, rembours*`);
 export const journeys = phrases(`départ à, vol, passager*, voyageur*, séjour, technicien, restaurant, repas`);
 export const offers = phrases(`commandez, livraison {gratuite|offerte}, toute commande`);
 export const asides = phrases(`

@@ -2,7 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`pacco, pacchi, ordine, spedizione, consegna, articolo, articoli, acquisto`);
 export const otherTitles = phrases(`annullat*, cancellat*, recensione, valuta, carrello, in giacenza`);
-export const returns = phrases(`reso, rimborso`);
+export const returns = phrases(`reso, rimbors*`);
 export const journeys = phrases(`volo, passegger*, treno, soggiorno, tecnico, ristorante`);
 export const offers = phrases(`{ordina|acquista} {ora|oggi|entro|subito}, {spedizione|consegna} {gratuita|gratis}`);
 export const asides = phrases(`

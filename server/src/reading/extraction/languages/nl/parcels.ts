@@ -6,7 +6,7 @@ export const things = phrases(`
 export const otherTitles = phrases(`
     annulering, ligt klaar, {ophalen|afhalen}, beoordeel, review, winkelwagen*, winkelmand*, af te halen, op te halen,
     ligt {*|} {bij|op|in}`);
-export const returns = phrases(`retour*, terugbetaling`);
+export const returns = phrases(`retour*, terugbeta*`);
 export const journeys = phrases(`vertrek, vlucht, passagier*, reiziger*, verblijf, monteur, restaurant, maaltijd`);
 export const offers = phrases(`bestel {nu|vandaag|voor}, {vandaag|uur} besteld, gratis {verzending|bezorging}`);
 export const asides = phrases(`

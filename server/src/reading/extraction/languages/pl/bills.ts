@@ -59,13 +59,13 @@ export const atOnce = phrases(`płatne {natychmiast|od razu}`);
 export const discounts = phrases(`skonto, rabat*`);
 export const demands = phrases(`
     do zapłaty, termin* {płatności|zapłaty}, zapłać, opłać,
-    {prosimy o|dokonaj|dokonanie} {wpłat*|zapłat*|płatnoś*|uregulowanie|opłacenie}, ureguluj, nieopłacon*, zaległ*,
-    płatn{e|a} do, {zapłacić|opłacić|uregulować}, nieuregulowan*`);
+    {prosimy o|dokonaj|dokonanie} {wpłat*|zapłat*|płatnoś*|przelew*|uregulowanie|opłacenie}, ureguluj, nieopłacon*,
+    zaległ*, płatn{e|a} do, {zapłacić|opłacić|uregulować}, nieuregulowan*`);
 export const collections = phrases(`
     {zostanie|będzie} {automatycznie|} {pobran*|obciążon*|odnowion*}, pobierzemy, obciążymy, poleceni* zapłaty,
     odnowi się`);
 export const enrolments = phrases(`włącz, aktywuj, ustaw`);
-export const paying = phrases(`zapła*, opła*, wpła*, płatnoś*, ureguluj*`);
+export const paying = phrases(`zapła*, opła*, wpła*, płatnoś*, ureguluj*, przelew*, przelać`);
 export const referenceLabels = phrases(`{numer|nr} {faktury|dokumentu}, {faktura|faktury|fakturę} {vat|} {nr|numer|}`);
 export const accountLabels = phrases(`{numer|nr|identyfikator} {klienta|umowy|abonenta|konta klienta|płatnika}`);
 export const payeeLeads = phrases(`od firmy`);

@@ -2,7 +2,7 @@ import { phrases } from '../words';
 
 export const things = phrases(`paczk*, przesyłk*, przesyłce, zamówieni*, dostaw*, doręczeni*, kurier`);
 export const otherTitles = phrases(`czeka {na odbiór|w}, oceń, opini*, koszyk*, do odbioru, czeka, anulowan*`);
-export const returns = phrases(`zwrot*`);
+export const returns = phrases(`zwrot*, zwrócon*`);
 export const journeys = phrases(`odjazd, wylot, pasażer*, pobyt, technik, restauracj*`);
 export const offers = phrases(`{zamów|kup} {teraz|dziś|do}, darmowa {dostawa|wysyłka}`);
 export const asides = phrases(`

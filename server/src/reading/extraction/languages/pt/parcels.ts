@@ -3,7 +3,7 @@ import { phrases } from '../words';
 export const things = phrases(`
     encomenda, encomendas, pedido, pacote, envio, entrega, objeto, produto, compra, remessa`);
 export const otherTitles = phrases(`cancelad*, cancelamento, avalie, avaliação, carrinho, à sua espera`);
-export const returns = phrases(`devolução, reembolso`);
+export const returns = phrases(`devolução, devolvid*, reembols*, estorn*`);
 export const journeys = phrases(`voo, passageiro*, embarque, estadia, técnico, restaurante, refeição`);
 export const offers = phrases(`{compre|peça|encomende} {agora|hoje|até|já}, {frete|portes|envio|entrega} grátis`);
 export const asides = phrases(`
