@@ -292,9 +292,13 @@ describe('among other amounts, the one to pay', () => {
             'The work came to £300.00 and you sent £220.00, which leaves £80.00 outstanding. It is due on 15 March.',
             'GBP',
         ],
-        ['You were £12.00 in credit, so you have £80.00 left to pay. It must reach us by 15 March.', 'GBP'],
+        [
+            'It came to £92.00. You were £12.00 in credit, so you have £80.00 left to pay. It must reach us by 15 March.',
+            'GBP',
+        ],
         ['Total: $80.00\nPay by: 15 March\n\nA $5 fee may apply to overdue amounts above $30.', 'USD'],
         ['Four visits at £20, making £80 altogether. Please pay by 15 March.', 'GBP'],
+        ['Total: £80.00\nDue date: 15 March\n\nYour handset plan has £310.00 left to pay.', 'GBP'],
         ['Total payable: R 80.00\nDue date: 15 March\nDeposit held: R 500.00', 'ZAR'],
         ['Client No.\nBill date\nDue date\n558812\n1 March 2027\n15 March 2027\n\nAmount due: €80.00', 'EUR'],
     ])('is found in "%s"', async (body, currency) => {

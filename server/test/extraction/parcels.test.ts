@@ -422,7 +422,7 @@ describe('among other days and numbers, the day of arrival', () => {
     const SMALL_PRINT = 'Thanks for shopping with us.\n\n'.repeat(25);
 
     it.each([
-        ['Colis en cours de livraison', 'Nous avons expédié votre colis.\nLivraison prévue le 4 mars'],
+        ['Colis en cours de livraison', 'Votre colis a bien été expédié.\nLivraison prévue le 4 mars'],
         ['Order update', 'Docket no 48120077, ETA 4 March'],
         ['Your parcel is delayed', 'We first said that it would arrive on 2 March. It is now expected on 4 March.'],
         ['Donderdag bezorgen we je pakket', 'Op 29 maart bezorgen we niet.'],

@@ -4,7 +4,7 @@ import { daysBetween } from '@pfmail/common/time';
 import type { Span } from '../languages/words';
 import { blanked, type DaysFigure } from './figures';
 import { isConditional, type Mention, mentionsOf } from './mentions';
-import { affirms, endsWith, isOnlyLinks, isYours, states, wordsOf } from './notice';
+import { affirms, endsWith, isOnlyLinks, isYours, reportsDone, states, wordsOf } from './notice';
 import { outForDelivery, type ParcelNotice, stageOf } from './parcel-status';
 import type { Sentence } from './sentences';
 import { findTimeRanges, findTimes } from './times';
@@ -50,14 +50,12 @@ function isAboutParcel({ text, row, setting }: DayMention, verbStart: number, no
     return setting !== 'prose' || isEarly || isOnlyLinks(blanked(noun, grammar.pronouns.findAll(noun)), notice);
 }
 
-/** A "not" stands just before the verb or, where the day comes first, just after it. A number's "no" is none. */
-function isDenied({ text, value }: DayMention, verb: Span, { grammar }: ParcelNotice): boolean {
-    const before = text
-        .slice(Math.max(0, verb.start - NEGATION_REACH), verb.end)
-        .split(/\d/)
-        .at(-1);
-    const [after] = value.start < verb.start ? text.slice(verb.end, verb.end + NEGATION_REACH).split(/[^\p{L} ]/u) : [];
-    return grammar.negations.test(`${before}${after ?? ''}`);
+/** A "not" stands just before the verb, or ends its clause just after it. The "no" before a number is none. */
+function isDenied(text: string, verb: Span, notice: ParcelNotice): boolean {
+    const { negations } = notice.grammar;
+    const before = text.slice(Math.max(0, verb.start - NEGATION_REACH), verb.end).replace(/^.*\d/, '');
+    const [, after = ''] = /^([\p{L} ]*)[.,!]/u.exec(text.slice(verb.end, verb.end + NEGATION_REACH)) ?? [];
+    return negations.test(before) || negations.find(after)?.end === after.length;
 }
 
 /** An advert's promise, a choice still to be made, the heading of an empty list, or "Monday to Friday". */
@@ -93,7 +91,7 @@ function standingOf(mention: DayMention, notice: ParcelNotice): Standing | undef
 
     const label = cues.includes('arrival') ? (words.arrivalLabels.find(text) ?? { start: 0, end: 0 }) : undefined;
     const verb = label ?? words.arrivals.find(text);
-    if (verb && isDenied(mention, verb, notice)) return undefined;
+    if (verb && isDenied(text, verb, notice)) return undefined;
     if (verb && !isAboutParcel(mention, verb.start, notice)) return undefined;
     // An instalment is "due on Friday" too.
     const hasPrice = notice.figuresIn(text).some(({ kind }) => kind === 'money');
@@ -133,13 +131,12 @@ function dueWithinHours(notice: ParcelNotice): Sentence | undefined {
     });
 }
 
-/** Whatever its subject says, the body tells of a parcel that has been sent, and of neither the van nor today. */
+/** Whatever its subject says, the body's news is that the parcel has just been sent. */
 function isOnlyShipped(notice: ParcelNotice): boolean {
-    const body = { ...notice, news: notice.news.filter(({ row }) => row >= 0) };
-    const saysToday = body.news
-        .flatMap(({ text }) => notice.figuresIn(text))
-        .some((figure) => figure.kind === 'days' && figure.isRelative && figure.last === notice.dates.today);
-    return stageOf(body) === 'shipped' && !outForDelivery(body) && !saysToday;
+    const news = notice.news.filter(({ row }) => row >= 0);
+    const saysSent = ({ text }: Sentence): boolean =>
+        reportsDone(text, notice.words.shipped, notice) && notice.figuresIn(text).length === 0;
+    return news.some(saysSent) && !outForDelivery({ ...notice, news });
 }
 
 /** News of the van or of a delay may still print the first estimate. Its clock may be a day from the reader's. */

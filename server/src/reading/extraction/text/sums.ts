@@ -32,7 +32,7 @@ export interface Sum {
     currency?: string;
     /** In thousandths, and negative for a credit. Only for checking the sheet's own arithmetic. */
     size: number;
-    standing: Standing | 'debt' | 'paid' | 'other';
+    standing: Standing | 'debt' | 'rest' | 'paid' | 'other';
     /** It stands beside its label as in a form, and not in prose. */
     isField: boolean;
     label: string;
@@ -114,12 +114,17 @@ function isQuoted({ text, value }: Mention<MoneyFigure, Cue>): boolean {
     return mark >= 0 && /^ ?["“]\p{L}/u.test(text.slice(Math.max(0, mark - 1), mark + 2));
 }
 
-/** "Which leaves $40 outstanding": the whole or what is left may be named after its amount. */
-function cueAfter({ setting, trail }: Mention<MoneyFigure, Cue>, notice: BillNotice): Cue | undefined {
-    const labels = labelsOf(notice);
-    return (['balance', 'debt', 'due', 'total'] as const).find(
-        (cue) => setting === 'prose' && labels[cue].isExactly(trail),
-    );
+/** "$60 in all, which leaves $40 outstanding": the whole or what is left may be named after its amount. */
+function cueAfter({ setting, trail }: Mention<MoneyFigure, Cue>, { words }: BillNotice): 'total' | 'rest' | undefined {
+    if (setting !== 'prose') return undefined;
+    if (words.totalLabels.isExactly(trail)) return 'total';
+    return words.balanceLabels.isExactly(trail) || words.debtLabels.isExactly(trail) ? 'rest' : undefined;
+}
+
+/** A bill also tells what is left of other things, so a rest counts only where it is worked out from the first amount. */
+function isRestOfBill(rest: Sum, sums: Sum[]): boolean {
+    const [whole, ...deductions] = sums.slice(0, sums.indexOf(rest));
+    return whole?.size === deductions.reduce((total, { size }) => total + Math.abs(size), rest.size);
 }
 
 function standingOf(mention: Mention<MoneyFigure, Cue>, notice: BillNotice): Sum['standing'] {
@@ -161,6 +166,7 @@ export function findSums(notice: BillNotice): Sum[] {
     const isLoan = (debt: Sum): boolean => asked.some(({ size }) => debt.size >= 2 * size);
     return sums.map((sum) => {
         if (isCard && (sum.standing === 'due' || sum.standing === 'balance')) return { ...sum, standing: 'mentioned' };
+        if (sum.standing === 'rest') return { ...sum, standing: isRestOfBill(sum, sums) ? 'balance' : 'mentioned' };
         return sum.standing === 'debt' ? { ...sum, standing: isLoan(sum) ? 'other' : 'balance' } : sum;
     });
 }
