@@ -442,6 +442,7 @@ describe('a shipping notice takes neither a day nor a number from', () => {
     it.each([
         'Your Black Friday order is on its way.',
         'Tracking will be available tomorrow.',
+        'Your order was sent without Sunday delivery.',
         'Join our workshop on Saturday, March 6.',
         'Tomorrow and Tomorrow, paperback',
         'Your parcel will be delivered between Monday and Friday.',

@@ -39,7 +39,7 @@ export const adverts = phrases(`
     save, saving, offer, discount, deal, deals, % off, win, switch, plans {from|start}, beneficiary, inheritance,
     lottery, {sign up|join} {now|today}, free trial of, {just|only} {£|$|€}, could {save|cut|get}, donate, donation,
     rebate*, refinance, claim your, winner, prize, join, joining, bonus, commission, free membership, seminar, chip in,
-    {lower|cut|reduce|slash|eliminate|what|why|understand|understanding} your, bill could be`);
+    {lower|cut|reduce|slash|eliminate|what|why|understand|understanding} your, bill could`);
 export const purchases = phrases(`
     order, booking, reservation, itinerary, ticket, tickets, e-ticket, trip, stay, flight, purchase, shipped,
     dispatched, sale, offer, deal, deals, newsletter, webinar, order {confirmation|acknowledgement}`);

@@ -12,4 +12,4 @@ export const following = phrases(`next`);
 export const until = phrases(`to, until, till, through, and`);
 export const beforeTime = phrases(`at`);
 export const afterTime = phrases(`hrs, o'clock`);
-export const notDays = phrases(`{black|good} friday, cyber monday`);
+export const notDays = phrases(`{black|good} friday, cyber monday, {saturday|sunday} delivery`);
