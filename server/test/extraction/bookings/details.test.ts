@@ -200,7 +200,11 @@ describe("a value that is not the booking's", () => {
             `Sea View Hotel\n${STAY}\n\nGuest details\nName|Tom Reed\nPhone|0123 456\nAddress|12 Elm Road, Leeds LS1 4AB`,
             { name: 'Sea View Hotel', address: undefined },
         ],
-        ["the car park's address", `${TABLE}\nSee you then.\nParking is at 19 Dock Road, Bristol BS1 6XX`, { address: undefined }],
+        [
+            "the car park's address",
+            `${TABLE}\nSee you then.\nParking is at 19 Dock Road, Bristol BS1 6XX`,
+            { address: undefined },
+        ],
         [
             'the days of a set menu as a stay',
             `${TABLE}\nFrom April 8 to 10 we serve a set menu.\nSave on a hotel night.`,
@@ -210,5 +214,79 @@ describe("a value that is not the booking's", () => {
             "a car's stay",
             `Product|Long Stay North\n${STAY}\nVehicle|Blue estate\n\nA\nB\nC\nD\nAdd a room the night before.`,
         ],
+        ['a return flight on offer', `${OUT}\n\nNeed a return flight?\n${BACK}\n€49`, { number: 'ZL 412' }],
+        ['a replacement bus', `${TRAIN}\n08:10|York|Rail replacement bus\n09:30|Scarborough`, { number: '9309' }],
+        [
+            "a car's reference",
+            `${OUT}\n\nCar\nConfirmation number: H8812C\n\n${BACK}`,
+            { reference: 'K7PQ2M' },
+            { reference: 'K7PQ2M' },
+        ],
+        [
+            'a platform as a seat',
+            'Fri 9 April 2027|Train 9309\n07:25|Leeds|Pl. 3\n07:55|York|Pl. 1',
+            { seats: undefined },
+        ],
+        [
+            'a rating in an address',
+            `Hotel Aurora\n8.7 Very good · 4 Quay Street, Whitby YO21 1AB\n${STAY}`,
+            { address: '4 Quay Street, Whitby YO21 1AB' },
+        ],
+        [
+            'a deadline as the arrival',
+            'Hotel Aurora\n9 - 12 April 2027, 3 nights\nYour deposit is refundable until three days before arrival (6 April 2027).',
+            { startLocal: '2027-04-09' },
+        ],
+        [
+            'a night boat as a stay',
+            'Check-in|9 April 2027 14:00\nDeparture|9 April 2027 15:00\nInside cabin, 2 adults, 1 night',
+        ],
+        [
+            'a treatment with lunch',
+            'Spa massage with lunch\n9 April 2027 at 13:30\n2 guests\nLunch is in our restaurant.',
+        ],
+        [
+            'an early check-in on offer',
+            `Hotel Aurora\n${STAY}\nCheck in from 11:00 for £20.`,
+            { startLocal: '2027-04-09' },
+        ],
+        ["a party's day as a stay's", 'Your room is booked for 2 nights.\nOur summer party is on 12 June 2027.'],
+        ['a dinner on offer', 'Table for 4, this Friday\nJazz dinner on 17 April 2027 at 20:00, £60 a head.'],
+        [
+            'a new route',
+            `${OUT}\nFrom 1 May 2027 you can take our new flight ZL 900, which departs Dublin (DUB) at 09:00 and arrives in Rome (FCO) at 13:00.`,
+            { number: 'ZL 412' },
+        ],
+        ['a table whose status is pending', `${TABLE}\nStatus|Pending`],
     ])('%s', expectFields);
+});
+
+test.each([
+    ['an old one', 'Previous booking reference: A1B2C3'],
+    ['a discount code', 'Use booking code SPRING for 10% off your next trip.'],
+])('the reference is not %s', async (_, line) => {
+    const body = tables(`${line}\nReference: K7PQ2M\n\n${OUT}`);
+    const { bookings } = await findingsIn({ subject: 'Your booking is confirmed', body });
+    expect(bookings).toMatchObject([{ reference: 'K7PQ2M' }]);
+});
+
+test("a train from an airport's station is no flight", async () => {
+    const body = tables('Booking reference: K7PQ2M\n\n9 April 2027\ndep 11:45|Zürich Flughafen\narr 12:58|Bern');
+    const { bookings } = await findingsIn({ subject: 'Your rail ticket: Zürich Flughafen - Bern', body });
+    expect(bookings).toMatchObject([{ kind: 'train' }]);
+});
+
+test.each(['Statut : ANNULÉE', 'Reservation cancellation'])('"%s" ends a stay', async (line) => {
+    const body = tables(`${line}\nBooking number: 88120\nHotel Aurora\n${STAY}`);
+    expect(await findingsIn({ subject: 'Your booking', body })).toMatchObject({
+        bookings: [],
+        updates: [{ status: 'cancelled', reference: '88120' }],
+    });
+});
+
+test('a change with two stays, and neither marked as old, gives no card', async () => {
+    const body =
+        'Booking number: 88120\n\nYour stay of 9 - 12 April 2027 has moved.\n\nStay: 16 - 19 April 2027, 3 nights';
+    const { bookings } = await findingsIn({ subject: 'Your booking has been modified', body });
+    expect(bookings).toEqual([]);
 });

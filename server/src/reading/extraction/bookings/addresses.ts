@@ -31,6 +31,7 @@ const OF_ANOTHER = bookingMatcher('otherParty', 'otherPerson', 'person', 'otherT
 const WORDS_OF_A_SENTENCE = /(?: \p{Ll}{3,}){3}|\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}{3}/u;
 /** "Parking is at 19 Dock Road". */
 const AT_NUMBER = / (?:at|is|on|to) \d/;
+const RATING = /^\d[.,]\d\b|^\d[ -]stars?\b/;
 const PARTS = /, | [-–|·•] |(?<=\d{4}|\d[A-Z]{2}|[a-z]{5})\. (?=[A-Z])/;
 const LABEL = /^([^:\d]{3,30}): /;
 const MAX_LENGTH = 130;
@@ -88,7 +89,11 @@ function addressIn(piece: Piece, pieces: Piece[]): Address[] {
     const [opening = '', label] =
         LABEL.exec(piece.text) ??
         (bare?.start === 0 ? [piece.text.slice(0, bare.end + 1), piece.text.slice(0, bare.end)] : []);
-    const parts = piece.text.slice(opening.length).replace(/^at /, '').split(PARTS);
+    const parts = piece.text
+        .slice(opening.length)
+        .replace(/^at /, '')
+        .split(PARTS)
+        .filter((part) => !RATING.test(part));
     const first = parts.findIndex((part) => /\d/.test(part) || (SAYS.street.test(part) && !SAYS.lodging.test(part)));
     const rest = parts.slice(first);
     const end = rest.findIndex((part) => NOT_AN_ADDRESS.test(part) || OTHER_MATTER.test(part));

@@ -21,7 +21,7 @@ const MAX_LENGTH = 40_000;
 const MISSING_SPACE =
     /[a-z]{3}(?=[A-Z][A-Z\d]{4,7}\b)|(?:[A-Za-z]{3}|\b20\d\d)(?=\d\d?:\d\d)|\d:\d\d(?=[A-Z]{3}\b|[A-Z][a-z]{2})/g;
 const MAX_FIELD_ROW_LENGTH = 200;
-const LINK = /^\p{Lu}\p{Ll}[\p{L} &-]{1,20}$/u;
+const LINK = /^\p{Lu}[\p{L} &-]{2,20}$/u;
 const MENU_ROWS = 3;
 
 function spaced(row: Row): Row {
@@ -43,7 +43,9 @@ function underItsLabels(row: Row, index: number, rows: Row[]): Row {
 /** Links such as "Parking | Hotels | Lounges" stand at the very top, with no values under them. */
 function isMenu({ cells }: Row, index: number, rows: Row[]): boolean {
     const isLink = ({ text }: Cell): boolean => LINK.test(text) && townsIn(text).length === 0;
-    return index < MENU_ROWS && cells.length > 2 && rows[index + 1]?.cells.length === 1 && cells.every(isLink);
+    // Three letters may be an airport.
+    const isWide = cells.filter(({ text }) => text.length > 3).length > 2;
+    return index < MENU_ROWS && isWide && rows[index + 1]?.cells.length === 1 && cells.every(isLink);
 }
 
 /** The rows that are read for bookings: the subject, then the top of the sheet. */

@@ -2,11 +2,11 @@
 import type { BookingKind } from '@pfmail/common/booking-facts';
 import { townsCalled } from '../airports/towns';
 import type { Letter, Row } from '../documents/letter';
-import { type BookingList, bookingMatcher, SAYS } from '../languages/booking-words';
+import { type BookingList, bookingMatcher, SAYS, TRAVELLING } from '../languages/booking-words';
 import { fold } from '../languages/words';
 import { datePatternsOf } from '../text/date-patterns';
 import { findLabelled } from '../text/labels';
-import { cheapest } from './layout/pieces';
+import { cheapest, isLabelLike } from './layout/pieces';
 
 export interface Reference {
     value: string;
@@ -14,12 +14,15 @@ export interface Reference {
     row: number;
     /** The label with the words before it, which may tell what it is a reference for. */
     label: string;
+    /** It is not the first, and stands under the heading of a hotel or a car. */
+    isOfAddOn?: boolean;
 }
 
 /** Best first. */
 const LISTS = ['airlineReference', 'reference', 'looseReference', 'ticketNumber', 'orderNumber', 'code'] as const;
 const LOCATOR_LISTS = ['airlineReference', 'reference'] as const;
 const ANY_LABEL = bookingMatcher(...LISTS);
+const ADD_ON = bookingMatcher('lodging', 'otherTransport', 'coach');
 /** A UUID's. */
 const MAX_CODE_LENGTH = 36;
 const MAX_REFERENCES = 60;
@@ -27,6 +30,7 @@ const MIN_TABLE_COLUMNS = 4;
 const MAX_FIELD_ROW_LENGTH = 150;
 const MAX_HEADING_LENGTH = 80;
 const MAX_ROWS_TO_LOCATOR = 5;
+const MAX_ROWS_TO_HEADING = 3;
 const LABEL_LEAD = 24;
 const MAX_LABELLED_LENGTH = 1500;
 
@@ -133,12 +137,16 @@ function labelledReferences(rows: Row[]): Reference[] {
                     isLoose && !/\d/.test(value) && (rows[row]?.text.length ?? 0) > MAX_FIELD_ROW_LENGTH;
                 const isOtherCode = before !== '' && SAYS.code.isExactly(label);
                 const isPhoneOrCount = isLoose && row > 0 && /^\d{3,4} \d{3}|^\d+ \p{Ll}+s\b/u.test(text);
+                const isDiscountCode = /^[^.]{0,40}\d ?%/.test(after);
+                const isReplaced = before.length <= LABEL_LEAD && SAYS.old.test(before) && !SAYS.cancelled.test(before);
                 return (
                     !isOtherCode &&
                     !isRestOfTitle &&
                     !isWordInSmallPrint &&
                     !isPhoneOrCount &&
                     !isAlsoAName(value, rows) &&
+                    !isDiscountCode &&
+                    !isReplaced &&
                     !SAYS.otherParty.test(before.slice(-LABEL_LEAD))
                 );
             })
@@ -150,9 +158,20 @@ function labelledReferences(rows: Row[]): Reference[] {
     });
 }
 
+function isUnderAddOn({ row }: Reference, rows: Row[]): boolean {
+    const heading = rows
+        .slice(Math.max(1, row - MAX_ROWS_TO_HEADING), row)
+        .findLast(({ text }) => ADD_ON.test(text) || TRAVELLING.test(text));
+    return heading !== undefined && isLabelLike(heading) && !TRAVELLING.test(`${heading.text} ${rows[row]?.text}`);
+}
+
 export function findReferences(rows: Row[]): Reference[] {
     const labelled = labelledReferences(rows);
-    return [...labelled, ...strayLocators(rows, labelled)];
+    const firstRow = Math.min(...labelled.filter(({ list }) => isPlainLabel(list)).map(({ row }) => row));
+    return [
+        ...labelled.map((each) => ({ ...each, isOfAddOn: each.row > firstRow && isUnderAddOn(each, rows) })),
+        ...strayLocators(rows, labelled),
+    ];
 }
 
 /** With no label in any language that we know, a subject may still hold a plain record locator or a #number. */
@@ -181,7 +200,8 @@ export function kindNamedIn(text: string): BookingKind | undefined {
 
 /** The best-labelled references that may be for this kind of booking. */
 export function referencesFor(kind: BookingKind | undefined, references: Reference[]): Reference[] {
-    const possible = references.filter(({ list, label }) => {
+    const possible = references.filter(({ list, label, isOfAddOn }) => {
+        if (isOfAddOn && (kind === 'flight' || kind === 'train')) return false;
         const isForOther = kind !== undefined && (kindNamedIn(label) ?? kind) !== kind;
         return !isForOther && !SAYS.otherTransport.test(label) && (list !== 'ticketNumber' || kind === 'train');
     });

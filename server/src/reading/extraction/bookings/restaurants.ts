@@ -4,6 +4,7 @@ import type { RestaurantFacts } from '@pfmail/common/booking-facts';
 import { bookingMatcher, SAYS, STAYING } from '../languages/booking-words';
 import { findTimeRanges } from '../text/times';
 import { findHeadCount, mostPeopleOn } from './counts';
+import { isOnOffer } from './layout/offers';
 import type { Page } from './layout/page';
 import { captionsOf, cheapest, distance, type Mark } from './layout/pieces';
 import { followsUntil, isGeneralTalk, labelFinder, withRoles } from './layout/roles';
@@ -49,6 +50,8 @@ function isAboutAMeal(page: Page, time: Mark): boolean {
     const [opening, lead] = [textTo(OPENING_ROWS), textTo(time.piece.row + 2)];
     const isStay = SAYS.checkIn.test(opening) && SAYS.checkOut.test(opening);
     if (isStay && (STAYING.test(letter.subject) || !SAYS.dining.test(letter.subject))) return false;
+    const fields = textTo(time.piece.row + NEARBY_ROWS + 1);
+    if (fields.split('\n').some((line) => SAYS.room.find(line)?.start === 0) && !SAYS.dining.test(fields)) return false;
     const dining = SAYS.dining.findAll(opening).length;
     if (dining === 0)
         return (
@@ -59,12 +62,13 @@ function isAboutAMeal(page: Page, time: Mark): boolean {
             !SAYS.stay.test(lead)
         );
     const against = SOMETHING_ELSE.findAll(lead).length + SAYS.stay.findAll(lead).length / 2;
+    if (SOMETHING_ELSE.test(lead) && SAYS.dining.findAll(lead).length <= against) return false;
     return dining > against && (dining > 1 || mostPeopleOn(page) > 0 || (against === 0 && RESERVING.test(lead)));
 }
 
 /** "Booking date" is the day of the meal as often as the day of booking; a day still ahead tells which. */
 function mayBeTheDay(day: Mark<Day | undefined>, today: Day): boolean {
-    if (day.role === 'old' || followsUntil(day)) return false;
+    if (day.role === 'old' || followsUntil(day) || isOnOffer(day)) return false;
     const label = [day.piece, ...captionsOf(day.piece)].map(({ text }) => text).join(' ');
     const isBookingDate = SAYS.booking.test(label) && !SAYS.cancelled.test(label);
     return day.role !== 'other' || ((day.value ?? '') > today && isBookingDate);
@@ -97,7 +101,8 @@ function findSitting(page: Page): Sitting | undefined {
             !isInListOfHours(time) &&
             !isOtherwiseLabelled &&
             !followsUntil(time) &&
-            !isGeneralTalk(time)
+            !isGeneralTalk(time) &&
+            !isOnOffer(time)
         );
     });
     const sittings = times.slice(0, MAX_CANDIDATES).flatMap((time) => {

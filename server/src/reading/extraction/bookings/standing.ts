@@ -1,8 +1,9 @@
 /** What a letter says of its booking as a whole: bought, only offered, changed or cancelled. */
 import { isReply } from '../documents/forwards';
 import type { Letter } from '../documents/letter';
-import { bookingMatcher, SAYS } from '../languages/booking-words';
-import type { Span, WordMatcher } from '../languages/words';
+import { bookingMatcher, bookingPattern, SAYS } from '../languages/booking-words';
+import { fold, type Span, type WordMatcher } from '../languages/words';
+import { agreed } from './agreed';
 import { bareLocator, isPlainLabel, locatorInSubject, type Reference } from './references';
 
 export interface Standing {
@@ -29,6 +30,9 @@ const WORTH_READING = bookingMatcher('booking', 'reference', 'train', 'flight');
 const POLICY = bookingMatcher('conditional', 'terms');
 const TWO_AIRPORTS = /\([A-Z]{3}\)[^(]{1,80}\([A-Z]{3}\)/;
 const OTHER_RESERVATION = /^(?:Boat|Bus|Event|RentalCar|Taxi)Reservation$/;
+const STATUS = new RegExp(String.raw`^${bookingPattern('status')}[\s:]{1,4}(.{1,40})`, 'gm');
+const CANCELLED_TITLE = new RegExp(`^(?:${bookingPattern('booking')} )?(${bookingPattern('cancelled')})$`, 'm');
+const TITLE_ROWS = 2;
 const SENTENCE_END = /\n|(?<=\p{Ll}{3}[.!?]) /u;
 
 /** The top of each sheet, where a letter says what it is. */
@@ -69,6 +73,13 @@ function stated(
     });
 }
 
+/** What the status fields agree on, or else a title such as "Reservation cancellation". */
+function statusIn(opening: string): string {
+    const text = fold(opening);
+    const fields = [...text.matchAll(STATUS)].map((match) => match[1]);
+    return agreed(fields) ?? CANCELLED_TITLE.exec(text.split('\n', TITLE_ROWS).join('\n'))?.[1] ?? '';
+}
+
 /** Nothing, when the letter is plainly not about a booking. Most mail leaves here. */
 export function standingOf(letter: Letter): Standing | undefined {
     if (letter.isListPost) return undefined;
@@ -83,10 +94,11 @@ export function standingOf(letter: Letter): Standing | undefined {
     if (letter.isBulk && confirmation === 'none' && !PERSONAL.test(text)) return undefined;
 
     const isCancelledInSubject = SAYS.cancelled.test(subject) && !POLICY.test(subject);
+    const status = statusIn(opening);
     const cancellation = isCancelledInSubject
         ? subject
         : !SAYS.confirmed.test(subject)
-          ? stated(opening, SAYS.wasCancelled, isRule)
+          ? (stated(opening, SAYS.wasCancelled, isRule) ?? (SAYS.cancelled.isExactly(status) ? status : undefined))
           : undefined;
     return {
         confirmation,
@@ -96,6 +108,7 @@ export function standingOf(letter: Letter): Standing | undefined {
         isUnlikeConfirmation: SAYS.optOut.test(opening) || (!cancellation && SAYS.regret.test(opening)),
         isNotBought:
             SAYS.notBought.test(subject) ||
+            SAYS.pending.find(status)?.start === 0 ||
             (confirmation !== 'plain' && stated(opening, SAYS.unfinished, isOfExtras) !== undefined) ||
             stated(opening, SAYS.notYet, isOfExtras) !== undefined,
         invitesToBook: SAYS.offer.test(text),

@@ -45,6 +45,7 @@ const NOT_A_NAME = bookingMatcher(
 const INNER_VIEW = / View\b/;
 const ABOUT_A_BOOKING = bookingMatcher('booking', 'stay', 'dining', 'confirmed', 'welcoming');
 const KIND_OF_VENUE = bookingMatcher('lodging', 'dining');
+const NAME_LABEL = bookingMatcher('lodging', 'dining', 'address', 'anyName');
 const OF_A_PERSON = bookingMatcher('person', 'otherPerson');
 const MAX_NAME_LENGTH = 60;
 const MAX_NAME_WORDS = 7;
@@ -123,6 +124,11 @@ function isStaff(name: string, { letter: { from } }: Page): boolean {
     return from.name.startsWith(name) && isMailbox && !words.some((word) => domain.includes(word));
 }
 
+/** The "Approved" beside "Status". */
+function isOtherField({ previous, row }: Piece): boolean {
+    return previous?.row === row && isLabelLike(previous) && !NAME_LABEL.test(previous.text);
+}
+
 function nameOf(page: Page, list: VenueList, addresses: Address[]): string | undefined {
     const { pieces, rows, letter } = page;
     const dated = new Set([...page.days, ...page.times].map(({ piece }) => piece.text));
@@ -133,7 +139,9 @@ function nameOf(page: Page, list: VenueList, addresses: Address[]): string | und
         labelled: labelledNames(page, list),
         inPhrase: opening.flatMap((piece) => namesInPhrase(piece, page)),
         overAddress: namesOverAddresses(page, addresses),
-        ownLine: opening.filter(({ row, text }) => row > 0 && isProperName(text)).map(({ text }) => text),
+        ownLine: opening
+            .filter((piece) => piece.row > 0 && isProperName(piece.text) && !isOtherField(piece))
+            .map(({ text }) => text),
         inSubject: letter.subject.split(/[:,] | [-–|] /).filter(isProperName),
         sender: [sender],
         welcomingSender: rows.some(({ text }) => SAYS.welcoming.test(text)) ? [sender] : [],

@@ -165,6 +165,12 @@ export interface BookingWords {
     regret?: string;
     /** Makes a sentence's time one that the guest may never meet. */
     supposing?: string;
+    /** Among a journey's times, marks a part that is not by plane or train. */
+    otherLeg?: string;
+    /** Labels the state of the booking. */
+    status?: string;
+    /** A state that is not yet a booking, or never became one. */
+    pending?: string;
 }
 
 export type BookingList = keyof BookingWords;

@@ -42,6 +42,8 @@ function dayOfLeaf(piece: Piece, pieces: Piece[], context: DateContext): Day | u
     const month = below(piece, pieces);
     const year = month && below(month, pieces)?.text.match(/^20\d\d$/)?.[0];
     const above = piece.previous?.isAlone ? piece.previous.text : '';
+    // Two leaves that stood side by side have their lines in turn.
+    if (/^\d\d?$/.test(above) && /^\d/.test(piece.text)) return undefined;
     const writings = [
         `${piece.text} ${month?.text} ${year ?? ''}`,
         `${above} ${piece.text} ${month?.text.match(/^20\d\d$/)?.[0] ?? ''}`,

@@ -56,6 +56,11 @@ export function isLabelLike({ text }: { text: string }): boolean {
     return text.length <= MAX_LABEL_LENGTH && !/\d/.test(text);
 }
 
+/** Less than prose, and more than any field has. */
+export function hasRunningWords(text: string): boolean {
+    return /(?: \p{Ll}{1,20}){3} /u.test(text);
+}
+
 export function isProse({ text }: Piece): boolean {
     return /(?: \p{Ll}+,?){4}/u.test(text) || /\p{Ll}{3}\. \p{Lu}\p{Ll}+ \p{Ll}/u.test(text);
 }
@@ -197,6 +202,10 @@ export function marksIn<Value>(pieces: Piece[], find: (piece: Piece) => (Span & 
 
 export function sentenceBefore({ piece, start }: Mark<unknown>): string {
     return piece.text.slice(0, start).split('. ').at(-1) ?? '';
+}
+
+export function sentenceAround(mark: Mark<unknown>): string {
+    return `${sentenceBefore(mark)}${mark.piece.text.slice(mark.start).split('. ')[0]}`;
 }
 
 /** A number that grows in reading order. */

@@ -140,7 +140,7 @@ export function withRoles<Value>(marks: Mark<Value>[], labelsOf: LabelFinder): M
         const role =
             mark.role ??
             roleInPiece(mark, earlier, labelsOf) ??
-            (isFirstInPiece ? roleInRow(mark, earlier, labelsOf) : undefined) ??
+            (isFirstInPiece ? roleInRow(mark, earlier?.role === 'old' ? undefined : earlier, labelsOf) : undefined) ??
             (earlier?.piece === mark.piece.previous ? roleOnLineAbove(mark, labelsOf) : undefined) ??
             (header ? undefined : roleAfter(mark, labelsOf)) ??
             (fromHeader === 'other' || (isFirstInPiece && !isStackedUnderHeader) ? fromHeader : undefined);

@@ -1,6 +1,6 @@
 /** Gathers what stands with each slot. */
 import type { LegFacts } from '@pfmail/common/booking-facts';
-import { bookingMatcher } from '../../languages/booking-words';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
 import { isProse, type Mark, type Piece } from '../layout/pieces';
 import { daysOfSlots, type SlotDays } from './days';
@@ -45,9 +45,12 @@ export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     const isCurrent = (piece: Piece): boolean => page.sections[piece.index] !== 'old';
     const numbers = findNumbers(page);
     const timed = new Set(slots.flatMap((slot) => [slot.departure.piece, slot.last.piece]));
+    const lastRow = slots.at(-1)?.last.piece.row ?? 0;
     const isSmallPrint = (piece: Piece): boolean =>
         !timed.has(piece) &&
-        (piece.text.length > MAX_ROUTE_TEXT || (isProse(piece) && !ABOUT_THE_TRIP.test(piece.text)));
+        (piece.text.length > MAX_ROUTE_TEXT ||
+            (piece.row > lastRow + 1 && SAYS.legal.test(piece.text)) ||
+            (isProse(piece) && !ABOUT_THE_TRIP.test(piece.text)));
     const isNear = ({ row }: Piece): boolean =>
         slots.some((slot) => row >= slot.departure.piece.row - PLACE_ROWS && row <= slot.last.piece.row + PLACE_ROWS);
     const places = findPlaces(

@@ -1,10 +1,10 @@
 /** Finds values such as "Gate B12" by their labels, and tells a leg's own from those in small print. */
 import { type BookingList, SAYS } from '../../languages/booking-words';
-import { captionsOf, isProse, type Mark, marksIn, type Piece, sentenceBefore } from '../layout/pieces';
+import { captionsOf, hasRunningWords, isProse, type Mark, marksIn, type Piece, sentenceBefore } from '../layout/pieces';
 
 const MAX_DETAILS = 200;
 /** Running words lead up to the label, as in "The buffet is in". */
-const RUNS_UP_TO_LABEL = /\p{L},? \p{Ll}{1,12} $|(?: \p{Ll}{1,20}){3} /u;
+const RUNS_UP_TO_LABEL = /\p{L},? \p{Ll}{1,12} $/u;
 
 export function findDetails(pieces: Piece[], list: BookingList, pattern: RegExp): Mark[] {
     const marks = marksIn(pieces, (piece) => {
@@ -39,7 +39,7 @@ export function labelOf({ piece, start, end, value }: Mark): string {
 export function isCurrentDetail(mark: Mark, ofLegs: Set<Piece | undefined>): boolean {
     if (SAYS.old.test(labelOf(mark))) return false;
     const lead = sentenceBefore(mark);
-    if (!RUNS_UP_TO_LABEL.test(lead)) return true;
+    if (!RUNS_UP_TO_LABEL.test(lead) && !hasRunningWords(lead)) return true;
     const isMovedFrom = SAYS.changed.test(lead) && SAYS.from.isExactly(lead.split(' ').at(-2) ?? '');
     return !isMovedFrom && (ofLegs.has(mark.piece) || (SAYS.ownLeg.test(lead) && !SAYS.proviso.test(lead)));
 }

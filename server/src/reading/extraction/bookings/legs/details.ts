@@ -37,6 +37,7 @@ const SHORT_TERMINAL = /\(T(\d[A-Z]?)\)|\b(North|South) Terminal\b/g;
 const CLOSING_SEATS = /(?<=^| )\d\d?[A-K](?:,? \d\d?[A-K]){0,8}$/;
 /** A plural with one small number: "Seats: 2". */
 const NUMBER_OF_SEATS = /(?:s|ze|ti):? [1-9]$/i;
+const PLACE_OR_PLATFORM = /\bpl\b/i;
 const AFTER_JOINT = /\p{L}\)? (?:[-–→]|to) \p{Lu}[\p{L} ]{1,40}$/u;
 const MAX_DETAIL_LENGTH = 200;
 const MAX_BARE_LENGTH = 20;
@@ -111,9 +112,12 @@ function addToStops(field: keyof Stop, marks: Mark[], placed: PlacedLeg): void {
     }
 }
 
-function seatsOf(marks: Mark[], kind: LegFacts['kind']): string[] | undefined {
+function seatsOf(marks: Mark[], { kind, coach }: LegFacts): string[] | undefined {
     const seats = marks
-        .filter((mark) => !NUMBER_OF_SEATS.test(labelOf(mark)))
+        .filter(
+            (mark) =>
+                !NUMBER_OF_SEATS.test(labelOf(mark)) && (coach !== undefined || !PLACE_OR_PLATFORM.test(labelOf(mark))),
+        )
         .toSorted((a, b) => orderOf(a) - orderOf(b))
         .flatMap((mark) => mark.value.replaceAll('-', '').match(/\d+[A-L]?/g) ?? []);
     const plausible = [...new Set(seats)].filter((seat) => kind === 'train' || /[A-L]/.test(seat));
@@ -182,7 +186,7 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         }
         const [, coach, seat] = /^(\d+) ?\/ ?(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
         if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
-        else leg.seats = seatsOf(seats[index] ?? [], leg.kind);
+        else leg.seats = seatsOf(seats[index] ?? [], leg);
         leg.operator = operators[index]?.[0]?.value ?? sender;
     }
 }

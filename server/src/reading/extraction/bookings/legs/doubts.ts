@@ -1,14 +1,17 @@
 /** Reasons to leave a leg out although it was read. No card is better than one with a wrong time. */
 import type { Stop } from '@pfmail/common/booking-facts';
 import { daysBetween, momentAt } from '@pfmail/common/time';
-import { SAYS } from '../../languages/booking-words';
+import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import { fold } from '../../languages/words';
 import { isLikelyLength } from '../checks';
+import { CURRENCY_SIGN } from '../layout/offers';
 import type { Page } from '../layout/page';
-import { type Mark, orderOf } from '../layout/pieces';
+import { hasRunningWords, type Mark, orderOf } from '../layout/pieces';
 import type { PlacedLeg } from './details';
 
+const OF_THE_TRIP = bookingMatcher('ownLeg', 'inbound');
 const NEARBY_ROWS = 4;
+const OFFER_ROWS = 3;
 const TOWN_LETTERS = 5;
 
 export function isSamePlace(one: Stop | undefined, other: Stop | undefined): boolean {
@@ -76,24 +79,47 @@ function isApart(placed: PlacedLeg, all: PlacedLeg[]): boolean {
     );
 }
 
-/** An itinerary may still list a leg that has been replaced. */
-function isMarkedCancelled({ slot }: PlacedLeg, { rows }: Page): boolean {
+/** Under legs that are laid out, one told in a sentence is news of a route, unless it is called the reader's. */
+function isOnlyMentioned({ slot: { departure } }: PlacedLeg, [first]: PlacedLeg[]): boolean {
+    const { text } = departure.piece;
+    return hasRunningWords(text) && !hasRunningWords(first?.slot.departure.piece.text ?? '') && !OF_THE_TRIP.test(text);
+}
+
+function cellsOf({ slot }: PlacedLeg, { rows }: Page): string[] {
     return rows
         .slice(slot.departure.piece.row, slot.last.piece.row + 1)
-        .some(({ cells }) => cells.some(({ text }) => SAYS.cancelled.isExactly(text)));
+        .flatMap(({ cells }) => cells.map(({ text }) => text));
 }
+
+/** An itinerary may still list a leg that has been replaced. */
+function isMarkedCancelled(leg: PlacedLeg, page: Page): boolean {
+    return !SAYS.cancelled.test(page.letter.subject) && cellsOf(leg, page).some(SAYS.cancelled.isExactly);
+}
+
+/** A walk or a replacement bus is listed like the trains around it. */
+function isByOtherMeans(placed: PlacedLeg, page: Page): boolean {
+    return cellsOf(placed, page).some((text) => SAYS.otherLeg.find(text)?.start === 0) && !placed.leg.number;
+}
+
+/** "Need a return flight?" heads it, and it has a price. */
+function isOffered({ slot }: PlacedLeg, { rows }: Page): boolean {
+    const { row } = slot.departure.piece;
+    const question = rows.slice(0, row).findLastIndex(({ text }) => text.includes('?'));
+    if (slot.after < 0 || question < 1 || row - question > OFFER_ROWS) return false;
+    return rows.slice(question, slot.last.piece.row + 2).some(({ text }) => CURRENCY_SIGN.test(text));
+}
+
+const goesNowhere = ({ leg: { from, to } }: PlacedLeg): boolean => from?.code !== undefined && from.code === to?.code;
 
 /** `times` are all that might have been a leg's. */
 export function withoutDoubtful(page: Page, legs: PlacedLeg[], times: Mark[]): PlacedLeg[] {
     const used = new Set(legs.flatMap(({ slot }) => [slot.departure.value, slot.last.value]));
     const strays = times.filter((time) => !used.has(time.value));
-    const current = SAYS.cancelled.test(page.letter.subject)
-        ? legs
-        : legs.filter((leg) => !isMarkedCancelled(leg, page));
-    const sound = current.filter((leg) => !isMispaired(leg, page) && !isContested(leg, strays));
+    const doubts = [isMarkedCancelled, isByOtherMeans, isOffered, goesNowhere, isMispaired];
+    const sound = legs.filter((leg) => !doubts.some((doubt) => doubt(leg, page)) && !isContested(leg, strays));
     const clashes = (leg: PlacedLeg, index: number): boolean =>
         isRival(leg, sound[index - 1]) ||
         isRival(leg, sound[index + 1]) ||
         sound.some((other) => startsDuring(leg, other, sound));
-    return sound.filter((leg, index) => !clashes(leg, index) && !isApart(leg, sound));
+    return sound.filter((leg, index) => !clashes(leg, index) && !isApart(leg, sound) && !isOnlyMentioned(leg, sound));
 }

@@ -104,7 +104,7 @@ export function kindOf(page: Page, clues: Clues, { heading, body, footer }: Page
         return undefined;
 
     // Stations tell of airports too, and a flight nearly always has a number or codes.
-    const isOnlyTalkOfFlights = signs.flight === 0 && !numbers.flight && heading.flight === 0;
+    const isOnlyTalkOfFlights = signs.flight === 0 && !numbers.flight && heading.flight <= heading.train;
     if (train >= flight || (train >= 1 && isOnlyTalkOfFlights)) return 'train';
     return codes || numbers.flight || slot.departure.role || near.flight > 0 || signs.flight > 0 ? 'flight' : undefined;
 }

@@ -1,4 +1,5 @@
 /** Flight and train numbers. */
+import { townsIn } from '../../airports/towns';
 import { type BookingList, bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
 import type { Page } from '../layout/page';
@@ -73,7 +74,9 @@ function isCodeshare({ text, previous, row }: Piece, { start }: Span): boolean {
 function afterLabel(piece: Piece, list: BookingList): Found[] {
     const bare = BARE_NUMBER.exec(piece.text);
     const isCaptioned = (): boolean =>
-        captionsOf(piece).some(({ text }) => SAYS[list].test(text) && !SAYS.platform.test(text));
+        captionsOf(piece).some(
+            ({ text }) => SAYS[list].test(text) && !SAYS.platform.test(text) && townsIn(text).length === 0,
+        );
     if (bare?.[1]) return isCaptioned() ? [{ ...spanOf(bare), value: bare[1] }] : [];
     return SAYS[list].findAll(piece.text).flatMap(({ start, end }) => {
         const match = LABELLED_NUMBER.exec(piece.text.slice(end));

@@ -6,8 +6,18 @@ import type { WordMatcher } from '../../languages/words';
 import { findDayRanges } from '../../text/dates';
 import { findTimeRanges } from '../../text/times';
 import { findNights, mostPeopleOn } from '../counts';
+import { isOnOffer } from '../layout/offers';
 import type { Page } from '../layout/page';
-import { cheapest, distance, type Mark, orderOf, sentenceBefore } from '../layout/pieces';
+import {
+    cheapest,
+    distance,
+    hasRunningWords,
+    isProse,
+    type Mark,
+    orderOf,
+    sentenceAround,
+    sentenceBefore,
+} from '../layout/pieces';
 import { followsUntil, type LabelFinder, labelFinder, withRoles } from '../layout/roles';
 
 export interface Stay {
@@ -33,6 +43,11 @@ const ARRIVAL_LABELS = labelFinder([...OTHER, ...CHECKING, ['end', 'start'], ['s
 const ROOM_LABEL = bookingMatcher('room', 'lodging');
 const OF_GUESTS = bookingMatcher('stay', 'lodging', 'people');
 export const NOT_A_STAY = bookingMatcher('otherTransport', 'otherOuting');
+const OF_A_RULE = bookingMatcher('until', 'conditional');
+const OF_THE_STAY = bookingMatcher(
+    ...(['booking', 'confirmed', 'welcoming', 'reminder', 'stay', 'lodging', 'people'] as const),
+    ...(['checkIn', 'checkOut', 'start', 'end'] as const),
+);
 const OTHER_KIND = bookingMatcher('flight', 'train', 'dining');
 /** The fields of a booking run on about this far under its days. */
 const FIELD_ROWS = 5;
@@ -48,8 +63,16 @@ function stayAt(from: Mark<unknown>, to: Mark<unknown>, first: Day, last?: Day):
     return { first, last, firstRow: from.piece.row, lastRow: to.piece.row };
 }
 
+/** A notice of change shows two stays, and nothing marks either as the old one. */
+function isUnclearChange({ letter }: Page, stays: Stay[]): boolean {
+    return SAYS.changed.test(letter.subject) && new Set(stays.map(({ first, last }) => `${first} ${last}`)).size > 1;
+}
+
 function labelledStays(page: Page, labels: LabelFinder): Stay[] {
-    const days = withRoles(page.days, labels);
+    // "Refundable until two days before arrival (7 April)" is no arrival.
+    const days = withRoles(page.days, labels).filter(
+        (day) => day.role !== 'start' || !isProse(day.piece) || !OF_A_RULE.test(sentenceBefore(day)),
+    );
     const stays = days.flatMap((checkIn, index) => {
         if (checkIn.role !== 'start' || !checkIn.value) return [];
         const next = days.slice(index + 1, index + 4).find((day) => day.role === 'end' || day.role === 'start');
@@ -63,6 +86,11 @@ function labelledStays(page: Page, labels: LabelFinder): Stay[] {
     return nights && checkIn.value ? [stayAt(checkIn, checkIn, checkIn.value, addDays(checkIn.value, nights))] : stays;
 }
 
+/** "The pool is closed from 5 to 10 April". */
+function isOfOtherMatter(day: Mark<unknown>): boolean {
+    return hasRunningWords(sentenceBefore(day)) && !OF_THE_STAY.test(sentenceAround(day));
+}
+
 /** "from 3 to 5 March", or two unlabelled days that the nights or the check-in and check-out times explain. */
 function stayOfRange(page: Page): Stay[] {
     const nights = findNights(page);
@@ -71,7 +99,9 @@ function stayOfRange(page: Page): Stay[] {
         ({ text, isAlone }) => (!isAlone || text.includes(':')) && ROOM_LABEL.isExactly(text.split(':')[0] ?? ''),
     );
     if (!nights && !hasChecks && !hasRoomField && mostPeopleOn(page) === 0) return [];
-    const days = withRoles(page.days, CHECK_LABELS).filter((day) => day.role !== 'other' && day.role !== 'old');
+    const days = withRoles(page.days, CHECK_LABELS).filter(
+        (day) => day.role !== 'other' && day.role !== 'old' && !isOfOtherMatter(day),
+    );
     const fits = (first: Day, last: Day): boolean => (nights ? addDays(first, nights) === last : first < last);
 
     const { today } = page.context;
@@ -86,14 +116,16 @@ function stayOfRange(page: Page): Stay[] {
     if (opening && closing && first && last && !third && (hasChecks || areNeighbours) && fits(first, last))
         return [stayAt(opening, closing, first, last)];
 
-    for (const [index, day] of days.entries()) {
+    const ranges = days.flatMap((day, index) => {
         const isFirstInPiece = days[index - 1]?.piece !== day.piece;
         const [range] = isFirstInPiece ? findDayRanges(day.piece.text, page.context) : [];
         if (range && fits(range.first, range.last)) return [stayAt(day, day, range.first, range.last)];
         const next = days[index + 1];
-        if (nights && day.value && next?.value && fits(day.value, next.value))
-            return [stayAt(day, next, day.value, next.value)];
-    }
+        return nights && day.value && next?.value && fits(day.value, next.value)
+            ? [stayAt(day, next, day.value, next.value)]
+            : [];
+    });
+    if (ranges.length > 0) return isUnclearChange(page, ranges) ? [] : ranges.slice(0, 1);
     const isOnlyDay =
         nights && opening && first && !last && !ahead.some((day) => day.role === 'end' || followsUntil(day));
     return isOnlyDay ? [stayAt(opening, opening, first, addDays(first, nights))] : [];
@@ -136,16 +168,25 @@ function departsFirst({ days }: Page): boolean {
     return roles[0] === 'end' && roles.includes('start');
 }
 
+/** On a night boat, one checks in, departs that day and never checks out. */
+function isCheckInToLeave(page: Page, { first }: Stay): boolean {
+    return (
+        rowsSaying(SAYS.checkOut, page) === 0 &&
+        withRoles(page.days, ARRIVAL_LABELS).some(({ role, value }) => role === 'end' && value === first)
+    );
+}
+
 /** In the order of the page. Beside legs, only "check-in" and "check-out" make a stay. */
 export function findStays(page: Page, hasLegs: boolean): Stay[] {
     let stays = labelledStays(page, CHECK_LABELS);
-    if (stays[0] && !isOfGuests(page, stays[0])) return [];
+    if (stays[0] && (!isOfGuests(page, stays[0]) || (!hasLegs && isCheckInToLeave(page, stays[0])))) return [];
     if (stays.length === 0 && !hasLegs && !departsFirst(page)) {
         const arrived = labelledStays(page, ARRIVAL_LABELS);
         stays = arrived.length > 0 ? arrived : stayOfRange(page);
         if (stays.length === 0) stays = openStay(page);
         if (stays[0] && !isAboutStaying(page, stays[0])) return [];
     }
+    if (isUnclearChange(page, stays)) return [];
     // Nobody sleeps in two places, so a stay that overlaps an earlier one only repeats or prices it.
     const isFirstFor = (stay: Stay, index: number): boolean =>
         stays.findIndex(({ first, last }) => !last || !stay.last || (first < stay.last && stay.first < last)) === index;
@@ -168,7 +209,7 @@ export function withCheckTime(page: Page, role: 'start' | 'end', day: Day): Wall
             !SAYS.otherTransport.test(page.rows[time.piece.row]?.text ?? ''),
     );
     const time = cheapest(named, apart) ?? named[0] ?? near[0];
-    if (!time || SAYS.supposing.test(sentenceBefore(time))) return day;
+    if (!time || isOnOffer(time) || SAYS.supposing.test(sentenceBefore(time))) return day;
     const range = findTimeRanges(time.piece.text, page.context).find(
         ({ start, end }) => start <= time.start && end >= time.end,
     );

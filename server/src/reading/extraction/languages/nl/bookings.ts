@@ -80,4 +80,6 @@ export const bookings: BookingWords = {
     anyName: `naam`,
     regret: `helaas`,
     supposing: `mocht, indien`,
+    otherLeg: `lopen`,
+    pending: `in afwachting, aangevraagd`,
 };

@@ -84,4 +84,6 @@ export const bookings: BookingWords = {
     venuePart: `recepcja`,
     regret: `niestety`,
     supposing: `jeśli, jeżeli`,
+    otherLeg: `komunikacja zastępcza`,
+    pending: `oczekuj*`,
 };

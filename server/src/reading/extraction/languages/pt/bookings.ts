@@ -77,4 +77,6 @@ export const bookings: BookingWords = {
     venueTopic: `informações`,
     regret: `infelizmente`,
     supposing: `caso`,
+    status: `situação`,
+    pending: `pendente`,
 };
