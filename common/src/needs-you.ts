@@ -5,7 +5,7 @@ import type { Day } from './api';
 import { addDays, dayIn, daysBetween, isDay, momentAt } from './time';
 
 const BILL_DAYS_AHEAD = 7;
-const BILL_DAYS_OVERDUE = 3;
+export const BILL_DAYS_OVERDUE = 3;
 const PARCEL_DAYS_AHEAD = 3;
 const UNDATED_PARCEL_DAYS = 14;
 

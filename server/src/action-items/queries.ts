@@ -41,7 +41,7 @@ async function forApp(mailbox: Mailbox, cards: Card[], present: Present, listed?
 }
 
 export async function listActionItems(mailbox: Mailbox, includesAll: boolean): Promise<ActionItem[]> {
-    const [present, listed] = [await presentOf(mailbox), await listedCards(mailbox)];
+    const [present, listed] = [await presentOf(mailbox), await listedCards(mailbox, includesAll)];
     const blocked = new Set((await listBlockedSenders(mailbox)).map(({ address }) => address.toLowerCase()));
     const shown = listed.filter(
         (card) => isShown(card) && card.notices.some(({ sender }) => !blocked.has(sender.address)),

@@ -1,6 +1,6 @@
 /** The queries for cards. */
 import { announce, type Mailbox } from '@/runtime/services';
-import { occurrencesOf } from '@pfmail/common/needs-you';
+import { BILL_DAYS_OVERDUE, occurrencesOf } from '@pfmail/common/needs-you';
 import { DAY_MS } from '@pfmail/common/time';
 import { lastWrittenAt, type Card } from './card';
 import { lookupKeysOf } from './merging/grouping';
@@ -12,12 +12,14 @@ const MAX_LISTED = 1000;
 const NEIGHBOURS = 8;
 /** An unpaid bill matters for longer than a missed meeting. */
 const DAYS_LISTED_AFTER = { invitation: 7, bill: 60, parcel: 14 };
+/** A day ends within two days of its start in UTC, wherever the user is. */
+const DAYS_NEEDED_AFTER = { ...DAYS_LISTED_AFTER, bill: BILL_DAYS_OVERDUE + 2 };
 
 const rowOf = (id: string): string => `action-items/${id}`;
 const digestOf = ({ key }: Mailbox, lookupKey: string): string => key.digest('action-item', lookupKey);
 const messageKey = (messageId: string): string => `message ${messageId}`;
 
-function listedUntil(card: Card): number {
+function endOf(card: Card, daysAfter: typeof DAYS_LISTED_AFTER): number {
     const facts = card.summary?.facts;
     // Junk must not crowd the list. What the user answered or asked to be reminded of still counts from Trash.
     if (!facts || !(isShown(card) || card.choices.answer || card.choices.reminder)) return 0;
@@ -29,7 +31,7 @@ function listedUntil(card: Card): number {
               : facts.arrivalDate;
     const corrected = card.choices.correction?.values.dueDate;
     const times = [last, corrected].flatMap((time) => (time ? Date.parse(time) : []));
-    return (times.length > 0 ? Math.max(...times) : lastWrittenAt(card)) + DAYS_LISTED_AFTER[facts.kind] * DAY_MS;
+    return (times.length > 0 ? Math.max(...times) : lastWrittenAt(card)) + daysAfter[facts.kind] * DAY_MS;
 }
 
 const selectCards = ({ db, userId }: Mailbox) =>
@@ -51,9 +53,10 @@ export async function findCard(mailbox: Mailbox, id: string): Promise<Card | und
 }
 
 /** What is ahead, and what passed not long ago. */
-export async function listedCards(mailbox: Mailbox): Promise<Card[]> {
-    const query = selectCards(mailbox).where('listedUntil', '>', mailbox.clock.now()).orderBy('listedUntil');
-    return opened(mailbox, await query.limit(MAX_LISTED).execute());
+export async function listedCards(mailbox: Mailbox, includesAll = true): Promise<Card[]> {
+    const now = mailbox.clock.now();
+    const query = selectCards(mailbox).where('listedUntil', '>', now).orderBy('listedUntil').limit(MAX_LISTED);
+    return opened(mailbox, await (includesAll ? query : query.where('neededUntil', '>', now)).execute());
 }
 
 /** The cards that a message speaks of, or whose answer it carries. */
@@ -77,7 +80,11 @@ export async function cardsNear(mailbox: Mailbox, notices: Notice[]): Promise<Ca
 export async function saveCard(mailbox: Mailbox, card: Card): Promise<void> {
     const { db, userId, key } = mailbox;
     const { id, notices, choices } = card;
-    const columns = { listedUntil: listedUntil(card), sealed: key.sealJson(rowOf(id), card) };
+    const columns = {
+        listedUntil: endOf(card, DAYS_LISTED_AFTER),
+        neededUntil: endOf(card, DAYS_NEEDED_AFTER),
+        sealed: key.sealJson(rowOf(id), card),
+    };
     await db
         .insertInto('actionItems')
         .values({ id, userId, ...columns })

@@ -9,6 +9,7 @@ import { bookings } from './migrations/0006-bookings';
 import { search } from './migrations/0007-search';
 import { spoolLanes } from './migrations/0008-spool-lanes';
 import { callCounts } from './migrations/0009-call-counts';
+import { neededCards } from './migrations/0010-needed-cards';
 import type { MigrationStep } from './migrations/columns';
 
 /** A released step is never edited: a change is a new step. */
@@ -22,6 +23,7 @@ const STEPS: Record<string, MigrationStep> = {
     '0007-search': search,
     '0008-spool-lanes': spoolLanes,
     '0009-call-counts': callCounts,
+    '0010-needed-cards': neededCards,
 };
 
 /** The format's version is the number of steps taken. */

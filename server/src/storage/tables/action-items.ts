@@ -4,6 +4,8 @@ export interface ActionItemTables {
         userId: string;
         /** After this, the card shows only atop its messages. */
         listedUntil: number;
+        /** After this, it cannot be in "Needs you". */
+        neededUntil: number;
         sealed: Buffer;
     };
     /** Keyed hashes of what a card is found by: its messages, a UID, a biller, a tracking number. */
