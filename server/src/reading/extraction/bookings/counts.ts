@@ -29,7 +29,8 @@ const LIMIT_REACH = 18;
 const numberOf = (count: string): number => SMALL_NUMBERS.indexOf(count) + 1 || Number(count);
 
 function writtenCounts(rows: Row[], pattern: RegExp): Count[] {
-    return rows.flatMap(({ text }) =>
+    const counting = rows.filter(({ text }) => fold(text).search(pattern) >= 0);
+    return counting.flatMap(({ text }) =>
         [...fold(text).matchAll(pattern)].flatMap(({ 0: whole, 1: count = '', 2: label = '', index }) => {
             const around = text.slice(Math.max(0, index - LIMIT_REACH), index + whole.length + LIMIT_REACH / 2);
             return SAYS.limit.test(around) ? [] : [{ value: numberOf(count), label }];

@@ -6,6 +6,7 @@ import { captionsOf, isLabelLike, isProse, type Piece } from './layout/pieces';
 
 const NAME = /^\p{Lu}[\p{L}'-]+(?:(?: (?:de|van|von|der|da|di|la|\p{Lu}\.))* \p{Lu}[\p{L}'-]+){1,3}$/u;
 const SURNAME_FIRST = /^([A-Z][A-Z '-]+) ?\/ ?([A-Z][A-Z '-]+?)( DR| ?(?:MRS?|MS|MISS|MSTR))?$/;
+const SECOND_NAME = /[ /]\p{Lu}/u;
 const NOT_A_NAME = bookingMatcher(
     'notAPlace',
     'booking',
@@ -50,6 +51,7 @@ function isUnderOtherHeading({ row }: Piece, { rows }: Page): boolean {
 
 function namesIn(piece: Piece): string[] {
     const [, label, value = piece.text] = /^([^:]{1,30}): (.+)$/.exec(piece.text) ?? [];
+    if (!SECOND_NAME.test(value)) return [];
     const isPersonLabel = (text: string): boolean => SAYS.person.isExactly(text.replace(/^\d\. | \d$| ?\/.*/g, ''));
     const captions = captionsOf(piece);
     const isLabelled = label ? isPersonLabel(label) : captions.some(({ text }) => isPersonLabel(text));

@@ -120,6 +120,6 @@ export function withoutDoubtful(page: Page, legs: PlacedLeg[], times: Mark[]): P
     const clashes = (leg: PlacedLeg, index: number): boolean =>
         isRival(leg, sound[index - 1]) ||
         isRival(leg, sound[index + 1]) ||
-        sound.some((other) => startsDuring(leg, other, sound));
+        sound.some((other) => other !== leg && startsDuring(leg, other, sound));
     return sound.filter((leg, index) => !clashes(leg, index) && !isApart(leg, sound) && !isOnlyMentioned(leg, sound));
 }
