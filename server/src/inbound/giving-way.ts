@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const LOOK_MS = 2;
-const LONGEST_WAIT_MS = 20;
+const LONGEST_WAIT_MS = 100;
 /** The share of its time above which the event loop counts as busy. */
 const BUSY = 0.5;
 

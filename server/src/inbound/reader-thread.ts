@@ -7,6 +7,8 @@ import { MINUTE_MS } from '@pfmail/common/time';
 import { workedMs } from './thread-time';
 
 const MEMORY_LIMIT_MB = 512;
+/** Twice the usual room for new objects, so that fewer of a large message's outlive a collection. */
+const NURSERY_MB = 96;
 const LOOK_MS = 100;
 const SUSPECT_MS = 300;
 /** For what the watch cannot see: a reading that never ends and takes no turn, or no processor time. */
@@ -114,7 +116,7 @@ function start(dns: DnsConfig): Life {
         concurrentTasksPerWorker: TASKS_PER_THREAD,
         // A thread that blocks while it waits for tasks would not hear its DNS answers.
         atomics: 'disabled',
-        resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
+        resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB, maxYoungGenerationSizeMb: NURSERY_MB },
         // On a busy machine, answering users and senders comes first.
         niceIncrement: NICENESS,
     });

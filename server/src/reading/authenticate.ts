@@ -1,4 +1,4 @@
-import { authenticate as runChecks, type AuthenticateResult, type DKIMResult, type DNSResolver } from 'mailauth';
+import type { AuthenticateResult, DKIMResult, DNSResolver } from 'mailauth';
 import { getDomain } from 'tldts';
 import type { Authentication, CheckResult } from '@pfmail/common/messages';
 
@@ -30,13 +30,17 @@ const MAX_SIGNATURES = 5;
 const UNSUBSCRIBE_HEADERS = ['list-unsubscribe', 'list-unsubscribe-post'];
 const ONE_CLICK = /^List-Unsubscribe-Post:\s*List-Unsubscribe=One-Click\s*$/i;
 
+/** It is slow to load, and only the threads that read incoming mail need it. */
+let mailauth: typeof import('mailauth') | undefined;
+
 /** Runs SPF, DKIM and DMARC. Results that the message itself carries are ignored: anyone can write them. */
 export async function authenticate(
     raw: Buffer,
     { ip, helo, mailFrom }: Envelope,
     resolve: DnsResolver,
 ): Promise<AuthenticationReport> {
-    const { spf, dkim, dmarc, dmarcSkipReason } = await runChecks(raw, {
+    mailauth ??= await import('mailauth');
+    const { spf, dkim, dmarc, dmarcSkipReason } = await mailauth.authenticate(raw, {
         ip,
         helo,
         sender: mailFrom,

@@ -1,6 +1,6 @@
 /** Each mailbox has a random key of its own, stored wrapped by the operator's master key. */
 import { randomBytes } from 'node:crypto';
-import type { MailboxIdentity, Storage } from './scope';
+import { extended, type MailboxIdentity, type Storage } from './scope';
 import { KEY_BYTES, sealingKey, type SealingKey } from './sealing';
 
 const rowOf = (userId: string): string => `mailbox-keys/${userId}`;
@@ -37,5 +37,5 @@ export async function openMailbox<Scope extends Storage>(
         key = sealingKey(scope.masterKey.open(rowOf(userId), wrappedKey));
         scope.mailboxKeys.set(userId, key);
     }
-    return { ...scope, userId, key };
+    return extended(scope, { userId, key });
 }

@@ -40,6 +40,11 @@ export interface MailboxIdentity {
 
 export type MailboxStorage = Storage & MailboxIdentity;
 
+/** With a spread, Node 20 gives each copy a shape of its own, which slows every function that reads it. */
+export function extended<Scope extends object, Added>(scope: Scope, added: Added): Scope & Added {
+    return Object.assign({}, scope, added);
+}
+
 /**
  * Runs `work` in one transaction, or in the one that is already open. Inside, use only the scope that it is given.
  * It never waits for the blob store: if `work` reads from there, it is rolled back, and run again with the blob at hand.
@@ -55,7 +60,7 @@ export async function transact<Scope extends Storage, Result>(
     let result: Result;
     try {
         result = await scope.db.transaction().execute(async (db) => {
-            const result = await work({ ...scope, db, transaction });
+            const result = await work(extended(scope, { db, transaction }));
             // `work` may have caught the error, and gone on without the blob.
             if (lackedBlobs.size > 0) throw blobNotAtHand();
             return result;

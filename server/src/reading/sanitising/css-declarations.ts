@@ -1,4 +1,5 @@
-import { string, tokenTypes, url } from 'css-tree';
+import { tokenTypes } from 'css-tree/tokenizer';
+import { string, url } from 'css-tree/utils';
 import { writeTokens, type Token } from './css-tokens';
 
 export interface Declaration {

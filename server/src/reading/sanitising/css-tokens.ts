@@ -1,4 +1,5 @@
-import { string, tokenize, tokenTypes } from 'css-tree';
+import { tokenize, tokenTypes } from 'css-tree/tokenizer';
+import { string } from 'css-tree/utils';
 
 export interface Token {
     type: number;

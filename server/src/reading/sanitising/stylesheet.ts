@@ -1,4 +1,4 @@
-import { tokenTypes } from 'css-tree';
+import { tokenTypes } from 'css-tree/tokenizer';
 import { readDeclarations, type Declaration } from './css-declarations';
 import { tokensOf, writeTokens, type Token } from './css-tokens';
 
