@@ -135,7 +135,6 @@ describe('ordinary mail is not junk, with or without records', () => {
         '"Ann Lee (Microsoft)" <ann@lee.example>',
         '"Ann Lee" <ann@hotmail.be>',
         '"Harbour Pottery" <orders@harbour-pottery.myshopify.com>',
-        'offers@lufthansa-news.example',
         'PayPal <service@paypal.de>',
         'Amazon.co.uk <orders@email.amazon.co.uk>',
         'Instagram <no-reply@facebookmail.com>',
@@ -151,6 +150,14 @@ describe('ordinary mail is not junk, with or without records', () => {
     ])('once authenticated: %s', async (from) => {
         expect(await reasonWhenAuthenticated(from)).toBeNull();
     });
+
+    test.each(['offers@lufthansa-news.example', '"Account Team" <security@amazon-mail.example>'])(
+        "a brand's mailing domain, but only once authenticated: %s",
+        async (from) => {
+            expect(await reasonWhenAuthenticated(from)).toBeNull();
+            expect((await judge(from)).reason).toContain('is not one of its domains');
+        },
+    );
 
     test('a different Reply-To alone', async () => {
         expect((await judge('a@shop.example', { headers: ['Reply-To: help@other.example'] })).reason).toBeNull();

@@ -57,9 +57,11 @@ export function brandImitatedBy(host: string, isAuthenticated: boolean): Brand |
 
 function brandInLabel(label: string, isAuthenticated: boolean): Brand | undefined {
     const isInternational = label.startsWith('xn--');
-    return mentionsIn(isInternational ? domainToUnicode(label) : label)
-        .filter((mention) => !isMailingDomain(label, mention))
-        .find((mention) => (isInternational && mention.standsAlone) || imitates(mention, isAuthenticated))?.name.brand;
+    const isImitation = (mention: Mention): boolean => {
+        if (isMailingDomain(label, mention)) return !isAuthenticated;
+        return (isInternational && mention.standsAlone) || imitates(mention, isAuthenticated);
+    };
+    return mentionsIn(isInternational ? domainToUnicode(label) : label).find(isImitation)?.name.brand;
 }
 
 function isMailingDomain(label: string, { name: { brand, letters } }: Mention): boolean {
