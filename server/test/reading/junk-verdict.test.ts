@@ -68,6 +68,11 @@ describe('an imitation is junk, whether or not it passes its own checks', () => 
         ['"Message from PayPal" <a@mailer.example>', 'PayPal'],
         ['"PayPal" <someone@hotmail.be>', 'PayPal'],
         ['Lufthansa <a@lufthansa-news.example>', 'Lufthansa'],
+        ['"Royal Mail Choir Parcel Fee" <a@mailer.example>', 'Royal Mail'],
+        ['"Royal Mail Running Late" <a@mailer.example>', 'Royal Mail'],
+        ['"PayPal Club" <a@mailer.example>', 'PayPal'],
+        ['"Royal Mail" <a@royal-mail-choir.example>', 'Royal Mail'],
+        ['a@paypa1-choir.example', 'PayPal'],
         ['a@paypal-mail.example', 'PayPal'],
         ['a@paypal.github.io', 'PayPal'],
         ['a@paypa1.example', 'PayPal'],
@@ -132,6 +137,8 @@ describe('ordinary mail is not junk, with or without records', () => {
         '"Harbour Tracking" <a@tracking.billing.example>',
         '"Иван Петров" <ivan@pochta.example>',
         '"Leeds Nintendo Fan Club" <club@games.example>',
+        '"Royal Mail Choir" <secretary@royal-mail-choir.example>',
+        '"The Barclays Running Club" <captain@runners.example>',
         '"Ann Lee (Microsoft)" <ann@lee.example>',
         '"Ann Lee" <ann@hotmail.be>',
         '"Harbour Pottery" <orders@harbour-pottery.myshopify.com>',
@@ -186,6 +193,12 @@ describe('authentication', () => {
     test.each(['reject', 'quarantine'])('failing a policy of %s is junk', async (policy) => {
         const records = { '_dmarc.shop.example': `v=DMARC1; p=${policy}` };
         expect((await judge('a@shop.example', { records })).reason).toContain('shop.example did not send it');
+    });
+
+    test('a list does not excuse it, since anyone can run one that passes its own checks', async () => {
+        const records = { ...rejecting, 'lists.example': ALLOWS_CLIENT };
+        const list = { records, headers: ['List-Id: <devs.lists.example>'], mailFrom: 'bounces@lists.example' };
+        expect((await judge('a@shop.example', list)).reason).toContain('shop.example did not send it');
     });
 
     test('failing a policy of none is junk only for a brand', async () => {

@@ -19,6 +19,15 @@ export const FILLER_WORDS = shapes(`
     gmbh gov help inc info international intl it llc ltd mail message my net news nl no official org pay plc reply service
     services shop store team the uk us usa web www your`);
 
+/** Straight after a brand's name, these make it the name of a group of its staff or its fans. */
+export const PASTIME_WORDS = shapes(`
+    alumni angling athletic athletics bowls brass chess choir choral cricket cycling drama fan fans fc football hockey
+    netball orchestra ramblers rfc rowing rugby runners running sailing singers walking
+    chor orchester chorale coro koor`);
+
+/** What else such a group calls itself. */
+export const GROUP_WORDS = shapes('association band club committee group secretary society');
+
 /** Brands that are also what someone is called, so that even the bare name may be a person. */
 export const PERSONAL_NAMES = shapes(
     'chase desjardins elster fidelity halifax ing lowes mcafee morganstanley norton santander shein wise zelle',
