@@ -8,11 +8,15 @@ const isAlike = (one?: string, other?: string): boolean =>
     Boolean(one && other) && (compact(one).includes(compact(other)) || compact(other).includes(compact(one)));
 export const dayOf = (time: string): string => time.slice(0, 10);
 
+/** A town that the name has already would only make "London Gatwick" alike to any other airport of London. */
+const otherNameOf = (stop?: Stop): string | undefined =>
+    (isAlike(stop?.name, stop?.city) ? undefined : stop?.city) ?? stop?.name;
+
 /** An airport may be given by its town alone. */
 export function isSameStop(one?: Stop, other?: Stop): boolean {
     if (one?.code && other?.code) return one.code === other.code;
     if (!one?.code && !other?.code) return isSame(one?.name, other?.name);
-    return isAlike(one?.name, other?.name) || isAlike(one?.city ?? one?.name, other?.city ?? other?.name);
+    return isAlike(one?.name, other?.name) || isAlike(otherNameOf(one), otherNameOf(other));
 }
 
 /** "0412" is "ZL 412". */

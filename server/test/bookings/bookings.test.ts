@@ -171,6 +171,16 @@ describe('a later message that words a flight differently', () => {
         expect(await upcoming()).toMatchObject([{ from: { code: 'LGW' }, earlierMessageIds: [booked.id] }]);
     });
 
+    it('changes it by naming another airport of the same town', async () => {
+        const { send, cardsOf } = await start();
+        const booked = await send(confirmation(OUT));
+        expect(await cardsOf(booked)).toMatchObject([{ from: { city: 'London' }, to: { city: 'Lisbon' } }]);
+        await send(
+            letter('Check in', 'Flight 214, 19 March 2027', 'Departs London Lydd 07:25', 'Arrives Lisbon 10:15'),
+        );
+        expect(await cardsOf(booked)).toMatchObject([{ outcome: { status: 'changed' } }]);
+    });
+
     it("changes nothing by giving another passenger's seat", async () => {
         const { send, cardsOf } = await start();
         const first = await send(pass('Ann Reed', '12A'));

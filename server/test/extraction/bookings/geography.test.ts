@@ -33,7 +33,9 @@ test.each([
     ['Tokyo (Haneda)', { code: 'HND', city: 'Tokyo' }],
     ['BOS', { code: 'BOS', city: 'Boston' }],
     ['Milan (BGY)', { code: 'BGY', city: 'Milan' }],
-    ['London Heathrow', { code: 'LHR', city: undefined }],
+    ['London Heathrow', { code: 'LHR', name: 'London Heathrow', city: 'London' }],
+    ['LIS', { code: 'LIS', city: 'Lisbon' }],
+    ['ATL', { code: 'ATL', city: 'Atlanta' }],
     ['Boston', { code: undefined }],
     ['London', { code: undefined }],
 ])('the airport written as %s', (name, stop) => {

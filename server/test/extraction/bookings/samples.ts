@@ -20,8 +20,10 @@ export function tables(text: string): string {
         .join('');
 }
 
+/** Without a town that the airport's name has too. */
 function stopText({ code, name, ...details }: Stop): string {
-    return [code ?? name, ...Object.entries(details).flat()].join(' ');
+    const fields = Object.entries(details).filter(([field, value]) => field !== 'city' || !name.includes(value));
+    return [code ?? name, ...fields.flat()].join(' ');
 }
 
 /** Every field but the zones, which have tests of their own. */

@@ -84,14 +84,13 @@ export function townServedIn(text: string, airport: Airport): string | undefined
     return townsIn(text.replace(airport.code, '')).find(({ namesakes }) => serves(airport, namesakes))?.written;
 }
 
-/** Names such as "Narita" leave the town out. It is the one that the sender names, or else a city right beside it. */
+/** The town in the airport's name. For one such as "Narita", that which the sender names, or a city right beside it. */
 function townOf(airport: Airport, written: string): string | undefined {
-    if (townServedIn(airport.name, airport)) return undefined;
     const isBeside = (town: Spot & { population: number }): boolean =>
         town.population >= CITY_POPULATION &&
         town.country === airport.country &&
         kilometresBetween(airport, town) <= OWN_KM;
-    return townServedIn(written, airport) ?? allTowns().find(isBeside)?.name;
+    return townServedIn(airport.name, airport) ?? townServedIn(written, airport) ?? allTowns().find(isBeside)?.name;
 }
 
 /** An airport under its name in the table, when its code or its name tells which it is. `beside` may name its town. */
