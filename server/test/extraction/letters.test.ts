@@ -86,6 +86,21 @@ describe('a forward', () => {
     });
 });
 
+describe('a calendar in a plain-text body', () => {
+    const calendar = `BEGIN:VCALENDAR\nMETHOD:REQUEST\nBEGIN:VEVENT\nUID:u1\nSUMMARY:Seed\n  swap\nDTSTART:20270305T183000Z
+ORGANIZER:mailto:priya@plots.example\nEND:VEVENT\nEND:VCALENDAR`;
+
+    it('is an invitation when it is the whole body', async () => {
+        const { actionItems } = await findingsIn({ subject: 'Invitation', body: calendar });
+        expect(actionItems).toMatchObject([{ title: 'Seed swap', eventStart: '2027-03-05T18:30:00Z' }]);
+    });
+
+    it('is none when somebody writes about it', async () => {
+        const { actionItems } = await findingsIn({ subject: 'Help', body: `Why will this not open?\n\n${calendar}` });
+        expect(actionItems).toEqual([]);
+    });
+});
+
 describe('hostile and random input', () => {
     const BILL = '<p>Amount due: $5.00</p><p>Due date: March 9</p>';
 

@@ -19,6 +19,8 @@ const MAX_OPENED_FILES = 6;
 const MAX_PDF_BYTES = 10_000_000;
 const MAX_XML_BYTES = 2_000_000;
 const MAX_XML_FILES = 6;
+/** Some senders label a calendar as plain text. One further down a body is only being talked about. */
+const STARTS_CALENDAR = /^\s*BEGIN:VCALENDAR\s/i;
 const LIST_HEADERS = ['list-id', 'mailing-list', 'x-mailing-list', 'x-beenthere'];
 
 export type FailureListener = (error: unknown) => void;
@@ -126,11 +128,13 @@ async function open(mail: ParsedMail, heading: Heading, opening: Opening): Promi
     const { html, email } = mail;
     const bodies: Body[] = [];
     if (html) bodies.push({ source: 'html', ...layOutHtml(html) });
-    if (email.text) bodies.push({ source: 'text', ...layOutPlainText(email.text) });
+    const isCalendar = STARTS_CALENDAR.test(email.text ?? '');
+    if (email.text && !isCalendar) bodies.push({ source: 'text', ...layOutPlainText(email.text) });
     const letters = lettersOfBodies(heading, bodies, 0);
 
     // A forward carries the markup and files of the message that it forwards.
     const innermost = letters.at(-1) as Letter;
+    if (email.text && isCalendar) innermost.calendars.push(email.text);
     try {
         if (!isReply(innermost.subject)) innermost.markup = readMarkup(mail);
     } catch (error) {
