@@ -108,3 +108,22 @@ test.each([
     const body = `${jsonLd({ '@type': 'FlightReservation', reservationFor })}<p>See you at 23:15</p>`;
     expect(await linesIn({ subject: 'Your flight', body })).toEqual(['flight - 2027-04-09T23:15 -; from: VIE']);
 });
+
+describe('a stay with an animal', () => {
+    const STAY = 'Check-in|9 April 2027\nCheck-out|12 April 2027\nRoom|Garden suite, 3 nights';
+
+    test.each([
+        ['a pet hotel', `Waggy Tails Pet Hotel\n4 Mill Lane, Whitby YO21 1AB\n\nGuest|Biscuit\n${STAY}`],
+        ['a dog hotel', `Waggy Tails Dog Hotel\n\nBreed|Beagle\n${STAY}\n\nBring his vaccination card.`],
+        ['one in German', `Tierpension Sonnenhof\n\nRasse|Beagle\n${STAY}\n\nBitte den Impfpass mitbringen.`],
+    ])('gives no card at %s', async (_, text) => {
+        expect(await linesOf(text)).toEqual([]);
+    });
+
+    test.each([
+        ['is named after one', `The Black Dog Hotel\n\n${STAY}\n\nPets are welcome if they are vaccinated.`],
+        ['takes them', `Hotel Aurora\n\n${STAY}\nGuests|2 adults\nDog's name|Biscuit\nBreed|Beagle\nVaccinated|Yes`],
+    ])('gives a card at a hotel that %s', async (_, text) => {
+        expect(await linesOf(text)).toEqual([expect.stringMatching(/^hotel K7PQ2M 2027-04-09 2027-04-12/)]);
+    });
+});

@@ -10,6 +10,7 @@ import { reservationsOfCalendars } from './from-calendar';
 import { type Draft, type Reservation, reservationsOfMarkup } from './from-markup';
 import { bookingsOfPage, withSubject } from './from-text';
 import { type Page, pageOf } from './layout/page';
+import { operatorMarks } from './legs/operators';
 import { inOrder, isLegDraft, mergeSources, withoutRepeats } from './merge';
 import { bareLocator, findReferences, locatorInSubject, type Reference, referencesFor } from './references';
 import { proofOfPurchase, type Standing, standingOf } from './standing';
@@ -63,6 +64,9 @@ function draftsWith(status: Reservation['status'], reservations: Reservation[]):
     return withoutRepeats(reservations.filter((each) => each.status === status).map(({ draft }) => draft));
 }
 
+const startsAsOneOf = (drafts: Draft[], { startLocal }: Draft): boolean =>
+    drafts.some((other) => other.startLocal === startLocal);
+
 /** The reference is often in the body while the legs are in an attachment. */
 function withReference(draft: Draft, letter: Letter, references: Reference[]): Draft {
     const labelled = draft.reference ?? referencesFor(draft.kind, references)[0]?.value;
@@ -111,8 +115,12 @@ export function readBookings(letter: Letter): Partial<Findings> {
         ...readings.map(({ drafts }) => (proof === 'legs' && !hasConfirmed ? drafts.filter(isWholeLeg) : drafts)),
         draftsWith('confirmed', calendar),
     ];
-    const drafts = mergeSources(sources, isShown)
-        .filter((draft) => !cancelled.some(({ startLocal }) => startLocal === draft.startLocal))
+    const isOperator = (name: string | undefined): boolean =>
+        pagesOf().some(({ pieces }) => operatorMarks(pieces).some(({ value }) => value === name));
+    // A traveller on the waiting list for a better cabin has the same flight twice.
+    const unbought = draftsWith('not-bought', markup).filter((draft) => !startsAsOneOf(sources[0] ?? [], draft));
+    const drafts = mergeSources(sources, { isShown, isOperator })
+        .filter((draft) => !startsAsOneOf([...cancelled, ...unbought], draft))
         .map((draft) => withReference(draft, letter, references));
 
     // Senders leave "confirmed" in the markup of a cancellation, but only the subject is sure enough to overrule it.

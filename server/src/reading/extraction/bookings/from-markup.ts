@@ -67,7 +67,7 @@ function legOf(item: MarkupItem, trip: MarkupItem, kind: LegFacts['kind'], conte
         kind,
         startLocal: startLocal ?? boarding?.slice(0, 10),
         endLocal: wallClockOf(valueAt(trip, 'arrivalTime'), end?.zone, context, barcode),
-        operator: valueAt(trip, 'airline', 'trainCompany', 'provider', 'seller'),
+        operator: valueAt(trip, 'operatedBy', 'airline', 'trainCompany', 'provider', 'seller'),
         number: kind === 'flight' ? flightNumberOf(trip) : valueAt(trip, 'trainNumber', 'trainName'),
         from,
         to,
@@ -114,7 +114,7 @@ function restaurantOf(item: MarkupItem, place: MarkupItem, context: ClockContext
 function statusOf(item: MarkupItem): Reservation['status'] {
     const status = textAt(item, 'reservationStatus') ?? '';
     if (/cancel/i.test(status)) return 'cancelled';
-    return /pending|hold/i.test(status) ? 'not-bought' : 'confirmed';
+    return /pending|hold|wait/i.test(status) ? 'not-bought' : 'confirmed';
 }
 
 function draftOf({ kind, item, subject }: MarkedReservation, context: ClockContext): Draft {

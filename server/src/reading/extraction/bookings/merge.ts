@@ -115,11 +115,15 @@ function isFurther(draft: Draft, known: Draft[]): boolean {
     );
 }
 
-/**
- * Sources come most trusted first. `isShown` tells whether a time stands in the visible text: where a source's time
- * does not and a lesser source's does, the visible one wins.
- */
-export function mergeSources(sources: Draft[][], isShown: (time: string) => boolean): Draft[] {
+/** What the visible text bears out. */
+interface Evidence {
+    isShown(time: string): boolean;
+    /** It is said to run a leg. Markup often names the airline that sold a codeshare instead. */
+    isOperator(name: string | undefined): boolean;
+}
+
+/** Sources come most trusted first, but a lesser source's value wins where the visible text bears out only that one. */
+export function mergeSources(sources: Draft[][], { isShown, isOperator }: Evidence): Draft[] {
     const isVisible = (clock: string | undefined): boolean => hasTime(clock) && isShown(clock?.slice(11) ?? '');
     return sources.reduce((known, source) => {
         const left = [...source];
@@ -131,6 +135,9 @@ export function mergeSources(sources: Draft[][], isShown: (time: string) => bool
             const result = filled(draft, other);
             for (const end of ['startLocal', 'endLocal'] as const) {
                 if (!isVisible(result[end]) && isVisible(other[end])) result[end] = other[end];
+            }
+            if (isLegDraft(result) && isLegDraft(other) && differ(result.operator, other.operator)) {
+                if (!isOperator(result.operator) && isOperator(other.operator)) result.operator = other.operator;
             }
             return withoutImplausible(result);
         });

@@ -81,7 +81,10 @@ export interface BookingWords {
     platform?: string;
     coach?: string;
     seat?: string;
+    /** Stands before the airline that flies a leg, which on a codeshare is not the one that sold it. */
     operatedBy?: string;
+    /** Labels an airline or a railway, which may have only sold the leg. */
+    carrierLabel?: string;
     /** Part of the names of airlines and railways. */
     carrier?: string;
     /** Labels the name of a passenger or guest. */
@@ -171,6 +174,14 @@ export interface BookingWords {
     status?: string;
     /** A state that is not yet a booking, or never became one. */
     pending?: string;
+    /** The state of a leg on which the traveller has a place. */
+    secured?: string;
+    /** The state of a leg on which the traveller has no place yet. */
+    waitlisted?: string;
+    /** Part of the names of places where only animals stay. */
+    petHotel?: string;
+    /** What such a place asks of an owner. A hotel that takes dogs may say one of these too. */
+    petCare?: string;
 }
 
 export type BookingList = keyof BookingWords;

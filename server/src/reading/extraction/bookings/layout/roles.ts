@@ -10,7 +10,7 @@ export type LabelFinder = (piece: Piece) => Label[];
 const REACH = { start: 90, end: 90, other: 45, old: 45 };
 const STACKED_REACH_ROWS = 3;
 const PAIRING = /^ ?(?:(?:[/&–-]|and) ?.|(?:[Tt]imes? )?\p{Lu})$/u;
-const OF_THE_READER = bookingMatcher('yours', 'confirmed', 'party', 'people', 'operatedBy');
+const OF_THE_READER = bookingMatcher('yours', 'confirmed', 'party', 'people', 'operatedBy', 'carrierLabel');
 const LIST_GAP = 16;
 const LAST_WORD_BUT_AN_ARTICLE = /(\S*[^\s.,]) (?:(?:las?|les?|el|il|zum|às) )?$/;
 /** "ab" and "an" are labels only right before their value. */

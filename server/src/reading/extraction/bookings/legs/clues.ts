@@ -2,7 +2,7 @@
 import type { LegFacts } from '@pfmail/common/booking-facts';
 import { bookingMatcher, SAYS } from '../../languages/booking-words';
 import type { Page } from '../layout/page';
-import { isProse, type Mark, type Piece } from '../layout/pieces';
+import { hasRunningWords, isProse, type Mark, type Piece } from '../layout/pieces';
 import { daysOfSlots, type SlotDays } from './days';
 import { findNumbers } from './numbers';
 import { findPlaces } from './places';
@@ -40,6 +40,12 @@ function numbersOfSlots(marks: Mark[], slots: Slot[]): (Mark | undefined)[] {
     return numbers;
 }
 
+/** A note under the legs may speak of any of them, and would move each number along by one. */
+function isInFootnote({ piece, value }: Mark, marks: Mark[], lastRow: number): boolean {
+    const isNote = piece.row > lastRow && (/^\*|\p{Ll}\.$/u.test(piece.text) || hasRunningWords(piece.text));
+    return isNote && marks.some((other) => other.value === value && other.piece.row > 0 && other.piece.row <= lastRow);
+}
+
 export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     if (slots.length === 0) return [];
     const isCurrent = (piece: Piece): boolean => page.sections[piece.index] !== 'old';
@@ -60,7 +66,12 @@ export function gatherClues(page: Page, slots: Slot[]): Clues[] {
     );
     const [codes, names] = [routesOfSlots(places.codes, slots), routesOfSlots(places.names, slots)];
     const [flights = [], trains = []] = [numbers.flight, numbers.train].map((marks) => {
-        const current = marks.filter(({ piece }) => isCurrent(piece) && piece.row > 0);
+        const current = marks.filter(
+            (mark) =>
+                isCurrent(mark.piece) &&
+                mark.piece.row > 0 &&
+                !(slots.length > 1 && isInFootnote(mark, marks, lastRow)),
+        );
         return numbersOfSlots(current.length > 0 ? current : marks, slots);
     });
     return daysOfSlots(page, slots).map((days, index) => ({

@@ -5,9 +5,20 @@ import { type BookingList, SAYS } from '../../languages/booking-words';
 import { spanOf } from '../../languages/words';
 import { agreed } from '../agreed';
 import type { Page } from '../layout/page';
-import { captionsOf, cheapest, distance, isProse, type Mark, marksIn, orderOf, type Piece } from '../layout/pieces';
+import {
+    captionsOf,
+    cheapest,
+    distance,
+    isProse,
+    type Mark,
+    marksIn,
+    orderOf,
+    type Piece,
+    sentenceBefore,
+} from '../layout/pieces';
 import { findDetails, isCurrentDetail, labelOf } from './detail-marks';
-import { operatorMarks, sendingOperator } from './operators';
+import { hasNumber } from './numbers';
+import { carrierMarks, operatorMarks, sendingOperator } from './operators';
 import { ANY_DETAIL } from './places';
 import type { Route } from './routes';
 import { distanceToSlot, share, type Slot } from './slots';
@@ -154,6 +165,24 @@ function sharedByPlace(legs: PlacedLeg[], marks: Mark[]): Mark[][] {
     return own.map((each, index) => [...each, ...(rest[index] ?? [])]);
 }
 
+/** Who runs each leg. Where some leg is run by another and nothing tells which, the seller is not named in its place. */
+function operatorsOf(page: Page, pieces: Piece[], legs: PlacedLeg[]): (string | undefined)[] {
+    const marks = operatorMarks(page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH));
+    const byNumber = legs.map(({ leg }) => marks.filter((mark) => hasNumber(sentenceBefore(mark), leg.number)));
+    const byPlace = sharedByPlace(
+        legs,
+        marks.filter((mark) => !byNumber.flat().includes(mark)),
+    );
+    const stated = legs.map((_, index) => (byNumber[index]?.[0] ?? byPlace[index]?.[0])?.value);
+    const sender = sendingOperator(
+        page.letter.from.name,
+        legs.map(({ leg }) => leg),
+    );
+    if (marks.some(({ value }) => value !== sender && !stated.includes(value))) return stated;
+    const carriers = sharedByPlace(legs, carrierMarks(pieces));
+    return stated.map((operator, index) => operator ?? carriers[index]?.[0]?.value ?? sender);
+}
+
 export function addDetails(page: Page, legs: PlacedLeg[]): void {
     const shared = (marks: Mark[]): Mark[][] => sharedByPlace(legs, marks);
     const pieces = page.pieces.filter(({ text }) => text.length <= MAX_DETAIL_LENGTH && !SAYS.legal.test(text));
@@ -169,11 +198,8 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
     const [gates, platforms, coaches] = [find('gate', GATE), find('platform', PLATFORM), find('coach', COACH)];
     const listedSeats = legs.map(({ leg }) => seatsListedFor(leg, pieces, page.rows));
     const isListed = legs.length > 1 && listedSeats.some((marks) => marks.length > 0);
-    const [seats, operators] = [isListed ? listedSeats : find('seat', SEATS), shared(operatorMarks(pieces))];
-    const sender = sendingOperator(
-        page.letter.from.name,
-        legs.map(({ leg }) => leg),
-    );
+    const seats = isListed ? listedSeats : find('seat', SEATS);
+    const operators = operatorsOf(page, pieces, legs);
 
     for (const [index, placed] of legs.entries()) {
         const { leg } = placed;
@@ -187,6 +213,6 @@ export function addDetails(page: Page, legs: PlacedLeg[]): void {
         const [, coach, seat] = /^(\d+) ?\/ ?(\d+)$/.exec(seats[index]?.[0]?.value ?? '') ?? [];
         if (seat && leg.kind === 'train' && !leg.coach) Object.assign(leg, { coach, seats: [seat] });
         else leg.seats = seatsOf(seats[index] ?? [], leg);
-        leg.operator = operators[index]?.[0]?.value ?? sender;
+        leg.operator = operators[index];
     }
 }

@@ -8,6 +8,7 @@ import { CURRENCY_SIGN } from '../layout/offers';
 import type { Page } from '../layout/page';
 import { hasRunningWords, type Mark, orderOf } from '../layout/pieces';
 import type { PlacedLeg } from './details';
+import { waitlistedAmong } from './waitlist';
 
 const OF_THE_TRIP = bookingMatcher('ownLeg', 'inbound');
 const NEARBY_ROWS = 4;
@@ -116,7 +117,10 @@ export function withoutDoubtful(page: Page, legs: PlacedLeg[], times: Mark[]): P
     const used = new Set(legs.flatMap(({ slot }) => [slot.departure.value, slot.last.value]));
     const strays = times.filter((time) => !used.has(time.value));
     const doubts = [isMarkedCancelled, isByOtherMeans, isOffered, goesNowhere, isMispaired];
-    const sound = legs.filter((leg) => !doubts.some((doubt) => doubt(leg, page)) && !isContested(leg, strays));
+    const waitlisted = waitlistedAmong(page, legs);
+    const sound = legs.filter(
+        (leg) => !waitlisted.includes(leg) && !doubts.some((doubt) => doubt(leg, page)) && !isContested(leg, strays),
+    );
     const clashes = (leg: PlacedLeg, index: number): boolean =>
         isRival(leg, sound[index - 1]) ||
         isRival(leg, sound[index + 1]) ||

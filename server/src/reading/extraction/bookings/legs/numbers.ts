@@ -1,6 +1,6 @@
 /** Flight and train numbers. */
 import { townsIn } from '../../airports/towns';
-import { type BookingList, bookingMatcher, SAYS, TRAVELLING } from '../../languages/booking-words';
+import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import { fold, type Span, spanOf } from '../../languages/words';
 import type { Page } from '../layout/page';
 import { captionsOf, groupByPiece, type Mark, marksIn, overlaps, type Piece } from '../layout/pieces';
@@ -39,6 +39,7 @@ const OTHER_NUMBER_LABEL = bookingMatcher(
     'looseReference',
     'otherParty',
 );
+const OF_A_LEG = bookingMatcher('operatedBy', 'carrierLabel', 'flight', 'train');
 const LABEL_REACH = 22;
 const MAX_FIELD_LENGTH = 64;
 const CATEGORY = new RegExp(`^(?:${TRAIN_CATEGORIES}|${TRAIN_NAMES})$`, 'i');
@@ -63,12 +64,7 @@ function isCodeshare({ text, previous, row }: Piece, { start }: Span): boolean {
         previous?.row === row && previous.text.endsWith(':')
             ? `${previous.text} ${text.slice(0, start)}`
             : text.slice(0, start);
-    const label = SAYS.operatedBy.find(before);
-    return (
-        label !== undefined &&
-        before.slice(label.start, label.end).includes(' ') &&
-        !SAYS.flight.isExactly(before.split(' ').at(-2) ?? '')
-    );
+    return SAYS.operatedBy.test(before) && !SAYS.flight.isExactly(before.split(' ').at(-2) ?? '');
 }
 
 function afterLabel(piece: Piece, list: BookingList): Found[] {
@@ -139,8 +135,7 @@ function trainNumbersIn(piece: Piece): Found[] {
         .sort((a, b) => a.start - b.start);
 }
 
-const mayHoldNumber = ({ text }: Piece): boolean =>
-    /\d/.test(text) && (!SAYS.legal.test(text) || SAYS.operatedBy.test(text) || TRAVELLING.test(text));
+const mayHoldNumber = ({ text }: Piece): boolean => /\d/.test(text) && (!SAYS.legal.test(text) || OF_A_LEG.test(text));
 
 function numbersOn(page: Page): Numbers {
     const moments = groupByPiece<unknown>([...page.days, ...page.times]);
@@ -150,6 +145,12 @@ function numbersOn(page: Page): Numbers {
                 !moments.get(mark.piece)?.some((moment) => overlaps(moment, mark)) && !isOtherNumber(mark.piece, mark),
         );
     return { flight: find(flightNumbersIn), train: find(trainNumbersIn) };
+}
+
+/** Whether a text has a leg's number, however it is spaced or padded. */
+export function hasNumber(text: string, number: string | undefined): boolean {
+    const [, code, digits] = /^(\w+) (\d+)$/.exec(number ?? '') ?? [];
+    return code !== undefined && new RegExp(`\\b${code} ?0*${digits}\\b`).test(text);
 }
 
 const found = new WeakMap<Page, Numbers>();

@@ -1,27 +1,40 @@
 /** The airlines and railways that a page names. */
 import type { LegFacts } from '@pfmail/common/booking-facts';
-import { bookingMatcher, SAYS } from '../../languages/booking-words';
+import { type BookingList, bookingMatcher, SAYS } from '../../languages/booking-words';
 import { isLabelLike, type Mark, marksIn, type Piece } from '../layout/pieces';
 import { findDetails } from './detail-marks';
 
 const LABELLED_NAME =
-    /^[ :]*(\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
+    /^[ :/]*(\p{Ll}{0,4}\p{Lu}[\p{L}.&'-]*(?: (?:del? )?\p{Lu}[\p{L}.&'-]*(?![\p{L}\d]| ?\d)){0,4})(?<=\p{L}{3}\.?)/u;
 const BARE_NAME = /(?:^| [-|·] )(\p{Lu}[\p{L} ]{2,30}?)(?:$| [-|·] | (?=(?:[A-Z\d]{2} ?)?\d))/u;
 const OTHER_TITLE = bookingMatcher('flight', 'person', 'seat', 'start', 'end', 'schedule', 'notAPlace');
+const ANY_LABEL = bookingMatcher('operatedBy', 'carrierLabel');
 const NO_CARRIER = bookingMatcher('booking', 'looseReference', 'seller');
 
 const isCarrier = (name: string): boolean =>
     SAYS.carrier.test(name) && !SAYS.carrier.isExactly(name) && !NO_CARRIER.test(name);
 
-export function operatorMarks(pieces: Piece[]): Mark[] {
-    const labelled = findDetails(pieces, 'operatedBy', LABELLED_NAME).filter(
+function namesAfter(list: BookingList, pieces: Piece[]): Mark[] {
+    return findDetails(pieces, list, LABELLED_NAME).filter(
         ({ value, piece }) => !NO_CARRIER.test(value) && !(isLabelLike(piece) && OTHER_TITLE.isExactly(value)),
     );
+}
+
+/** Those that are said to run a leg. Small print says the same of a website, but further into its sentence. */
+export function operatorMarks(pieces: Piece[]): Mark[] {
+    return namesAfter('operatedBy', pieces).filter(
+        ({ piece, start }) => !SAYS.legal.test(piece.text) || !/\p{Ll}/u.test(piece.text.slice(0, start)),
+    );
+}
+
+/** Those that are only named, and may have sold a leg that another runs. */
+export function carrierMarks(pieces: Piece[]): Mark[] {
+    const labelled = namesAfter('carrierLabel', pieces);
     if (labelled.length > 0) return labelled;
     return marksIn(pieces, ({ text }) => {
         const name = BARE_NAME.exec(text)?.[1] ?? '';
         const isName =
-            isCarrier(name) && !SAYS.notAPlace.test(name) && !/ \p{Ll}{4}/u.test(name) && !SAYS.operatedBy.test(name);
+            isCarrier(name) && !SAYS.notAPlace.test(name) && !/ \p{Ll}{4}/u.test(name) && !ANY_LABEL.test(name);
         return isName ? [{ start: 0, end: name.length, value: name }] : [];
     });
 }

@@ -57,6 +57,7 @@ const NO_PLACE = bookingMatcher(
     'otherTime',
     'otherDay',
     'operatedBy',
+    'carrierLabel',
     'carrier',
     'person',
     'booking',

@@ -2,6 +2,7 @@
 import type { Day } from '@pfmail/common/api';
 import type { HotelFacts } from '@pfmail/common/booking-facts';
 import { bookingMatcher, SAYS, STAYING } from '../../languages/booking-words';
+import { fold } from '../../languages/words';
 import { findDays } from '../../text/dates';
 import { findLabelled } from '../../text/labels';
 import { findHeadCount, hasSeveralRooms } from '../counts';
@@ -13,6 +14,7 @@ const ONLY_A_COUNT = bookingMatcher('room', 'people', 'nights');
 const MAX_ROOM_LENGTH = 60;
 const MAX_LEAD_ROWS = 12;
 const OFFER_ROWS = 3;
+const MIN_PET_SIGNS = 3;
 
 function roomOf({ rows, pieces }: Page): string | undefined {
     const isRoom = (text: string): boolean =>
@@ -67,6 +69,14 @@ function partsOfStays(page: Page, stays: Stay[], legRows: number[]): Page[] {
     });
 }
 
+/** Pets have suites, nights and check-in times too, and may be called guests. They are never counted as adults. */
+function isForPets({ letter, rows }: Page, { name = '' }: HotelFacts): boolean {
+    const text = rows.map((row) => row.text).join('\n');
+    const cares = new Set(SAYS.petCare.findAll(text).map(({ start, end }) => fold(text.slice(start, end))));
+    const isNamedSo = [letter.from.name, letter.subject, name].some(SAYS.petHotel.test);
+    return (isNamedSo || cares.size + Number(SAYS.petHotel.test(text)) >= MIN_PET_SIGNS) && !SAYS.adults.test(text);
+}
+
 /** `legRows` are where the page's flights and trains are. */
 export function readHotels(page: Page, legRows: number[]): { booking: HotelFacts; row: number }[] {
     const { subject } = page.letter;
@@ -77,6 +87,7 @@ export function readHotels(page: Page, legRows: number[]): { booking: HotelFacts
 
     const hotels = stays.flatMap((stay, index) => {
         const booking = hotelOf(parts[index] as Page, stay);
+        if (isForPets(page, booking)) return [];
         const isOffered = page.rows
             .slice(stay.firstRow - 1, stay.lastRow + OFFER_ROWS)
             .some(({ text }) => SAYS.offer.test(text));

@@ -52,7 +52,8 @@ export const bookings: BookingWords = {
     platform: `gleis, gl, bahnsteig`,
     coach: `wagen, wg`,
     seat: `sitz, sitzplatz, sitzplätze, platz, plätze, pl`,
-    operatedBy: `durchgeführt von, fluggesellschaft`,
+    operatedBy: `durchgeführt von, ausgeführt von`,
+    carrierLabel: `fluggesellschaft`,
     carrier: `*bahn`,
     person: `passagier*, fluggast, fluggäste, reisende*, gast, gastname`,
     title: `herr, frau, herrn`,
@@ -108,4 +109,8 @@ export const bookings: BookingWords = {
     otherLeg: `fußweg, *ersatzverkehr, sev`,
     status: `buchungsstatus`,
     pending: `angefragt, anfrage, ausstehend, option, warteliste, abgelehnt`,
+    waitlisted: `{auf|auf der|} warteliste`,
+    petHotel: `{tier|hunde|katzen}pension, {tier|katzen}hotel`,
+    petCare: `hundehotel, rasse, impfpass, impfausweis, kastriert, tierarzt, fütterung`,
+    secured: `bestätigt`,
 };

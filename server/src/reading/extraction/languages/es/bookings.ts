@@ -40,7 +40,8 @@ export const bookings: BookingWords = {
     platform: `andén, vía`,
     coach: `coche`,
     seat: `asiento, asientos, plaza, plazas`,
-    operatedBy: `operado por, aerolínea, compañía`,
+    operatedBy: `operado por`,
+    carrierLabel: `aerolínea, compañía`,
     carrier: `aerolíneas, líneas aéreas`,
     person: `pasajero*, viajero*, huésped, titular, a nombre de, nombre`,
     title: `sr, sra, srta`,
@@ -94,4 +95,7 @@ export const bookings: BookingWords = {
     regret: `lamentablemente, lamentamos, lo sentimos`,
     status: `estado`,
     pending: `pendiente, rechazada`,
+    waitlisted: `{en|} lista de espera`,
+    petHotel: `{residencia|guardería} {canina|felina}, hotel {canino|felino|para mascotas}`,
+    secured: `confirmado, confirmada`,
 };

@@ -42,7 +42,8 @@ export const bookings: BookingWords = {
     platform: `quai, voie`,
     coach: `voiture`,
     seat: `place, places, siège, sièges, couchette`,
-    operatedBy: `opéré par, assuré par, compagnie, transporteur`,
+    operatedBy: `opéré par, assuré par, effectué par`,
+    carrierLabel: `compagnie, transporteur`,
     person: `passager*, voyageur*, nom du client`,
     title: `m., mme, monsieur, madame`,
     lodging: `auberge, gîte, chambres d'hôtes, hébergement, résidence`,
@@ -92,4 +93,7 @@ export const bookings: BookingWords = {
     otherLeg: `à pied, car de substitution`,
     status: `statut, état`,
     pending: `en attente, refusée`,
+    waitlisted: `{en|sur|} liste d'attente`,
+    petHotel: `pension {canine|féline|pour animaux|pour chiens|pour chats}`,
+    secured: `confirmé, confirmée`,
 };

@@ -39,7 +39,8 @@ export const bookings: BookingWords = {
     platform: `binario`,
     coach: `carrozza`,
     seat: `posto, posti`,
-    operatedBy: `operato da, compagnia, vettore`,
+    operatedBy: `operato da`,
+    carrierLabel: `compagnia, vettore`,
     person: `passegger*, viaggiator*, ospite, nome`,
     title: `sig, sig.ra`,
     lodging: `albergo, agriturismo, struttura, locanda`,
@@ -91,4 +92,7 @@ export const bookings: BookingWords = {
     otherLeg: `bus sostitutivo, a piedi`,
     status: `stato`,
     pending: `in attesa, rifiutata`,
+    waitlisted: `{in|} lista {d'attesa|di attesa}`,
+    petHotel: `pensione per {cani|gatti|animali}`,
+    secured: `confermato, confermata`,
 };

@@ -33,7 +33,8 @@ export const bookings: BookingWords = {
     platform: `spoor, perron`,
     coach: `rijtuig`,
     seat: `stoel, stoelen, zitplaats*, plaats`,
-    operatedBy: `uitgevoerd door, vervoerder`,
+    operatedBy: `uitgevoerd door`,
+    carrierLabel: `vervoerder`,
     person: `reiziger*, naam`,
     title: `dhr, mevr`,
     lodging: `accommodatie, vakantiehuis`,
@@ -82,4 +83,7 @@ export const bookings: BookingWords = {
     supposing: `mocht, indien`,
     otherLeg: `lopen`,
     pending: `in afwachting, aangevraagd`,
+    waitlisted: `{op de|} wachtlijst`,
+    petHotel: `{dieren|honden|katten}pension, {dieren|katten}hotel`,
+    secured: `bevestigd`,
 };

@@ -37,7 +37,8 @@ export const bookings: BookingWords = {
     platform: `peron`,
     coach: `wagon`,
     seat: `miejsce, miejsca`,
-    operatedBy: `obsługiwany przez, przewoźnik`,
+    operatedBy: `obsługiwany przez`,
+    carrierLabel: `przewoźnik`,
     carrier: `koleje`,
     person: `pasażer*, podróżn*, gość, imię i nazwisko`,
     title: `pan, pani`,
@@ -86,4 +87,7 @@ export const bookings: BookingWords = {
     supposing: `jeśli, jeżeli`,
     otherLeg: `komunikacja zastępcza`,
     pending: `oczekuj*`,
+    waitlisted: `lista {oczekujących|rezerwowa}`,
+    petHotel: `hotel dla {psów|kotów|zwierząt}`,
+    secured: `potwierdzon*`,
 };

@@ -36,7 +36,7 @@ export const bookings: BookingWords = {
     platform: `linha, plataforma`,
     coach: `carruagem, vagão, carro`,
     seat: `assento, assentos, lugar, lugares, poltrona`,
-    operatedBy: `companhia`,
+    carrierLabel: `companhia`,
     carrier: `linhas aéreas`,
     person: `passageiro*, viajante*, hóspede`,
     lodging: `pousada, alojamento, hospedagem`,
@@ -79,4 +79,5 @@ export const bookings: BookingWords = {
     supposing: `caso`,
     status: `situação`,
     pending: `pendente`,
+    petHotel: `hotel para {cães|gatos|animais|pets}`,
 };
