@@ -1,6 +1,7 @@
 import type { AuthenticateResult, DKIMResult, DNSResolver } from 'mailauth';
 import { getDomain } from 'tldts';
 import type { Authentication, CheckResult } from '@pfmail/common/messages';
+import { withBareKeys } from './dkim-keys';
 
 /** Answers as `dns.promises.resolve` does: a name with no record rejects with the code ENOTFOUND or ENODATA. */
 export type DnsResolver = DNSResolver;
@@ -45,7 +46,7 @@ export async function authenticate(
         helo,
         sender: mailFrom,
         mta: 'localhost',
-        resolver: resolve,
+        resolver: withBareKeys(resolve),
         maxSignatures: MAX_SIGNATURES,
         rejectRsaSha1: true,
         disableArc: true,
