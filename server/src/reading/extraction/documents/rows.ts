@@ -14,10 +14,11 @@ export interface DraftRow extends Row {
 /** Soft hyphens, joiners and direction marks, which pad previews and keep phones from linking dates. */
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|\u034f/g;
 const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
-const NOT_ASCII = /[\u0080-\uffff]/;
+/** Anything but Latin letters, the euro, and dashes and quotes that need no change. */
+const MAY_NEED_CHANGE = /[\u0300-\u200f\u00ad\u2019\u2028-\u20ab\u20ad-\uffff]/;
 
 export function tidy(text: string): string {
-    const visible = NOT_ASCII.test(text)
+    const visible = MAY_NEED_CHANGE.test(text)
         ? withoutExcessMarks(text.replace(INVISIBLE, '')).normalize().replaceAll('’', "'")
         : text;
     return visible.replace(UNTIDY_SPACE, ' ').trim().slice(0, MAX_CELL_LENGTH);
