@@ -1,6 +1,5 @@
-import type { Document } from 'domhandler';
-import { parseDocument } from 'htmlparser2';
 import PostalMime, { type Email } from 'postal-mime';
+import { parseHtml, type HtmlTree } from './html-tree';
 import { clipLongBodies } from './long-bodies';
 import { decodeSplitWords } from './split-words';
 import { repairWindows1252 } from './windows-1252';
@@ -10,7 +9,7 @@ repairWindows1252();
 /** A message parsed once, for every reading step to share. No step may change it. */
 export interface ParsedMail {
     email: Email;
-    html: Document | undefined;
+    html: HtmlTree | undefined;
 }
 
 const MIME_LIMITS = { maxNestingDepth: 50, maxPartCount: 1000 };
@@ -21,7 +20,7 @@ export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
     // Old Mac programs saved messages with a bare CR after each line.
     const lines = raw.includes(LF) ? raw : raw.map((byte) => (byte === CR ? LF : byte));
     const email = clipLongBodies(await PostalMime.parse(lines, { forceRfc822Attachments: true, ...MIME_LIMITS }));
-    const mail = { email, html: email.html ? parseDocument(email.html) : undefined };
+    const mail = { email, html: email.html ? parseHtml(email.html) : undefined };
     if (email.subject?.includes('\ufffd')) email.subject = decodeSplitWords(headerOf(mail, 'subject') ?? '');
     return mail;
 }

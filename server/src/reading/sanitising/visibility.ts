@@ -1,4 +1,4 @@
-import type { Element } from 'domhandler';
+import type { Tag } from '../html-tree';
 import type { Declaration } from './css-declarations';
 import { PIXEL_SIDE } from './picture-list';
 import type { Rule } from './stylesheet';
@@ -31,7 +31,7 @@ export function concealmentBy(rules: Rule[]): Concealment {
     return concealment;
 }
 
-export function isHidden({ attribs }: Element, style: Declaration[], { hidden, shownAgain }: Concealment): boolean {
+export function isHidden({ attribs }: Tag, style: Declaration[], { hidden, shownAgain }: Concealment): boolean {
     const hidesItself = 'hidden' in attribs || hides(style);
     if (!hidesItself && hidden.size === 0) return false;
     const names = [`#${attribs.id ?? ''}`, ...(attribs.class?.split(/\s+/).map((name) => `.${name}`) ?? [])];
@@ -39,7 +39,7 @@ export function isHidden({ attribs }: Element, style: Declaration[], { hidden, s
 }
 
 /** A rule or a spacer, one pixel thin but long, is layout. It is told from a tracker by its other side. */
-export function isPixelSized({ attribs }: Element, style: Declaration[]): boolean {
+export function isPixelSized({ attribs }: Tag, style: Declaration[]): boolean {
     const sides = ['width', 'height'].flatMap((side) => {
         const length = valueOf(style, side) ?? attribs[side]?.trim();
         const lengths = [length, valueOf(style, `max-${side}`)].filter((stated) => stated !== undefined);

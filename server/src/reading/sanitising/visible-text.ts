@@ -1,14 +1,13 @@
-import type { Document, Element } from 'domhandler';
+import { walk, type HtmlTree, type Tag } from '../html-tree';
 import { BLOCK_ELEMENTS, DROPPED_ELEMENTS } from './allowed-markup';
 import type { Styles } from './styles';
-import { walk } from './walk';
 
 const PARAGRAPHS = new Set(['blockquote', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'p', 'pre']);
 /** Senders pad their preview text with these, so that nothing else shows in a list. */
 const FILLERS = /[\u00ad\u200b\ufeff]|\u034f|(?<=^|\s)\u200c/g;
 
 /** What a reader sees of an HTML body, with its line breaks. */
-export function visibleText(document: Document, styles: Styles): string {
+export function visibleText(tree: HtmlTree, styles: Styles): string {
     let written = '';
     let breaksDue = 0;
     let isSpaceDue = false;
@@ -25,23 +24,23 @@ export function visibleText(document: Document, styles: Styles): string {
         isSpaceDue = spaced !== words && spaced.endsWith(' ');
     }
 
-    function separate({ name }: Element): void {
+    function separate({ name }: Tag): void {
         if (BLOCK_ELEMENTS.has(name)) breaksDue = Math.max(breaksDue, PARAGRAPHS.has(name) ? 2 : 1);
         else if (name === 'td' || name === 'th') isSpaceDue = true;
     }
 
-    walk(document, {
+    walk(tree, {
         text,
-        enter(element) {
-            if (DROPPED_ELEMENTS.has(element.name) || styles.isHidden(element)) return false;
-            if (element.name === 'br') breaksDue++;
-            if (element.name === 'pre') preformatted++;
-            separate(element);
+        enter({ tag }) {
+            if (DROPPED_ELEMENTS.has(tag.name) || styles.isHidden(tag)) return false;
+            if (tag.name === 'br') breaksDue++;
+            if (tag.name === 'pre') preformatted++;
+            separate(tag);
             return true;
         },
-        leave(element) {
-            if (element.name === 'pre') preformatted--;
-            separate(element);
+        leave({ tag }) {
+            if (tag.name === 'pre') preformatted--;
+            separate(tag);
         },
     });
     return written;

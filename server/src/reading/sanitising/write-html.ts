@@ -1,4 +1,4 @@
-import type { Document, Element } from 'domhandler';
+import { oncePerTag, walk, type Element, type HtmlTree, type Tag } from '../html-tree';
 import { ALLOWED_ELEMENTS, DROPPED_ELEMENTS, PLAIN_ATTRIBUTES, VOID_ELEMENTS } from './allowed-markup';
 import { writeDeclarations, type Admit, type Declaration } from './css-declarations';
 import { escapeHtml } from './escape';
@@ -7,11 +7,11 @@ import { admitPicture, type PictureList } from './picture-list';
 import type { Styles } from './styles';
 import { BODY_ATTRIBUTE, writeStylesheet } from './stylesheet';
 import { isPixelSized } from './visibility';
-import { walk } from './walk';
 
 /** Elements nested deeper than this lose their tags, and keep their text and pictures. */
 const MAX_DEPTH = 200;
 const BACKGROUND_ELEMENTS = new Set(['body', 'table', 'td', 'th', 'tr']);
+const END_TAGS = new Map([...ALLOWED_ELEMENTS].map((name) => [name, `</${name}>`]));
 const COLOUR = /^(?:#?([0-9a-f]{6})|#[0-9a-f]{3}|[a-z]+)$/i;
 
 interface SafeHtml {
@@ -21,7 +21,7 @@ interface SafeHtml {
 }
 
 /** Writes a new fragment from the allow-list. No part of the sender's source is passed through unescaped. */
-export function writeHtml(document: Document, styles: Styles): SafeHtml {
+export function writeHtml(tree: HtmlTree, styles: Styles): SafeHtml {
     const pictures: PictureList = { indexOfSource: new Map(), trackers: new Set() };
     const open: Element[] = [];
     let outermostHidden: Element | undefined;
@@ -29,19 +29,26 @@ export function writeHtml(document: Document, styles: Styles): SafeHtml {
     let scripts = 0;
     let content = '';
 
+    const startTags = (isUnseen: boolean): ((tag: Tag) => string) =>
+        oncePerTag((tag) =>
+            tag.name === 'img'
+                ? pictureOf(tag, styles.inline(tag), pictures, isUnseen)
+                : `<${tag.name}${attributesOf(tag, styles.inline(tag), pictures, isUnseen)}>`,
+        );
+    const [seenStartOf, unseenStartOf] = [startTags(false), startTags(true)];
+
     function enter(element: Element): boolean {
-        const { name } = element;
-        if (name === 'script' && !element.attribs.type?.includes('json')) scripts++;
+        const { tag } = element;
+        const { name } = tag;
+        if (name === 'script' && !tag.attribs.type?.includes('json')) scripts++;
         if (DROPPED_ELEMENTS.has(name)) return false;
-        if (!outermostHidden && styles.isHidden(element)) outermostHidden = element;
+        if (!outermostHidden && styles.isHidden(tag)) outermostHidden = element;
 
         const isUnseen = outermostHidden !== undefined;
         if (name === 'body') {
-            bodyAttributes ??= attributesOf(element, styles.inline(element), pictures, isUnseen);
-        } else if (name === 'img') {
-            content += pictureOf(element, styles.inline(element), pictures, isUnseen);
+            bodyAttributes ??= attributesOf(tag, styles.inline(tag), pictures, isUnseen);
         } else if (ALLOWED_ELEMENTS.has(name) && (open.length < MAX_DEPTH || VOID_ELEMENTS.has(name))) {
-            content += `<${name}${attributesOf(element, styles.inline(element), pictures, isUnseen)}>`;
+            content += isUnseen ? unseenStartOf(tag) : seenStartOf(tag);
             if (!VOID_ELEMENTS.has(name)) open.push(element);
         }
         return true;
@@ -49,10 +56,10 @@ export function writeHtml(document: Document, styles: Styles): SafeHtml {
 
     function leave(element: Element): void {
         if (element === outermostHidden) outermostHidden = undefined;
-        if (element === open.at(-1)) content += `</${open.pop()!.name}>`;
+        if (element === open.at(-1)) content += END_TAGS.get(open.pop()!.tag.name);
     }
 
-    walk(document, { enter, leave, text: (text) => void (content += escapeHtml(text)) });
+    walk(tree, { enter, leave, text: (text) => void (content += escapeHtml(text)) });
     const css = writeStylesheet(styles.rules, (declarations) =>
         writeDeclarations(declarations, (address) => admitPicture(pictures, address, false)),
     );
@@ -63,22 +70,22 @@ export function writeHtml(document: Document, styles: Styles): SafeHtml {
     };
 }
 
-function pictureOf(element: Element, style: Declaration[], pictures: PictureList, isHidden: boolean): string {
-    const { src, srcset } = element.attribs;
+function pictureOf(tag: Tag, style: Declaration[], pictures: PictureList, isHidden: boolean): string {
+    const { src, srcset } = tag.attribs;
     const address = src || srcset?.trim().split(/\s/, 1)[0] || '';
-    const isUnseen = isHidden || isPixelSized(element, style);
+    const isUnseen = isHidden || isPixelSized(tag, style);
     const source = admitPicture(pictures, address, isUnseen);
-    return source ? `<img src="${source}"${attributesOf(element, style, pictures, isUnseen)}>` : '';
+    return source ? `<img src="${source}"${attributesOf(tag, style, pictures, isUnseen)}>` : '';
 }
 
-function attributesOf(element: Element, style: Declaration[], pictures: PictureList, isHidden: boolean): string {
-    const { name, attribs } = element;
+function attributesOf(tag: Tag, style: Declaration[], pictures: PictureList, isHidden: boolean): string {
+    const { name, attribs } = tag;
     let written = name === 'a' && attribs.href ? linkAttributes(attribs.href) : '';
     for (const attribute in attribs) {
         if (PLAIN_ATTRIBUTES.has(attribute)) written += ` ${attribute}="${escapeHtml(attribs[attribute]!)}"`;
     }
-    const older = BACKGROUND_ELEMENTS.has(name) ? styleOfAttributes(element) : [];
-    const admit: Admit = (address) => admitPicture(pictures, address, isHidden || isPixelSized(element, style));
+    const older = BACKGROUND_ELEMENTS.has(name) ? styleOfAttributes(tag) : [];
+    const admit: Admit = (address) => admitPicture(pictures, address, isHidden || isPixelSized(tag, style));
     return written + styleAttribute(older.length > 0 ? [...older, ...style] : style, admit);
 }
 
@@ -96,7 +103,7 @@ function styleAttribute(declarations: Declaration[], admit: Admit): string {
 }
 
 /** Old attributes that name a picture, or that mean nothing on the `<div>` that stands for the body. */
-function styleOfAttributes({ name, attribs }: Element): Declaration[] {
+function styleOfAttributes({ name, attribs }: Tag): Declaration[] {
     const declarations: Declaration[] = [];
     if (attribs.background) declarations.push({ property: 'background-image', value: '', picture: attribs.background });
     if (name !== 'body') return declarations;

@@ -1,5 +1,5 @@
 /** Lays HTML out as the rows and cells that a reader sees. */
-import { type ChildNode, type Document, type Element, isTag, isText } from 'domhandler';
+import { type Element, type HtmlNode, type HtmlTree, oncePerTag, type Tag } from '../../html-tree';
 import type { Cell } from './letter';
 import { type DraftRow, MAX_CELLS_IN_ROW, MAX_ROWS, rowOf, tidy } from './rows';
 
@@ -21,12 +21,16 @@ const BLOCK_STYLE = /display\s*:\s*block/i;
 const STRUCK_STYLE = /line-through/i;
 const STARTS_AS_VALUE = /^(?:\d|[A-Z][A-Za-z]{0,8}[ -]?\d)/;
 
+/** How an element stands among its neighbours. */
+type Display = 'none' | 'inline' | 'line' | 'paragraph';
+
 interface Page {
     rows: DraftRow[];
     links: string[];
     block: number;
     /** The line being written. */
     line: string;
+    displayOf(tag: Tag): Display;
 }
 
 interface Setting {
@@ -35,10 +39,10 @@ interface Setting {
     keepsLineBreaks: boolean;
 }
 
-export function layOutHtml(document: Document): { rows: DraftRow[]; links: string[] } {
-    const page: Page = { rows: [], links: [], block: 0, line: '' };
+export function layOutHtml(tree: HtmlTree): { rows: DraftRow[]; links: string[] } {
+    const page: Page = { rows: [], links: [], block: 0, line: '', displayOf: oncePerTag(displayOf) };
     const setting = { depth: 0, isQuoted: false, keepsLineBreaks: false };
-    writeNodes(document.children, page, setting);
+    writeNodes(tree.children, page, setting);
     endLine(page, setting);
     return { rows: page.rows, links: page.links };
 }
@@ -63,13 +67,13 @@ function writeText(text: string, page: Page): void {
     page.line += isBlank ? ' ' : text;
 }
 
-function writeNodes(nodes: ChildNode[], page: Page, setting: Setting): void {
+function writeNodes(nodes: HtmlNode[], page: Page, setting: Setting): void {
     for (const node of nodes) {
         if (page.rows.length >= MAX_ROWS) return;
-        if (isTag(node)) writeElement(node, page, setting);
-        else if (isText(node) && !setting.keepsLineBreaks) writeText(node.data, page);
-        else if (isText(node)) {
-            node.data.split('\n', MAX_ROWS).forEach((line, index) => {
+        if (typeof node !== 'string') writeElement(node, page, setting);
+        else if (!setting.keepsLineBreaks) writeText(node, page);
+        else {
+            node.split('\n', MAX_ROWS).forEach((line, index) => {
                 if (index > 0) breakLine(page, setting);
                 writeText(line, page);
             });
@@ -78,45 +82,48 @@ function writeNodes(nodes: ChildNode[], page: Page, setting: Setting): void {
 }
 
 /** A struck-out price or day has been replaced, so it counts as unseen. */
-function isUnseen({ name, attribs }: Element, style: string): boolean {
+function isUnseen({ name, attribs }: Tag, style: string): boolean {
     if (UNSEEN.has(name) || name === 's' || name === 'del' || name === 'strike' || 'hidden' in attribs) return true;
     return style !== '' && (HIDDEN_STYLE.test(style) || STRUCK_STYLE.test(style));
 }
 
-/** $42⁵⁰ would otherwise run together as $4250. */
-function isRaisedCents({ children: [child] }: Element, { line }: Page): boolean {
-    return (
-        child !== undefined && isText(child) && /^\d\d$/.test(child.data) && /\p{Sc} ?[\d,]+$/u.test(line.slice(-12))
-    );
+function displayOf(tag: Tag): Display {
+    const { name, attribs } = tag;
+    const style = attribs.style && STYLE_OF_NOTE.test(attribs.style) ? attribs.style : '';
+    if (isUnseen(tag, style)) return 'none';
+    if (PARAGRAPHS.has(name)) return 'paragraph';
+    return name === 'tr' || LINES.has(name) || BLOCK_STYLE.test(style) ? 'line' : 'inline';
 }
 
-function isQuote({ name, attribs }: Element): boolean {
+/** $42⁵⁰ would otherwise run together as $4250. */
+function isRaisedCents({ children: [child] }: Element, { line }: Page): boolean {
+    return typeof child === 'string' && /^\d\d$/.test(child) && /\p{Sc} ?[\d,]+$/u.test(line.slice(-12));
+}
+
+function isQuote({ name, attribs }: Tag): boolean {
     return name === 'blockquote' && (attribs.type === 'cite' || (attribs.class?.includes('quote') ?? false));
 }
 
 function writeElement(element: Element, page: Page, outer: Setting): void {
-    const { name, attribs } = element;
-    const style = attribs.style && STYLE_OF_NOTE.test(attribs.style) ? attribs.style : '';
-    if (outer.depth > MAX_DEPTH || isUnseen(element, style)) return;
+    const { name, attribs } = element.tag;
+    const display = page.displayOf(element.tag);
+    if (outer.depth > MAX_DEPTH || display === 'none') return;
     if (name === 'br') return breakLine(page, outer);
     if (name === 'sup' && isRaisedCents(element, page)) page.line += '.';
     if (name === 'a' && attribs.href && page.links.length < MAX_LINKS) page.links.push(attribs.href);
 
     const setting = {
         depth: outer.depth + 1,
-        isQuoted: outer.isQuoted || isQuote(element),
+        isQuoted: outer.isQuoted || isQuote(element.tag),
         keepsLineBreaks: outer.keepsLineBreaks || name === 'pre',
     };
-    const isParagraph = PARAGRAPHS.has(name);
-    if (!isParagraph && name !== 'tr' && !LINES.has(name) && !BLOCK_STYLE.test(style)) {
-        return writeNodes(element.children, page, setting);
-    }
+    if (display === 'inline') return writeNodes(element.children, page, setting);
     endLine(page, outer);
-    if (isParagraph) page.block++;
+    if (display === 'paragraph') page.block++;
     if (name === 'tr') writeTableRow(element, page, setting);
     else writeNodes(element.children, page, setting);
     endLine(page, setting);
-    if (isParagraph) page.block++;
+    if (display === 'paragraph') page.block++;
 }
 
 interface Column {
@@ -131,12 +138,12 @@ function writeTableRow(tableRow: Element, page: Page, setting: Setting): void {
     const columns: Column[] = [];
     let index = 0;
     for (const child of tableRow.children) {
-        if (!isTag(child)) continue;
+        if (typeof child === 'string') continue;
         const firstRow = page.rows.length;
         writeNodes([child], page, setting);
         endLine(page, setting);
         if (page.rows.length > firstRow) columns.push({ index, firstRow, rowCount: page.rows.length - firstRow });
-        index += Number(child.attribs.colspan) || 1;
+        index += Number(child.tag.attribs.colspan) || 1;
     }
     const [first] = columns;
     if (!first || columns.length > MAX_CELLS_IN_ROW) return;

@@ -1,8 +1,7 @@
 /** Reads schema.org JSON-LD, microdata and RDFa Lite into one shape. */
-import { type ChildNode, type Element, isTag } from 'domhandler';
-import { findAll, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
 import { jsonrepair } from 'jsonrepair';
+import { type Element, type HtmlNode, type HtmlTree, type Tag, textIn, walk } from '../../html-tree';
 import type { ParsedMail } from '../../parse';
 import type { MarkupItem } from '../documents/letter';
 import { tidy } from '../documents/rows';
@@ -16,7 +15,6 @@ const MAX_JSON_DEPTH = 20;
 const MAX_HTML_DEPTH = 200;
 /** Properties inside properties would each read the same text again. */
 const MAX_NESTED_TEXTS = 3;
-const HAS_MARKUP = /ld\+json|itemscope|typeof=/i;
 
 /** `http://schema.org/Invoice` and `schema:Invoice` are both `Invoice`. */
 function bareName(name: string): string {
@@ -62,9 +60,9 @@ function itemsOfJson(json: string): MarkupItem[] {
 }
 
 function microdataValue(element: Element): string {
-    const { content, datetime, href, src, value } = element.attribs;
-    const link = element.name === 'a' && element.attribs.itemprop !== 'url' ? undefined : href;
-    return bareName(tidy(content ?? datetime ?? link ?? src ?? value ?? textContent(element)));
+    const { content, datetime, href, src, value } = element.tag.attribs;
+    const link = element.tag.name === 'a' && element.tag.attribs.itemprop !== 'url' ? undefined : href;
+    return bareName(tidy(content ?? datetime ?? link ?? src ?? value ?? textIn(element)));
 }
 
 interface Place {
@@ -73,10 +71,10 @@ interface Place {
     textsAbove: number;
 }
 
-function collectMicrodata(nodes: ChildNode[], found: MarkupItem[], { owner, depth, textsAbove }: Place): void {
+function collectMicrodata(nodes: HtmlNode[], found: MarkupItem[], { owner, depth, textsAbove }: Place): void {
     if (depth > MAX_HTML_DEPTH || textsAbove > MAX_NESTED_TEXTS) return;
-    for (const element of nodes.filter(isTag)) {
-        const { property, typeof: type, itemprop = property, itemscope = type, itemtype = type } = element.attribs;
+    for (const element of nodes.filter((node) => typeof node !== 'string')) {
+        const { property, typeof: type, itemprop = property, itemscope = type, itemtype = type } = element.tag.attribs;
         const item = itemscope === undefined ? undefined : { '@type': bareName(itemtype?.trim() ?? '') };
         if (owner && itemprop) {
             const value = item ?? microdataValue(element);
@@ -86,7 +84,7 @@ function collectMicrodata(nodes: ChildNode[], found: MarkupItem[], { owner, dept
                 else owner[name] = earlier === undefined ? value : [earlier, value];
             }
         } else if (item) found.push(item);
-        const readsText = !item && itemprop !== undefined && element.attribs.content === undefined;
+        const readsText = !item && itemprop !== undefined && element.tag.attribs.content === undefined;
         collectMicrodata(element.children, found, {
             owner: item ?? owner,
             depth: depth + 1,
@@ -95,14 +93,25 @@ function collectMicrodata(nodes: ChildNode[], found: MarkupItem[], { owner, dept
     }
 }
 
-export function readMarkup({ email, html }: ParsedMail): MarkupItem[] {
-    if (!html || !HAS_MARKUP.test(email.html ?? '')) return [];
-    const scripts = findAll((element) => element.name === 'script', html.children);
-    const items = scripts
-        .filter((script) => script.attribs.type?.toLowerCase().includes('ld+json'))
-        .slice(0, MAX_SCRIPTS)
-        .flatMap((script) => itemsOfJson(textContent(script)));
-    collectMicrodata(html.children, items, { depth: 0, textsAbove: 0 });
+const holdsJson = ({ name, attribs }: Tag): boolean => name === 'script' && /ld\+json/i.test(attribs.type ?? '');
+const startsItem = ({ attribs }: Tag): boolean => (attribs.itemscope ?? attribs.typeof) !== undefined;
+
+function scriptsIn(tree: HtmlTree): Element[] {
+    const scripts: Element[] = [];
+    walk(tree, {
+        enter(element) {
+            if (holdsJson(element.tag)) scripts.push(element);
+            return true;
+        },
+    });
+    return scripts;
+}
+
+export function readMarkup({ html }: ParsedMail): MarkupItem[] {
+    if (!html) return [];
+    const scripts = html.tags.some(holdsJson) ? scriptsIn(html) : [];
+    const items = scripts.slice(0, MAX_SCRIPTS).flatMap((script) => itemsOfJson(textIn(script)));
+    if (html.tags.some(startsItem)) collectMicrodata(html.children, items, { depth: 0, textsAbove: 0 });
     return items.slice(0, MAX_ITEMS);
 }
 
