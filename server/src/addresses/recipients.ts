@@ -1,5 +1,6 @@
 /** Whose mailbox an address leads to. */
 import type { Services } from '@/runtime/services';
+import { storedBytes } from '@/storage/blobs';
 import { prepared } from '@/storage/prepared';
 import { foldLocalPart } from '@pfmail/common/addresses';
 
@@ -7,6 +8,8 @@ export interface Recipient {
     userId: string;
     /** Null for postmaster and abuse, which are nobody's own address. */
     addressId: string | null;
+    /** What the mailbox held when it was looked up. */
+    storedBytes: number;
 }
 
 /** Every mail service must take these (RFC 5321 §4.5.1, RFC 2142 §4). */
@@ -21,7 +24,8 @@ const keyOf = (email: string): string => foldLocalPart(email.slice(0, email.last
 const selectOwner = prepared((db, { folded }: { folded: string }) =>
     db
         .selectFrom('addresses')
-        .select(['userId', 'id as addressId'])
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['userId', 'addresses.id as addressId', 'storedBytes'])
         .where('folded', '=', folded)
         .where('disabled', '=', 0),
 );
@@ -41,5 +45,6 @@ function isForOperator(services: Services, email: string): boolean {
 export async function findRecipient(services: Services, email: string): Promise<Recipient | undefined> {
     if (!isForOperator(services, email)) return findOwner(services, email);
     const ownMailbox = await findOwner(services, services.config.postmasterAddress ?? '');
-    return { userId: ownMailbox?.userId ?? services.operatorId, addressId: null };
+    const userId = ownMailbox?.userId ?? services.operatorId;
+    return { userId, addressId: null, storedBytes: await storedBytes({ ...services, userId }) };
 }

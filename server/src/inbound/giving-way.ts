@@ -1,16 +1,14 @@
 /** In a burst, senders wait for their 250 and users for their answers, while mail that is spooled is safe. So delivery gives way. */
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const LOOK_MS = 2;
-const LONGEST_WAIT_MS = 100;
+const LOOK_MS = 20;
 /** The share of its time above which the event loop counts as busy. */
 const BUSY = 0.5;
 
-/** Resolves once the event loop has time to spare, or delivery has waited long enough. */
-export async function giveWay(): Promise<void> {
-    const deadline = performance.now() + LONGEST_WAIT_MS;
+/** Resolves once the event loop has time to spare, or delivery may wait no longer. */
+export async function giveWay(mayWait: () => boolean): Promise<void> {
     let isBusy = true;
-    while (isBusy && performance.now() < deadline) {
+    while (isBusy && mayWait()) {
         const before = performance.eventLoopUtilization();
         await sleep(LOOK_MS);
         isBusy = performance.eventLoopUtilization(before).utilization > BUSY;

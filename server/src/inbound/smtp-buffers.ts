@@ -2,6 +2,7 @@
  * Holds arriving messages in memory, within a budget. Past it nothing is refused: a connection is not read until
  * there is room, and TCP makes its sender wait.
  */
+import { once } from 'node:events';
 import type { SMTPServerDataStream } from 'smtp-server';
 import { MAX_MESSAGE_BYTES } from '@pfmail/common/limits';
 import type { Visit } from './smtp-clients';
@@ -48,20 +49,20 @@ export function createReceiver(budget = BUDGET): Receiver {
     async function collect(stream: SMTPServerDataStream, visit: Visit, holding: Holding): Promise<Buffer> {
         const chunks: Buffer[] = [];
         let joined = 0;
-        stream.once('close', () => holding.resume?.());
-        for await (const chunk of stream) {
+        holding.resume = () => mustWait(holding) || stream.resume();
+        stream.on('data', (chunk: Buffer) => {
             visit.bytes = holding.bytes += chunk.length;
             if (stream.sizeExceeded) {
                 chunks.length = 0;
-                release(holding);
-                continue;
+                return release(holding);
             }
             if (chunks.push(chunk) - joined > MAX_CHUNKS) chunks.push(Buffer.concat(chunks.splice(joined++)));
-            if (holding.bytes <= FREE_BYTES) continue;
+            if (holding.bytes <= FREE_BYTES) return;
             holdings.add(holding);
-            while (!stream.destroyed && mustWait(holding))
-                await new Promise<void>((resume) => (holding.resume = resume));
-        }
+            if (mustWait(holding)) stream.pause();
+        });
+        await once(stream, 'close');
+        if (!stream.readableEnded) throw new Error('The message was cut short');
         if (stream.sizeExceeded) throw new SmtpRefusal(552, `Messages may be at most ${MAX_MESSAGE_BYTES} bytes`);
         return Buffer.concat(chunks);
     }

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { SMTPServer, type SMTPServerAddress, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 import { v7 as newId } from 'uuid';
 import { findRecipient, isOurDomain, type Recipient } from '@/addresses/recipients';
-import { hasRoomFor } from '@/messages/quota';
+import { fitsQuota, hasRoomFor } from '@/messages/quota';
 import type { Services } from '@/runtime/services';
 import { groupCommit } from '@/storage/group-commit';
 import { openMailbox } from '@/storage/mailbox-keys';
@@ -21,6 +21,7 @@ const WEIGHED_BYTES = 128 * 1024;
 /** Each mailbox gets its own sealed copy, and all are written in one transaction that other mail waits for. */
 const MAX_COPIED_BYTES = 10 * MAX_MESSAGE_BYTES;
 const TOO_MANY_COPIES = `A message's size times its recipients may be at most ${MAX_COPIED_BYTES} bytes`;
+const OVER_QUOTA = 'This message would take the mailbox over its storage quota';
 
 export interface Listener {
     port: number;
@@ -36,7 +37,7 @@ export async function listenForMail(services: Services): Promise<Listener> {
 
     async function checkRoom(userIds: string[], bytes: number): Promise<void> {
         for (const userId of userIds) if (await hasRoomFor(await openMailbox(services, userId), bytes)) return;
-        throw new SmtpRefusal(452, 'This message would take the mailbox over its storage quota');
+        throw new SmtpRefusal(452, OVER_QUOTA);
     }
 
     async function checkRecipient(address: SMTPServerAddress, { envelope }: SMTPServerSession): Promise<void> {
@@ -48,7 +49,7 @@ export async function listenForMail(services: Services): Promise<Listener> {
         const size = declaredSize(envelope.mailFrom);
         // The sender brings the message again for the recipients that are left (RFC 5321 §4.5.3.1.10).
         if (size * (envelope.rcptTo.length + 1) > MAX_COPIED_BYTES) throw new SmtpRefusal(452, TOO_MANY_COPIES);
-        await checkRoom([recipient.userId], size);
+        if (!fitsQuota(services, recipient.storedBytes + size)) throw new SmtpRefusal(452, OVER_QUOTA);
         recipients.set(address, recipient);
     }
 
@@ -77,10 +78,10 @@ export async function listenForMail(services: Services): Promise<Listener> {
         const store = (): Promise<void> =>
             commit(copies[0]?.userId ?? '', async (services) => {
                 tries++;
-                for (const { id, userId, ...to } of copies) {
+                for (const { id, userId, addressId, rcptTo } of copies) {
                     const mailbox = await openMailbox(services, userId);
                     if (tries > 1 && (await wasSpooled(mailbox, id))) continue;
-                    await spoolMessage(mailbox, raw, { ...to, mailFrom: from, client }, id);
+                    await spoolMessage(mailbox, raw, { addressId, rcptTo, mailFrom: from, client }, id);
                 }
             });
         await store().catch(store);

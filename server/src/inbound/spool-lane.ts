@@ -1,5 +1,4 @@
 /** Takes accepted mail from the spool, reads it, and delivers it. */
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { arrivalOf } from '@/messages/arrival';
 import { SlowMessage } from '@/reading/reading';
 import type { Services } from '@/runtime/services';
@@ -26,6 +25,8 @@ import { LARGE_READING_CAPACITY, READING_CAPACITY } from './reader-pool';
 const DNS_RETRIES = 3;
 /** Once mail has waited this long, delivery stops giving way, and so slows the senders down instead. */
 const BEHIND_MS = 3 * SECOND_MS;
+/** So few messages are no burst, and are delivered at once. */
+const FEW = 8;
 /** Each look at the spool also finds the mail that is in hand, so a backlog is fetched well ahead. */
 const LANEFULS_A_LOOK = 4;
 
@@ -41,13 +42,8 @@ export function spoolLanes(services: Services): [SpoolLane, Lane][] {
 function spoolLane(services: Services, name: SpoolLane, concurrency: number): Lane {
     const pace = name === 'slow-mail' ? 'patient' : 'quick';
     let hasNewMail = false;
-    let isBehind = false;
     let upcoming: SpoolEntry[] = [];
-    const commit = groupCommit(services, () => {
-        const isBurst = hasNewMail && !isBehind;
-        hasNewMail = false;
-        return isBurst ? giveWay() : nextTurn();
-    });
+    const commit = groupCommit(services);
     const onError = (error: unknown): void => services.log.error({ error }, 'delivery failed and will be tried again');
 
     async function deliverEntry(entry: SpoolEntry): Promise<void> {
@@ -65,6 +61,14 @@ function spoolLane(services: Services, name: SpoolLane, concurrency: number): La
         await deliver(services, commit, arrival, (mailbox) => removeSpooled(mailbox, id));
     }
 
+    /** While more mail has come since the last look, and none has waited long. */
+    function mayWait(): boolean {
+        const [oldest] = upcoming;
+        const isArriving = hasNewMail;
+        hasNewMail = false;
+        return isArriving && oldest !== undefined && services.clock.now() - oldest.receivedAt < BEHIND_MS;
+    }
+
     const lane = createLane<SpoolEntry>({
         concurrency,
         async take(count, running) {
@@ -72,9 +76,8 @@ function spoolLane(services: Services, name: SpoolLane, concurrency: number): La
                 const oldest = await oldestSpooled(services, services.nodeId, name, LANEFULS_A_LOOK * concurrency);
                 upcoming = oldest.filter((entry) => !running.has(entry.id));
             }
-            const taken = upcoming.splice(0, count);
-            isBehind = taken.some(({ receivedAt }) => services.clock.now() - receivedAt > BEHIND_MS);
-            return taken;
+            if (running.size + upcoming.length > FEW) await giveWay(mayWait);
+            return upcoming.splice(0, count);
         },
         run: (entry) =>
             deliverEntry(entry).catch((error: unknown) => {

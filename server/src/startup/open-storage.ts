@@ -11,7 +11,7 @@ import { folderBlobStore } from '@/storage/blob-store';
 import { openDatabase } from '@/storage/database';
 import { migrate } from '@/storage/migrate';
 import { s3BlobStore } from '@/storage/s3-store';
-import type { Storage, Store } from '@/storage/scope';
+import { BLANKS, type Storage, type Store } from '@/storage/scope';
 import { KEY_BYTES, sealingKey } from '@/storage/sealing';
 import type { Access } from '@/storage/sqlite';
 import { checkBlobsAreThere, checkBucket } from './blob-checks';
@@ -58,7 +58,7 @@ export async function openStorage(
         const operatorId = await userIdFor(storage, OPERATOR);
         await checkMasterKey(db, masterKey);
         await checkBlobsAreThere(store);
-        return { ...storage, operatorId };
+        return { ...BLANKS, ...storage, operatorId };
     } catch (error) {
         await db.destroy();
         throw error;

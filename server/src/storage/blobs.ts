@@ -3,7 +3,7 @@ import { enqueue } from './jobs';
 import { moveBlobJob, removeBlobsJob, writeToStore } from './large-blobs';
 import { prepared } from './prepared';
 import type { Tables } from './schema';
-import { changeMailbox, readFromStore, type MailboxStorage } from './scope';
+import { changeMailbox, readFromStore, type MailboxStorage, type Store } from './scope';
 
 export interface NewBlob {
     id: string;
@@ -86,7 +86,7 @@ export async function deleteBlobs(mailbox: MailboxStorage, ids: string[]): Promi
     });
 }
 
-export async function storedBytes(mailbox: MailboxStorage): Promise<number> {
+export async function storedBytes(mailbox: Store & { userId: string }): Promise<number> {
     const [user] = (await selectStored(mailbox, { userId: mailbox.userId })).rows;
     return user!.storedBytes;
 }

@@ -3,6 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { transact, type Storage } from './scope';
 
 const MAX_GROUP = 64;
+/** A commit costs as much as several writes. So fewer than this wait for the group before them, and more gather. */
+const AMPLE_GROUP = 8;
 /** SQLite works on the event loop, so a group is cut short before requests notice it. */
 const MAX_SQLITE_GROUP_MS = 2;
 
@@ -16,14 +18,11 @@ interface Write<Scope> {
 /** Resolves once `work` is committed. `work` may run twice, if another write of its group fails. */
 export type GroupCommit<Scope> = (userId: string, work: (scope: Scope) => Promise<void>) => Promise<void>;
 
-/** `turn` resolves when the next group may start. */
-export function groupCommit<Scope extends Storage>(
-    scope: Scope,
-    turn: () => Promise<void> = nextTurn,
-): GroupCommit<Scope> {
+export function groupCommit<Scope extends Storage>(scope: Scope): GroupCommit<Scope> {
     const waiting: Write<Scope>[] = [];
     const isSqlite = scope.engine === 'sqlite';
     let isCommitting = false;
+    let onAmple: (() => void) | undefined;
 
     async function commit(group: Write<Scope>[], onWritten?: () => void): Promise<void> {
         try {
@@ -40,25 +39,30 @@ export function groupCommit<Scope extends Storage>(
             if (group.length === 1) group[0]?.reject(error);
             else for (const write of group) await commit([write]);
         }
-        onWritten?.();
     }
 
     async function commitWaiting(): Promise<void> {
         isCommitting = true;
         while (waiting.length > 0) {
-            await turn();
+            await nextTurn();
             const group = waiting.splice(0, MAX_GROUP);
             // Every node locks mailboxes in the same order, so two groups never wait for each other.
             if (!isSqlite) group.sort((a, b) => a.userId.localeCompare(b.userId));
-            // The next group is written while this one waits for the disk.
-            await new Promise<void>((onWritten) => void commit(group, onWritten));
+            await new Promise<void>((startNext) => {
+                // While this group waits for the disk, the next is written if it is ample.
+                function onWritten(): void {
+                    if (waiting.length >= AMPLE_GROUP) startNext();
+                    else onAmple = startNext;
+                }
+                void commit(group, onWritten).then(startNext);
+            });
         }
         isCommitting = false;
     }
 
     return (userId, work) =>
         new Promise((resolve, reject) => {
-            waiting.push({ userId, work, resolve, reject });
+            if (waiting.push({ userId, work, resolve, reject }) >= AMPLE_GROUP) onAmple?.();
             if (!isCommitting) void commitWaiting();
         });
 }

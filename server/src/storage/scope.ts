@@ -40,9 +40,11 @@ export interface MailboxIdentity {
 
 export type MailboxStorage = Storage & MailboxIdentity;
 
-/** With a spread, Node 20 gives each copy a shape of its own, which slows every function that reads it. */
+/** What `extended` may fill in. A scope that starts with these keeps one shape, and is many times quicker to copy. */
+export const BLANKS: object = { transaction: undefined, userId: undefined, key: undefined };
+
 export function extended<Scope extends object, Added>(scope: Scope, added: Added): Scope & Added {
-    return Object.assign({}, scope, added);
+    return Object.assign({ ...scope }, added);
 }
 
 /**
@@ -89,6 +91,8 @@ export function changeMailbox<Scope extends MailboxStorage, Result>(
     mailbox: Scope,
     work: (mailbox: Scope) => Promise<Result>,
 ): Promise<Result> {
+    const { engine, transaction, userId } = mailbox;
+    if (transaction && (engine === 'sqlite' || transaction.lockedMailboxes.has(userId))) return work(mailbox);
     return transact(mailbox, async (mailbox) => {
         await lockMailboxes(mailbox, [mailbox.userId]);
         return work(mailbox);
