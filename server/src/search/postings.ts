@@ -1,8 +1,11 @@
 /** Postings as text: for each term a line break, the term, a space, and one character for each slot that has the term. */
 import { stemOf, type Terms, type Wanted } from '@pfmail/common/search-terms';
 
-/** Slots are the characters that UTF-8 writes in two bytes, of which there are 1,920. */
+/** Slots are the characters that UTF-8 writes in two bytes. */
 const FIRST_SLOT_CHARACTER = 0x80;
+const SLOT_CHARACTERS = 1920;
+const SPACE = 0x20;
+const LINE_BREAK = 0x0a;
 
 export const slotCharacter = (slot: number): string => String.fromCharCode(FIRST_SLOT_CHARACTER + slot);
 
@@ -17,16 +20,23 @@ export function writePostings(postings: Map<string, string>): string {
     return [...postings].map(([term, slots]) => lineOf(term, slots)).join('');
 }
 
-/** Decodes only the lines that match. */
-export function slotsWith(postings: Buffer, { term, isPrefix }: Wanted): Set<number> {
+/** Shared by all calls, as a search makes hundreds. */
+const isMarked = new Uint8Array(SLOT_CHARACTERS);
+
+/** Those of `slots` that have the term. It reads only the lines that match, straight from their bytes. */
+export function slotsWith(postings: Buffer, { term, isPrefix }: Wanted, slots: number[]): number[] {
     const start = Buffer.from(isPrefix ? `\n${term}` : `\n${term} `);
-    const found = new Set<number>();
-    for (let at = postings.indexOf(start); at >= 0; at = postings.indexOf(start, at + 1)) {
-        const end = postings.indexOf(0x0a, at + 1);
-        const slots = postings.toString('utf8', postings.indexOf(0x20, at) + 1, end < 0 ? undefined : end);
-        for (let each = 0; each < slots.length; each++) found.add(slots.charCodeAt(each) - FIRST_SLOT_CHARACTER);
+    let at = postings.indexOf(start);
+    if (at < 0) return [];
+    isMarked.fill(0);
+    for (; at >= 0; at = postings.indexOf(start, at)) {
+        while (postings[at++] !== SPACE);
+        for (; at < postings.length && postings[at] !== LINE_BREAK; at += 2) {
+            const character = ((postings[at]! & 0x1f) << 6) | (postings[at + 1]! & 0x3f);
+            isMarked[character - FIRST_SLOT_CHARACTER] = 1;
+        }
     }
-    return found;
+    return slots.filter((slot) => isMarked[slot]);
 }
 
 export interface Merge {

@@ -5,6 +5,8 @@ export interface Ranking {
     /** Whether a message received within these times could still be kept. Never, for the NaN of a vacant slot. */
     canUse(oldest: number, newest: number): boolean;
     add(entry: Entry): void;
+    /** How many more it takes before it has to drop one. */
+    room(): number;
     /** Newest first. */
     best(): Entry[];
 }
@@ -26,6 +28,7 @@ export function newRanking(size: number, after?: Entry): Ranking {
             if (kept[at]?.messageId !== entry.messageId) kept.splice(at, 0, entry);
             if (kept.length > size) kept.pop();
         },
+        room: () => size - kept.length,
         best: () => kept,
     };
 }

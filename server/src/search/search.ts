@@ -9,6 +9,7 @@ import { PAGE_SIZE } from '@pfmail/common/limits';
 import type { MessageRow } from '@pfmail/common/messages';
 import { hasAll, namesALabel, readQuery } from '@pfmail/common/search';
 import { stemOf, type Wanted } from '@pfmail/common/search-terms';
+import { BLOCK_MESSAGES } from './block-building';
 import { bucketOf, openBucket } from './buckets';
 import { idAt, timeAt } from './directory';
 import { directoriesOf, type BlockVersion } from './directory-cache';
@@ -19,7 +20,8 @@ import { LISTS_WORTH_MOVING, tidyIn } from './tidying';
 
 /** How many blocks are searched together. A common word fills its page from the first few. */
 const FIRST_ROUND = 2;
-const LARGEST_ROUND = 64;
+const LARGEST_ROUND = 32;
+const ALL_SLOTS = Array.from({ length: BLOCK_MESSAGES }, (_, slot) => slot);
 
 export async function searchMessages(mailbox: Mailbox, query: string, cursor?: string): Promise<Page<MessageRow>> {
     const after = cursor ? readCursor(cursor) : undefined;
@@ -64,10 +66,12 @@ async function searchBlocks(mailbox: Mailbox, wanted: Wanted[], ranking: Ranking
     // Longer words are rarer, and a block that lacks one needs no look for the rest.
     const rarestFirst = wanted.toSorted((a, b) => b.term.length - a.term.length);
     const pace = pacer();
-    for (let size = FIRST_ROUND, left = blocks; ; size = Math.min(4 * size, LARGEST_ROUND)) {
+    const roomAtFirst = ranking.room();
+    for (let searched = 0, left = blocks; ;) {
         left = left.filter(({ oldest, newest }) => ranking.canUse(oldest, newest));
-        const round = left.splice(0, size);
+        const round = left.splice(0, roundSize(searched, roomAtFirst - ranking.room(), ranking.room()));
         if (round.length === 0) return;
+        searched += round.length;
         const matches = await matchingSlots(mailbox, round, rarestFirst);
         const matching = round.filter(({ id }) => matches.has(id));
         for (const [id, directory] of await directoriesOf(mailbox, matching)) {
@@ -75,6 +79,12 @@ async function searchBlocks(mailbox: Mailbox, wanted: Wanted[], ranking: Ranking
         }
         await pace();
     }
+}
+
+/** As many blocks as should fill the page at the rate so far. A rate from a few blocks is not trusted far. */
+function roundSize(searched: number, found: number, room: number): number {
+    const needed = found > 0 && room > 0 ? Math.ceil((searched * room) / found) : Infinity;
+    return Math.max(FIRST_ROUND, Math.min(needed, 4 * searched, LARGEST_ROUND));
 }
 
 /** By block. Blocks without a match are left out. */
@@ -92,8 +102,7 @@ async function matchingSlots(mailbox: Mailbox, blocks: BlockVersion[], wanted: W
             .execute();
         const narrowed: Matches = new Map();
         for (const row of rows) {
-            const slots = slotsWith(openBucket(mailbox, row), each);
-            const shared = matches?.get(row.blockId)?.filter((slot) => slots.has(slot)) ?? [...slots];
+            const shared = slotsWith(openBucket(mailbox, row), each, matches?.get(row.blockId) ?? ALL_SLOTS);
             if (shared.length > 0) narrowed.set(row.blockId, shared);
         }
         matches = narrowed;
