@@ -7,9 +7,11 @@ export interface SealedBucket {
     sealed: Buffer;
 }
 
+/** One byte of the hash chooses among them. */
+export const BUCKETS = 256;
+
 const rowOf = (blockId: string, bucket: number): string => `search-buckets/${blockId}/${bucket}`;
 
-/** One of 256. */
 export function bucketOf({ key }: MailboxIdentity, stem: string): number {
     return Buffer.from(key.digest('search', stem), 'base64url').readUInt8();
 }

@@ -5,7 +5,7 @@ import type { Tables } from '@/storage/schema';
 import type { MailboxStorage } from '@/storage/scope';
 import type { Terms } from '@pfmail/common/search-terms';
 
-const PAGE = 128;
+const PAGE = 64;
 
 /** A message, as the index knows it. */
 export interface Entry {
