@@ -1,6 +1,7 @@
 /** A session is a random bearer token. Only its hash is stored. */
 import { createHash, randomBytes } from 'node:crypto';
 import { Refusal } from '@/runtime/errors';
+import { prepared } from '@/storage/prepared';
 import type { Storage } from '@/storage/scope';
 import { DAY_MS } from '@pfmail/common/time';
 
@@ -20,15 +21,19 @@ export async function startSession({ db, clock }: Storage, userId: string): Prom
     return token;
 }
 
-export async function userIdOfSession({ db, clock }: Storage, token: string): Promise<string> {
-    const tokenHash = hashOfToken(token);
-    const now = clock.now();
-    const session = await db
+const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
+    db
         .selectFrom('sessions')
         .select(['userId', 'expiresAt'])
         .where('tokenHash', '=', tokenHash)
-        .where('expiresAt', '>', now)
-        .executeTakeFirst();
+        .where('expiresAt', '>', now),
+);
+
+export async function userIdOfSession(storage: Storage, token: string): Promise<string> {
+    const { db, clock } = storage;
+    const tokenHash = hashOfToken(token);
+    const now = clock.now();
+    const [session] = (await selectSession(storage, { tokenHash, now })).rows;
     if (!session) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
 
     const expiresAt = now + LIFETIME_MS;

@@ -1,15 +1,20 @@
 /** Who has written before, so that a card can say when its sender is new. */
 import type { Mailbox } from '@/runtime/services';
 import type { Sender } from '@/senders/sender';
+import { prepared } from '@/storage/prepared';
+import type { Tables } from '@/storage/schema';
 
 const digestOf = ({ key }: Mailbox, { party }: Sender): string => key.digest('known-sender', party);
 
-export async function rememberSender(mailbox: Mailbox, sender: Sender, firstMessageId: string): Promise<void> {
-    await mailbox.db
+const insertSender = prepared((db, row: Tables['knownSenders']) =>
+    db
         .insertInto('knownSenders')
-        .values({ userId: mailbox.userId, digest: digestOf(mailbox, sender), firstMessageId })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+        .values(row)
+        .onConflict((conflict) => conflict.doNothing()),
+);
+
+export async function rememberSender(mailbox: Mailbox, sender: Sender, firstMessageId: string): Promise<void> {
+    await insertSender(mailbox, { userId: mailbox.userId, digest: digestOf(mailbox, sender), firstMessageId });
 }
 
 export async function isFirstFrom(mailbox: Mailbox, sender: Sender, messageId: string): Promise<boolean> {

@@ -49,8 +49,9 @@ export function toRecord({ key }: Mailbox, message: StoredMessage): MessageRecor
 }
 
 export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessage {
-    return {
-        ...key.openJson<Omit<StoredMessage, keyof MessageRecord | 'folderId'>>(rowOf(record.id), record.sealed),
+    const secret = key.openJson<Omit<StoredMessage, keyof MessageRecord | 'folderId'>>(rowOf(record.id), record.sealed);
+    // Adding to a spread is slow enough in Node 20 to double the time of a page.
+    return Object.assign(secret, {
         id: record.id,
         userId: record.userId,
         state: record.state,
@@ -61,9 +62,9 @@ export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessa
         snoozedUntil: record.snoozedUntil === null ? null : new Date(record.snoozedUntil).toISOString(),
         isRead: record.isRead === 1,
         isStarred: record.isStarred === 1,
-    };
+    });
 }
 
 export function toMessageRow({ details, ...row }: StoredMessage): MessageRow {
-    return { ...row, sendFailures: details.sendFailures };
+    return Object.assign(row, { sendFailures: details.sendFailures });
 }
