@@ -2,7 +2,6 @@
  * Copies SQLite's write-ahead log into the database from another thread, while writing goes on. The log can start again
  * only once all of it is copied, so the writer copies the last few pages itself.
  */
-import { once } from 'node:events';
 import type Sqlite from 'better-sqlite3';
 import { spareThread } from './spare-thread';
 
@@ -24,8 +23,6 @@ export function startCheckpoints(sqlite: Sqlite.Database): Checkpoints {
     sqlite.pragma(`wal_autocheckpoint = ${PAGES_A_LOG}`);
     const progress = sqlite.prepare<[], Progress>('pragma wal_checkpoint(NOOP)');
     const thread = spareThread<string, void>('checkpoint');
-    // A thread that cannot start leaves its task waiting.
-    const broken = once(thread, 'error');
     let copying: Promise<void> | undefined;
 
     async function copy(): Promise<void> {
@@ -41,7 +38,7 @@ export function startCheckpoints(sqlite: Sqlite.Database): Checkpoints {
             if (log - checkpointed >= PAGES_A_COPY) copying = copy().catch(() => {});
         },
         async close() {
-            await Promise.race([copying, broken]);
+            await copying;
             await thread.destroy();
         },
     };
