@@ -1,16 +1,10 @@
 import type { AuthenticateResult, DKIMResult, DNSResolver } from 'mailauth';
 import { getDomain } from 'tldts';
 import type { Authentication, CheckResult } from '@pfmail/common/messages';
-import { withBareKeys } from './dkim-keys';
+import type { Envelope } from './sender-checks';
 
 /** Answers as `dns.promises.resolve` does: a name with no record rejects with the code ENOTFOUND or ENODATA. */
 export type DnsResolver = DNSResolver;
-
-interface Envelope {
-    ip: string;
-    helo: string;
-    mailFrom: string;
-}
 
 export interface AuthenticationReport extends Authentication {
     /** Every address in every From header, in lower case. */
@@ -27,35 +21,24 @@ export interface AuthenticationReport extends Authentication {
     isInconclusive: boolean;
 }
 
-const MAX_SIGNATURES = 5;
 const UNSUBSCRIBE_HEADERS = ['list-unsubscribe', 'list-unsubscribe-post'];
 const ONE_CLICK = /^List-Unsubscribe-Post:\s*List-Unsubscribe=One-Click\s*$/i;
 
-/** It is slow to load, and only the threads that read incoming mail need it. */
-let mailauth: typeof import('mailauth') | undefined;
+/** They are slow to load, and only the threads that read incoming mail need them. */
+let checks: Promise<typeof import('./sender-checks')> | undefined;
 
 /** Runs SPF, DKIM and DMARC. Results that the message itself carries are ignored: anyone can write them. */
 export async function authenticate(
     raw: Buffer,
-    { ip, helo, mailFrom }: Envelope,
+    envelope: Envelope,
     resolve: DnsResolver,
 ): Promise<AuthenticationReport> {
-    mailauth ??= await import('mailauth');
-    const { spf, dkim, dmarc, dmarcSkipReason } = await mailauth.authenticate(raw, {
-        ip,
-        helo,
-        sender: mailFrom,
-        mta: 'localhost',
-        resolver: withBareKeys(resolve),
-        maxSignatures: MAX_SIGNATURES,
-        rejectRsaSha1: true,
-        disableArc: true,
-        disableBimi: true,
-    });
+    const { runChecks } = await (checks ??= import('./sender-checks'));
+    const { spf, dkim, dmarc, dmarcSkipReason } = await runChecks(raw, envelope, resolve);
     const authors = dkim.headerFrom.map((address) => address.toLowerCase());
     const authorDomain = dmarc ? organisationOf(authors[0] ?? '') : undefined;
-    const spfDomain = spf ? organisationOf(spf.domain) : '';
-    const spfResult = spf ? resultOf(spf.status.result) : 'none';
+    const spfDomain = organisationOf(spf.domain);
+    const spfResult = resultOf(spf.status.result);
     // A signature that leaves the end of the body out lets anyone add to it (RFC 6376 §8.2).
     const signatures = dkim.results.filter(({ status }) => status.result === 'pass' && !status.underSized);
     const verifiedDomains = new Set(signatures.map(signerOf));
