@@ -1,4 +1,4 @@
-/** An HTML body as a tree of only what the reading steps use. It is built in half the time of htmlparser2's own DOM. */
+/** An HTML body as a tree of only what the reading steps use. htmlparser2's own DOM costs more than its parsing. */
 import { Parser } from 'htmlparser2';
 
 /** A start tag. A newsletter repeats a few dozen hundreds of times, and elements that are written alike share one. */
