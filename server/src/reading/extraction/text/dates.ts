@@ -132,7 +132,7 @@ function readRelativeDay(match: RegExpExecArray, text: string, context: DateCont
     if (isWord || /^\.?,? \d\d?[/.-]\d\d?[/.-]/.test(after)) return undefined;
     const ahead = ((patterns.weekdays.get(word) ?? 0) - weekdayOf(context.today) + 7) % 7;
     const [written = '', dayOfMonth] = DAY_OF_MONTH.exec(after) ?? [];
-    const numbered = [0, 7, 14, 21, -7]
+    const numbered = (dayOfMonth ? [0, 7, 14, 21, -7] : [])
         .map((days) => addDays(context.today, ahead + days))
         .find((day) => Number(day.slice(8)) === Number(dayOfMonth));
     if (numbered) return { day: numbered, start, end: end + written.length, form: 'relative' };
