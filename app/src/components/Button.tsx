@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette, type ColorRole } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,9 +25,12 @@ export interface ButtonProps {
     className?: string;
 }
 
+function Spinner({ tone }: { tone: ColorRole }): ReactNode {
+    return <ActivityIndicator aria-hidden color={usePalette().colors[tone]} />;
+}
+
 export function Button(props: ButtonProps): ReactNode {
     const { label, onPress, variant = 'outlined', icon, isBusy, disabled, isSelected, className = '' } = props;
-    const { colors } = usePalette();
     const plainTone = props.isDestructive ? 'error' : 'accent';
     const tone = variant === 'filled' ? 'on-fill' : plainTone;
     const state = `${disabled ? 'opacity-50' : ''} ${isSelected ? 'bg-accent-tint' : ''}`;
@@ -43,11 +46,7 @@ export function Button(props: ButtonProps): ReactNode {
             onPress={() => onPress()}
             className={`min-w-11 flex-row items-center justify-center gap-1.5 rounded-lg py-1.5 active:opacity-60 ${VARIANTS[variant]} ${state} ${className}`}
         >
-            {isBusy ? (
-                <ActivityIndicator aria-hidden color={colors[tone]} />
-            ) : (
-                shownIcon && <Icon name={shownIcon} size={18} tone={tone} />
-            )}
+            {isBusy ? <Spinner tone={tone} /> : shownIcon && <Icon name={shownIcon} size={18} tone={tone} />}
             <Text weight="semibold" tone={tone} className="shrink text-center">
                 {label}
             </Text>

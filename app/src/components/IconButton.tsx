@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { ColorRole } from '@/hooks/usePalette';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName, type IconTone } from './Icon';
 
 export interface IconButtonProps {
     icon: IconName;
     /** What a screen reader calls it. */
     label: string;
     onPress: () => void;
-    tone?: ColorRole;
+    tone?: IconTone;
     size?: number;
     disabled?: boolean;
     className?: string;

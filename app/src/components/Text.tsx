@@ -11,7 +11,7 @@ const SIZES = {
     display: 'text-[28px] leading-[34px]',
 };
 const WEIGHTS = { regular: 'font-regular', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
-const TONES = {
+export const TONES = {
     ink: 'text-ink',
     quiet: 'text-quiet',
     accent: 'text-accent',

@@ -1,16 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
-import { Platform } from 'react-native';
+import { BUNDLED_FONTS } from './bundledFonts';
 
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
-
-export async function loadFonts(): Promise<void> {
-    const loading = loadAsync(FONTS);
-    // A browser draws text again when its font arrives. A phone would keep the system's.
-    if (Platform.OS === 'web') loading.catch(() => undefined);
-    else await loading;
+/** The app waits for this, since text that is drawn sooner would keep the system's font. */
+export function loadFonts(): Promise<void> {
+    return loadAsync(BUNDLED_FONTS);
 }
