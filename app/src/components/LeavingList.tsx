@@ -1,7 +1,6 @@
 /** A column whose entries fade as they come and go, while what is below slides and does not jump. */
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Fading, type FadingProps } from './Fading';
 
 const LEAVING_MS = 220;
 
@@ -10,29 +9,16 @@ export interface Entry {
     content: ReactNode;
 }
 
-function Slot({ isNew, isLeaving, children }: PropsWithChildren<{ isNew: boolean; isLeaving: boolean }>): ReactNode {
-    const height = useSharedValue(0);
-    const shown = useSharedValue(isNew ? 0 : 1);
-    const closing = useAnimatedStyle(() => ({
-        // Until a newcomer is measured, it must take no room.
-        position: height.value === 0 && shown.value < 1 ? 'absolute' : 'relative',
-        width: '100%',
-        opacity: shown.value ** 2,
-        marginBottom: (shown.value - 1) * height.value,
-    }));
-    useEffect(() => {
-        shown.value = withTiming(isLeaving ? 0 : 1, { duration: LEAVING_MS });
-    }, [isLeaving, shown]);
+/** An entry that was there from the first needs no animation, and none of its cost, until it leaves. */
+function Slot({ isNew, isLeaving, children }: Omit<FadingProps, 'durationMs'>): ReactNode {
+    const [cameLater] = useState(isNew);
+    const [hasMoved, setMoved] = useState(isNew);
+    if (isLeaving && !hasMoved) setMoved(true);
+    if (!hasMoved) return children;
     return (
-        <Animated.View style={closing}>
-            <View
-                aria-hidden={isLeaving}
-                pointerEvents={isLeaving ? 'none' : 'auto'}
-                onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}
-            >
-                {children}
-            </View>
-        </Animated.View>
+        <Fading isNew={cameLater} isLeaving={isLeaving} durationMs={LEAVING_MS}>
+            {children}
+        </Fading>
     );
 }
 
@@ -46,7 +32,8 @@ function withLeavers(entries: Entry[], drawn: Entry[]): Entry[] {
     return merged;
 }
 
-export function LeavingList({ entries }: { entries: Entry[] }): ReactNode {
+/** Entries past `limit` are not drawn. When it rises they appear without fading in. */
+export function LeavingList({ entries, limit = Infinity }: { entries: Entry[]; limit?: number }): ReactNode {
     const [firstEntries] = useState(entries);
     const [last, setLast] = useState({ entries, drawn: entries });
     if (last.entries !== entries) setLast({ entries, drawn: withLeavers(entries, last.drawn) });
@@ -59,9 +46,9 @@ export function LeavingList({ entries }: { entries: Entry[] }): ReactNode {
         return () => clearTimeout(timer);
     }, [leavers]);
 
-    return last.drawn.map(({ key, content }) => (
+    return last.drawn.map(({ key, content }, index) => (
         <Slot key={key} isNew={entries !== firstEntries} isLeaving={isLeaving(key)}>
-            {content}
+            {index < limit && content}
         </Slot>
     ));
 }

@@ -5,16 +5,20 @@ import { ThemeScope } from './ThemeScope';
 import type { OverlayLayerProps } from './overlayLayerProps';
 
 /** In a browser a Modal holds the focus, and closes on Escape. */
-export function OverlayLayer({ children, cover, label, onClose }: OverlayLayerProps): ReactNode {
+function Cover({ cover, label, onClose }: Omit<OverlayLayerProps, 'children'>): ReactNode {
     const animation = useReducedMotion() ? 'none' : 'fade';
+    return (
+        <Modal transparent aria-label={label} animationType={animation} onRequestClose={onClose}>
+            <ThemeScope>{cover}</ThemeScope>
+        </Modal>
+    );
+}
+
+export function OverlayLayer({ children, ...overlay }: OverlayLayerProps): ReactNode {
     return (
         <>
             {children}
-            {cover && (
-                <Modal transparent aria-label={label} animationType={animation} onRequestClose={onClose}>
-                    <ThemeScope>{cover}</ThemeScope>
-                </Modal>
-            )}
+            {overlay.cover && <Cover {...overlay} />}
         </>
     );
 }

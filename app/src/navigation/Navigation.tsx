@@ -11,6 +11,7 @@ import { SignInScreen } from '@/features/sign-in/screens/SignInScreen';
 import { usePalette } from '@/hooks/usePalette';
 import type { Routes } from '@/routes';
 import { useAccountStore } from '@/stores/useAccountStore';
+import { finishStart } from '@/stores/useHasStarted';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { Tabs } from './Tabs';
 import { linking } from './linking';
@@ -46,6 +47,7 @@ export function Navigation(): ReactNode {
         <NavigationContainer
             theme={useNavigatorTheme()}
             linking={linking}
+            onReady={finishStart}
             documentTitle={{ formatter: () => t('common.appName') }}
         >
             <OverlayHost>

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { configureApi } from '@/services/api';
 import { openLiveConnection } from '@/services/socket';
+import { readToken } from '@/services/tokenStorage';
 import { refreshStores, refreshTopic } from './registry';
 import { restoreStores } from './savedStore';
 import { useConnectionStore } from './useConnectionStore';
@@ -31,8 +32,8 @@ configureApi({
 });
 
 export async function restoreDevice(): Promise<void> {
-    await restoreStores();
-    await useSessionStore.getState().restore();
+    const [token] = await Promise.all([readToken().catch(() => null), restoreStores()]);
+    useSessionStore.getState().restore(token);
 }
 
 /** Returns the function that stops it. */

@@ -1,7 +1,7 @@
 import { api } from '@/services/api';
 import { removeAllFiles } from '@/services/fileStore';
 import { deviceTimeZone } from '@/services/formatting';
-import { readToken, writeToken } from '@/services/tokenStorage';
+import { writeToken } from '@/services/tokenStorage';
 import type { Session, SignInRequest } from '@pfmail/common/accounts';
 import type { Health } from '@pfmail/common/api';
 import { wipeStores } from './registry';
@@ -15,7 +15,7 @@ interface SessionState {
 }
 
 interface SessionActions {
-    restore: () => Promise<void>;
+    restore: (savedToken: string | null) => void;
     loadHealth: () => Promise<void>;
     signIn: (grant: Omit<SignInRequest, 'timeZone'>) => Promise<void>;
     /** After a 401. The cache and the outbox stay, for the same account's return. */
@@ -36,7 +36,7 @@ export const useSessionStore = createSavedStore<SessionState & SessionActions>(
         health: null,
 
         // A keychain outlives a reinstall, so a token counts only beside the account that it was saved with.
-        restore: async () => set({ token: useAccountStore.getState().user ? await readToken() : null }),
+        restore: (savedToken) => set({ token: useAccountStore.getState().user ? savedToken : null }),
 
         loadHealth: async () => set({ health: (await api.get<Health>('/health')).data }),
 

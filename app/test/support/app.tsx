@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { api } from '@/services/api';
 import { wipeStores } from '@/stores/registry';
 import { useDeviceStore } from '@/stores/useDeviceStore';
+import { useHasStarted } from '@/stores/useHasStarted';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { files, keychain, networkListeners } from './phone';
 import { startServer, type Server } from './server';
@@ -22,6 +23,7 @@ api.interceptors.request.use((request) => {
 async function quit() {
     await cleanupAsync();
     useSessionStore.setState({ token: null, health: null });
+    useHasStarted.setState(false);
     await wipeStores();
 }
 

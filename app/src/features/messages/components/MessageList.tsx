@@ -1,15 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Divider } from '@/components/Card';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { LoadingState } from '@/components/States';
+import { useRoomAtStart } from '@/hooks/useRoomAtStart';
 import { useTask } from '@/hooks/useTask';
 import { refreshStores } from '@/stores/registry';
 import type { MessageRow } from '@pfmail/common/messages';
 import { MessageListRow } from './MessageListRow';
+
+/** Of a row without a snippet, in small text. */
+const LEAST_ROW_HEIGHT = 56;
 
 interface MessageListProps {
     rows: MessageRow[];
@@ -25,6 +29,19 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
     const { t } = useTranslation();
     const refresh = useTask();
     const more = useTask();
+    const { ref: headerRef, room } = useRoomAtStart();
+    const lastIndex = rows.length - 1;
+    const renderItem = useCallback<ListRenderItem<MessageRow>>(
+        ({ item, index }) => (
+            <View
+                className={`mx-4 overflow-hidden bg-surface ${index === 0 ? 'rounded-t-xl' : ''} ${index === lastIndex ? 'rounded-b-xl' : ''}`}
+            >
+                {index > 0 && <Divider />}
+                <MessageListRow row={item} />
+            </View>
+        ),
+        [lastIndex],
+    );
     const onEndReached = (): void => {
         if (loadMore && !more.isBusy) void more.run(loadMore);
     };
@@ -35,17 +52,14 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
     );
     return (
         <FlashList
-            data={rows}
+            data={room === Infinity ? rows : rows.slice(0, 1 + room / LEAST_ROW_HEIGHT)}
             keyExtractor={(row) => row.id}
-            renderItem={({ item, index }) => (
-                <View
-                    className={`mx-4 overflow-hidden bg-surface ${index === 0 ? 'rounded-t-xl' : ''} ${index === rows.length - 1 ? 'rounded-b-xl' : ''}`}
-                >
-                    {index > 0 && <Divider />}
-                    <MessageListRow row={item} />
+            renderItem={renderItem}
+            ListHeaderComponent={
+                <View ref={headerRef} className="px-4 pt-3">
+                    {header}
                 </View>
-            )}
-            ListHeaderComponent={<View className="px-4 pt-3">{header}</View>}
+            }
             ListFooterComponent={<View className="px-4 pb-14 pt-3">{loadMore && footer}</View>}
             ListEmptyComponent={empty}
             onEndReached={onEndReached}

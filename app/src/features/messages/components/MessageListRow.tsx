@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { showMenu } from '@/components/dialogs';
 import { LabelTags } from '@/features/labels/components/LabelTags';
 import { clauses, formatListDay, formatMoment } from '@/services/formatting';
+import { useHasStarted } from '@/stores/useHasStarted';
 import { useLabelsAmong } from '@/stores/useLabelStore';
 import type { MessageRow } from '@pfmail/common/messages';
 import { actionsFor } from '../actions';
@@ -62,6 +63,7 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
     const open = useOpenMessage();
     const isShown = useContext(ReadingPaneContext)?.shownId === row.id;
     const labels = useLabelsAmong(row.labelIds);
+    const hasStarted = useHasStarted();
     const isHeld = useRef(false);
     const when = whenOf(row);
     const spoken = [
@@ -90,25 +92,27 @@ export const MessageListRow = memo(function MessageListRow({ row }: { row: Messa
     const lift = (event: GestureResponderEvent): void => {
         if (isHeld.current) event.preventDefault();
     };
+    const face = (isSwiped: boolean): ReactNode => (
+        <Pressable
+            role="button"
+            aria-label={clauses(...spoken)}
+            accessibilityActions={menu.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+                menu.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            }
+            onPress={() => isSwiped || open(row.id)}
+            onLongPress={() => isSwiped || hold()}
+            onTouchStart={() => (isHeld.current = false)}
+            onTouchEnd={lift}
+            className={`select-none gap-px px-4 py-3 active:bg-accent-tint ${isShown ? 'bg-accent-tint' : 'bg-surface'}`}
+        >
+            <RowLines row={row} when={when} />
+        </Pressable>
+    );
+    if (!hasStarted) return face(false);
     return (
         <SwipeActions id={row.id} leading={shelve} trailing={trailing.filter((action) => action !== false)}>
-            {(isSwiped) => (
-                <Pressable
-                    role="button"
-                    aria-label={clauses(...spoken)}
-                    accessibilityActions={menu.map(({ label }) => ({ name: label, label }))}
-                    onAccessibilityAction={({ nativeEvent }) =>
-                        menu.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-                    }
-                    onPress={() => isSwiped || open(row.id)}
-                    onLongPress={() => isSwiped || hold()}
-                    onTouchStart={() => (isHeld.current = false)}
-                    onTouchEnd={lift}
-                    className={`select-none gap-px px-4 py-3 active:bg-accent-tint ${isShown ? 'bg-accent-tint' : 'bg-surface'}`}
-                >
-                    <RowLines row={row} when={when} />
-                </Pressable>
-            )}
+            {face}
         </SwipeActions>
     );
 });

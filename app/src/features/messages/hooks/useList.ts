@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { useWithUnsavedDrafts } from '@/features/compose/hooks/useWithUnsavedDrafts';
 import { useTask } from '@/hooks/useTask';
 import type { ListExtent } from '@/stores/messageLists';
+import { useHasStarted } from '@/stores/useHasStarted';
 import { useListRows, useMessageStore, watchList } from '@/stores/useMessageStore';
 import type { MessageRow } from '@pfmail/common/messages';
 
@@ -19,7 +20,10 @@ export function useList(list: string): List {
     const extent = useMessageStore((store) => store.lists[list]);
     const { run, error } = useTask();
     const load = useCallback(() => void run(() => useMessageStore.getState().loadList(list)), [run, list]);
-    useEffect(load, [load]);
+    const hasStarted = useHasStarted();
+    useEffect(() => {
+        if (hasStarted) load();
+    }, [hasStarted, load]);
     useEffect(() => watchList(list), [list]);
     return { rows, extent, error, load };
 }
