@@ -1,7 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { billMail } from '../server/test/support/card-mail';
 import { button, expect, inspectScreen, openTab, row, test } from './support/fixtures';
 import { holdRequests } from './support/network';
+import { swipe } from './support/swipe';
 
 test.use({ serverOptions: { now: '2027-03-10T10:00:00Z' }, timezoneId: 'UTC' });
 
@@ -11,25 +12,6 @@ const newsletter = (subject: string, from = 'Fellside Walks <letter@fellside.exa
     text: 'Three short walks.',
     list: { id: 'letter.fellside.example', unsubscribe: 'https://fellside.example/leave' },
 });
-
-async function swipe(page: Page, target: Locator, distance: number) {
-    await target.hover();
-    const { x, y, width, height } = (await target.boundingBox())!;
-    const [startX, middleY] = [x + width / 2 - distance / 2, y + height / 2];
-    const browser = await page.context().newCDPSession(page);
-    const mouse = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', part: number) =>
-        browser.send('Input.dispatchMouseEvent', {
-            type,
-            x: startX + distance * part,
-            y: middleY,
-            button: 'left',
-            clickCount: 1,
-        });
-    // Sent together, or on a slow machine the pause between them would be a long press.
-    await Promise.all([mouse('mousePressed', 0), mouse('mouseMoved', 0.1)]);
-    for (const part of [0.2, 0.4, 0.6, 0.8, 1]) await mouse('mouseMoved', part);
-    await mouse('mouseReleased', 1);
-}
 
 async function nameIt(page: Page, name: string) {
     await page.getByLabel('Name', { exact: true }).fill(name);

@@ -36,8 +36,9 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
             <View
                 className={`mx-4 overflow-hidden bg-surface ${index === 0 ? 'rounded-t-xl' : ''} ${index === lastIndex ? 'rounded-b-xl' : ''}`}
             >
-                {index > 0 && <Divider />}
                 <MessageListRow row={item} />
+                {/* It adds no height, since the list would overlook one pixel's difference from the first row. */}
+                {index > 0 && <Divider className="absolute inset-x-0 top-0" />}
             </View>
         ),
         [lastIndex],
