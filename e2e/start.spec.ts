@@ -24,7 +24,7 @@ function watchFrames(): void {
         const all = [...document.querySelectorAll('[role=group], [role=button][aria-label^="Unread, "]')];
         const inSight = all
             .map((element) => ({ name: element.ariaLabel, top: element.getBoundingClientRect().top }))
-            .filter(({ top }) => top < innerHeight)
+            .filter(({ top }) => top < document.querySelector('[role=tablist]')!.getBoundingClientRect().top)
             .sort((a, b) => a.top - b.top);
         return { inSight: inSight.map(({ name, top }) => `${name} at ${top}`), mounted: all.length };
     };
