@@ -1,8 +1,13 @@
 /** A column whose entries fade as they come and go, while what is below slides and does not jump. */
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLimitAtStart } from '@/hooks/useLimitAtStart';
 import { Fading, type FadingProps } from './Fading';
 
 const LEAVING_MS = 220;
+/** A heading and four cards about fill a phone. */
+const FIRST_ENTRIES = 5;
+const LEAST_ENTRY_HEIGHT = 36;
 
 export interface Entry {
     key: string;
@@ -32,8 +37,8 @@ function withLeavers(entries: Entry[], drawn: Entry[]): Entry[] {
     return merged;
 }
 
-/** Entries past `limit` are not drawn. When it rises they appear without fading in. */
-export function LeavingList({ entries, limit = Infinity }: { entries: Entry[]; limit?: number }): ReactNode {
+export function LeavingList({ entries }: { entries: Entry[] }): ReactNode {
+    const { ref: end, limit } = useLimitAtStart(FIRST_ENTRIES, LEAST_ENTRY_HEIGHT);
     const [firstEntries] = useState(entries);
     const [last, setLast] = useState({ entries, drawn: entries });
     if (last.entries !== entries) setLast({ entries, drawn: withLeavers(entries, last.drawn) });
@@ -46,9 +51,14 @@ export function LeavingList({ entries, limit = Infinity }: { entries: Entry[]; l
         return () => clearTimeout(timer);
     }, [leavers]);
 
-    return last.drawn.map(({ key, content }, index) => (
-        <Slot key={key} isNew={entries !== firstEntries} isLeaving={isLeaving(key)}>
-            {index < limit && content}
-        </Slot>
-    ));
+    return (
+        <>
+            {last.drawn.map(({ key, content }, index) => (
+                <Slot key={key} isNew={entries !== firstEntries} isLeaving={isLeaving(key)}>
+                    {index < limit && content}
+                </Slot>
+            ))}
+            <View ref={end} />
+        </>
+    );
 }

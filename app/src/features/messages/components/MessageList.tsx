@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Divider } from '@/components/Card';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { LoadingState } from '@/components/States';
-import { useRoomAtStart } from '@/hooks/useRoomAtStart';
+import { useLimitAtStart } from '@/hooks/useLimitAtStart';
 import { useTask } from '@/hooks/useTask';
 import { refreshStores } from '@/stores/registry';
 import type { MessageRow } from '@pfmail/common/messages';
@@ -29,7 +29,8 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
     const { t } = useTranslation();
     const refresh = useTask();
     const more = useTask();
-    const { ref: headerRef, room } = useRoomAtStart();
+    const { ref: headerRef, limit } = useLimitAtStart(1, LEAST_ROW_HEIGHT);
+    const isCutShort = limit < rows.length;
     const lastIndex = rows.length - 1;
     const renderItem = useCallback<ListRenderItem<MessageRow>>(
         ({ item, index }) => (
@@ -44,7 +45,7 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
         [lastIndex],
     );
     const onEndReached = (): void => {
-        if (loadMore && !more.isBusy) void more.run(loadMore);
+        if (loadMore && !isCutShort && !more.isBusy) void more.run(loadMore);
     };
     const footer = more.error ? (
         <Banner tone="error" text={more.error} action={{ label: t('common.retry'), onPress: onEndReached }} />
@@ -53,7 +54,7 @@ export function MessageList({ rows, header, empty, loadMore }: MessageListProps)
     );
     return (
         <FlashList
-            data={room === Infinity ? rows : rows.slice(0, 1 + room / LEAST_ROW_HEIGHT)}
+            data={isCutShort ? rows.slice(0, limit) : rows}
             keyExtractor={(row) => row.id}
             renderItem={renderItem}
             ListHeaderComponent={

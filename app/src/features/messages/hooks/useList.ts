@@ -1,6 +1,6 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWithUnsavedDrafts } from '@/features/compose/hooks/useWithUnsavedDrafts';
-import { useTask } from '@/hooks/useTask';
+import { describeError } from '@/services/api';
 import type { ListExtent } from '@/stores/messageLists';
 import { useHasStarted } from '@/stores/useHasStarted';
 import { useListRows, useMessageStore, watchList } from '@/stores/useMessageStore';
@@ -18,8 +18,15 @@ interface List {
 export function useList(list: string): List {
     const rows = useWithUnsavedDrafts(list, useListRows(list));
     const extent = useMessageStore((store) => store.lists[list]);
-    const { run, error } = useTask();
-    const load = useCallback(() => void run(() => useMessageStore.getState().loadList(list)), [run, list]);
+    // Not useTask, whose progress would draw the whole list twice more for each load.
+    const [error, setError] = useState<string | null>(null);
+    const load = useCallback(() => {
+        setError(null);
+        useMessageStore
+            .getState()
+            .loadList(list)
+            .catch((failure: unknown) => setError(describeError(failure)));
+    }, [list]);
     const hasStarted = useHasStarted();
     useEffect(() => {
         if (hasStarted) load();

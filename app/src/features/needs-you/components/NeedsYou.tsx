@@ -11,7 +11,6 @@ import { Text } from '@/components/Text';
 import { FiredReminder } from '@/features/reminders/components/FiredReminder';
 import { useReminders } from '@/features/reminders/hooks/useReminders';
 import { usePresent } from '@/hooks/usePresent';
-import { useRoomAtStart } from '@/hooks/useRoomAtStart';
 import type { ActionItemKind } from '@pfmail/common/action-items';
 import { KINDS_IN_ORDER, shelfOf } from '@pfmail/common/needs-you';
 import { hasFired } from '@pfmail/common/reminders';
@@ -20,9 +19,6 @@ import { cardEntry } from './ItemCard';
 
 /** Past this many of a kind the rest fold away, so that no kind buries another. */
 const SHOWN_OF_A_KIND = 3;
-/** The heading and four cards about fill a phone. Whatever room they leave is counted in the lowest of entries. */
-const FIRST_ENTRIES = 5;
-const LEAST_ENTRY_HEIGHT = 52;
 
 function Heading({ count }: { count: number }): ReactNode {
     const { t } = useTranslation();
@@ -70,7 +66,6 @@ export const NeedsYou = memo(function NeedsYou(): ReactNode {
     const items = useActionItems(present);
     const reminders = useReminders(present.timeZone);
     const [unfolded, setUnfolded] = useState<Partial<Record<ActionItemKind, boolean>>>({});
-    const { ref, room } = useRoomAtStart();
     const pressing = items.filter((item) => shelfOf(item, present) === 'now');
 
     function entriesOf(kind: ActionItemKind): Entry[] {
@@ -97,15 +92,11 @@ export const NeedsYou = memo(function NeedsYou(): ReactNode {
                 }))}
             />
             <View
-                ref={ref}
                 role={hasAnything ? 'region' : undefined}
                 aria-label={hasAnything ? t('needsYou.title') : undefined}
                 className={pressing.length > 0 ? 'pb-2' : ''}
             >
-                <LeavingList
-                    entries={[...heading, ...KINDS_IN_ORDER.flatMap(entriesOf)]}
-                    limit={FIRST_ENTRIES + room / LEAST_ENTRY_HEIGHT}
-                />
+                <LeavingList entries={[...heading, ...KINDS_IN_ORDER.flatMap(entriesOf)]} />
             </View>
         </>
     );
