@@ -13,7 +13,7 @@ const LOOK_MS = 100;
 const SUSPECT_MS = 300;
 /** For what the watch cannot see: a reading that never ends and takes no turn, or no processor time. */
 const LONGEST_READING_MS = 5 * MINUTE_MS;
-const NICENESS = 5;
+const NICENESS = 10;
 /** A task mostly waits for DNS, so a thread can have several. */
 export const TASKS_PER_THREAD = 16;
 

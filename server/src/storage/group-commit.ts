@@ -6,7 +6,7 @@ const MAX_GROUP = 64;
 /** A commit costs as much as several writes. So fewer than this wait for the group before them, and more gather. */
 const AMPLE_GROUP = 8;
 /** SQLite works on the event loop, so a group is cut short before requests notice it. */
-const MAX_SQLITE_GROUP_MS = 2;
+const MAX_SQLITE_GROUP_MS = 1;
 
 interface Write<Scope> {
     userId: string;
