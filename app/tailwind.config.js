@@ -6,8 +6,6 @@ module.exports = {
     darkMode: 'class',
     // Each weight of Inter is a family of its own, so `font-bold` names a family.
     corePlugins: { fontWeight: false },
-    // Otherwise a browser sets fifty variables on every element, for the few classes that read them.
-    experimental: { optimizeUniversalDefaults: true },
     theme: {
         // ThemeScope gives each role's variable its light or dark value.
         colors: {
