@@ -50,7 +50,7 @@ export function toRecord({ key }: Mailbox, message: StoredMessage): MessageRecor
 
 export function fromRecord({ key }: Mailbox, record: MessageRecord): StoredMessage {
     const secret = key.openJson<Omit<StoredMessage, keyof MessageRecord | 'folderId'>>(rowOf(record.id), record.sealed);
-    // Adding to a spread is slow enough in Node 20 to double the time of a page.
+    // In Node 20, adding these to a spread costs about as much as unsealing the row.
     return Object.assign(secret, {
         id: record.id,
         userId: record.userId,
